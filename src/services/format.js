@@ -1,0 +1,94 @@
+import { isDay, MAX_APR, MAX_DUE_DAY, MAX_TERM, STRATEGIES } from '../engine';
+import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
+
+// The stored format. Plain predicates check it: yup is too slow for 5,000 entries at launch.
+
+export const FORMAT = 1;
+
+/** Stored data that must be neither used nor overwritten. `kind` is 'damaged' or 'newer'. */
+export class UnreadableData extends Error {
+    constructor(kind) {
+        super(`Stored data is ${kind}`);
+        this.kind = kind;
+    }
+}
+
+const text = (value) => typeof value === 'string';
+const flag = (value) => typeof value === 'boolean';
+const moment = (value) => text(value) && !Number.isNaN(Date.parse(value));
+const whole = (least, most) => (value) =>
+    Number.isInteger(value) && value >= least && value <= most;
+const cents = whole(1, Number.MAX_SAFE_INTEGER);
+const orNull = (check) => (value) => value === null || check(value);
+const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
+const shape = (fields) => {
+    const names = Object.keys(fields);
+    return (value) => value != null && names.every((name) => fields[name](value[name]));
+};
+
+const entry = { id: text, debtId: text, date: isDay };
+const payment = shape({ ...entry, amount: cents, note: orNull(text) });
+const balanceEntry = shape({
+    ...entry,
+    setBalance: cents,
+    opening: flag,
+    amount: (value) => value === undefined,
+});
+
+const COLLECTIONS = {
+    debts: listOf(
+        shape({
+            id: text,
+            name: text,
+            type: (type) => DEBT_TYPES.has(type),
+            originalBalance: cents,
+            aprPercent: (apr) => Number.isFinite(apr) && apr >= 0 && apr <= MAX_APR,
+            termMonths: whole(1, MAX_TERM),
+            termStartsOn: isDay,
+            payment: cents,
+            paymentIsManual: flag,
+            startDate: isDay,
+            dueDay: whole(1, MAX_DUE_DAY),
+            createdAt: moment,
+        }),
+    ),
+    payments: listOf((value) => payment(value) || balanceEntry(value)),
+    plan: shape({
+        extraMonthly: whole(0, Number.MAX_SAFE_INTEGER),
+        strategy: (strategy) => STRATEGIES.includes(strategy),
+        targetId: orNull(text),
+        stoppedRolloverIds: listOf(text),
+    }),
+    settings: shape({
+        currencyCode: (code) => CURRENCIES.has(code),
+        currencySymbol: text,
+        hideCents: flag,
+        roundUpTen: flag,
+        motionEnabled: flag,
+        disclaimerAccepted: flag,
+    }),
+    badges: listOf(
+        shape({ badgeId: (id) => BADGES.has(id), debtId: orNull(text), unlockedAt: moment }),
+    ),
+};
+
+export const KEYS = Object.keys(COLLECTIONS);
+
+const CHECKS = {
+    ...COLLECTIONS,
+    commit: shape({ keys: listOf((key) => KEYS.includes(key)), erase: flag }),
+};
+
+export const encode = (data) => JSON.stringify({ format: FORMAT, data });
+
+export const decode = (key, stored) => {
+    let value;
+    try {
+        value = JSON.parse(stored);
+    } catch {
+        throw new UnreadableData('damaged');
+    }
+    if (value?.format > FORMAT) throw new UnreadableData('newer');
+    if (value?.format !== FORMAT || !CHECKS[key](value.data)) throw new UnreadableData('damaged');
+    return value.data;
+};

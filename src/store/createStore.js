@@ -1,0 +1,16 @@
+import { configureStore, Tuple } from '@reduxjs/toolkit';
+import { createStorage } from '../services/storage';
+import { emptyData } from './data';
+import { persister } from './persister';
+import { dataStored, sessionReducer } from './session';
+
+const storedData = (data = emptyData(), action) =>
+    dataStored.match(action) ? action.payload : data;
+
+/** `backend` has AsyncStorage's getItem, setItem and removeItem. */
+export const createStore = (backend) =>
+    configureStore({
+        reducer: { data: storedData, session: sessionReducer },
+        middleware: () => new Tuple(persister(createStorage(backend))),
+        devTools: false,
+    });

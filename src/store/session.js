@@ -1,0 +1,23 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { localDay } from '../utils/dates';
+
+export const loadRequested = createAction('storage/loadRequested');
+export const eraseRequested = createAction('storage/eraseRequested');
+/** The data that storage is known to hold. */
+export const dataStored = createAction('storage/dataStored');
+
+const slice = createSlice({
+    name: 'session',
+    // `status` is 'loading', 'ready', or why the data is unusable: 'unread', 'damaged' or 'newer'.
+    initialState: () => ({ status: 'loading', today: localDay(new Date()), reduceMotion: true }),
+    reducers: {
+        sessionChanged: (draft, { payload }) => Object.assign(draft, payload),
+    },
+    extraReducers: (on) =>
+        on.addCase(dataStored, (draft) => {
+            draft.status = 'ready';
+        }),
+});
+
+export const { sessionChanged } = slice.actions;
+export const sessionReducer = slice.reducer;

@@ -1,0 +1,63 @@
+import { CURRENCIES } from '../constants/catalog';
+
+// Where each script's ten digits start: Arabic, Persian, the Indic scripts, Thai, Lao, Tibetan,
+// Burmese, Khmer and the full-width forms.
+const ZEROS = [
+    0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0,
+    0xf20, 0x1040, 0x17e0, 0xff10,
+];
+const LOOKALIKES = { '，': ',', '．': '.', '。': '.', '٬': ' ', '’': ' ', '‘': ' ', "'": ' ' };
+const ARABIC_DECIMAL = '٫';
+const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const NEGATIVE = /^[-−–]|[-−–]$|^\(.*\)$/;
+const GROUPED = /^\d+$|^[1-9]\d{0,2}( \d{3})+$|^[1-9]\d?( \d\d)+ \d{3}$/;
+
+const escapeSign = (sign) => sign.replace(/\.$/, '').replace(/[$.]/g, '\\$&');
+const currencyNames = [...CURRENCIES.values()]
+    .flatMap(({ code, symbol }) => [code, symbol])
+    .filter((name) => name.length > 1 || /[A-Z]/.test(name))
+    .sort((a, b) => b.length - a.length)
+    .map((name) => `${escapeSign(name)}\\.?`);
+const atEitherEnd = (sign) => new RegExp(`^(?:${sign}) ?| ?(?:${sign})$`, 'gi');
+
+export const CURRENCY_SIGN = atEitherEnd(
+    ['[A-Z]{0,3}[$£¥€](?: ?[A-Z]{2,3})?', '[\u20a0-\u20cf฿৳￥＄]', ...currencyNames].join('|'),
+);
+export const PERCENT_SIGN = atEitherEnd('[%٪％]');
+
+const plainCharacter = (character) => {
+    const code = character.charCodeAt(0);
+    const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+    return zero ? String(code - zero) : (LOOKALIKES[character] ?? character);
+};
+
+/** The whole and fractional digits, with every grouping mark turned into a space. */
+const splitAtDecimal = (text, groupingMark) => {
+    const [, before, mark, after] = /^(.*)([.,٫])([^.,٫]*)$/.exec(text) ?? [];
+    if (!mark) return [text, ''];
+    if (mark !== ARABIC_DECIMAL && before.includes(mark)) return [text.split(mark).join(' '), ''];
+    const groupsThousands = mark === groupingMark && /^[1-9]\d*$/.test(before);
+    if (groupsThousands && /^\d{3}$/.test(after)) return [before + after, ''];
+    return [before.replace(/[.,]/g, ' '), after];
+};
+
+/**
+ * Reads a number as people type or paste it. Gives `{ scaled }`, the number times 10^decimals, or
+ * `{ refused }`: 'empty', 'negative', 'notNumber' or 'tooPrecise'. A lone mark before three digits
+ * groups thousands only if it is `groupingMark`.
+ */
+export const parseNumber = (typed, { decimals, sign, groupingMark }) => {
+    const plain = Array.from(typed.replace(INVISIBLE, ''), plainCharacter).join('');
+    const spaced = plain.replace(/\s+/g, ' ').trim();
+    if (spaced === '') return { refused: 'empty' };
+    const text = sign ? spaced.replace(sign, '') : spaced;
+    if (NEGATIVE.test(text)) return { refused: 'negative' };
+
+    const [whole, fraction] = splitAtDecimal(text.replace(/ ?([.,]) ?/g, '$1'), groupingMark);
+    if (!/\d/.test(text) || !GROUPED.test(whole || '0') || !/^\d*$/.test(fraction)) {
+        return { refused: 'notNumber' };
+    }
+    // In an amount, "1.000" may have meant a thousand, so even zeros count as decimals.
+    if (fraction.length > decimals) return { refused: 'tooPrecise' };
+    return { scaled: Number(whole.replace(/ /g, '') + fraction.padEnd(decimals, '0')) };
+};
