@@ -1,0 +1,48 @@
+import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ToastHost } from './src/components/toasts';
+import { color } from './src/constants/theme';
+import { LaunchGate } from './src/navigation/LaunchGate';
+import { createStore } from './src/store/createStore';
+import { loadRequested } from './src/store/session';
+import { watchDevice } from './src/store/watchDevice';
+
+const FONTS = {
+    SpaceGrotesk_400Regular,
+    SpaceGrotesk_500Medium,
+    SpaceGrotesk_700Bold,
+    ...Ionicons.font,
+};
+
+const App = () => {
+    const [store] = useState(() => createStore(AsyncStorage));
+    const [fontsLoaded, fontError] = useFonts(FONTS);
+
+    useEffect(() => {
+        store.dispatch(loadRequested());
+        return watchDevice(store);
+    }, [store]);
+
+    return (
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: color.ground }}>
+            <SafeAreaProvider>
+                <Provider store={store}>
+                    <StatusBar style="light" />
+                    {(fontsLoaded || fontError) && <LaunchGate />}
+                    <ToastHost />
+                </Provider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+};
+
+export default App;

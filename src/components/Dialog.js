@@ -1,0 +1,48 @@
+import { Modal, ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { color, space } from '../constants/theme';
+import { Button } from './Button';
+import { Card } from './layout';
+import { Body, Heading } from './text';
+
+const CENTRED = { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.md };
+
+const Box = styled(Card)`
+    width: 100%;
+    max-width: 360px;
+    border-color: ${color.outline};
+`;
+
+export const Dialog = ({ title, onClose, children }) => (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <ScrollView style={{ backgroundColor: color.scrim }} contentContainerStyle={CENTRED}>
+            <Box testID="dialog">
+                <Heading>{title}</Heading>
+                {children}
+            </Box>
+        </ScrollView>
+    </Modal>
+);
+
+/** The question before anything is lost. */
+export const ConfirmDialog = ({
+    title,
+    message,
+    action,
+    cancel = 'Cancel',
+    onConfirm,
+    onCancel,
+}) => (
+    <Dialog title={title} onClose={onCancel}>
+        <Body $tone="muted">{message}</Body>
+        <Button label={cancel} onPress={onCancel} />
+        <Button
+            kind="danger"
+            label={action}
+            onPress={() => {
+                onCancel();
+                onConfirm();
+            }}
+        />
+    </Dialog>
+);

@@ -1,0 +1,35 @@
+import { useContext, useEffect, useRef } from 'react';
+import { color, font, radius } from '../constants/theme';
+import { FormFields } from './Form';
+import { Lines } from './layout';
+import { Problem } from './Problem';
+import { Caption } from './text';
+
+export const inputLook = (error, focused) => ({
+    minHeight: 48,
+    paddingLeft: 12,
+    paddingRight: 12,
+    borderWidth: 1,
+    borderStyle: 'solid',
+    borderRadius: radius.control,
+    borderColor: error ? color.cost : focused ? color.highlight : color.outline,
+    backgroundColor: color.surface,
+    color: color.text,
+    fontFamily: font.medium,
+    fontSize: 17,
+});
+
+/** A field's label and its error or hint. It tells the form where to scroll. */
+export const FieldFrame = ({ label, error, hint, focused, children }) => {
+    const frame = useRef(null);
+    const form = useContext(FormFields);
+    useEffect(() => (focused ? form?.markFocused(frame.current) : undefined), [focused, form]);
+    useEffect(() => (error ? form?.markInvalid(frame.current) : undefined), [error, form]);
+    return (
+        <Lines ref={frame} collapsable={false}>
+            <Caption aria-hidden>{label}</Caption>
+            {children}
+            {error ? <Problem>{error}</Problem> : hint ? <Caption>{hint}</Caption> : null}
+        </Lines>
+    );
+};

@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+import { color, font } from '../constants/theme';
+
+const Digits = styled.Text`
+    font-family: ${font.bold};
+    font-variant: tabular-nums;
+`;
+
+// Space Grotesk Bold's widths in ems, rounded up.
+const emsOf = (text) => {
+    const narrow = text.match(/[\s.,'’]/g)?.length ?? 0;
+    return narrow * 0.31 + (text.length - narrow) * 0.64;
+};
+
+/** A sum or date in tabular digits. Given its `room`, it shrinks to fit: it is never cut off. */
+export const Figure = memo(function Figure({ children, size = 15, room, tone = 'text', ...rest }) {
+    const fontSize = room ? Math.min(size, Math.floor((2 * room) / emsOf(children)) / 2) : size;
+    return (
+        <Digits {...rest} style={{ fontSize, lineHeight: size * 1.3, color: color[tone] }}>
+            {children}
+        </Digits>
+    );
+});

@@ -1,0 +1,57 @@
+import { createContext, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { space } from '../constants/theme';
+import { createFieldScroller } from '../utils/fieldScroller';
+import { Button } from './Button';
+import { ConfirmDialog } from './Dialog';
+import { Footer } from './Footer';
+import { Stack } from './layout';
+import { Problem } from './Problem';
+
+export const FormFields = createContext(null);
+
+const Fields = styled(Stack)`
+    padding: ${space.md}px;
+`;
+
+/** The fields of a useSavingForm over a fixed Save. Both stay clear of the keyboard. */
+export const Form = ({ form, summary, children }) => {
+    const scrollView = useRef(null);
+    const content = useRef(null);
+    const [scroller] = useState(createFieldScroller);
+
+    useEffect(() => scroller.attach(scrollView.current, content.current), [scroller]);
+    useEffect(() => {
+        if (form.refusals > 0) scroller.showFirstInvalid();
+    }, [form.refusals, scroller]);
+
+    return (
+        <FormFields value={scroller}>
+            <ScrollView
+                ref={scrollView}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={50}
+                onScroll={scroller.onScroll}
+                onLayout={scroller.onLayout}
+            >
+                <Fields ref={content} collapsable={false}>
+                    {children}
+                </Fields>
+            </ScrollView>
+            <Footer>
+                {form.saveError ? <Problem>{form.saveError}</Problem> : summary}
+                <Button kind="primary" label="Save" disabled={form.busy} onPress={form.submit} />
+            </Footer>
+            {form.leaving && (
+                <ConfirmDialog
+                    title="Discard your changes?"
+                    message="What you typed has not been saved."
+                    action="Discard"
+                    cancel="Keep editing"
+                    {...form.leaving}
+                />
+            )}
+        </FormFields>
+    );
+};

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+export const NoOpenDebts = ({ allPaid }) => {
+    const navigation = useNavigation();
+    const add = () => navigation.navigate('DebtEditor');
+    return allPaid ? (
+        <Notice icon="trophy-outline" title="You are debt-free" message="Every debt is paid off.">
+            <Button label="Add another debt" onPress={add} />
+        </Notice>
+    ) : (
+        <Notice
+            icon="podium-outline"
+            title="No debts yet"
+            message="Enter each debt once, and see the month in which you will be free of them all."
+        >
+            <Button kind="primary" icon="add" label="Add your first debt" onPress={add} />
+        </Notice>
+    );
+};

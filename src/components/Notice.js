@@ -1,0 +1,24 @@
+import { styled } from 'styled-components/native';
+import { space } from '../constants/theme';
+import { Icon } from './Icon';
+import { Card } from './layout';
+import { Body, Heading } from './text';
+
+const Centred = styled(Card)`
+    align-items: center;
+    padding-vertical: ${space.lg}px;
+`;
+
+const CENTRE = { textAlign: 'center' };
+
+/** Stands in for content that is not there, and says what to do next. */
+export const Notice = ({ icon, title, message, children }) => (
+    <Centred>
+        <Icon name={icon} size={40} />
+        <Heading style={CENTRE}>{title}</Heading>
+        <Body $tone="muted" style={CENTRE}>
+            {message}
+        </Body>
+        {children}
+    </Centred>
+);

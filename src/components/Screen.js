@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+import { color, size, space } from '../constants/theme';
+import { AmbientGlow } from './AmbientGlow';
+import { IconButton } from './Button';
+import { Fill, Row, Stack } from './layout';
+import { Title } from './text';
+
+const Ground = styled(KeyboardAvoidingView)`
+    flex: 1;
+    background-color: ${color.ground};
+`;
+
+export const Column = styled.View`
+    flex: 1;
+    width: 100%;
+    max-width: ${size.content}px;
+    align-self: center;
+`;
+
+const Bar = styled(Row)`
+    min-height: 56px;
+    padding: ${space.xs}px ${space.md}px;
+`;
+
+const Header = memo(function Header({ title, back, actions }) {
+    const navigation = useNavigation();
+    return (
+        <Bar style={back && { paddingLeft: space.xs }}>
+            {back && (
+                <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+            )}
+            <Fill>
+                <Title role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                    {title}
+                </Title>
+            </Fill>
+            {actions}
+        </Bar>
+    );
+});
+
+/** A screen's frame: glow, title bar, and a column that keeps a readable width. */
+export const Screen = ({ children, ...header }) => {
+    const { top, left, right } = useSafeAreaInsets();
+    return (
+        <Ground behavior="padding">
+            <AmbientGlow />
+            <Column style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+                <Header {...header} />
+                {children}
+            </Column>
+        </Ground>
+    );
+};
+
+/** Padding for a scrolling list, so that its end clears the home bar and the floating tabs. */
+export const useListPadding = ({ overTabs = false } = {}) => {
+    const { bottom } = useSafeAreaInsets();
+    const tabs = overTabs ? size.tabBar + space.md : 0;
+    return { paddingHorizontal: space.md, paddingBottom: bottom + tabs + space.lg };
+};
+
+/** Short content that scrolls when it must, by keyboard too. */
+export const Page = ({ overTabs, children }) => (
+    <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useListPadding({ overTabs })}
+    >
+        <Stack>{children}</Stack>
+    </ScrollView>
+);

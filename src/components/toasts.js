@@ -1,0 +1,73 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useSelector } from 'react-redux';
+import { styled } from 'styled-components/native';
+import { BADGES } from '../constants/catalog';
+import { color, space } from '../constants/theme';
+import { selectMotion } from '../store/selectors';
+import { BadgeMedal } from './BadgeMedal';
+import { Icon } from './Icon';
+import { Card, Fill } from './layout';
+import { Eyebrow, Strong } from './text';
+
+const Box = styled(Card)`
+    flex-direction: row;
+    align-items: center;
+    width: 92%;
+    max-width: 420px;
+    border-color: ${color.accent};
+    background-color: ${color.raised};
+`;
+
+// A dismissed toast is only moved off the screen, so its content is taken away here.
+const Banner = ({ isVisible, text1, text2, props }) =>
+    isVisible && (
+        <Box role="alert" testID="toast">
+            {props.badgeIcon ? (
+                <BadgeMedal icon={props.badgeIcon} />
+            ) : (
+                <Icon name="alert-circle" size={24} tone="cost" />
+            )}
+            <Fill>
+                {text2 && <Eyebrow $tone="highlight">{text2}</Eyebrow>}
+                <Strong>{text1}</Strong>
+            </Fill>
+        </Box>
+    );
+
+const CONFIG = { success: (props) => <Banner {...props} /> };
+const AT_ONCE = { type: 'timing', duration: 0 };
+
+export const ToastHost = () => {
+    const { top } = useSafeAreaInsets();
+    const motion = useSelector(selectMotion);
+    return (
+        <Toast
+            config={CONFIG}
+            topOffset={top + 56 + space.xs}
+            visibilityTime={5000}
+            animationConfig={motion ? undefined : AT_ONCE}
+        />
+    );
+};
+
+const show = (toast) => {
+    Toast.show(toast);
+    AccessibilityInfo.announceForAccessibility(
+        [toast.text2, toast.text1].filter(Boolean).join(': '),
+    );
+};
+
+export const showErrorToast = (message) => show({ text1: message });
+
+/** One toast names them all: a second would replace the first before it was read. */
+export const showBadgeToast = (unlocks) => {
+    const badges = unlocks.map(({ badgeId }) => BADGES.get(badgeId));
+    if (badges.length === 0) return;
+    show({
+        text1: badges.map(({ title }) => title).join(', '),
+        text2: badges.length === 1 ? 'Badge unlocked' : `${badges.length} badges unlocked`,
+        props: { badgeIcon: badges[badges.length - 1].icon },
+    });
+};

@@ -1,0 +1,71 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+/**
+ * A formik form whose Save is a stored change. It stays open until the change is stored, and asks
+ * before edits are dropped. `edit(values, name, value)` gives the values after one field changes.
+ */
+export const useSavingForm = ({ initialValues, validationSchema, edit, toChange, onSaved }) => {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const [saveError, setSaveError] = useState(null);
+    const [saved, setSaved] = useState(null);
+    const [heldBack, setHeldBack] = useState(null);
+
+    const save = async (change) => {
+        const result = await dispatch(change);
+        setSaveError(result.error ?? null);
+        // Only the first result counts, so a double tap closes one screen.
+        if (!result.error) setSaved((first) => first ?? result);
+    };
+
+    const formik = useFormik({
+        initialValues,
+        validationSchema,
+        onSubmit: (values) => save(toChange(values)),
+    });
+    const { values, errors, touched, setValues, setFieldTouched, isSubmitting } = formik;
+
+    usePreventRemove(formik.dirty && !saved, ({ data }) => {
+        if (!isSubmitting) setHeldBack(data.action);
+    });
+
+    const finish = useEffectEvent(onSaved);
+    useEffect(() => {
+        if (saved) finish(saved);
+    }, [saved]);
+
+    const onChange = useCallback(
+        (value, name) => {
+            setSaveError(null);
+            setValues((current) => edit(current, name, value));
+        },
+        [edit, setValues],
+    );
+    const onBlur = useCallback((name) => setFieldTouched(name), [setFieldTouched]);
+
+    return {
+        values,
+        onChange,
+        onBlur,
+        save,
+        saveError,
+        submit: formik.submitForm,
+        busy: isSubmitting || saved !== null,
+        /** Counts up each time that Save is turned down for a field's error. */
+        refusals: isSubmitting || formik.isValid ? 0 : formik.submitCount,
+        field: (name) => ({
+            name,
+            value: values[name],
+            error: touched[name] ? errors[name] : undefined,
+            onChange,
+            onBlur,
+        }),
+        leaving: heldBack && {
+            onConfirm: () => navigation.dispatch(heldBack),
+            onCancel: () => setHeldBack(null),
+        },
+    };
+};

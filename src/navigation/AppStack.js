@@ -1,0 +1,33 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import AboutScreen from '../screens/AboutScreen';
+import CurrencyScreen from '../screens/CurrencyScreen';
+import DebtDetailScreen from '../screens/debtDetail/DebtDetailScreen';
+import LedgerScreen from '../screens/debtDetail/LedgerScreen';
+import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
+import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
+import MilestonesScreen from '../screens/MilestonesScreen';
+import TipDetailScreen from '../screens/tips/TipDetailScreen';
+import { Tabs } from './Tabs';
+
+export const Stack = createStackNavigator();
+
+// In a browser, a card scrolls only once it is given the window's height.
+export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export const AppStack = () => (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="DebtEditor" component={DebtEditorScreen} />
+        <Stack.Screen name="DebtDetail" component={DebtDetailScreen} />
+        <Stack.Screen name="Ledger" component={LedgerScreen} />
+        <Stack.Screen
+            name="LogPayment"
+            component={LogPaymentScreen}
+            options={{ presentation: 'transparentModal' }}
+        />
+        <Stack.Screen name="Milestones" component={MilestonesScreen} />
+        <Stack.Screen name="TipDetail" component={TipDetailScreen} />
+        <Stack.Screen name="Currency" component={CurrencyScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+);

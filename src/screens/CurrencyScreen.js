@@ -1,0 +1,41 @@
+import { useSelector } from 'react-redux';
+import { Card } from '../components/layout';
+import { LinkRow } from '../components/LinkRow';
+import { Page, Screen } from '../components/Screen';
+import { Caption } from '../components/text';
+import { CURRENCIES } from '../constants/catalog';
+import { useSave } from '../hooks/useSave';
+import { settingsChanged } from '../store/changes';
+import { selectSettings } from '../store/selectors';
+import { inSentence } from '../utils/wording';
+
+const CurrencyScreen = ({ navigation }) => {
+    const { currencyCode } = useSelector(selectSettings);
+    const save = useSave();
+    const choose = async ({ code, symbol }) => {
+        const change = settingsChanged({ currencyCode: code, currencySymbol: symbol });
+        if (await save(change)) navigation.popTo('Tabs');
+    };
+    return (
+        <Screen title="Currency" back>
+            <Page>
+                <Caption>This changes the symbol. No amount is converted.</Caption>
+                <Card role="radiogroup" aria-label="Currency">
+                    {[...CURRENCIES.values()].map((currency) => (
+                        <LinkRow
+                            key={currency.code}
+                            role="radio"
+                            aria-checked={currency.code === currencyCode}
+                            label={currency.name}
+                            hint={`${currency.code} (${inSentence(currency.symbol)})`}
+                            icon={currency.code === currencyCode ? 'checkmark-circle' : null}
+                            onPress={() => choose(currency)}
+                        />
+                    ))}
+                </Card>
+            </Page>
+        </Screen>
+    );
+};
+
+export default CurrencyScreen;

@@ -1,0 +1,39 @@
+import { replayLedger } from '../../engine';
+import { readApr, readBalance, readDueDay, readPayment, readTerm } from '../../utils/fields';
+
+/** What the ledger gives under the typed original balance and rate. */
+const ledgerBalance = (debt, originalBalance, aprPercent) => {
+    if (!debt || debt.entries.length === 0) return originalBalance;
+    if (!originalBalance || aprPercent === undefined) return debt.balance;
+    const replay = replayLedger({ ...debt, originalBalance, aprPercent }, debt.entries);
+    return replay.refused ? debt.balance : replay.currentBalance;
+};
+
+/** The entry that "Balance as of" dates: a new one, or an opening entry that still stands alone. */
+const balanceEntryFor = (entries, balance, onLedger) => {
+    if (balance && onLedger !== undefined && balance !== onLedger) {
+        return { setBalance: balance, opening: entries.length === 0 };
+    }
+    return entries.length === 1 && entries[0].opening ? entries[0] : null;
+};
+
+/** Whether the current balance is the user's own figure. Left empty, it is the ledger's. */
+export const statesBalance = ({ typed, currentBalance = '' }) =>
+    Boolean(typed.currentBalance) && currentBalance.trim() !== '';
+
+/** The numbers in a draft. One that is missing or mistyped is undefined. */
+export const figuresOf = (draft, { debt }) => {
+    const originalBalance = readBalance(draft.originalBalance).value;
+    const aprPercent = readApr(draft.apr).value;
+    const onLedger = ledgerBalance(debt, originalBalance, aprPercent);
+    const balance = statesBalance(draft) ? readBalance(draft.currentBalance).value : onLedger;
+    return {
+        originalBalance,
+        aprPercent,
+        balance,
+        balanceEntry: balanceEntryFor(debt?.entries ?? [], balance, onLedger),
+        termMonths: readTerm(draft.term).value,
+        payment: readPayment(draft.payment).value,
+        dueDay: readDueDay(draft.dueDay).value,
+    };
+};

@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+import { Figure } from '../../../components/Figure';
+import { Fill, Spread } from '../../../components/layout';
+import { Caption, Strong } from '../../../components/text';
+import { Touchable } from '../../../components/Touchable';
+import { color, radius, space } from '../../../constants/theme';
+
+const Line = styled(Touchable)`
+    flex-direction: row;
+    align-items: flex-start;
+    gap: ${space.sm}px;
+    padding: 6px;
+    border-radius: ${radius.control}px;
+`;
+
+const Swatch = styled.View`
+    min-width: 22px;
+    min-height: 22px;
+    padding-horizontal: 2px;
+    align-items: center;
+    justify-content: center;
+    border-radius: ${radius.pill}px;
+`;
+
+const Key = memo(function Key({ number, swatch }) {
+    return (
+        <Swatch style={{ backgroundColor: swatch }}>
+            <Figure size={11} tone="ground">
+                {String(number)}
+            </Figure>
+        </Swatch>
+    );
+});
+
+/** One debt of the chart: when it is retired, and how it stands in the chosen month. */
+export const LegendRow = memo(function LegendRow(props) {
+    const { id, name, number, swatch, retirement, receives, owes, alone, onAlone } = props;
+    return (
+        <Line
+            testID="legend row"
+            aria-pressed={alone}
+            accessibilityState={{ selected: alone }}
+            accessibilityHint="Shows this debt alone on the chart"
+            style={alone && { backgroundColor: color.raised }}
+            onPress={() => onAlone(alone ? null : id)}
+        >
+            <Key number={number} swatch={swatch} />
+            <Fill>
+                <Spread>
+                    <Strong>{name}</Strong>
+                    <Figure size={14}>{owes}</Figure>
+                </Spread>
+                <Caption $tone="text">{receives}</Caption>
+                <Caption>{retirement}</Caption>
+            </Fill>
+        </Line>
+    );
+});
