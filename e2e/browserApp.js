@@ -1,0 +1,102 @@
+import { test as base, expect } from '@playwright/test';
+import { storedData, TODAY } from '../test/support/storedData';
+
+const CONTROLS = ['button', 'tab', 'radio', 'switch'];
+
+/** The journeys' driver, over the exported web build. */
+export const browserApp = (page) => {
+    // A screen under a sheet or a hidden tab is still in the page, but hidden from screen readers.
+    const live = page.locator(':not([aria-hidden="true"] *):visible');
+    const byId = (id) => page.getByTestId(id).and(live);
+    const field = (label) => page.locator(`input[aria-label="${label}"]`).and(live);
+    const text = (words) => page.getByText(words).and(live);
+    const flat = (texts) =>
+        texts.map((each) =>
+            each
+                .replace(/[\ue000-\uf8ff]/g, '')
+                .replace(/\s+/g, ' ')
+                .trim(),
+        );
+    const textsOf = async (id) =>
+        flat(
+            await byId(id).evaluateAll((elements) =>
+                elements.map((element) => {
+                    const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+                    const parts = [];
+                    while (walker.nextNode()) parts.push(walker.currentNode.data);
+                    return parts.join(' ');
+                }),
+            ),
+        );
+    const control = (name) =>
+        CONTROLS.map((role) => page.getByRole(role, { name, exact: true }))
+            .reduce((any, next) => any.or(next))
+            .last();
+
+    return {
+        byId,
+        field,
+        control,
+        launch: async (data, now = `${TODAY}T12:00:00-05:00`) => {
+            await page.clock.setSystemTime(now);
+            await page.goto('/metadata.json');
+            await page.evaluate(
+                (values) => {
+                    localStorage.clear();
+                    Object.assign(localStorage, values);
+                },
+                data ? storedData(data) : {},
+            );
+            await page.goto('/');
+        },
+        relaunch: () => page.reload(),
+        stores: async (key, data) =>
+            expect(
+                await page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}').data, key),
+            ).toEqual(data),
+        press: (name) => control(name).click(),
+        open: (id, words) => byId(id).filter({ hasText: words }).first().click(),
+        type: (label, value) => field(label).fill(value),
+        pickDate: async (label, day) => {
+            await field(label).fill(day);
+            await field(label).blur();
+        },
+        slideTo: async (units) => {
+            const slider = page.getByRole('slider');
+            await slider.press('Home');
+            for (let step = 0; step < units; step++) await page.keyboard.press('ArrowRight');
+        },
+        touchChart: async (share) => {
+            const { width } = await byId('chart').boundingBox();
+            await byId('chart').click({ position: { x: (width - 2) * share + 1, y: 100 } });
+        },
+        goOffline: () => page.context().setOffline(true),
+        sees: (words) => expect(text(words).first()).toBeVisible(),
+        lacks: (words) => expect(text(words)).toHaveCount(0),
+        holds: (label, value) => expect(field(label)).toHaveValue(value),
+        shows: (id, ...parts) =>
+            expect
+                .poll(() => textsOf(id))
+                .toEqual(parts.map((part) => expect.stringContaining(part))),
+        showsRow: (label) => expect(page.getByLabel(label, { exact: true })).toBeInViewport(),
+        hasRow: (label) => expect(page.getByLabel(label, { exact: true })).toBeAttached(),
+        isChosen: (name) => expect(control(name)).toBeChecked(),
+    };
+};
+
+/** Gives each test an `app`, and fails it on any page error or request to another origin. */
+export const test = base.extend({
+    app: async ({ page, baseURL }, runTest) => {
+        const faults = [];
+        page.on('pageerror', (error) => faults.push(error.message));
+        page.on('request', (request) => {
+            if (!request.url().startsWith(baseURL) && !request.url().startsWith('data:')) {
+                faults.push(`Request to ${request.url()}`);
+            }
+        });
+        await runTest(browserApp(page));
+        expect(faults).toEqual([]);
+    },
+});
+
+export { expect };

@@ -1,0 +1,19 @@
+import { acceptance } from '../test/journeys/acceptance';
+import { editor } from '../test/journeys/editor';
+import { extras } from '../test/journeys/extras';
+import { ledger } from '../test/journeys/ledger';
+import { strategies } from '../test/journeys/strategies';
+import { test } from './browserApp';
+
+for (const [group, journeys] of Object.entries({
+    acceptance,
+    editor,
+    strategies,
+    ledger,
+    extras,
+})) {
+    test.describe(group, () => {
+        for (const [name, journey] of Object.entries(journeys))
+            test(name, ({ app }) => journey(app));
+    });
+}

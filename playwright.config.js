@@ -1,0 +1,33 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+
+const chromiumOnPath = process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, 'chromium'))
+    .find(existsSync);
+
+const ADDRESS = 'http://127.0.0.1:4173';
+
+module.exports = defineConfig({
+    fullyParallel: true,
+    reporter: 'list',
+    timeout: 120000,
+    projects: [
+        { name: 'tests', testDir: 'e2e' },
+        { name: 'bench', testDir: 'bench', timeout: 0 },
+        { name: 'screenshots', testDir: 'scripts' },
+    ],
+    use: {
+        baseURL: ADDRESS,
+        locale: 'en-US',
+        timezoneId: 'America/New_York',
+        viewport: { width: 390, height: 844 },
+        actionTimeout: 15000,
+        launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath },
+    },
+    webServer: {
+        command: 'serve dist --listen tcp://127.0.0.1:4173 --no-clipboard --no-request-logging',
+        env: { NO_UPDATE_CHECK: '1' },
+        url: ADDRESS,
+    },
+});

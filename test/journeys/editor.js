@@ -1,0 +1,112 @@
+import { LOAN } from '../support/storedData';
+import { addDebt, editDebt, fill, LOAN_FIELDS } from './steps';
+
+export const editor = {
+    'a typed payment stays until "Use computed" hands it back': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await fill(app, { ...LOAN_FIELDS, Payment: '100' });
+        await app.sees('This payment never clears the balance');
+        await app.type('Months left', '24');
+        await app.holds('Payment', '100');
+        await app.press('Use computed');
+        await app.holds('Payment', '470.73');
+        await app.type('Current balance', '5000');
+        await app.holds('Payment', '235.37');
+    },
+
+    'bad input names its cause, blocks Save and keeps the form': async (app) => {
+        await app.launch({});
+        await addDebt(app, {
+            'Original balance': '1000',
+            'Current balance': '2000',
+            APR: '1000',
+            'Months left': '12.5',
+            Payment: '888.495',
+            'Due day': '31',
+        });
+        for (const message of [
+            'Enter a name',
+            'This can’t be above the original balance',
+            'This can’t be above 999',
+            'Use a whole number',
+            'This has more than two decimals',
+            'Use 1 to 28',
+        ]) {
+            await app.sees(message);
+        }
+        await app.holds('Payment', '888.495');
+        await app.stores('debts', []);
+        await app.type('APR', '9');
+        await app.lacks('This can’t be above 999');
+    },
+
+    'leaving asks before typed text is dropped': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await app.type('Name', 'Car');
+        await app.press('Back');
+        await app.press('Keep editing');
+        await app.holds('Name', 'Car');
+        await app.press('Back');
+        await app.press('Discard');
+        await app.sees('Add your first debt');
+    },
+
+    'a mortgage in its eighth year starts from its opening balance': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await app.press('Mortgage');
+        await fill(app, {
+            Name: 'Home',
+            'Original balance': '200,000',
+            'Current balance': '150,000',
+            Payment: '1,264.14',
+            'Due day': '1',
+        });
+        await app.pickDate('Start date', '2019-03-01');
+        await app.press('Save');
+        await app.shows('rung', '$150,000.00 25% repaid');
+        await app.open('rung', 'Home');
+        await app.shows('ledger row', 'Jan 1, 2027 $150,000.00 Opening balance');
+        await app.press('Edit');
+        await app.pickDate('Balance as of', '2026-12-01');
+        await app.press('Save');
+        await app.open('rung', 'Home');
+        await app.press('Log payment');
+        await app.pickDate('Date', '2026-11-30');
+        await app.sees('The balance as of Dec 1, 2026 already includes earlier payments');
+        await app.pickDate('Date', '2027-01-01');
+        await app.press('Save');
+        await app.shows('ledger row', 'Principal $436.62 Interest $827.52', 'Dec 1, 2026');
+    },
+
+    'a saved payment follows the instalment only once the terms change': async (app) => {
+        await app.launch({ debts: [{ ...LOAN, payment: 90000, paymentIsManual: false }] });
+        await editDebt(app, 'Loan');
+        await app.type('Name', 'Renamed');
+        await app.holds('Payment', '900.00');
+        await app.type('Months left', '24');
+        await app.holds('Payment', '470.73');
+        await app.type('Months left', '12');
+        await app.holds('Payment', '900.00');
+    },
+
+    'names and notes come back as typed': async (app) => {
+        const name = '🏠 "Mum’s" <b>&amp;</b> ${x} قرض';
+        await app.launch({});
+        await addDebt(app, { ...LOAN_FIELDS, Name: name });
+        await app.open('rung', name);
+        await app.press('Log payment');
+        await app.type('Note', '💸'.repeat(201));
+        await app.press('Save');
+        await app.sees('Use at most 200 characters');
+        await app.type('Note', `שלום <script>'\\ ${name}`);
+        await app.press('Save');
+        await app.shows('ledger row', name);
+        await app.relaunch();
+        await app.open('rung', name);
+        await app.open('ledger row', name);
+        await app.holds('Note', `שלום <script>'\\ ${name}`);
+    },
+};

@@ -1,0 +1,53 @@
+import { LOAN } from '../support/storedData';
+
+export const extras = {
+    'topics narrow the tips, then the search': async (app) => {
+        await app.launch({});
+        await app.press('Tips');
+        await app.type('Search tips', 'biweekley');
+        await app.shows('tip', 'Biweekly payments');
+        await app.press('Lenders');
+        await app.sees('No tips match');
+        await app.type('Search tips', 'hospital  bill ');
+        await app.shows('tip', 'Check a medical bill');
+    },
+
+    'the currency changes the symbol and survives a relaunch': async (app) => {
+        await app.launch({ debts: [LOAN] });
+        await app.press('Settings');
+        await app.press('Currency');
+        await app.press('Euro');
+        await app.sees('EUR (€)');
+        await app.relaunch();
+        await app.shows('Total balance', '€10,000.00');
+    },
+
+    'turning ambient motion off stills the background': async (app) => {
+        await app.launch({});
+        await app.press('Settings');
+        await app.shows('motion', '');
+        await app.press('Ambient motion');
+        await app.shows('motion');
+    },
+
+    'About makes its three statements': async (app) => {
+        await app.launch({});
+        await app.press('Settings');
+        await app.press('About');
+        await app.sees('not financial advice');
+        await app.sees('No data leaves this device');
+        await app.sees('There is no backup');
+    },
+
+    'erasing goes back to the first launch': async (app) => {
+        await app.launch({ debts: [LOAN], settings: { hideCents: true } });
+        await app.press('Settings');
+        await app.press('Erase all data');
+        await app.press('Erase everything');
+        await app.sees('Got it');
+        await app.stores('debts', undefined);
+        await app.relaunch();
+        await app.press('Got it');
+        await app.shows('Total balance', '$0.00');
+    },
+};

@@ -1,0 +1,104 @@
+import { LOAN, storedPayments } from '../support/storedData';
+import { editDebt, logPayment } from './steps';
+
+const openLoan = async (app, more) => {
+    await app.launch({ debts: [LOAN], ...more });
+    await app.open('rung', 'Loan');
+};
+
+export const ledger = {
+    'the schedule lists each month, and its date agrees with minimum-only': async (app) => {
+        await openLoan(app);
+        await app.hasRow(
+            'Month 1, Jan 15, 2027, Payment $888.49, Interest $100.00, Principal $788.49, Balance $9,211.51',
+        );
+        await app.shows('Payoff date', 'Dec 2027');
+        await app.press('Back');
+        await app.press('Strategies');
+        await app.shows('Minimum-only', 'Dec 2027');
+    },
+
+    'a cent over the payoff is refused, and a small payment covers interest only': async (app) => {
+        await openLoan(app);
+        await app.press('Log payment');
+        await app.press('Pay in full');
+        await app.holds('Amount', '10072.28');
+        await app.type('Amount', '10072.29');
+        await app.press('Save');
+        await app.sees('Exceeds payoff amount');
+        await app.type('Amount', '20');
+        await app.sees('This payment covers interest only');
+        await app.pickDate('Date', '2027-01-07');
+        await app.sees('This can’t be in the future');
+    },
+
+    'back-dating, editing and deleting each replay the ledger': async (app) => {
+        await openLoan(app);
+        await logPayment(app, '1000');
+        await app.press('Log payment');
+        await app.type('Amount', '5000');
+        await app.pickDate('Date', '2026-12-15');
+        await app.press('Save');
+        await app.shows('ledger row', 'Principal $963.86 Interest $36.14', 'Interest $0.00');
+        await app.open('ledger row', 'Dec 15');
+        await app.type('Amount', '9500');
+        await app.press('Save');
+        await app.sees('the $1,000.00 payment of Jan 6, 2027 over its payoff amount of $503.61');
+        await app.press('Delete payment');
+        await app.press('Delete');
+        await app.shows('ledger row', 'Principal $927.72 Interest $72.28');
+        await app.shows('Balance', '$9,072.28');
+    },
+
+    'paying the last debt says so, and deleting that payment reopens it': async (app) => {
+        await openLoan(app);
+        await logPayment(app);
+        await app.press('Edit');
+        await app.type('Name', 'Done');
+        await app.press('Save');
+        await app.sees('You are debt-free');
+        await app.press('Strategies');
+        await app.sees('You are debt-free');
+        await app.press('Ladder');
+        await editDebt(app, 'Done');
+        await app.type('APR', '6');
+        await app.press('Save');
+        await app.sees(
+            'the $10,072.28 payment of Jan 6, 2027 over its payoff amount of $10,036.14',
+        );
+        await app.press('Back');
+        await app.press('Discard');
+        await app.open('ledger row', 'Jan 6');
+        await app.press('Delete payment');
+        await app.press('Delete');
+        await app.shows('Balance', '$10,000.00');
+        await app.press('Back');
+        await app.shows('rung', '1 Done');
+        await app.press('Milestones');
+        await app.shows('All debts retired', 'Unlocked');
+    },
+
+    'a statement’s balance is an entry that can be deleted': async (app) => {
+        await openLoan(app);
+        await logPayment(app, '1000');
+        await app.press('Edit');
+        await app.holds('Current balance', '9072.28');
+        await app.type('APR', '6');
+        await app.holds('Current balance', '9036.14');
+        await app.type('Current balance', '9500');
+        await app.press('Save');
+        await app.shows('Total balance', '$9,500.00');
+        await app.shows('Last payment', '$1,000.00 to Loan');
+        await app.open('rung', 'Loan');
+        await app.open('ledger row', 'Balance updated');
+        await app.press('Delete');
+        await app.shows('Balance', '$9,036.14');
+    },
+
+    'a long ledger opens in full, newest first': async (app) => {
+        await openLoan(app, { payments: storedPayments(7, ['Loan']) });
+        await app.shows('ledger row', 'Dec 27', 'Dec 25', 'Dec 23', 'Dec 21', 'Dec 19');
+        await app.press('Show all 7 entries');
+        await app.shows('ledger row', ...[27, 25, 23, 21, 19, 17, 15].map((day) => `Dec ${day}`));
+    },
+};

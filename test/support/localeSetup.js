@@ -1,0 +1,3 @@
+jest.mock('expo-localization', () => ({
+    getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', decimalSeparator: '.' }],
+}));

@@ -1,0 +1,111 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
+import App from '../../App';
+import { localNoon } from '../../src/utils/dates';
+import { storedData, TODAY } from './storedData';
+
+export const disk = AsyncStorage;
+
+export const settle = async () => {
+    // Twice, as a screen closes only once its save has rendered.
+    await act(() => jest.advanceTimersByTimeAsync(50));
+    await act(() => jest.advanceTimersByTimeAsync(700));
+};
+
+export const setWindow = (window) =>
+    Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1, ...window } });
+
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(' '));
+const flatText = (node) =>
+    textIn(node)
+        .replace(/[\ue000-\uf8ff]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim();
+
+export const control = (name) => {
+    const found = screen.queryAllByRole(/button|tab|radio|switch/, { name });
+    if (found.length === 0) throw new Error(`No control is named "${name}"`);
+    return found.at(-1);
+};
+
+const fire = async (element, ...event) => {
+    await act(async () => fireEvent(element, ...event));
+    await settle();
+};
+
+const start = async () => {
+    render(<App />);
+    await settle();
+};
+
+const loosely = (words) => (typeof words === 'string' ? [words, { exact: false }] : [words]);
+
+/** The journeys' driver, over the whole app with only the device's own modules replaced. */
+export const app = {
+    launch: async (data, values = data ? storedData(data) : {}) => {
+        jest.useFakeTimers({ now: localNoon(TODAY) });
+        Object.assign(disk, { values, beforeRead: null, beforeWrite: null });
+        await start();
+    },
+    relaunch: async () => {
+        screen.unmount();
+        await start();
+    },
+    stores: async (key, data) => expect(JSON.parse(disk.values[key] ?? '{}').data).toEqual(data),
+    press: (name) => fire(control(name), 'press'),
+    open: (id, words) =>
+        fire(
+            screen.getAllByTestId(id).find((node) => flatText(node).includes(words)),
+            'press',
+        ),
+    type: (label, text) => fire(screen.getByLabelText(label), 'changeText', text),
+    pickDate: async (label, day) => {
+        await app.press(label);
+        await fire(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, localNoon(day));
+        if (Platform.OS === 'ios') await app.press('Done');
+    },
+    slideTo: (units) =>
+        fire(screen.getByTestId('slider'), 'valueChange', { nativeEvent: { value: units } }),
+    touchChart: (share) =>
+        fire(screen.getByTestId('chart'), 'responderGrant', {
+            nativeEvent: { locationX: 324 * share },
+        }),
+    goOffline: async () => {
+        global.fetch =
+            global.XMLHttpRequest =
+            global.WebSocket =
+                () => {
+                    throw new Error('The network is off');
+                };
+    },
+    sees: async (words) => expect(screen.getAllByText(...loosely(words))[0]).toBeOnTheScreen(),
+    lacks: async (words) =>
+        expect(screen.queryAllByText(...loosely(words)).map(flatText)).toEqual([]),
+    holds: async (label, value) => expect(screen.getByLabelText(label)).toHaveDisplayValue(value),
+    shows: async (id, ...parts) =>
+        expect(screen.queryAllByTestId(id).map(flatText)).toEqual(
+            parts.map((part) => expect.stringContaining(part)),
+        ),
+    /** Jest has no layout, so this scrolls the table as a phone would, until the row is there. */
+    showsRow: async (label) => {
+        const table = screen.getByTestId('table');
+        const layoutMeasurement = { width: 390, height: 844 };
+        const contentSize = { width: 390, height: 1e6 };
+        await fire(table, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+        await fire(table, 'contentSizeChange', contentSize.width, contentSize.height);
+        for (let y = 0; y < 4000 && !screen.queryByLabelText(label); y += 800) {
+            await fire(table, 'scroll', {
+                nativeEvent: { contentOffset: { x: 0, y }, contentSize, layoutMeasurement },
+            });
+        }
+        expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    },
+    hasRow: async (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen(),
+    isChosen: async (name) => expect(control(name)).toBeChecked(),
+};
+
+beforeEach(() => {
+    setWindow();
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+});
