@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,8 +46,10 @@ const Header = memo(function Header({ title, back, actions }) {
 /** A screen's frame: glow, title bar, and a column that keeps a readable width. */
 export const Screen = ({ children, ...header }) => {
     const { top, left, right } = useSafeAreaInsets();
+    // In a browser a hidden screen stays in the page, where the Tab key would still find it.
+    const hidden = !useIsFocused();
     return (
-        <Ground behavior="padding">
+        <Ground behavior="padding" inert={hidden}>
             <AmbientGlow />
             <Column style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
                 <Header {...header} />

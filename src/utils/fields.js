@@ -8,6 +8,7 @@ import { CURRENCY_SIGN, parseNumber, PERCENT_SIGN } from './parseNumber';
 const MAX_NAME = 40;
 const MAX_NOTE = 200;
 const RATE_SCALE = 10_000;
+const WHOLE_NUMBER = 'Use a whole number';
 
 const reader =
     ({ options, missing, tooPrecise, check }) =>
@@ -37,10 +38,14 @@ const amountReader = ({ missing, most, allowZero }) =>
 
 const countReader = (missing, most) =>
     reader({
-        options: { decimals: 0 },
+        options: { decimals: 1 },
         missing,
-        tooPrecise: 'Use a whole number',
-        check: (value) => (value >= 1 && value <= most ? { value } : { error: `Use 1 to ${most}` }),
+        tooPrecise: WHOLE_NUMBER,
+        check: (tenths) => {
+            if (tenths % 10 !== 0) return { error: WHOLE_NUMBER };
+            const value = tenths / 10;
+            return value >= 1 && value <= most ? { value } : { error: `Use 1 to ${most}` };
+        },
     });
 
 export const readBalance = amountReader({ missing: 'Enter the balance', most: MAX_BALANCE });

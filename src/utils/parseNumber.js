@@ -20,8 +20,12 @@ const currencyNames = [...CURRENCIES.values()]
     .map((name) => `${escapeSign(name)}\\.?`);
 const atEitherEnd = (sign) => new RegExp(`^(?:${sign}) ?| ?(?:${sign})$`, 'gi');
 
+// Only a country's letters may lead a symbol, as in CA$. The k of "10k€" is not one.
+const countries = [...CURRENCIES.keys()].map((code) => code.slice(0, 2));
+const symbolWithCountry = `(?:${countries.join('|')}|UK|A|C|S)?[$£¥€](?: ?(?:${countries.join('|')})[A-Z]?)?`;
+
 export const CURRENCY_SIGN = atEitherEnd(
-    ['[A-Z]{0,3}[$£¥€](?: ?[A-Z]{2,3})?', '[\u20a0-\u20cf฿৳￥＄]', ...currencyNames].join('|'),
+    [symbolWithCountry, '[\u20a0-\u20cf฿৳￥＄元円]', '[DNS]kr', ...currencyNames].join('|'),
 );
 export const PERCENT_SIGN = atEitherEnd('[%٪％]');
 

@@ -30,7 +30,8 @@ export const control = (name) => {
 };
 
 const fire = async (element, ...event) => {
-    await act(async () => fireEvent(element, ...event));
+    // The handler's own promise is not awaited: a save may be held up on purpose.
+    await act(async () => void fireEvent(element, ...event));
     await settle();
 };
 
@@ -65,8 +66,7 @@ export const app = {
         await fire(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, localNoon(day));
         if (Platform.OS === 'ios') await app.press('Done');
     },
-    slideTo: (units) =>
-        fire(screen.getByTestId('slider'), 'valueChange', { nativeEvent: { value: units } }),
+    slideTo: (units) => fire(screen.getByTestId('slider'), 'valueChange', units),
     touchChart: (share) =>
         fire(screen.getByTestId('chart'), 'responderGrant', {
             nativeEvent: { locationX: 324 * share },

@@ -3,6 +3,7 @@ import { Fill, Row, Spread } from '../../../components/layout';
 import { Stat } from '../../../components/Stat';
 import { Caption, Strong } from '../../../components/text';
 import { monthTotals } from '../../../engine';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 import { monthNames } from './trailModel';
 
 const CENTRE = { textAlign: 'center' };
@@ -13,8 +14,11 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
         bands.map(({ trail }) => trail),
         month,
     );
+    const { cramped } = useTextRoom();
+    const name = <Strong style={CENTRE}>{monthNames(bands, month).join(' – ')}</Strong>;
     return (
         <>
+            {cramped && name}
             <Row>
                 <IconButton
                     icon="chevron-back"
@@ -23,8 +27,10 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
                     onPress={() => onMonth(month - 1)}
                 />
                 <Fill testID="chart month" aria-live="polite">
-                    <Strong style={CENTRE}>{monthNames(bands, month).join(' – ')}</Strong>
-                    <Caption style={CENTRE}>{`Month ${month} of ${months}`}</Caption>
+                    {!cramped && name}
+                    <Caption style={CENTRE}>
+                        {cramped ? `${month} of ${months}` : `Month ${month} of ${months}`}
+                    </Caption>
                 </Fill>
                 <IconButton
                     icon="chevron-forward"

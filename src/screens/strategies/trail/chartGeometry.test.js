@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { household } from '../../../../test/support/households';
+import { check, extras, portfolios } from '../../../../test/support/properties';
+import { compareStrategies } from '../../../engine';
+import { chartGeometry } from './chartGeometry';
+import { bandsOf } from './trailModel';
+
+const chartOf = (undated, extra, width) => {
+    const debts = undated.map((debt) => ({ firstDue: '2027-01-15', ...debt }));
+    const { active, columns } = compareStrategies(debts, { strategy: 'avalanche', extra });
+    return chartGeometry(bandsOf(debts, active), columns.minimum.trails, width);
+};
+
+const expand = ({ label }) => {
+    const [first, last = first] = label.split('–').map(Number);
+    return Array.from({ length: last - first + 1 }, (_, i) => first + i);
+};
+
+test.each([1, 10, 11, 12, 100])(
+    'with %i debts, markers name each once and never collide',
+    (count) => {
+        for (const width of [254, 324, 574]) {
+            const { markers } = chartOf(household(count, 3), 20000, width);
+            const edges = [0, ...markers.flatMap(({ left, width: w }) => [left, left + w]), width];
+            expect(edges).toEqual([...edges].sort((a, b) => a - b));
+            expect(markers.flatMap(expand)).toEqual(Array.from({ length: count }, (_, i) => i + 1));
+        }
+    },
+);
+
+test('a runaway minimum-only line does not flatten the plan', () => {
+    const { ticks } = chartOf(
+        [{ id: 'payday', balance: 50000, aprPercent: 390, payment: 1000 }],
+        15300,
+        324,
+    );
+    expect(ticks.at(-1).cents).toBeLessThanOrEqual(75000);
+});
+
+test('any debts give a drawable chart', () => {
+    check(
+        fc.property(portfolios, extras, (debts, extra) => {
+            const { areas, minimumLine } = chartOf(debts, extra, 324);
+            expect(areas.map(({ path }) => path).join('') + minimumLine).toMatch(/^[MZ\d., ]+$/);
+        }),
+    );
+});

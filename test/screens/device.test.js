@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
+import * as projection from '../../src/engine/projection';
+import { app, setWindow, settle } from '../support/phoneApp';
+import { A_AND_B, LOAN } from '../support/storedData';
+
+test('today moves on at midnight and on a return to the foreground', async () => {
+    await app.launch({ debts: [{ ...LOAN, dueDay: 6 }] });
+    await app.press('Settings');
+    await app.press('Ambient motion');
+    await app.press('Ladder');
+    await app.open('rung', 'Loan');
+    await app.shows('Next due', 'Jan 6, 2027');
+    await act(() => jest.advanceTimersByTimeAsync(12 * 3600 * 1000));
+    await app.shows('Next due', 'Feb 6, 2027');
+
+    jest.setSystemTime(new Date(2027, 2, 1));
+    const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+    await act(async () => listeners.at(-1)[1]('active'));
+    await settle();
+    await app.shows('Next due', 'Mar 6, 2027');
+});
+
+test('the system’s reduce-motion setting stills everything', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+    await app.launch({ debts: [LOAN] });
+    await app.open('rung', 'Loan');
+    await app.press('Log payment');
+    await app.press('Save');
+    await app.shows('toast', 'First payment');
+    await app.shows('motion');
+});
+
+test('an error is announced', async () => {
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.press('Save');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name');
+});
+
+test('at 200% text the three results stack, each with all its figures', async () => {
+    setWindow({ fontScale: 2 });
+    await app.launch({ debts: A_AND_B });
+    await app.press('Strategies');
+    expect(screen.getByLabelText('Strategy')).not.toHaveStyle({ flexDirection: 'row' });
+    await app.shows('Minimum-only', 'Mar 2029 27 months Interest $330.27');
+});
+
+test('the chart has a text summary', async () => {
+    await app.launch({ debts: A_AND_B, plan: { extraMonthly: 10000 } });
+    await app.press('Strategies');
+    expect(screen.getByTestId('chart')).toHaveAccessibleName(
+        'Chart of 2 debts, from $1,500.00 today. A: Clears Aug 2027. B: Clears Oct 2027.',
+    );
+});
+
+test('a hidden tab projects nothing', async () => {
+    await app.launch({ debts: A_AND_B });
+    await app.press('Strategies');
+    const projectPlan = jest.spyOn(projection, 'projectPlan');
+    await app.type('Monthly extra', '100');
+    expect(projectPlan).toHaveBeenCalledTimes(3);
+    await app.press('Settings');
+    await app.press('Round payments up');
+    expect(projectPlan).toHaveBeenCalledTimes(3);
+    await app.press('Ladder');
+    expect(projectPlan).toHaveBeenCalledTimes(4);
+});
