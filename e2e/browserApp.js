@@ -3,6 +3,18 @@ import { storedData, TODAY } from '../test/support/storedData';
 
 const CONTROLS = ['button', 'tab', 'radio', 'switch'];
 
+/** Runs in the page. Playwright's own clock also replaces timers, which would spoil benchmarks. */
+const startCalendarAt = (shift) => {
+    const RealDate = (window.RealDate ??= Date);
+    const now = () => RealDate.now() + shift;
+    window.Date = class extends RealDate {
+        static now = now;
+        constructor(...parts) {
+            super(...(parts.length > 0 ? parts : [now()]));
+        }
+    };
+};
+
 /** The journeys' driver, over the exported web build. */
 export const browserApp = (page) => {
     // A screen under a sheet or a hidden tab is still in the page, but hidden from screen readers.
@@ -38,7 +50,7 @@ export const browserApp = (page) => {
         field,
         control,
         launch: async (data, now = `${TODAY}T12:00:00-05:00`) => {
-            await page.clock.setSystemTime(now);
+            await page.addInitScript(startCalendarAt, Date.parse(now) - Date.now());
             await page.goto('/metadata.json');
             await page.evaluate(
                 (values) => {
@@ -79,7 +91,11 @@ export const browserApp = (page) => {
                 .poll(() => textsOf(id))
                 .toEqual(parts.map((part) => expect.stringContaining(part))),
         showsRow: (label) => expect(page.getByLabel(label, { exact: true })).toBeInViewport(),
-        hasRow: (label) => expect(page.getByLabel(label, { exact: true })).toBeAttached(),
+        scrollsToRow: async (label) => {
+            await page.getByText('Schedule', { exact: true }).hover();
+            await page.mouse.wheel(0, 400);
+            await expect(page.getByLabel(label, { exact: true })).toBeInViewport();
+        },
         isChosen: (name) => expect(control(name)).toBeChecked(),
     };
 };

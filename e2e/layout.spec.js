@@ -45,6 +45,8 @@ test('dragging on the chart moves the month, and the table jumps there and back'
     await app.press('Strategies');
     await app.press('Minimum-only');
     await app.shows('chart month', 'Month 1 of 360');
+    await page.waitForTimeout(1000);
+    await expect(page.getByRole('group'), 'rows far below the screen').toHaveCount(0);
     await app.byId('chart').hover();
     const { x, y, width } = await app.byId('chart').boundingBox();
     await page.mouse.down();

@@ -3,26 +3,53 @@ import { View, VirtualizedList } from 'react-native';
 import { useListPadding } from './Screen';
 import { TableRow, useTableShape } from './TableRow';
 
-// The end of the header, which may show above a short table's last rows.
-const HEADER_TAIL = 400;
+// Until it is measured, the content is taken to fill the screen, so that no row is drawn for it.
+const UNMEASURED = 4000;
+// The end of the content, which may show above a short table's last rows.
+const CONTENT_TAIL = 400;
 
-const countOf = (table) => table.rowCount;
+const countOf = (table) => 1 + table.rowCount;
 const indexOf = (_, index) => index;
 
 /**
  * A screen's content followed by a long table, of which only the rows near view exist. `table` is
  * `{ columns, rowCount, rowAt }`, and `rowAt(index)` gives a TableRow's props.
+ *
+ * The content is item 0, not a list header: while only a header is in view, VirtualizedList finds
+ * no visible item and goes on to draw every row.
  */
-export const TableList = ({ ref, table, overTabs, onHeaderInView, children }) => {
+export const TableList = ({ ref, table, overTabs, onContentInView, children }) => {
     const list = useRef(null);
-    const [headerHeight, setHeaderHeight] = useState(null);
+    const content = useRef(null);
+    const [contentHeight, setContentHeight] = useState(UNMEASURED);
     const { height } = useTableShape(table.columns.length);
-    const offsetOf = (index) => headerHeight + index * height;
+    const offsetOf = (row) => contentHeight + row * height;
 
     useImperativeHandle(ref, () => {
         const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
-        return { scrollTo, scrollToTop: () => scrollTo(0), showRow: (i) => scrollTo(offsetOf(i)) };
+        return {
+            scrollToTop: () => scrollTo(0),
+            showRow: (row) => scrollTo(offsetOf(row)),
+            showPart: (view) => view.measureLayout(content.current, (_, top) => scrollTo(top)),
+        };
     });
+
+    const layoutOf = (_, index) =>
+        index === 0
+            ? { index, offset: 0, length: contentHeight }
+            : { index, offset: offsetOf(index - 1), length: height };
+
+    // A browser reports a hidden screen's height as 0.
+    const measure = ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || UNMEASURED);
+
+    const renderItem = ({ index }) =>
+        index === 0 ? (
+            <View ref={content} onLayout={measure}>
+                {children}
+            </View>
+        ) : (
+            <TableRow columns={table.columns} {...table.rowAt(index - 1)} />
+        );
 
     return (
         <VirtualizedList
@@ -32,21 +59,18 @@ export const TableList = ({ ref, table, overTabs, onHeaderInView, children }) =>
             getItemCount={countOf}
             getItem={indexOf}
             keyExtractor={String}
-            getItemLayout={(_, index) => ({ index, length: height, offset: offsetOf(index) })}
-            renderItem={({ index }) => <TableRow columns={table.columns} {...table.rowAt(index)} />}
-            initialNumToRender={3}
+            getItemLayout={layoutOf}
+            renderItem={renderItem}
+            // The first items stay mounted, so the content keeps its state far down the table.
+            initialNumToRender={1}
             maxToRenderPerBatch={24}
-            windowSize={3}
+            windowSize={2}
+            removeClippedSubviews={false}
             onScroll={({ nativeEvent }) => {
-                if (nativeEvent.contentOffset.y < headerHeight - HEADER_TAIL) onHeaderInView?.();
+                if (nativeEvent.contentOffset.y < contentHeight - CONTENT_TAIL) onContentInView?.();
             }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={useListPadding({ overTabs })}
-            ListHeaderComponent={
-                <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-                    {children}
-                </View>
-            }
         />
     );
 };

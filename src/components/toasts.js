@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useSelector } from 'react-redux';
+
 import { styled } from 'styled-components/native';
 import { BADGES } from '../constants/catalog';
 import { color, space } from '../constants/theme';
-import { selectMotion } from '../store/selectors';
+
 import { BadgeMedal } from './BadgeMedal';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';
@@ -37,17 +37,18 @@ const Banner = ({ isVisible, text1, text2, props }) =>
     );
 
 const CONFIG = { success: (props) => <Banner {...props} /> };
+// Sliding in would carry the toast over Back, where it could take a tap meant for that.
 const AT_ONCE = { type: 'timing', duration: 0 };
 
 export const ToastHost = () => {
     const { top } = useSafeAreaInsets();
-    const motion = useSelector(selectMotion);
+
     return (
         <Toast
             config={CONFIG}
             topOffset={top + 56 + space.xs}
             visibilityTime={5000}
-            animationConfig={motion ? undefined : AT_ONCE}
+            animationConfig={AT_ONCE}
         />
     );
 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { diskFailure } from '../../test/support/memoryBackend';
 import { check } from '../../test/support/properties';
 import { storedDebt } from '../../test/support/storedData';

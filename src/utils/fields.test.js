@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { amounts, rates } from '../../test/fixtures/typed-input.json';
 import { balances, check } from '../../test/support/properties';
 import currencies from '../constants/currencies.json';

@@ -9,7 +9,7 @@ const openLoan = async (app, more) => {
 export const ledger = {
     'the schedule lists each month, and its date agrees with minimum-only': async (app) => {
         await openLoan(app);
-        await app.hasRow(
+        await app.scrollsToRow(
             'Month 1, Jan 15, 2027, Payment $888.49, Interest $100.00, Principal $788.49, Balance $9,211.51',
         );
         await app.shows('Payoff date', 'Dec 2027');

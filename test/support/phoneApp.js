@@ -94,14 +94,14 @@ export const app = {
         const contentSize = { width: 390, height: 1e6 };
         await fire(table, 'layout', { nativeEvent: { layout: layoutMeasurement } });
         await fire(table, 'contentSizeChange', contentSize.width, contentSize.height);
-        for (let y = 0; y < 4000 && !screen.queryByLabelText(label); y += 800) {
+        for (let y = 0; y < 8000 && !screen.queryByLabelText(label); y += 800) {
             await fire(table, 'scroll', {
                 nativeEvent: { contentOffset: { x: 0, y }, contentSize, layoutMeasurement },
             });
         }
         expect(screen.getByLabelText(label)).toBeOnTheScreen();
     },
-    hasRow: async (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen(),
+    scrollsToRow: (label) => app.showsRow(label),
     isChosen: async (name) => expect(control(name)).toBeChecked(),
 };
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { instalment } from '../../src/engine';
 
 export const check = (property, numRuns = 300) => fc.assert(property, { seed: 20270106, numRuns });

@@ -1,20 +1,18 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { useListPadding } from '../../components/Screen';
 import { TableList } from '../../components/TableList';
-import { Body, Caption, Heading } from '../../components/text';
+import { Caption, Heading } from '../../components/text';
+import { space } from '../../constants/theme';
 import { compareStrategies } from '../../engine';
-import { ExtraField } from './ExtraField';
+import { useTrailing } from '../../hooks/useTrailing';
 import { Goal } from './Goal';
-import { Hero } from './Hero';
+import { Overview } from './Overview';
 import { Rollovers } from './Rollovers';
-import { StrategyColumns } from './StrategyColumns';
-import { ThisMonth } from './ThisMonth';
-import { tradeOff } from './tradeOff';
 import { monthTable } from './trail/monthTable';
 import { Trail } from './trail/Trail';
 import { bandsOf } from './trail/trailModel';
@@ -23,6 +21,13 @@ const Floating = styled.View`
     position: absolute;
     align-self: center;
 `;
+
+const TABLE_TITLE = (
+    <View>
+        <Heading>Month by month</Heading>
+        <Caption>Gold marks a debt that gets more than its own payment.</Caption>
+    </View>
+);
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
 export const Plan = memo(function Plan({
@@ -34,69 +39,55 @@ export const Plan = memo(function Plan({
     freed,
     targetId,
 }) {
-    const { plan, comparison, bands, table } = useMemo(() => {
-        const options = { strategy, extra, freed, targetId };
-        const compared = compareStrategies(debts, options);
-        const retiring = bandsOf(debts, compared.active);
-        return {
-            plan: options,
-            comparison: compared,
-            bands: retiring,
-            table: monthTable(retiring, compared.active.monthsRun, money),
-        };
-    }, [debts, money, strategy, extra, freed, targetId]);
+    const results = useMemo(() => {
+        const plan = { strategy, extra, freed, targetId };
+        return { debts, plan, comparison: compareStrategies(debts, plan) };
+    }, [debts, strategy, extra, freed, targetId]);
+
+    // The chart and the table are further down, so they are drawn after the figures in view.
+    const drawn = useTrailing(results);
+    const bands = useMemo(() => bandsOf(drawn.debts, drawn.comparison.active), [drawn]);
+    const table = useMemo(() => monthTable(bands, money), [bands, money]);
 
     const list = useRef(null);
-    const chartTop = useRef(0);
+    const chart = useRef(null);
     const [jumped, setJumped] = useState(false);
     const { paddingBottom } = useListPadding({ overTabs: true });
     useScrollToTop(list);
+    const showMonth = useCallback(
+        (month) => {
+            list.current.showRow(table.rowOf(month));
+            setJumped(true);
+        },
+        [table],
+    );
 
     return (
         <>
-            <TableList ref={list} table={table} overTabs onHeaderInView={() => setJumped(false)}>
+            <TableList ref={list} table={table} overTabs onContentInView={() => setJumped(false)}>
                 <Stack>
-                    <Hero
-                        comparison={comparison}
-                        target={debts.find(({ id }) => id === targetId)}
-                        money={money}
-                    />
-                    <ExtraField
-                        saveExtra={saveExtra}
-                        money={money}
-                        hint={
-                            freed > 0
-                                ? `Plus ${money(freed)} freed by debts you have paid off.`
-                                : 'On top of your payments. Minimum-only ignores it.'
-                        }
-                    />
-                    <StrategyColumns comparison={comparison} strategy={strategy} money={money} />
-                    <Body testID="trade-off">{tradeOff(comparison, plan, money)}</Body>
-                    <ThisMonth {...{ debts, plan, comparison, money }} />
+                    <Overview {...results} money={money} saveExtra={saveExtra} />
                     <Rollovers money={money} />
                     <Goal debts={debts} freed={freed} money={money} />
-                    <View onLayout={({ nativeEvent }) => (chartTop.current = nativeEvent.layout.y)}>
+                    <View ref={chart} collapsable={false}>
                         <Trail
-                            {...{ debts, bands, comparison, money }}
-                            onShowMonth={(month) => {
-                                list.current.showRow(table.rowOf(month));
-                                setJumped(true);
-                            }}
+                            debts={drawn.debts}
+                            comparison={drawn.comparison}
+                            bands={bands}
+                            money={money}
+                            onShowMonth={showMonth}
                         />
                     </View>
-                    <View>
-                        <Heading>Month by month</Heading>
-                        <Caption>Gold marks a debt that gets more than its own payment.</Caption>
-                    </View>
+                    {TABLE_TITLE}
                 </Stack>
             </TableList>
             {jumped && (
-                <Floating style={{ bottom: paddingBottom - 16 }}>
+                <Floating style={{ bottom: paddingBottom - space.md }}>
                     <Button
                         kind="primary"
                         icon="arrow-up"
                         label="Back to the chart"
-                        onPress={() => list.current.scrollTo(chartTop.current)}
+                        onPress={() => list.current.showPart(chart.current)}
                     />
                 </Floating>
             )}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Card, CARD_INSET } from '../../../components/layout';
@@ -22,7 +22,8 @@ const summaryOf = (bands, money) => {
     return `Chart of ${counted(bands.length, 'debt')}, from ${money(total)} today. ${ends.join(' ')}`;
 };
 
-export const Trail = ({ debts, bands, comparison: { active, columns }, money, onShowMonth }) => {
+export const Trail = memo(function Trail({ debts, bands, comparison, money, onShowMonth }) {
+    const { active, columns } = comparison;
     const width = useTextRoom().width - CARD_INSET;
     const [picked, setPicked] = useState(1);
     const [view, setView] = useState(null);
@@ -95,4 +96,4 @@ export const Trail = ({ debts, bands, comparison: { active, columns }, money, on
             <Button label={`Show month ${month} in the table`} onPress={() => onShowMonth(month)} />
         </Card>
     );
-};
+});

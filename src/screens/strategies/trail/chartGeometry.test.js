@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { household } from '../../../../test/support/households';
 import { check, extras, portfolios } from '../../../../test/support/properties';
 import { compareStrategies } from '../../../engine';

@@ -4,7 +4,8 @@ import { formatDay } from '../../../utils/dates';
 const COLUMNS = ['Receives', 'Still owes'];
 
 /** The trail for a TableList: under each month's heading, a row for every debt still open. */
-export const monthTable = (bands, months, money) => {
+export const monthTable = (bands, money) => {
+    const months = Math.max(...bands.map(({ trail }) => trailMonths(trail)));
     // Bands are in the order they end, so those open in a month are the list's tail.
     const sections = [];
     let rowCount = 0;
