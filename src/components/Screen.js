@@ -4,10 +4,11 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { color, size, space } from '../constants/theme';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { AmbientGlow } from './AmbientGlow';
 import { IconButton } from './Button';
 import { Fill, Row, Stack } from './layout';
-import { Title } from './text';
+import { Subtitle, Title } from './text';
 
 const Ground = styled(KeyboardAvoidingView)`
     flex: 1;
@@ -22,21 +23,23 @@ export const Column = styled.View`
 `;
 
 const Bar = styled(Row)`
+    gap: ${space.xs}px;
     min-height: 56px;
     padding: ${space.xs}px ${space.md}px;
 `;
 
 const Header = memo(function Header({ title, back, actions }) {
     const navigation = useNavigation();
+    const Name = useTextRoom().cramped ? Subtitle : Title;
     return (
         <Bar style={back && { paddingLeft: space.xs }}>
             {back && (
                 <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
             )}
             <Fill>
-                <Title role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                <Name role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                     {title}
-                </Title>
+                </Name>
             </Fill>
             {actions}
         </Bar>

@@ -1,9 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { space } from '../constants/theme';
 import { useTextRoom } from '../hooks/useTextRoom';
 import { Figure } from './Figure';
-import { CARD_INSET } from './layout';
+import { CARD_INSET, Spread } from './layout';
 import { Eyebrow } from './text';
+
+export const Stats = styled(Spread)`
+    row-gap: ${space.sm}px;
+`;
 
 /** Small capitals over a figure, in a card. `hero` makes it the screen's main one. */
 export const Stat = memo(function Stat({ label, value, tone, hero }) {

@@ -1,11 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-
 import { styled } from 'styled-components/native';
 import { BADGES } from '../constants/catalog';
 import { color, space } from '../constants/theme';
-
 import { BadgeMedal } from './BadgeMedal';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';

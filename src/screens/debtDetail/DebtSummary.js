@@ -1,8 +1,8 @@
 import { ProgressBar } from '../../components/bars';
 import { Icon } from '../../components/Icon';
-import { Card, Lines, Row, Spread } from '../../components/layout';
+import { Card, Lines, Row } from '../../components/layout';
 import { Problem } from '../../components/Problem';
-import { Stat } from '../../components/Stat';
+import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
 import { DEBT_TYPES } from '../../constants/catalog';
 import { NEVER_CLEARS } from '../../constants/statements';
@@ -26,10 +26,10 @@ export const DebtSummary = ({ debt, money }) => {
                 </Row>
             </Lines>
             {isActive(debt) ? (
-                <Spread>
+                <Stats>
                     <Stat label="Each month" value={money(debt.payment)} />
                     <Stat label="Next due" value={formatDay(debt.firstDue)} />
-                </Spread>
+                </Stats>
             ) : (
                 <Stat label="Paid off" value={formatDay(debt.paidOffAt)} tone="gain" />
             )}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Card, Spread } from '../../components/layout';
-import { Stat } from '../../components/Stat';
+import { Card } from '../../components/layout';
+import { Stat, Stats } from '../../components/Stat';
 import { Caption, Heading } from '../../components/text';
 import { TextField } from '../../components/TextField';
 import { MAX_EXTRA, projectDebt, savings, UNIT } from '../../engine';
@@ -47,7 +47,7 @@ export const WhatIf = ({ debt, money, onExtra }) => {
                 valueText={money(extra)}
                 onChange={(units) => type(extraText(units * UNIT))}
             />
-            <Spread style={{ rowGap: 8 }}>
+            <Stats>
                 <Stat
                     label="Payoff date"
                     value={payoffLabel(projection)}
@@ -58,7 +58,7 @@ export const WhatIf = ({ debt, money, onExtra }) => {
                 {!saved && projection.date && (
                     <Stat label="Total interest" value={money(projection.totalInterest)} />
                 )}
-            </Spread>
+            </Stats>
             {isTarget && planExtra === extra ? (
                 <Caption role="status" $tone="gain">
                     {`Your plan sends its extra of ${money(extra)} to this debt first.`}

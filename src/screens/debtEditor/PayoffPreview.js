@@ -1,13 +1,13 @@
-import { Card, Spread } from '../../components/layout';
+import { Card } from '../../components/layout';
 import { Problem } from '../../components/Problem';
-import { Stat } from '../../components/Stat';
+import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
 import { NEVER_CLEARS } from '../../constants/statements';
 import { payoffLabel } from '../../utils/wording';
 
 export const PayoffPreview = ({ preview, typedPayment, money }) => (
     <Card>
-        <Spread style={{ rowGap: 8 }}>
+        <Stats>
             <Stat
                 label="Payoff date"
                 value={payoffLabel(preview)}
@@ -15,7 +15,7 @@ export const PayoffPreview = ({ preview, typedPayment, money }) => (
             />
             {preview.date && <Stat label="Total interest" value={money(preview.totalInterest)} />}
             {preview.date && <Stat label="Final payment" value={money(preview.lastPayment)} />}
-        </Spread>
+        </Stats>
         {preview.neverClears && <Problem>{NEVER_CLEARS}</Problem>}
         {preview.payment !== typedPayment && (
             <Caption>{`Planned at ${money(preview.payment)}, as rounding up is on.`}</Caption>

@@ -1,6 +1,6 @@
 import { SplitBar } from '../../components/bars';
-import { Card, Divider, Lines, Spread } from '../../components/layout';
-import { Stat } from '../../components/Stat';
+import { Card, Divider, Lines } from '../../components/layout';
+import { Stat, Stats } from '../../components/Stat';
 import { Caption, Eyebrow } from '../../components/text';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectLastPayment, selectTotals } from '../../store/selectors';
@@ -13,7 +13,7 @@ export const LadderSummary = ({ projection, money }) => {
     return (
         <Card>
             <Stat hero label="Total balance" value={money(balance)} />
-            <Spread>
+            <Stats>
                 <Stat label="Due this month" value={money(due)} />
                 {balance > 0 && (
                     <Stat
@@ -22,7 +22,7 @@ export const LadderSummary = ({ projection, money }) => {
                         tone={projection.date ? 'gain' : 'cost'}
                     />
                 )}
-            </Spread>
+            </Stats>
             {last && (
                 <>
                     <Divider />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ProgressBar } from '../../components/bars';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
-import { Card, CARD_INSET, Fill, Row, Spread, Wrap } from '../../components/layout';
+import { Card, CARD_INSET, Row, Spread, Wrap } from '../../components/layout';
 import { Problem } from '../../components/Problem';
 import { Caption, Eyebrow, Strong } from '../../components/text';
 import { Touchable } from '../../components/Touchable';
@@ -23,9 +24,11 @@ const Step = styled(Card)`
     padding-vertical: 12px;
 `;
 
+const RANK = 32;
+
 const Rank = styled.View`
-    min-width: 32px;
-    min-height: 32px;
+    min-width: ${RANK}px;
+    min-height: ${RANK}px;
     align-items: center;
     justify-content: center;
     border-radius: ${radius.pill}px;
@@ -40,15 +43,10 @@ const LOOKS = {
 /** One debt on the Ladder. A paid-off debt has no rank or payoff. */
 export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, money }) {
     const navigation = useNavigation();
-    const { room, cramped } = useTextRoom();
+    const { room } = useTextRoom();
     const look = LOOKS[payoff ? (isTarget ? 'target' : 'waiting') : 'paidOff'];
     const percent = percentRepaid(debt);
     const badges = unlocks.filter(({ debtId }) => debtId === debt.id);
-    const balance = (
-        <Figure size={17} room={cramped ? room - CARD_INSET : room * 0.42} tone={look.text}>
-            {money(debt.balance)}
-        </Figure>
-    );
     return (
         <Touchable
             testID="rung"
@@ -66,20 +64,27 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, 
                             <Icon name="checkmark" size={18} tone={look.rank} />
                         )}
                     </Rank>
-                    <Fill>
-                        <Strong $tone={look.text}>{debt.name}</Strong>
-                        <Row>
-                            <Icon
-                                name={DEBT_TYPES.get(debt.type).icon}
-                                size={14}
-                                tone={look.mark}
-                            />
-                            <Caption>{formatApr(debt.aprPercent)}</Caption>
-                        </Row>
-                    </Fill>
-                    {!cramped && balance}
+                    <Spread style={{ flex: 1 }}>
+                        <View style={{ flexShrink: 1 }}>
+                            <Strong $tone={look.text}>{debt.name}</Strong>
+                            <Row>
+                                <Icon
+                                    name={DEBT_TYPES.get(debt.type).icon}
+                                    size={14}
+                                    tone={look.mark}
+                                />
+                                <Caption>{formatApr(debt.aprPercent)}</Caption>
+                            </Row>
+                        </View>
+                        <Figure
+                            size={17}
+                            room={room - CARD_INSET - RANK - space.sm}
+                            tone={look.text}
+                        >
+                            {money(debt.balance)}
+                        </Figure>
+                    </Spread>
                 </Row>
-                {cramped && balance}
                 {payoff && <ProgressBar percent={percent} />}
                 <Spread>
                     <Caption>{`${percent}% repaid`}</Caption>

@@ -95,7 +95,7 @@ export const StrategyColumns = ({ comparison: { columns, cheapest }, strategy: c
                             months={result.months}
                             interest={result.months && money(result.totalInterest)}
                             cheapest={cheapest.includes(strategy)}
-                            room={room / (cramped ? 1 : 3) - space.sm}
+                            room={room / (cramped ? 1 : 3) - 6}
                         />
                     </View>
                 );

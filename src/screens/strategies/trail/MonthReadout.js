@@ -1,6 +1,6 @@
 import { IconButton } from '../../../components/Button';
-import { Fill, Row, Spread } from '../../../components/layout';
-import { Stat } from '../../../components/Stat';
+import { Fill, Row } from '../../../components/layout';
+import { Stat, Stats } from '../../../components/Stat';
 import { Caption, Strong } from '../../../components/text';
 import { monthTotals } from '../../../engine';
 import { useTextRoom } from '../../../hooks/useTextRoom';
@@ -39,10 +39,10 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
                     onPress={() => onMonth(month + 1)}
                 />
             </Row>
-            <Spread>
+            <Stats>
                 <Stat label="Paid that month" value={money(paid)} />
                 <Stat label="Still owed" value={money(balance)} />
-            </Spread>
+            </Stats>
         </>
     );
 };

@@ -78,7 +78,7 @@ export const Trail = memo(function Trail({ debts, bands, comparison, money, onSh
                 {...labels}
                 onMonth={setPicked}
             />
-            {showMinimum && <Caption $tone="cost">Dashed line: the same on minimum-only.</Caption>}
+            {showMinimum && <Caption $tone="cost">Dashed: owed under minimum-only</Caption>}
             <MonthReadout
                 bands={shown}
                 month={month}

@@ -60,6 +60,7 @@ const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, 
             )}
             <Path
                 d={markers.map(leader).join('')}
+                fill="none"
                 stroke={color.text}
                 strokeOpacity={0.4}
                 strokeDasharray="2 3"

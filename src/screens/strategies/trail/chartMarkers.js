@@ -1,39 +1,39 @@
 const DISC = 20;
 const GAP = 3;
+// Wide enough for the longest label, "99–100".
+const SLOT = 56;
 
-const markerOf = (first, last, x, chartWidth) => {
+const markerOf = (first, last, x) => {
     const single = first === last;
     const label = single ? `${first.number}` : `${first.number}–${last.number}`;
     const width = single ? DISC : 10 + 7 * label.length;
-    const at = x(last.clearedIn);
-    const left = Math.min(chartWidth - width, at - width / 2);
-    return { first, label, width, at, left, color: single ? first.color : null };
+    return { label, width, at: x(last.clearedIn), color: single ? first.color : null };
 };
-
-const rightEdge = ({ left, width }) => left + width + GAP;
 
 /** Each marker moves aside just enough to clear its neighbour and the chart's edge. */
 const spreadOut = (retired, x, chartWidth) => {
     let taken = 0;
     return retired.map((band, i) => {
-        const marker = markerOf(band, band, x, chartWidth);
+        const marker = markerOf(band, band, x);
         const roomForRest = chartWidth + GAP - (retired.length - i) * (DISC + GAP);
-        marker.left = Math.min(Math.max(marker.left, taken), roomForRest);
-        taken = rightEdge(marker);
-        return marker;
+        const left = Math.min(Math.max(marker.at - DISC / 2, taken), roomForRest);
+        taken = left + DISC + GAP;
+        return { ...marker, left };
     });
 };
 
-/** Markers that would touch become one, such as "3–5". */
-const merged = (retired, x, chartWidth) => {
+/** The width is cut into slots, and the debts retired within one share a marker, such as "3–5". */
+const grouped = (retired, x, chartWidth) => {
+    const slot = chartWidth / Math.floor(chartWidth / SLOT);
+    const slotOf = (band) => band && Math.floor(x(band.clearedIn) / slot);
     const markers = [];
-    for (const band of retired) {
-        let marker = markerOf(band, band, x, chartWidth);
-        while (markers.length > 0 && rightEdge(markers.at(-1)) > marker.left) {
-            marker = markerOf(markers.pop().first, band, x, chartWidth);
-        }
-        markers.push(marker);
-    }
+    let first = 0;
+    retired.forEach((band, i) => {
+        if (slotOf(retired[i + 1]) === slotOf(band)) return;
+        const marker = markerOf(retired[first], band, x);
+        markers.push({ ...marker, left: (slotOf(band) + 0.5) * slot - marker.width / 2 });
+        first = i + 1;
+    });
     return markers;
 };
 
@@ -41,5 +41,5 @@ const merged = (retired, x, chartWidth) => {
 export const markersOf = (bands, x, chartWidth) => {
     const retired = bands.filter(({ clearedIn }) => clearedIn !== null);
     const allFit = retired.length * (DISC + GAP) <= chartWidth;
-    return (allFit ? spreadOut : merged)(retired, x, chartWidth);
+    return (allFit ? spreadOut : grouped)(retired, x, chartWidth);
 };

@@ -20,7 +20,7 @@ export const bandsOf = (debts, { trails, payoffs, clearedIn }) =>
 /** The debt that dwarfs the others, as a mortgage does, if there is one. */
 export const dwarfingDebt = (debts) => {
     const total = sumOf(debts, 'balance');
-    return debts.length > 1 ? debts.find(({ balance }) => balance > 0.6 * total) : undefined;
+    return debts.length > 2 ? debts.find(({ balance }) => balance > total / 2) : undefined;
 };
 
 /** Month k holds each debt's k-th payment, and those can fall in two calendar months. */
