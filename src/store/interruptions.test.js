@@ -83,7 +83,8 @@ const disksDuring = async (values, change, breakage) => {
 };
 
 test('a stop or failure at any write leaves the figures from before or after the change', async () => {
-    jest.useFakeTimers();
+    // A retry must unlock its badges at the same moment.
+    jest.spyOn(Date.prototype, 'toISOString').mockReturnValue('2027-01-06T12:00:00.000Z');
     const faults = [];
     let interruptions = 0;
     const expectOneOf = (actual, allowed, what) => allowed.includes(actual) || faults.push(what);

@@ -106,3 +106,21 @@ describe.each([
         },
     );
 });
+
+test.each([
+    [{ balance: 700000, aprPercent: 24, termMonths: 36, payment: 27463 }, '2027-01-18', 3344],
+    [{ balance: 30000000, aprPercent: 6.5, termMonths: 360, payment: 189620 }, '2027-01-15', 21444],
+    [
+        { balance: 30000000, aprPercent: 6.5, termMonths: 360, payment: 189620 },
+        '2027-01-18',
+        133429,
+    ],
+])(
+    'extra days of interest that outgrow the allowance add a last one: %j on %s',
+    async (terms, date, last) => {
+        const app = await launch({ debts: [{ id: 'Loan', ...terms }] });
+        await app.dispatch(pay('Loan', terms.payment, date));
+        const { months, schedule } = projectDebt(app.select(selectDebt, 'Loan'));
+        expect([months, schedule.paid.at(-1)]).toEqual([terms.termMonths, last]);
+    },
+);
