@@ -6,6 +6,7 @@ const transformed = [
     'immer',
     'react-redux',
     '@reduxjs',
+    'uuid',
 ];
 
 const phone = (platform) => ({

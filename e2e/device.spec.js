@@ -75,6 +75,13 @@ test('the system’s reduce-motion setting stills the background', async ({ app,
     await app.shows('motion');
 });
 
+test('a debt can be added where the browser withholds randomUUID', async ({ app, page }) => {
+    await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+    await app.launch({});
+    await addDebt(app, LOAN_FIELDS);
+    await app.shows('rung', 'Loan');
+});
+
 test('two browser tabs keep each other’s debts', async ({ app, context }) => {
     await app.launch({});
     const otherPage = await context.newPage();

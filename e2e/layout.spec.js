@@ -61,6 +61,14 @@ test('dragging on the chart moves the month, and the table jumps there and back'
     await app.lacks('Back to the chart');
 });
 
+test('no line on the chart is filled in over the balances', async ({ app }) => {
+    await app.launch(FAMILY);
+    await app.press('Strategies');
+    const lines = app.byId('chart').locator('path[stroke]');
+    await expect(lines).toHaveCount(2);
+    for (const line of await lines.all()) await expect(line).toHaveCSS('fill', 'none');
+});
+
 test('the slider updates while it is dragged, and follows the typed amount', async ({
     app,
     page,

@@ -9,14 +9,12 @@ const Centred = styled(Card)`
     padding-vertical: ${space.lg}px;
 `;
 
-const CENTRE = { textAlign: 'center' };
-
 /** Stands in for content that is not there, and says what to do next. */
 export const Notice = ({ icon, title, message, children }) => (
     <Centred>
         <Icon name={icon} size={40} />
-        <Heading style={CENTRE}>{title}</Heading>
-        <Body $tone="muted" style={CENTRE}>
+        <Heading $centred>{title}</Heading>
+        <Body $tone="muted" $centred>
             {message}
         </Body>
         {children}

@@ -15,7 +15,7 @@ const Ground = styled(KeyboardAvoidingView)`
     background-color: ${color.ground};
 `;
 
-export const Column = styled.View`
+const Column = styled.View`
     flex: 1;
     width: 100%;
     max-width: ${size.content}px;

@@ -7,6 +7,7 @@ const type = (family, size, lineHeight, tone, more = '') => styled.Text`
     line-height: ${lineHeight}px;
     color: ${({ $tone = tone }) => color[$tone]};
     flex-shrink: 1;
+    ${({ $centred }) => ($centred ? 'text-align: center;' : '')}
     ${more}
 `;
 

@@ -36,6 +36,6 @@ export const font = {
     bold: 'SpaceGrotesk_700Bold',
 };
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const space = { xs: 4, sm: 8, md: 16, lg: 24 };
 export const radius = { control: 12, card: 20, sheet: 24, pill: 999 };
 export const size = { touch: 44, tabBar: 64, content: 640 };

@@ -32,8 +32,10 @@ export const lastDueBefore = (day, dueDay) => dayIn(nextDueMonth(day, dueDay) - 
 
 /** A due day within two weeks of the start, or of a full payment, is taken as already met. */
 export const firstDueDate = ({ dueDay, startDate, payment }, entries, today) => {
+    // Raising the payment later does not make a month that was paid in full due again.
+    const isFull = ({ amount, contractual }) => amount >= payment || amount >= contractual;
     const settledOn = entries.reduce(
-        (latest, entry) => (entry.amount >= payment ? laterOf(latest, entry.date) : latest),
+        (latest, entry) => (isFull(entry) ? laterOf(latest, entry.date) : latest),
         startDate,
     );
     let month = nextDueMonth(laterOf(today, settledOn), dueDay);
@@ -49,7 +51,10 @@ export const paymentDate = (firstDue, nth) =>
 export const paymentsBy = (firstDue, month) => month - monthOf(firstDue) + 1;
 
 /** The term ends in a fixed month, however early or late each payment is logged. */
-export const monthsLeft = ({ termMonths, termStartsOn }, firstDue) => {
-    const left = paymentsBy(firstDue, monthOf(termStartsOn) + termMonths - 1);
-    return Math.min(MAX_TERM, Math.max(1, left));
-};
+const termPaymentsLeft = ({ termMonths, termStartsOn }, firstDue) =>
+    paymentsBy(firstDue, monthOf(termStartsOn) + termMonths - 1);
+
+export const monthsLeft = (debt, firstDue) =>
+    Math.min(MAX_TERM, Math.max(1, termPaymentsLeft(debt, firstDue)));
+
+export const termHasEnded = (debt, firstDue) => termPaymentsLeft(debt, firstDue) < 1;

@@ -18,7 +18,12 @@ export const AppStack = () => (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="DebtEditor" component={DebtEditorScreen} />
-        <Stack.Screen name="DebtDetail" component={DebtDetailScreen} />
+        <Stack.Screen
+            name="DebtDetail"
+            component={DebtDetailScreen}
+            // The usual 50 pt for iOS's swipe back would reach over the slider's thumb.
+            options={{ gestureResponseDistance: 20 }}
+        />
         <Stack.Screen name="Ledger" component={LedgerScreen} />
         <Stack.Screen
             name="LogPayment"

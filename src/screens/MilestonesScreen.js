@@ -17,8 +17,6 @@ const Tile = styled(Card)`
     gap: ${space.xs}px;
 `;
 
-const CENTRE = { textAlign: 'center' };
-
 const MilestonesScreen = () => {
     const unlocks = useSelector(selectUnlocks);
     const { cramped } = useTextRoom();
@@ -37,8 +35,8 @@ const MilestonesScreen = () => {
                                 style={{ flexBasis: cramped ? '100%' : '40%' }}
                             >
                                 <BadgeMedal icon={icon} locked={!unlock} />
-                                <Strong style={CENTRE}>{title}</Strong>
-                                <Caption style={CENTRE} $tone={unlock ? 'gain' : 'muted'}>
+                                <Strong $centred>{title}</Strong>
+                                <Caption $centred $tone={unlock ? 'gain' : 'muted'}>
                                     {unlock
                                         ? `Unlocked ${formatDay(localDay(new Date(unlock.unlockedAt)))}`
                                         : `Locked. ${hint}.`}

@@ -3,7 +3,7 @@ import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
 
 // The stored format. Plain predicates check it: yup is too slow for 5,000 entries at launch.
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 /** Stored data that must be neither used nor overwritten. `kind` is 'damaged' or 'newer'. */
 export class UnreadableData extends Error {
@@ -27,7 +27,7 @@ const shape = (fields) => {
 };
 
 const entry = { id: text, debtId: text, date: isDay };
-const payment = shape({ ...entry, amount: cents, note: orNull(text) });
+const payment = shape({ ...entry, amount: cents, contractual: cents, note: orNull(text) });
 const balanceEntry = shape({
     ...entry,
     setBalance: cents,

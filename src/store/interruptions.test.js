@@ -31,7 +31,14 @@ const debtChange = (id, n, entryId) =>
     });
 
 const pay = (debt, id, n, amount = 100 + n) =>
-    paymentSaved({ id, debtId: debt.id, date: `2026-12-${20 + (n % 10)}`, amount, note: null });
+    paymentSaved({
+        id,
+        debtId: debt.id,
+        date: `2026-12-${20 + (n % 10)}`,
+        amount,
+        contractual: 5000,
+        note: null,
+    });
 
 const STEPS = {
     add: ({ id, n }) => debtChange(id, n, `${id}-entry`),

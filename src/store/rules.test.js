@@ -19,7 +19,14 @@ import { selectDebt, selectFreed, selectLastPayment, selectTargetId } from './se
 import { sessionChanged } from './session';
 
 const pay = (debtId, amount, date = '2026-12-15') =>
-    paymentSaved({ id: `${debtId} ${date} ${amount}`, debtId, date, amount, note: null });
+    paymentSaved({
+        id: `${debtId} ${date} ${amount}`,
+        debtId,
+        date,
+        amount,
+        contractual: amount,
+        note: null,
+    });
 const launch = (data) => launchStore(storedData(data));
 const badgesOf = ({ unlocked }) => unlocked.map(({ badgeId }) => badgeId);
 

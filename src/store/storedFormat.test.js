@@ -7,7 +7,14 @@ import { debtDeleted, debtSaved, paymentSaved, settingsChanged } from './changes
 import { selectDebts, selectFreed, selectStatus } from './selectors';
 import { eraseRequested } from './session';
 
-const payment = { id: 'new', debtId: 'Loan', date: '2027-01-02', amount: 100, note: null };
+const payment = {
+    id: 'new',
+    debtId: 'Loan',
+    date: '2027-01-02',
+    amount: 100,
+    contractual: 88849,
+    note: null,
+};
 
 test('format 1 opens whole', async () => {
     const values = Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)]);
@@ -76,7 +83,7 @@ describe('at a limit', () => {
         const note = '💸'.repeat(200);
         const bytes = (payments) => new TextEncoder().encode(encode(payments)).length;
         const payments = storedPayments(2200, ['Loan'], { note });
-        while (bytes(payments) > 1_899_000) payments.pop();
+        while (bytes(payments) > 1_898_900) payments.pop();
         const app = await launchStore(storedData({ debts: [LOAN], payments }));
         for (const id of ['a', 'b']) await app.dispatch(paymentSaved({ ...payment, id, note }));
         expect(app.data().payments.length).toBeGreaterThan(payments.length);

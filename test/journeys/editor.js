@@ -1,5 +1,5 @@
-import { LOAN } from '../support/storedData';
-import { addDebt, editDebt, fill, LOAN_FIELDS } from './steps';
+import { A_AND_B, LOAN } from '../support/storedData';
+import { addDebt, editDebt, fill, LOAN_FIELDS, logPayment } from './steps';
 
 export const editor = {
     'a typed payment stays until "Use computed" hands it back': async (app) => {
@@ -90,6 +90,56 @@ export const editor = {
         await app.holds('Payment', '470.73');
         await app.type('Months left', '12');
         await app.holds('Payment', '900.00');
+    },
+
+    'raising the payment does not make a paid month due again': async (app) => {
+        await app.launch({ debts: [LOAN] });
+        await app.open('rung', 'Loan');
+        await logPayment(app, '888.49');
+        await app.press('Edit');
+        await app.type('Payment', '900');
+        await app.press('Save');
+        await app.open('rung', 'Loan');
+        await app.shows('Next due', 'Feb 15, 2027');
+        await app.shows('Payoff date', 'Dec 2027');
+    },
+
+    'correcting a paid-off debt’s rate keeps its payment': async (app) => {
+        await app.launch({ debts: [{ ...LOAN, paymentIsManual: false }, A_AND_B[0]] });
+        await app.open('rung', '$10,000.00');
+        await logPayment(app);
+        await app.press('Edit');
+        await app.type('APR', '12.5');
+        await app.holds('Current balance', '3.01');
+        await app.holds('Payment', '888.49');
+    },
+
+    'a term that has run out does not turn the whole balance into the payment': async (app) => {
+        await app.launch({
+            debts: [{ ...LOAN, paymentIsManual: false, termStartsOn: '2025-01-15' }],
+        });
+        await editDebt(app, 'Loan');
+        await app.holds('Months left', '1');
+        await app.type('Current balance', '4200');
+        await app.holds('Payment', '888.49');
+        await app.type('Months left', '12');
+        await app.holds('Payment', '373.16');
+    },
+
+    'a mistyped opening balance is corrected in place': async (app) => {
+        const opening = {
+            id: 'opening',
+            debtId: 'Loan',
+            date: '2026-12-15',
+            setBalance: 90000,
+            opening: true,
+        };
+        await app.launch({ debts: [{ ...LOAN, startDate: '2025-01-15' }], payments: [opening] });
+        await editDebt(app, 'Loan');
+        await app.type('Current balance', '9000');
+        await app.press('Save');
+        await app.shows('Total balance', '$9,000.00');
+        await app.stores('payments', [{ ...opening, setBalance: 900000 }]);
     },
 
     'names and notes come back as typed': async (app) => {

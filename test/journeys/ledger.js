@@ -95,6 +95,23 @@ export const ledger = {
         await app.shows('Balance', '$9,036.14');
     },
 
+    'a payment dated before a stated balance is not offered in full': async (app) => {
+        const stated = {
+            id: 'stated',
+            debtId: 'Loan',
+            date: '2027-01-06',
+            setBalance: 900000,
+            opening: false,
+        };
+        await openLoan(app, { payments: [stated] });
+        await app.press('Log payment');
+        await app.press('Pay in full');
+        await app.holds('Amount', '9000.00');
+        await app.pickDate('Date', '2027-01-05');
+        await app.holds('Amount', '888.49');
+        await app.sees('The balance you gave for Jan 6, 2027 already includes this payment');
+    },
+
     'a long ledger opens in full, newest first': async (app) => {
         await openLoan(app, { payments: storedPayments(7, ['Loan']) });
         await app.shows('ledger row', 'Dec 27', 'Dec 25', 'Dec 23', 'Dec 21', 'Dec 19');

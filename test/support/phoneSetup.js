@@ -2,7 +2,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('./memoryBackend').memoryBackend(),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,

@@ -23,6 +23,7 @@ export const storedPayments = (count, debtIds, { amount = 100, note = null } = {
         debtId: debtIds[i % debtIds.length],
         date: `2026-12-${15 + Math.floor((i * 15) / count)}`,
         amount,
+        contractual: 5000,
         note,
     }));
 
@@ -114,6 +115,7 @@ export const FAMILY = {
             debtId: 'Visa',
             date: '2026-12-30',
             amount: 21000,
+            contractual: 21000,
             note: 'From the December bonus',
         },
     ],

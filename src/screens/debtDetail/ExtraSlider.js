@@ -26,7 +26,7 @@ export const ExtraSlider = ({ value, most, valueText, onChange }) => {
     return (
         <Slider
             testID="slider"
-            aria-label="Extra payment"
+            accessibilityLabel="Extra payment"
             aria-valuemin={0}
             aria-valuemax={most}
             aria-valuenow={value}

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
@@ -8,6 +7,7 @@ import { Caption } from '../../components/text';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { debtDeleted } from '../../store/changes';
 import { selectDebt, selectExactMoney, selectRoundUpTen, selectToday } from '../../store/selectors';
+import { newId } from '../../utils/newId';
 import { inSentence, payoffPhrase } from '../../utils/wording';
 import { DebtFields } from './DebtFields';
 import { editDraft, firstDraft } from './draft';
@@ -24,8 +24,8 @@ const DebtEditorScreen = ({ navigation, route }) => {
     const [debt] = useState(useSelector((state) => selectDebt(state, route.params?.debtId)));
     // Made once, so that a retry or a double tap saves the same debt again, not a second one.
     const [fresh] = useState(() => ({
-        debtId: randomUUID(),
-        entryId: randomUUID(),
+        debtId: newId(),
+        entryId: newId(),
         createdAt: new Date().toISOString(),
     }));
     const context = useMemo(() => ({ debt, today }), [debt, today]);
@@ -46,7 +46,7 @@ const DebtEditorScreen = ({ navigation, route }) => {
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (
-        <Caption $tone={preview ? 'text' : 'muted'} style={{ textAlign: 'center' }}>
+        <Caption $tone={preview ? 'text' : 'muted'} $centred>
             {preview
                 ? `${money(preview.payment)} a month · ${payoffPhrase(preview)}`
                 : figures.balance === 0

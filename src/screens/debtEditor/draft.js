@@ -1,17 +1,20 @@
 import { DEBT_TYPES } from '../../constants/catalog';
-import { dayOfMonth, instalment, isDay, lastDueBefore, laterOf, MAX_DUE_DAY } from '../../engine';
+import {
+    dayOfMonth,
+    instalment,
+    isDay,
+    lastDueBefore,
+    laterOf,
+    MAX_DUE_DAY,
+    termHasEnded,
+} from '../../engine';
 import { amountText, rateText } from '../../utils/fields';
-import { figuresOf } from './figures';
+import { figuresOf, loneOpening, statesBalance } from './figures';
 
 // A draft is the editor's text, with a note of which fields the user has typed in. The rest follow
 // those. `context` is `{ debt, today }`, where `debt` is the one being edited, if any.
 
 const FIRST_TYPE = 'personal';
-
-const sameTerms = (figures, debt) =>
-    figures.balance === debt.balance &&
-    figures.aprPercent === debt.aprPercent &&
-    figures.termMonths === debt.termMonths;
 
 /** The instalment for what is on the screen, if that is enough to give one. */
 export const computedPayment = ({ balance, aprPercent, termMonths }) =>
@@ -19,21 +22,32 @@ export const computedPayment = ({ balance, aprPercent, termMonths }) =>
         ? Math.max(1, instalment({ balance, aprPercent, termMonths }))
         : undefined;
 
-const defaultAsOf = (draft, { dueDay, balanceEntry }, today) => {
-    if (balanceEntry?.date) return balanceEntry.date;
-    if (!balanceEntry?.opening || !dueDay || !isDay(draft.startDate)) return today;
-    return laterOf(draft.startDate, lastDueBefore(today, dueDay));
+const defaultAsOf = (draft, { dueDay, balanceEntry }, { debt, today }) => {
+    if (!balanceEntry || !dueDay || !isDay(draft.startDate)) return today;
+    const opening = loneOpening(debt);
+    if (balanceEntry === opening) return opening.date;
+    if (!balanceEntry.opening && !opening) return today;
+    return laterOf(opening?.date ?? draft.startDate, lastDueBefore(today, dueDay));
+};
+
+/** An instalment for a paid-off debt's last cents, or a term that has run out, would be no use. */
+const keepsSavedPayment = (draft, figures, debt) => {
+    if (figures.balance === 0) return true;
+    if (draft.recompute) return false;
+    if (debt.balance === 0 && !statesBalance(draft)) return true;
+    if (figures.termMonths !== debt.termMonths) return false;
+    const sameLoan = figures.balance === debt.balance && figures.aprPercent === debt.aprPercent;
+    return sameLoan || termHasEnded(debt.saved, debt.firstDue);
 };
 
 const followedPayment = (draft, figures, debt) => {
-    const keepsSaved =
-        debt && (figures.balance === 0 || (!draft.recompute && sameTerms(figures, debt)));
+    const keepsSaved = debt && keepsSavedPayment(draft, figures, debt);
     const payment = keepsSaved ? debt.saved.payment : computedPayment(figures);
     return payment ? amountText(payment) : '';
 };
 
 const follow = (typedDraft, context) => {
-    const { debt, today } = context;
+    const { debt } = context;
     const draft = { ...typedDraft };
     const { typed } = draft;
     const typical = DEBT_TYPES.get(draft.type);
@@ -45,7 +59,7 @@ const follow = (typedDraft, context) => {
         const hasLedger = debt?.entries.length > 0;
         draft.currentBalance = hasLedger ? amountText(figures.balance) : draft.originalBalance;
     }
-    if (!typed.balanceAsOf) draft.balanceAsOf = defaultAsOf(draft, figures, today);
+    if (!typed.balanceAsOf) draft.balanceAsOf = defaultAsOf(draft, figures, context);
     if (!typed.payment) draft.payment = followedPayment(draft, figures, debt);
     return draft;
 };

@@ -9,13 +9,15 @@ const ledgerBalance = (debt, originalBalance, aprPercent) => {
     return replay.refused ? debt.balance : replay.currentBalance;
 };
 
-/** The entry that "Balance as of" dates: a new one, or an opening entry that still stands alone. */
-const balanceEntryFor = (entries, balance, onLedger) => {
-    if (balance && onLedger !== undefined && balance !== onLedger) {
-        return { setBalance: balance, opening: entries.length === 0 };
-    }
-    return entries.length === 1 && entries[0].opening ? entries[0] : null;
-};
+/** A debt's opening balance while nothing follows it, and so it can still be corrected. */
+export const loneOpening = (debt) =>
+    debt?.entries.length === 1 && debt.entries[0].opening ? debt.entries[0] : null;
+
+/** The entry that "Balance as of" dates: a new one, or else a lone opening one. */
+const balanceEntryFor = (debt, balance, onLedger) =>
+    balance && onLedger !== undefined && balance !== onLedger
+        ? { setBalance: balance, opening: !debt?.entries.length }
+        : loneOpening(debt);
 
 /** Whether the current balance is the user's own figure. Left empty, it is the ledger's. */
 export const statesBalance = ({ typed, currentBalance = '' }) =>
@@ -31,7 +33,7 @@ export const figuresOf = (draft, { debt }) => {
         originalBalance,
         aprPercent,
         balance,
-        balanceEntry: balanceEntryFor(debt?.entries ?? [], balance, onLedger),
+        balanceEntry: balanceEntryFor(debt, balance, onLedger),
         termMonths: readTerm(draft.term).value,
         payment: readPayment(draft.payment).value,
         dueDay: readDueDay(draft.dueDay).value,

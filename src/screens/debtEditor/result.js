@@ -2,7 +2,7 @@ import { firstDueDate, isDay, neverClears, projectDebt, trailRow } from '../../e
 import { debtSaved } from '../../store/changes';
 import { paymentAsPlanned } from '../../store/selectors';
 import { readName } from '../../utils/fields';
-import { figuresOf } from './figures';
+import { figuresOf, loneOpening } from './figures';
 
 const firstDueOf = ({ startDate }, { dueDay, payment }, { debt, today }) =>
     firstDueDate({ dueDay, startDate, payment }, debt?.entries ?? [], today);
@@ -34,6 +34,9 @@ export const changeFor = (draft, context, fresh) => {
     const firstDue = firstDueOf(draft, figures, context);
     const sameTerm = termMonths === debt?.termMonths && firstDue === debt.firstDue;
     const id = debt?.id ?? fresh.debtId;
+    const opening = loneOpening(debt);
+    // A balance dated no later than a lone opening one corrects it.
+    const corrects = draft.balanceAsOf <= opening?.date && { id: opening.id, opening: true };
     return debtSaved({
         debt: {
             id,
@@ -53,6 +56,7 @@ export const changeFor = (draft, context, fresh) => {
             id: fresh.entryId,
             debtId: id,
             ...balanceEntry,
+            ...corrects,
             date: draft.balanceAsOf,
         },
     });

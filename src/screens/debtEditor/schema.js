@@ -10,7 +10,7 @@ import {
     readTerm,
 } from '../../utils/fields';
 import { pastDayError, rule } from '../../utils/formRules';
-import { figuresOf, statesBalance } from './figures';
+import { figuresOf, loneOpening, statesBalance } from './figures';
 
 const readable = (read) => rule((text) => read(text).error);
 
@@ -35,7 +35,7 @@ export const debtSchema = (context) => {
         const error = pastDayError(day, latest);
         if (error) return error;
         if (day < draft.startDate) return 'This can’t be before the start date';
-        const overtaken = lastEntry && lastEntry !== balanceEntry && day < lastEntry.date;
+        const overtaken = lastEntry && !loneOpening(debt) && day < lastEntry.date;
         return (
             overtaken &&
             `The ledger runs to ${formatDay(lastEntry.date)}. Choose that day or later.`

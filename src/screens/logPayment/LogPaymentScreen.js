@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -10,8 +9,16 @@ import { showBadgeToast } from '../../components/toasts';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { entryDeleted, paymentSaved } from '../../store/changes';
 import { selectDebt, selectExactMoney, selectToday } from '../../store/selectors';
+import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';
-import { editDraft, firstDraft, paymentOf, paymentSchema, replayWith } from './paymentDraft';
+import {
+    editDraft,
+    firstDraft,
+    includedIn,
+    paymentOf,
+    paymentSchema,
+    replayWith,
+} from './paymentDraft';
 import { Sheet } from './Sheet';
 import { SplitPreview } from './SplitPreview';
 
@@ -21,7 +28,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
     // The draft is checked against the ledger as it was opened.
     const [debt] = useState(useSelector((state) => selectDebt(state, params.debtId)));
     // Made once, so that a retry or a double tap saves the same payment again, not a second one.
-    const [id] = useState(() => params.entryId ?? randomUUID());
+    const [id] = useState(() => params.entryId ?? newId());
     const context = useMemo(
         () => ({ debt, id, today, entry: debt.entries.find((entry) => entry.id === id) }),
         [debt, id, today],
@@ -42,6 +49,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
         },
     });
     const replay = replayWith(form.values, context);
+    const laterBalance = includedIn(form.values.date, context);
 
     return (
         <Sheet
@@ -55,8 +63,14 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                     replaces={Boolean(form.values.follows)}
                     {...form.field('amount')}
                 />
-                {replay && !replay.refused && <SplitPreview {...replay} money={money} />}
-                <Button label="Pay in full" onPress={() => form.onChange('full', 'follows')} />
+                {replay && !replay.refused && (
+                    <SplitPreview {...replay} laterBalance={laterBalance} money={money} />
+                )}
+                <Button
+                    label="Pay in full"
+                    disabled={Boolean(laterBalance)}
+                    onPress={() => form.onChange('full', 'follows')}
+                />
                 <DateField label="Date" latest={today} {...form.field('date')} />
                 <TextField label="Note" placeholder="Optional" {...form.field('note')} />
                 {context.entry && (

@@ -4,7 +4,7 @@ import { Caption } from '../../components/text';
 import { formatDay } from '../../utils/dates';
 import { counted } from '../../utils/wording';
 
-export const SplitPreview = ({ row, currentBalance, money }) => (
+export const SplitPreview = ({ row, currentBalance, laterBalance, money }) => (
     <Lines accessible testID="Split">
         <SplitBar row={row} money={money} />
         <Caption>
@@ -13,6 +13,9 @@ export const SplitPreview = ({ row, currentBalance, money }) => (
                 ? 'The debt is then paid off.'
                 : `You then owe ${money(currentBalance)}.`}
         </Caption>
+        {laterBalance && (
+            <Caption $tone="highlight">{`The balance you gave for ${formatDay(laterBalance.date)} already includes this payment.`}</Caption>
+        )}
         {row.principalPart === 0 && (
             <Caption $tone="cost">This payment covers interest only.</Caption>
         )}

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { isDay, laterOf, payoffAmount, replayLedger, withEntry } from '../../engine';
+import { isDay, isPayment, laterOf, payoffAmount, replayLedger, withEntry } from '../../engine';
 import { ledgerRefusal } from '../../store/refusals';
 import { formatDay } from '../../utils/dates';
 import { amountText, readAmount, readNote } from '../../utils/fields';
@@ -10,11 +10,21 @@ import { pastDayError, rule } from '../../utils/formRules';
 const payoffOn = (date, { debt, id }) =>
     isDay(date) ? payoffAmount(debt, debt.entries, { id, date }) : null;
 
+/** The later balance entry, if any, that already includes a payment on this date. */
+export const includedIn = (date, { debt, id }) => {
+    const entries = withEntry(debt.entries, { id, date, amount: 0 });
+    const own = entries.findIndex((entry) => entry.id === id);
+    return entries.find(
+        (entry, i) => !isPayment(entry) && (entry.date > date || (entry.date === date && i > own)),
+    );
+};
+
 /** Until it is typed, the amount follows the date: it is the 'usual' payment, or the 'full' one. */
 const follow = (draft, context) => {
     const payoff = draft.follows && payoffOn(draft.date, context);
     if (!payoff) return draft;
-    const amount = draft.follows === 'full' ? payoff : Math.min(payoff, context.debt.payment);
+    const inFull = draft.follows === 'full' && !includedIn(draft.date, context);
+    const amount = inFull ? payoff : Math.min(payoff, context.debt.payment);
     return { ...draft, amount: amountText(amount) };
 };
 
@@ -32,11 +42,12 @@ export const editDraft = (draft, field, value, context) =>
         context,
     );
 
-export const paymentOf = ({ amount, date, note }, { debt, id }) => ({
+export const paymentOf = ({ amount, date, note }, { debt, id, entry }) => ({
     id,
     debtId: debt.id,
     date,
     amount: readAmount(amount).value,
+    contractual: entry?.contractual ?? debt.saved.payment,
     note: readNote(note).value || null,
 });
 

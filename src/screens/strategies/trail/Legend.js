@@ -28,7 +28,7 @@ export const Legend = ({ bands, month, aloneId, onAlone, money }) => (
             }}
         </ShortList>
         {bands.length > 1 && (
-            <Caption style={{ textAlign: 'center' }}>
+            <Caption $centred>
                 {aloneId ? 'Tap it again to chart every debt.' : 'Tap a debt to chart it alone.'}
             </Caption>
         )}

@@ -6,8 +6,6 @@ import { monthTotals } from '../../../engine';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 import { monthNames } from './trailModel';
 
-const CENTRE = { textAlign: 'center' };
-
 /** The month under the chart's cursor, with a way to step it that needs no drag. */
 export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
     const { paid, balance } = monthTotals(
@@ -15,7 +13,7 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
         month,
     );
     const { cramped } = useTextRoom();
-    const name = <Strong style={CENTRE}>{monthNames(bands, month).join(' – ')}</Strong>;
+    const name = <Strong $centred>{monthNames(bands, month).join(' – ')}</Strong>;
     return (
         <>
             {cramped && name}
@@ -28,7 +26,7 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
                 />
                 <Fill testID="chart month" aria-live="polite">
                     {!cramped && name}
-                    <Caption style={CENTRE}>
+                    <Caption $centred>
                         {cramped ? `${month} of ${months}` : `Month ${month} of ${months}`}
                     </Caption>
                 </Fill>

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Card, CARD_INSET } from '../../../components/layout';
 import { Caption, Heading } from '../../../components/text';
+import { sumOf } from '../../../engine';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 import { counted, inSentence, payoffPhrase } from '../../../utils/wording';
 import { chartGeometry } from './chartGeometry';
@@ -15,7 +16,10 @@ import { dwarfingDebt, monthNames } from './trailModel';
 const ALL_BUT_LARGEST = 'all but the largest';
 
 const summaryOf = (bands, money) => {
-    const total = bands.reduce((sum, { debt }) => sum + debt.balance, 0);
+    const total = sumOf(
+        bands.map(({ debt }) => debt),
+        'balance',
+    );
     const ends = [...new Set([bands[0], bands.at(-1)])].map(
         ({ debt, payoff }) => `${debt.name}: ${payoffPhrase(payoff)}.`,
     );
