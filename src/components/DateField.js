@@ -12,7 +12,7 @@ export const DateField = memo(function DateField(props) {
                 value={value}
                 latest={latest}
                 look={inputLook(error)}
-                onChange={(day) => onChange(day, name)}
+                onChange={(day) => onChange(day, name, { complete: true })}
                 onDone={() => onBlur(name)}
             />
         </FieldFrame>

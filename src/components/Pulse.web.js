@@ -5,7 +5,8 @@ const { fading } = StyleSheet.create({
     fading: {
         animationKeyframes: [{ '50%': { opacity: 0.45 } }],
         animationIterationCount: 'infinite',
-        animationTimingFunction: 'ease-in-out',
+        // Steps too small to see, which spare the browser most of its redrawing.
+        animationTimingFunction: 'steps(24)',
     },
 });
 

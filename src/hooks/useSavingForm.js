@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 /**
@@ -37,10 +37,15 @@ export const useSavingForm = ({ initialValues, validationSchema, edit, toChange,
         if (saved) finish(saved);
     }, [saved]);
 
+    // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
+    const showsError = useRef(false);
+    useEffect(() => {
+        showsError.current = Object.keys(errors).some((name) => touched[name]);
+    });
     const onChange = useCallback(
-        (value, name) => {
+        (value, name, { complete = false } = {}) => {
             setSaveError(null);
-            setValues((current) => edit(current, name, value));
+            setValues((current) => edit(current, name, value), complete || showsError.current);
         },
         [edit, setValues],
     );
