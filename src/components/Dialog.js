@@ -16,7 +16,7 @@ const Box = styled(Card)`
 export const Dialog = ({ title, onClose, children }) => (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
         <ScrollView style={{ backgroundColor: color.scrim }} contentContainerStyle={CENTRED}>
-            <Box testID="dialog">
+            <Box>
                 <Heading>{title}</Heading>
                 {children}
             </Box>

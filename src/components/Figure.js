@@ -14,11 +14,9 @@ const emsOf = (text) => {
 };
 
 /** A sum or date in tabular digits. Given its `room`, it shrinks to fit: it is never cut off. */
-export const Figure = memo(function Figure({ children, size = 15, room, tone = 'text', ...rest }) {
+export const Figure = memo(function Figure({ children, size = 15, room, tone = 'text' }) {
     const fontSize = room ? Math.min(size, Math.floor((2 * room) / emsOf(children)) / 2) : size;
     return (
-        <Digits {...rest} style={{ fontSize, lineHeight: size * 1.3, color: color[tone] }}>
-            {children}
-        </Digits>
+        <Digits style={{ fontSize, lineHeight: size * 1.3, color: color[tone] }}>{children}</Digits>
     );
 });

@@ -3,14 +3,15 @@ import { Fill, Row } from './layout';
 import { Caption, Strong } from './text';
 import { Touchable } from './Touchable';
 
-export const LinkRow = ({ label, hint, icon = 'chevron-forward', ...rest }) => (
+/** A label and hint that can be tapped. It ends in an icon, or in its children. */
+export const LinkRow = ({ label, hint, icon = 'chevron-forward', children, ...rest }) => (
     <Touchable aria-label={label} accessibilityHint={hint} {...rest}>
         <Row>
             <Fill>
                 <Strong>{label}</Strong>
                 <Caption>{hint}</Caption>
             </Fill>
-            {icon && <Icon name={icon} />}
+            {children ?? (icon && <Icon name={icon} />)}
         </Row>
     </Touchable>
 );

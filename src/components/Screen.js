@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { color, size, space } from '../constants/theme';
+import { useListPadding } from '../hooks/useListPadding';
 import { useTextRoom } from '../hooks/useTextRoom';
 import { AmbientGlow } from './AmbientGlow';
 import { IconButton } from './Button';
@@ -24,7 +25,7 @@ const Column = styled.View`
 
 const Bar = styled(Row)`
     gap: ${space.xs}px;
-    min-height: 56px;
+    min-height: ${size.header}px;
     padding: ${space.xs}px ${space.md}px;
 `;
 
@@ -60,13 +61,6 @@ export const Screen = ({ children, ...header }) => {
             </Column>
         </Ground>
     );
-};
-
-/** Padding for a scrolling list, so that its end clears the home bar and the floating tabs. */
-export const useListPadding = ({ overTabs = false } = {}) => {
-    const { bottom } = useSafeAreaInsets();
-    const tabs = overTabs ? size.tabBar + space.md : 0;
-    return { paddingHorizontal: space.md, paddingBottom: bottom + tabs + space.lg };
 };
 
 /** Short content that scrolls when it must, by keyboard too. */

@@ -1,8 +1,6 @@
 import { styled } from 'styled-components/native';
 import { color, radius } from '../constants/theme';
-import { Fill, Row } from './layout';
-import { Caption, Strong } from './text';
-import { Touchable } from './Touchable';
+import { LinkRow } from './LinkRow';
 
 const Track = styled.View`
     width: 46px;
@@ -21,22 +19,10 @@ const Knob = styled.View`
 `;
 
 /** The whole row is the switch, which makes a larger target than the system's. */
-export const SwitchRow = ({ label, hint, value, onChange }) => (
-    <Touchable
-        role="switch"
-        aria-label={label}
-        aria-checked={value}
-        accessibilityHint={hint}
-        onPress={() => onChange(!value)}
-    >
-        <Row>
-            <Fill>
-                <Strong>{label}</Strong>
-                <Caption>{hint}</Caption>
-            </Fill>
-            <Track $on={value}>
-                <Knob />
-            </Track>
-        </Row>
-    </Touchable>
+export const SwitchRow = ({ value, onChange, ...words }) => (
+    <LinkRow {...words} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+        <Track $on={value}>
+            <Knob />
+        </Track>
+    </LinkRow>
 );

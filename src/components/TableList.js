@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { View, VirtualizedList } from 'react-native';
-import { useListPadding } from './Screen';
+import { useListPadding } from '../hooks/useListPadding';
 import { TableRow, useTableShape } from './TableRow';
 
 // Until it is measured, the content is taken to fill the screen, so that no row is drawn for it.

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { styled } from 'styled-components/native';
 import { BADGES } from '../constants/catalog';
-import { color, space } from '../constants/theme';
+import { color, size, space } from '../constants/theme';
 import { BadgeMedal } from './BadgeMedal';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';
@@ -44,7 +44,7 @@ export const ToastHost = () => {
     return (
         <Toast
             config={CONFIG}
-            topOffset={top + 56 + space.xs}
+            topOffset={top + size.header + space.xs}
             visibilityTime={5000}
             animationConfig={AT_ONCE}
         />

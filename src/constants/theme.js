@@ -38,4 +38,4 @@ export const font = {
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24 };
 export const radius = { control: 12, card: 20, sheet: 24, pill: 999 };
-export const size = { touch: 44, tabBar: 64, content: 640 };
+export const size = { touch: 44, header: 56, tabBar: 64, content: 640 };

@@ -46,6 +46,8 @@ export const trailOf = ({ id, paid, balances }) => ({ id, paid, balances });
 
 export const trailMonths = (trail) => trail.paid.length - 1;
 
+export const longestTrail = (trails) => Math.max(...trails.map(trailMonths));
+
 export const trailRow = ({ paid, balances }, month) => {
     const principal = balances[month - 1] - balances[month];
     return {

@@ -1,9 +1,9 @@
-export { monthTotals, trailMonths, trailRow } from './account';
+export { longestTrail, monthTotals, trailMonths, trailRow } from './account';
 export * from './calendar';
 export { compareStrategies, firstMonthPayments, firstPayoffMonth } from './comparison';
 export { extraToFinishBy } from './goal';
 export { instalment, neverClears } from './interest';
-export { isPayment, payoffAmount, replayLedger, withEntry } from './ledger';
+export { balanceEntryAfter, isPayment, payoffAmount, replayLedger, withEntry } from './ledger';
 export * from './limits';
 export { STRATEGIES, targetOrder } from './order';
 export { projectDebt, projectPlan, savings } from './projection';

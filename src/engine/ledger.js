@@ -60,3 +60,11 @@ export const payoffAmount = (debt, entries, { id, date }) => {
     const { refused } = replayLedger(debt, withEntry(entries, { id, date, amount: Infinity }));
     return refused.cause === 'overPayoff' && refused.entry.id === id ? refused.payoff : null;
 };
+
+/** The balance entry, if any, that follows the payment with this id and date, and so includes it. */
+export const balanceEntryAfter = (entries, { id, date }) => {
+    const ordered = inLedgerOrder(withEntry(entries, { id, date, amount: 0 }));
+    return ordered
+        .slice(ordered.findIndex((entry) => entry.id === id))
+        .find((entry) => !isPayment(entry));
+};

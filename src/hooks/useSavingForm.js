@@ -5,11 +5,20 @@ import { useDispatch } from 'react-redux';
 
 /**
  * A formik form whose Save is a stored change. It stays open until the change is stored, and asks
- * before edits are dropped. `edit(values, name, value)` gives the values after one field changes.
+ * before edits are dropped. `firstDraft(context)` gives the first values, and
+ * `editDraft(values, name, value, context)` those after one field changes.
  */
-export const useSavingForm = ({ initialValues, validationSchema, edit, toChange, onSaved }) => {
+export const useSavingForm = ({
+    context,
+    firstDraft,
+    editDraft,
+    validationSchema,
+    toChange,
+    onSaved,
+}) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
+    const [initialValues] = useState(() => firstDraft(context));
     const [saveError, setSaveError] = useState(null);
     const [saved, setSaved] = useState(null);
     const [heldBack, setHeldBack] = useState(null);
@@ -45,16 +54,18 @@ export const useSavingForm = ({ initialValues, validationSchema, edit, toChange,
     const onChange = useCallback(
         (value, name, { complete = false } = {}) => {
             setSaveError(null);
-            setValues((current) => edit(current, name, value), complete || showsError.current);
+            setValues(
+                (current) => editDraft(current, name, value, context),
+                complete || showsError.current,
+            );
         },
-        [edit, setValues],
+        [context, editDraft, setValues],
     );
     const onBlur = useCallback((name) => setFieldTouched(name), [setFieldTouched]);
 
     return {
         values,
         onChange,
-        onBlur,
         save,
         saveError,
         submit: formik.submitForm,

@@ -9,6 +9,8 @@ export const rule = (errorOf) =>
         return !error || createError({ message: () => error });
     });
 
+export const readable = (read) => rule((text) => read(text).error);
+
 export const pastDayError = (day, today) => {
     if (!isDay(day)) return 'Choose a date';
     return day > today ? 'This can’t be in the future' : undefined;

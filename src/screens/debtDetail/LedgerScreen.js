@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
-import { Screen, useListPadding } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';
 import { LedgerRow } from './LedgerRow';

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
 import { Form } from '../../components/Form';
@@ -29,15 +29,12 @@ const DebtEditorScreen = ({ navigation, route }) => {
         createdAt: new Date().toISOString(),
     }));
     const context = useMemo(() => ({ debt, today }), [debt, today]);
-    const [initialValues] = useState(() => firstDraft(context));
 
     const form = useSavingForm({
-        initialValues,
+        context,
+        firstDraft,
+        editDraft,
         validationSchema: useMemo(() => debtSchema(context), [context]),
-        edit: useCallback(
-            (draft, name, value) => editDraft(draft, name, value, context),
-            [context],
-        ),
         toChange: (draft) => changeFor(draft, context, fresh),
         onSaved: () => navigation.popTo('Tabs', { screen: 'Ladder' }),
     });

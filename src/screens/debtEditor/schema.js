@@ -9,10 +9,8 @@ import {
     readPayment,
     readTerm,
 } from '../../utils/fields';
-import { pastDayError, rule } from '../../utils/formRules';
+import { pastDayError, readable, rule } from '../../utils/formRules';
 import { figuresOf, loneOpening, statesBalance } from './figures';
-
-const readable = (read) => rule((text) => read(text).error);
 
 export const debtSchema = (context) => {
     const { debt, today } = context;

@@ -3,9 +3,10 @@ import { FlatList } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { NoOpenDebts } from '../../components/NoOpenDebts';
-import { Screen, useListPadding } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Heading } from '../../components/text';
 import { space } from '../../constants/theme';
+import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import {
     selectLadder,

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { DangerButton } from '../../components/DangerButton';
@@ -33,15 +33,12 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
         () => ({ debt, id, today, entry: debt.entries.find((entry) => entry.id === id) }),
         [debt, id, today],
     );
-    const [initialValues] = useState(() => firstDraft(context));
 
     const form = useSavingForm({
-        initialValues,
+        context,
+        firstDraft,
+        editDraft,
         validationSchema: useMemo(() => paymentSchema(context, money), [context, money]),
-        edit: useCallback(
-            (draft, name, value) => editDraft(draft, name, value, context),
-            [context],
-        ),
         toChange: (draft) => paymentSaved(paymentOf(draft, context)),
         onSaved: ({ unlocked }) => {
             navigation.goBack();

@@ -1,9 +1,16 @@
 import { object } from 'yup';
-import { isDay, isPayment, laterOf, payoffAmount, replayLedger, withEntry } from '../../engine';
+import {
+    balanceEntryAfter,
+    isDay,
+    laterOf,
+    payoffAmount,
+    replayLedger,
+    withEntry,
+} from '../../engine';
 import { ledgerRefusal } from '../../store/refusals';
 import { formatDay } from '../../utils/dates';
 import { amountText, readAmount, readNote } from '../../utils/fields';
-import { pastDayError, rule } from '../../utils/formRules';
+import { pastDayError, readable, rule } from '../../utils/formRules';
 
 // `context` is `{ debt, id, entry, today }`, where `entry` is the payment being edited, if any.
 
@@ -11,13 +18,7 @@ const payoffOn = (date, { debt, id }) =>
     isDay(date) ? payoffAmount(debt, debt.entries, { id, date }) : null;
 
 /** The later balance entry, if any, that already includes a payment on this date. */
-export const includedIn = (date, { debt, id }) => {
-    const entries = withEntry(debt.entries, { id, date, amount: 0 });
-    const own = entries.findIndex((entry) => entry.id === id);
-    return entries.find(
-        (entry, i) => !isPayment(entry) && (entry.date > date || (entry.date === date && i > own)),
-    );
-};
+export const includedIn = (date, { debt, id }) => balanceEntryAfter(debt.entries, { id, date });
 
 /** Until it is typed, the amount follows the date: it is the 'usual' payment, or the 'full' one. */
 const follow = (draft, context) => {
@@ -81,6 +82,6 @@ export const paymentSchema = (context, money) => {
     return object({
         amount: rule(amountError),
         date: rule(dateError),
-        note: rule((text) => readNote(text).error),
+        note: readable(readNote),
     });
 };

@@ -1,7 +1,6 @@
-import { IconButton } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Figure } from '../../components/Figure';
-import { Fill, Row } from '../../components/layout';
+import { Stepper } from '../../components/Stepper';
 import { dayIn } from '../../engine';
 import { formatMonthName } from '../../utils/dates';
 
@@ -18,23 +17,20 @@ export const MonthPicker = ({ value, earliest, latest, onChange }) => {
     const move = (months) => onChange(Math.min(latest, Math.max(earliest, value + months)));
     return (
         <>
-            <Row>
-                <IconButton
-                    icon="chevron-back"
-                    label="A year earlier"
-                    disabled={january <= earliest}
-                    onPress={() => move(-12)}
-                />
-                <Fill style={{ alignItems: 'center' }}>
-                    <Figure size={20}>{String(january / 12)}</Figure>
-                </Fill>
-                <IconButton
-                    icon="chevron-forward"
-                    label="A year later"
-                    disabled={january + 11 >= latest}
-                    onPress={() => move(12)}
-                />
-            </Row>
+            <Stepper
+                back={{
+                    label: 'A year earlier',
+                    disabled: january <= earliest,
+                    onPress: () => move(-12),
+                }}
+                forward={{
+                    label: 'A year later',
+                    disabled: january + 11 >= latest,
+                    onPress: () => move(12),
+                }}
+            >
+                <Figure size={20}>{String(january / 12)}</Figure>
+            </Stepper>
             <Chips
                 label="Month"
                 options={options}

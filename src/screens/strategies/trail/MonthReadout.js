@@ -1,6 +1,5 @@
-import { IconButton } from '../../../components/Button';
-import { Fill, Row } from '../../../components/layout';
 import { Stat, Stats } from '../../../components/Stat';
+import { Stepper } from '../../../components/Stepper';
 import { Caption, Strong } from '../../../components/text';
 import { monthTotals } from '../../../engine';
 import { useTextRoom } from '../../../hooks/useTextRoom';
@@ -17,26 +16,25 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
     return (
         <>
             {cramped && name}
-            <Row>
-                <IconButton
-                    icon="chevron-back"
-                    label="Month before"
-                    disabled={month === 1}
-                    onPress={() => onMonth(month - 1)}
-                />
-                <Fill testID="chart month" aria-live="polite">
-                    {!cramped && name}
-                    <Caption $centred>
-                        {cramped ? `${month} of ${months}` : `Month ${month} of ${months}`}
-                    </Caption>
-                </Fill>
-                <IconButton
-                    icon="chevron-forward"
-                    label="Month after"
-                    disabled={month === months}
-                    onPress={() => onMonth(month + 1)}
-                />
-            </Row>
+            <Stepper
+                testID="chart month"
+                aria-live="polite"
+                back={{
+                    label: 'Month before',
+                    disabled: month === 1,
+                    onPress: () => onMonth(month - 1),
+                }}
+                forward={{
+                    label: 'Month after',
+                    disabled: month === months,
+                    onPress: () => onMonth(month + 1),
+                }}
+            >
+                {!cramped && name}
+                <Caption $centred>
+                    {cramped ? `${month} of ${months}` : `Month ${month} of ${months}`}
+                </Caption>
+            </Stepper>
             <Stats>
                 <Stat label="Paid that month" value={money(paid)} />
                 <Stat label="Still owed" value={money(balance)} />

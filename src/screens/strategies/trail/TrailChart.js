@@ -50,7 +50,6 @@ const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, 
             ))}
             {showMinimum && (
                 <Path
-                    testID="minimum line"
                     d={minimumLine}
                     fill="none"
                     stroke={color.cost}

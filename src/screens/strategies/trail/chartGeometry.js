@@ -1,4 +1,4 @@
-import { monthTotals, trailMonths } from '../../../engine';
+import { longestTrail, monthTotals } from '../../../engine';
 import { markersOf } from './chartMarkers';
 
 export const PLOT = { left: 44, right: 12, top: 38, bottom: 198, height: 220 };
@@ -43,10 +43,10 @@ const areasOf = (bands, samples, point) => {
 /** The chart of `bands` in points, with a line for the same debts' `minimumTrails`. */
 export const chartGeometry = (bands, minimumTrails, width) => {
     const trails = bands.map(({ trail }) => trail);
-    const months = Math.max(...trails.map(trailMonths));
+    const months = longestTrail(trails);
     const samples = sampleMonths(months);
     const totals = samples.map((month) => monthTotals(trails, month).balance);
-    const minimumMonths = Math.max(...minimumTrails.map(trailMonths));
+    const minimumMonths = longestTrail(minimumTrails);
     // Past the end of an unfinished run the balance is unknown, not zero.
     const minimumEnds = monthTotals(minimumTrails, minimumMonths).balance === 0;
     const minimumTotals = samples

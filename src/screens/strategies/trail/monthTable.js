@@ -1,11 +1,11 @@
-import { paymentDate, trailMonths } from '../../../engine';
+import { longestTrail, paymentDate, trailMonths } from '../../../engine';
 import { formatDay } from '../../../utils/dates';
 
 const COLUMNS = ['Receives', 'Still owes'];
 
 /** The trail for a TableList: under each month's heading, a row for every debt still open. */
 export const monthTable = (bands, money) => {
-    const months = Math.max(...bands.map(({ trail }) => trailMonths(trail)));
+    const months = longestTrail(bands.map(({ trail }) => trail));
     // Bands are in the order they end, so those open in a month are the list's tail.
     const sections = [];
     let rowCount = 0;
