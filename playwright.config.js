@@ -6,7 +6,8 @@ const chromiumOnPath = process.env.PATH.split(path.delimiter)
     .map((folder) => path.join(folder, 'chromium'))
     .find(existsSync);
 
-const ADDRESS = 'http://127.0.0.1:4173';
+const HOST = `127.0.0.1:${process.env.PORT ?? 4173}`;
+const ADDRESS = `http://${HOST}`;
 
 module.exports = defineConfig({
     fullyParallel: true,
@@ -26,7 +27,7 @@ module.exports = defineConfig({
         launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath },
     },
     webServer: {
-        command: 'serve dist --listen tcp://127.0.0.1:4173 --no-clipboard --no-request-logging',
+        command: `serve dist --listen tcp://${HOST} --no-clipboard --no-request-logging`,
         env: { NO_UPDATE_CHECK: '1' },
         url: ADDRESS,
     },

@@ -7,7 +7,7 @@ const digits = (hideCents) => {
 };
 
 // Rounded here, half up, because the phones' own formatters round a half to even.
-const toUnits = (cents, hideCents) => (hideCents ? Math.round(cents / 100) || 0 : cents / 100);
+const nearestUnit = (cents) => (Math.round(cents / 100) || 0) * 100;
 
 const formatterFor = lruMemoize(
     (currency, symbol, hideCents) => {
@@ -16,12 +16,31 @@ const formatterFor = lruMemoize(
             currency,
             ...digits(hideCents),
         });
-        return (cents) => intl.format(toUnits(cents, hideCents)).replace(currency, () => symbol);
+        const format = (cents) => intl.format(cents / 100).replace(currency, () => symbol);
+        const shown = (cents) => (hideCents ? nearestUnit(cents) : cents);
+        // Something owed never reads as nothing.
+        const owed = (cents) => (cents > 0 ? shown(cents) || 100 : shown(cents));
+        const due = (cents) => (hideCents ? Math.ceil(cents / 100) * 100 : cents);
+        const parts = (amounts, total) => {
+            const rounded = amounts.map(shown);
+            const sum = (list) => list.reduce((a, b) => a + b, 0);
+            rounded[amounts.indexOf(Math.max(...amounts))] += total(sum(amounts)) - sum(rounded);
+            return rounded.map(format);
+        };
+        return Object.assign((cents) => format(owed(cents)), {
+            due: (cents) => format(due(cents)),
+            parts: (amounts) => parts(amounts, owed),
+            dueParts: (amounts) => parts(amounts, due),
+        });
     },
     { maxSize: 2 },
 );
 
-/** A function from cents to text. The same settings always give the same function. */
+/**
+ * A function from cents to text. The same settings always give the same function. With cents
+ * hidden, `money.due` rounds an amount to pay up, and `money.parts` and `money.dueParts` round a
+ * list so that it adds up to what `money` or `money.due` shows for its sum.
+ */
 export const moneyFormatter = ({ currencyCode, currencySymbol }, hideCents = false) =>
     formatterFor(currencyCode, currencySymbol, hideCents);
 

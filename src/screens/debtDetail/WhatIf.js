@@ -3,15 +3,15 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/layout';
 import { Stat, Stats } from '../../components/Stat';
 import { Caption, Heading } from '../../components/text';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../forms/TextField';
 import { MAX_EXTRA, projectDebt, savings, UNIT } from '../../engine';
 import { useSave } from '../../hooks/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { extraAimed } from '../../store/changes';
 import { selectExtra, selectTargetId } from '../../store/selectors';
-import { extraText, readExtra } from '../../utils/fields';
+import { extraText, readExtra } from '../../forms/fields';
 import { payoffLabel } from '../../utils/wording';
-import { ExtraSlider } from './ExtraSlider';
+import { ExtraSlider } from '../../components/ExtraSlider';
 
 export const WhatIf = ({ debt, money, onExtra }) => {
     const [typed, setTyped] = useState({ text: '', extra: 0 });

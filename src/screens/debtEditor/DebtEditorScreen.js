@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
-import { Form } from '../../components/Form';
+import { Form } from '../../forms/Form';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/text';
-import { useSavingForm } from '../../hooks/useSavingForm';
+import { useSavingForm } from '../../forms/useSavingForm';
 import { debtDeleted } from '../../store/changes';
 import { selectDebt, selectExactMoney, selectRoundUpTen, selectToday } from '../../store/selectors';
 import { newId } from '../../utils/newId';

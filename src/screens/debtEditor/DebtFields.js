@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { DateField } from '../../components/DateField';
+import { DateField } from '../../forms/DateField';
 import { Fill, Lines, Row, Spread, Stack } from '../../components/layout';
 import { Caption } from '../../components/text';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../forms/TextField';
 import { DEBT_TYPES } from '../../constants/catalog';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { computedPayment } from './draft';

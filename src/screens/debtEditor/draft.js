@@ -8,7 +8,7 @@ import {
     MAX_DUE_DAY,
     termHasEnded,
 } from '../../engine';
-import { amountText, rateText } from '../../utils/fields';
+import { amountText, rateText } from '../../forms/fields';
 import { figuresOf, loneOpening, statesBalance } from './figures';
 
 // A draft is the editor's text, with a note of which fields the user has typed in. The rest follow

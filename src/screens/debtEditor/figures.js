@@ -1,5 +1,5 @@
 import { replayLedger } from '../../engine';
-import { readApr, readBalance, readDueDay, readPayment, readTerm } from '../../utils/fields';
+import { readApr, readBalance, readDueDay, readPayment, readTerm } from '../../forms/fields';
 
 /** What the ledger gives under the typed original balance and rate. */
 const ledgerBalance = (debt, originalBalance, aprPercent) => {

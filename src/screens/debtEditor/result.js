@@ -1,7 +1,7 @@
 import { firstDueDate, isDay, neverClears, projectDebt, trailRow } from '../../engine';
 import { debtSaved } from '../../store/changes';
 import { paymentAsPlanned } from '../../store/selectors';
-import { readName } from '../../utils/fields';
+import { readName } from '../../forms/fields';
 import { figuresOf, loneOpening } from './figures';
 
 const firstDueOf = ({ startDate }, { dueDay, payment }, { debt, today }) =>

@@ -8,8 +8,8 @@ import {
     readName,
     readPayment,
     readTerm,
-} from '../../utils/fields';
-import { pastDayError, readable, rule } from '../../utils/formRules';
+} from '../../forms/fields';
+import { pastDayError, readable, rule } from '../../forms/rules';
 import { figuresOf, loneOpening, statesBalance } from './figures';
 
 export const debtSchema = (context) => {

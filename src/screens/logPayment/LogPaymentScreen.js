@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { DangerButton } from '../../components/DangerButton';
-import { DateField } from '../../components/DateField';
-import { Form } from '../../components/Form';
-import { TextField } from '../../components/TextField';
+import { DateField } from '../../forms/DateField';
+import { Form } from '../../forms/Form';
+import { TextField } from '../../forms/TextField';
 import { showBadgeToast } from '../../components/toasts';
-import { useSavingForm } from '../../hooks/useSavingForm';
+import { useSavingForm } from '../../forms/useSavingForm';
 import { entryDeleted, paymentSaved } from '../../store/changes';
 import { selectDebt, selectExactMoney, selectToday } from '../../store/selectors';
 import { newId } from '../../utils/newId';
@@ -19,7 +19,7 @@ import {
     paymentSchema,
     replayWith,
 } from './paymentDraft';
-import { Sheet } from './Sheet';
+import { Sheet } from '../../components/Sheet';
 import { SplitPreview } from './SplitPreview';
 
 const LogPaymentScreen = ({ navigation, route: { params } }) => {

@@ -9,8 +9,8 @@ import {
 } from '../../engine';
 import { ledgerRefusal } from '../../store/refusals';
 import { formatDay } from '../../utils/dates';
-import { amountText, readAmount, readNote } from '../../utils/fields';
-import { pastDayError, readable, rule } from '../../utils/formRules';
+import { amountText, readAmount, readNote } from '../../forms/fields';
+import { pastDayError, readable, rule } from '../../forms/rules';
 
 // `context` is `{ debt, id, entry, today }`, where `entry` is the payment being edited, if any.
 

@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../forms/TextField';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectExtra } from '../../store/selectors';
-import { extraText, readExtra } from '../../utils/fields';
+import { extraText, readExtra } from '../../forms/fields';
 
 export const ExtraField = memo(function ExtraField({ saveExtra, money, hint }) {
     const stored = useVisibleSelector(selectExtra);

@@ -10,7 +10,7 @@ import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { strategyChosen } from '../../store/changes';
 import { selectExtra, selectStrategy, selectTargetId, selectToday } from '../../store/selectors';
 import { formatMonth } from '../../utils/dates';
-import { MonthPicker } from './MonthPicker';
+import { MonthPicker } from '../../components/MonthPicker';
 
 const OPENS_MONTHS_AHEAD = 36;
 

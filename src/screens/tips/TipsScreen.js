@@ -5,7 +5,7 @@ import { Card } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
 import { Page, Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../forms/TextField';
 import { findTips, TOPICS } from './findTips';
 
 const TOPIC_CHIPS = [

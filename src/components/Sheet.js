@@ -1,10 +1,10 @@
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { IconButton } from '../../components/Button';
-import { Fill, Row } from '../../components/layout';
-import { Heading } from '../../components/text';
-import { color, radius, size, space } from '../../constants/theme';
+import { IconButton } from './Button';
+import { Fill, Row } from './layout';
+import { Heading } from './text';
+import { color, radius, size, space } from '../constants/theme';
 
 const Scrim = styled(KeyboardAvoidingView)`
     flex: 1;

@@ -1,7 +1,7 @@
 import { MAX_APR, MAX_BALANCE, MAX_DUE_DAY, MAX_EXTRA, MAX_PAYMENT, MAX_TERM } from '../engine';
-import { DECIMAL_MARK, GROUPING_MARK } from './locale';
-import { formatCount } from './money';
-import { CURRENCY_SIGN, parseNumber, PERCENT_SIGN } from './parseNumber';
+import { DECIMAL_MARK, GROUPING_MARK } from '../utils/locale';
+import { formatCount } from '../utils/money';
+import { CURRENCY_SIGN, parseNumber, PERCENT_SIGN } from '../utils/parseNumber';
 
 // Each reader turns a field's text into `{ value }` or `{ error }`.
 

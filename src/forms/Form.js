@@ -2,12 +2,12 @@ import { createContext, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { space } from '../constants/theme';
-import { createFieldScroller } from '../utils/fieldScroller';
-import { Button } from './Button';
-import { ConfirmDialog } from './Dialog';
-import { Footer } from './Footer';
-import { Stack } from './layout';
-import { Problem } from './Problem';
+import { createFieldScroller } from './fieldScroller';
+import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/Dialog';
+import { Footer } from '../components/Footer';
+import { Stack } from '../components/layout';
+import { Problem } from '../components/Problem';
 
 export const FormFields = createContext(null);
 

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { color } from '../constants/theme';
 import { formatDay, localDay, localNoon } from '../utils/dates';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Icon } from './Icon';
-import { Spread } from './layout';
-import { Strong } from './text';
-import { Touchable } from './Touchable';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { Icon } from '../components/Icon';
+import { Spread } from '../components/layout';
+import { Strong } from '../components/text';
+import { Touchable } from '../components/Touchable';
 
 export const DateInput = ({ label, value, latest, look, onChange, onDone }) => {
     const [open, setOpen] = useState(false);

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { color, size } from '../../constants/theme';
+import { color, size } from '../constants/theme';
 
 // The slider builds an array of its steps on each render, and no finger can tell more apart.
 const MOST_STEPS = 10_000;

@@ -9,7 +9,7 @@ const inLocale = (languageTag) => {
     jest.doMock('expo-localization', () => ({
         getLocales: () => [{ languageTag, decimalSeparator }],
     }));
-    return { ...require('./fields'), ...require('./money') };
+    return { ...require('./fields'), ...require('../utils/money') };
 };
 
 const result = (value, refused) =>

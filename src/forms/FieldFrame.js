@@ -1,9 +1,9 @@
 import { useContext, useEffect, useRef } from 'react';
 import { color, font, radius } from '../constants/theme';
 import { FormFields } from './Form';
-import { Lines } from './layout';
-import { Problem } from './Problem';
-import { Caption } from './text';
+import { Lines } from '../components/layout';
+import { Problem } from '../components/Problem';
+import { Caption } from '../components/text';
 
 export const inputLook = (error, focused) => ({
     minHeight: 48,

@@ -1,8 +1,8 @@
-import { Chips } from '../../components/Chips';
-import { Figure } from '../../components/Figure';
-import { Stepper } from '../../components/Stepper';
-import { dayIn } from '../../engine';
-import { formatMonthName } from '../../utils/dates';
+import { Chips } from './Chips';
+import { Figure } from './Figure';
+import { Stepper } from './Stepper';
+import { dayIn } from '../engine';
+import { formatMonthName } from '../utils/dates';
 
 const CHIP = { flexBasis: '21%', minWidth: 56 };
 
