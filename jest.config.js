@@ -9,9 +9,18 @@ const transformed = [
     'uuid',
 ];
 
+/** The preset's transforms, with the React Compiler on as it is in the builds. */
+const compiling = ({ transform }) => {
+    const scripts = '\\.[jt]sx?$';
+    const [babel, options] = transform[scripts];
+    const caller = { ...options.caller, supportsReactCompiler: true };
+    return { [scripts]: [babel, { ...options, caller }] };
+};
+
 const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: compiling(require(`jest-expo/${platform}/jest-preset`)),
     testMatch: ['<rootDir>/test/screens/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/localeSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
