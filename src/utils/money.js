@@ -1,36 +1,50 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { DIRECTION_MARKS, inSentence } from './direction';
 import { LANGUAGE } from './locale';
 
-const digits = (hideCents) => {
-    const decimals = hideCents ? 0 : 2;
-    return { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+const UNIT = 100;
+
+const sum = (amounts) => amounts.reduce((a, b) => a + b, 0);
+const unchanged = (cents) => cents;
+const roundedUp = (cents) => Math.ceil(cents / UNIT) * UNIT || 0;
+
+// Half up, which the phones' own formatters do not do. Something owed never reads as nothing.
+const rounded = (cents) => (Math.round(cents / UNIT) || Number(cents > 0)) * UNIT;
+
+/** Whole units that add up to the rounded sum. Those that lost most to rounding go up first. */
+const shareOut = (amounts, roundSum) => {
+    const floors = amounts.map((cents) => Math.floor(cents / UNIT) * UNIT);
+    const lost = (index) => amounts[index] - floors[index];
+    const raised = amounts
+        .map((_, index) => index)
+        .sort((a, b) => lost(b) - lost(a) || a - b)
+        .slice(0, (roundSum(sum(amounts)) - sum(floors)) / UNIT);
+    return floors.map((cents, index) => (raised.includes(index) ? cents + UNIT : cents));
 };
 
-// Rounded here, half up, because the phones' own formatters round a half to even.
-const nearestUnit = (cents) => (Math.round(cents / 100) || 0) * 100;
+/** The locale's own symbol wins. Ours stands in where the locale has only the code. */
+const currencyFormat = (currency, symbol, decimals) => {
+    const intl = new Intl.NumberFormat(LANGUAGE, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+    });
+    const standIn = inSentence(symbol);
+    return (cents) => intl.format(cents / UNIT).replace(currency, () => standIn);
+};
 
 const formatterFor = lruMemoize(
     (currency, symbol, hideCents) => {
-        const intl = new Intl.NumberFormat(LANGUAGE, {
-            style: 'currency',
-            currency,
-            ...digits(hideCents),
-        });
-        const format = (cents) => intl.format(cents / 100).replace(currency, () => symbol);
-        const shown = (cents) => (hideCents ? nearestUnit(cents) : cents);
-        // Something owed never reads as nothing.
-        const owed = (cents) => (cents > 0 ? shown(cents) || 100 : shown(cents));
-        const due = (cents) => (hideCents ? Math.ceil(cents / 100) * 100 : cents);
-        const parts = (amounts, total) => {
-            const rounded = amounts.map(shown);
-            const sum = (list) => list.reduce((a, b) => a + b, 0);
-            rounded[amounts.indexOf(Math.max(...amounts))] += total(sum(amounts)) - sum(rounded);
-            return rounded.map(format);
-        };
-        return Object.assign((cents) => format(owed(cents)), {
+        const plain = currencyFormat(currency, symbol, hideCents ? 0 : 2);
+        const format = (cents) => inSentence(plain(cents));
+        const [shown, due] = hideCents ? [rounded, roundedUp] : [unchanged, unchanged];
+        const parts = (roundSum) => (amounts) =>
+            (hideCents ? shareOut(amounts, roundSum) : amounts).map(format);
+        return Object.assign((cents) => format(shown(cents)), {
             due: (cents) => format(due(cents)),
-            parts: (amounts) => parts(amounts, owed),
-            dueParts: (amounts) => parts(amounts, due),
+            parts: parts(shown),
+            dueParts: parts(due),
         });
     },
     { maxSize: 2 },
@@ -48,11 +62,22 @@ const plainFormat = new Intl.NumberFormat(LANGUAGE, { maximumFractionDigits: 4 }
 
 export const formatCount = (number) => plainFormat.format(number);
 
+/** The symbol that this currency's amounts show, and whether it stands left of the digits. */
+export const currencySign = ({ currencyCode, currencySymbol }) => {
+    // Hermes on iOS has no formatToParts, so the symbol is what surrounds a lone zero.
+    const zero = currencyFormat(currencyCode, currencySymbol, 0)(0);
+    const [before, after] = zero
+        .split(formatCount(0))
+        .map((side) => side.replace(DIRECTION_MARKS, '').trim());
+    const rightToLeft = zero.startsWith('\u200f');
+    return { symbol: inSentence(before || after), onLeft: Boolean(before) !== rightToLeft };
+};
+
 export const formatApr = (aprPercent) => `${formatCount(aprPercent)}% APR`;
 
 /** For an axis: 250k, 1.5M. */
 export const formatRough = (cents) => {
-    const units = cents / 100;
+    const units = cents / UNIT;
     const [scale, suffix] = [
         [1e9, 'B'],
         [1e6, 'M'],

@@ -1,5 +1,7 @@
 import { formatMonth } from './dates';
 
+export { inSentence } from './direction';
+
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "7 months", "2 years", "2 years 3 months". */
@@ -21,8 +23,3 @@ export const payoffPhrase = (payoff) =>
         slow: 'Takes over 50 years',
         never: 'Never clears',
     })[payoff.outcome];
-
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
-
-/** Keeps a right-to-left name from reordering the sentence around it. */
-export const inSentence = (name) => (RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name);
