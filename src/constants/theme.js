@@ -6,6 +6,7 @@ export const color = {
     hairline: 'rgba(201, 162, 39, 0.26)',
     outline: '#75662F',
     glow: 'rgba(201, 162, 39, 0.2)',
+    selection: 'rgba(201, 162, 39, 0.4)',
     accent: '#C9A227',
     highlight: '#E5C048',
     text: '#FFFFFF',

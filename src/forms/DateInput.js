@@ -10,11 +10,24 @@ import { Spread } from '../components/layout';
 import { Strong } from '../components/text';
 import { Touchable } from '../components/Touchable';
 
-export const DateInput = ({ label, value, latest, look, onChange, onDone }) => {
-    const [open, setOpen] = useState(false);
+const within = (day, earliest, latest) => {
+    if (earliest && day < earliest) return earliest;
+    return latest && day > latest ? latest : day;
+};
+
+export const DateInput = ({ label, value, earliest, latest, look, onChange, onDone }) => {
+    // The day that the open picker shows. Neither picker can show none, or one out of bounds.
+    const [shown, setShown] = useState(null);
+    const open = shown !== null;
+    const text = value ? formatDay(value) : 'Choose a date';
     const close = () => {
-        setOpen(false);
+        setShown(null);
         onDone();
+    };
+    // Wheels that were never turned send no event, yet Done means the day that they show.
+    const accept = () => {
+        close();
+        if (shown !== value) onChange(shown);
     };
     // Android's picker is a dialog of its own, and closes on a choice.
     const ownDialog = Platform.OS === 'android';
@@ -25,12 +38,15 @@ export const DateInput = ({ label, value, latest, look, onChange, onDone }) => {
             themeVariant="dark"
             accentColor={color.accent}
             style={{ alignSelf: 'center' }}
-            value={localNoon(value)}
-            maximumDate={localNoon(latest)}
+            value={localNoon(shown)}
+            minimumDate={earliest ? localNoon(earliest) : undefined}
+            maximumDate={latest ? localNoon(latest) : undefined}
             onDismiss={close}
             onValueChange={(_, date) => {
+                const day = localDay(date);
                 if (ownDialog) close();
-                onChange(localDay(date));
+                else setShown(day);
+                onChange(day);
             }}
         />
     );
@@ -38,15 +54,15 @@ export const DateInput = ({ label, value, latest, look, onChange, onDone }) => {
         <>
             <Touchable
                 aria-label={label}
-                aria-valuetext={formatDay(value)}
+                aria-valuetext={text}
                 style={look}
                 onPress={() => {
                     Keyboard.dismiss();
-                    setOpen(true);
+                    setShown(within(value || localDay(new Date()), earliest, latest));
                 }}
             >
                 <Spread>
-                    <Strong>{formatDay(value)}</Strong>
+                    <Strong $tone={value ? 'text' : 'muted'}>{text}</Strong>
                     <Icon name="calendar-outline" size={18} />
                 </Spread>
             </Touchable>
@@ -55,7 +71,7 @@ export const DateInput = ({ label, value, latest, look, onChange, onDone }) => {
             ) : (
                 <Dialog title={label} onClose={close}>
                     {picker}
-                    <Button kind="primary" label="Done" onPress={close} />
+                    <Button kind="primary" label="Done" onPress={accept} />
                 </Dialog>
             )}
         </>

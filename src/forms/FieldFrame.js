@@ -5,10 +5,12 @@ import { Lines } from '../components/layout';
 import { Problem } from '../components/Problem';
 import { Caption } from '../components/text';
 
+export const INPUT_PADDING = 12;
+
 export const inputLook = (error, focused) => ({
     minHeight: 48,
-    paddingLeft: 12,
-    paddingRight: 12,
+    paddingLeft: INPUT_PADDING,
+    paddingRight: INPUT_PADDING,
     borderWidth: 1,
     borderStyle: 'solid',
     borderRadius: radius.control,

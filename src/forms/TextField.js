@@ -1,39 +1,83 @@
-import { memo, useState } from 'react';
-import { Platform, TextInput } from 'react-native';
-import { color } from '../constants/theme';
-import { FieldFrame, inputLook } from './FieldFrame';
+import { memo, useRef, useState } from 'react';
+import { Platform, TextInput, View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Strong } from '../components/text';
+import { color, space } from '../constants/theme';
+import { FieldFrame, INPUT_PADDING, inputLook } from './FieldFrame';
 
-const IN_BROWSER = Platform.OS === 'web';
+// It lies over the input's padding, so a tap on it lands in the input.
+const UnitSlot = styled.View`
+    position: absolute;
+    top: 0px;
+    bottom: 0px;
+    justify-content: center;
+    pointer-events: none;
+`;
 
-/** `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in. */
+// A browser's selectTextOnFocus waits a tick, and so can swallow a first digit. On iOS it works
+// only when the focus comes from JavaScript, not from a tap.
+const selectAll = Platform.select({
+    web: (input) => input.select(),
+    ios: (input, text) => input.setSelection(0, text.length),
+});
+
+// Android paints the selection over the text in exactly this colour. iOS thins it by itself.
+const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
+
+/**
+ * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
+ * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
+ */
 export const TextField = memo(function TextField(props) {
-    const { name, label, error, hint, onChange, onBlur, replaces, ...input } = props;
+    const { name, label, error, hint, onChange, onBlur, replaces, unit, unitOnLeft, ...rest } =
+        props;
+    const input = useRef(null);
     const [focused, setFocused] = useState(false);
+    const [unitWidth, setUnitWidth] = useState(0);
+    const unitRoom = INPUT_PADDING + unitWidth + space.xs;
     return (
         <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-            <TextInput
-                aria-label={label}
-                aria-invalid={Boolean(error)}
-                accessibilityHint={error ?? hint}
-                autoComplete="off"
-                keyboardAppearance="dark"
-                returnKeyType="done"
-                selectTextOnFocus={replaces && !IN_BROWSER}
-                placeholderTextColor={color.muted}
-                selectionColor={color.accent}
-                style={inputLook(error, focused)}
-                onChangeText={(text) => onChange(text, name)}
-                onFocus={({ target }) => {
-                    setFocused(true);
-                    // A browser's selectTextOnFocus waits a tick, and so can swallow a first digit.
-                    if (replaces && IN_BROWSER) target.select();
-                }}
-                onBlur={() => {
-                    setFocused(false);
-                    onBlur?.(name);
-                }}
-                {...input}
-            />
+            <View>
+                <TextInput
+                    ref={input}
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    accessibilityHint={error ?? hint}
+                    autoComplete="off"
+                    keyboardAppearance="dark"
+                    returnKeyType="done"
+                    selectTextOnFocus={replaces && Platform.OS !== 'web'}
+                    placeholderTextColor={color.muted}
+                    selectionColor={SELECTION}
+                    cursorColor={color.accent}
+                    selectionHandleColor={color.accent}
+                    style={[
+                        inputLook(error, focused),
+                        unit &&
+                            (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
+                    ]}
+                    onChangeText={(text) => onChange(text, name)}
+                    onFocus={() => {
+                        setFocused(true);
+                        if (replaces) selectAll?.(input.current, rest.value);
+                    }}
+                    onBlur={() => {
+                        setFocused(false);
+                        onBlur?.(name);
+                    }}
+                    {...rest}
+                />
+                {unit ? (
+                    <UnitSlot
+                        aria-hidden
+                        testID="unit"
+                        style={unitOnLeft ? { left: INPUT_PADDING } : { right: INPUT_PADDING }}
+                        onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
+                    >
+                        <Strong $tone="muted">{unit}</Strong>
+                    </UnitSlot>
+                ) : null}
+            </View>
         </FieldFrame>
     );
 });
