@@ -68,6 +68,14 @@ test('iOS keeps the data out of iCloud backup', () => {
     );
 });
 
+test('a right-to-left phone does not mirror the English screens', () => {
+    const read = (name) => fs.readFileSync(generated(name), 'utf8');
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('supportsRtl="false"');
+    expect(read('ios/DebtLadder/Info.plist')).toMatch(
+        /<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/,
+    );
+});
+
 test('no update service, analytics or crash reporter is installed for the app', () => {
     const shipped = Object.entries(require('../package-lock.json').packages).filter(
         ([, { dev }]) => !dev,
