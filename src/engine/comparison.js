@@ -1,39 +1,29 @@
 import { monthOf } from './calendar';
-import { STRATEGIES, targetOrder } from './order';
+import { STRATEGIES } from './order';
 import { projectPlan } from './projection';
-import { sumOf } from './sums';
 
-/** The three pure strategies, the cheapest of them, and the plan followed, with its target. */
-export const compareStrategies = (debts, plan) => {
+/** The debts that a plan's order puts first, of those still open. */
+export const debtsGoingFirst = ({ debts }, { strategy, order }) =>
+    strategy === 'minimum' ? [] : order.flatMap((id) => debts.filter((debt) => debt.id === id));
+
+/** The three pure strategies, the cheapest of them, and the plan followed, with its order. */
+export const compareStrategies = (household, plan) => {
     const columns = Object.fromEntries(
         STRATEGIES.map((strategy) => [
             strategy,
-            projectPlan(debts, { ...plan, strategy, targetId: null }),
+            projectPlan(household, { ...plan, strategy, order: [] }),
         ]),
     );
     const finished = STRATEGIES.filter((strategy) => columns[strategy].months !== null);
     const least = Math.min(...finished.map((strategy) => columns[strategy].totalInterest));
+    const ordered = debtsGoingFirst(household, plan).length > 0;
     return {
         columns,
         cheapest: finished.filter((strategy) => columns[strategy].totalInterest === least),
-        active: plan.targetId ? projectPlan(debts, plan) : columns[plan.strategy],
+        active: ordered ? projectPlan(household, plan) : columns[plan.strategy],
     };
 };
 
 /** The month in which a projection first retires a debt; Infinity when it retires none. */
 export const firstPayoffMonth = ({ payoffs }) =>
     Math.min(...payoffs.filter(({ date }) => date !== null).map(({ date }) => monthOf(date)));
-
-/** The first month's payments in target order, each split by where its money comes from. */
-export const firstMonthPayments = (debts, plan, { active, columns }) => {
-    const indexOf = new Map(debts.map((debt, i) => [debt, i]));
-    let extraLeft = plan.extra;
-    const payments = targetOrder(debts, plan).map((debt) => {
-        const total = active.trails[indexOf.get(debt)].paid[1];
-        const own = columns.minimum.trails[indexOf.get(debt)].paid[1];
-        const extra = Math.min(total - own, extraLeft);
-        extraLeft -= extra;
-        return { debt, total, own, extra, rolledOver: total - own - extra };
-    });
-    return { payments, total: sumOf(payments, 'total') };
-};

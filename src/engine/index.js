@@ -1,12 +1,30 @@
-export { longestTrail, monthTotals, trailMonths, trailRow } from './account';
+export {
+    billIn,
+    billState,
+    defaultBill,
+    earlierBills,
+    isOpenBill,
+    leftOnBill,
+    nextBill,
+    openBills,
+} from './bills';
 export * from './calendar';
-export { compareStrategies, firstMonthPayments, firstPayoffMonth } from './comparison';
+export { cheapestOrder, searchOrders } from './cheapestOrder';
+export { compareStrategies, debtsGoingFirst, firstPayoffMonth } from './comparison';
+export * from './debt';
+export { dueThisMonth } from './dueThisMonth';
 export { extraToFinishBy } from './goal';
-export { instalment, neverClears } from './interest';
-export { balanceEntryAfter, isPayment, payoffAmount, replayLedger, withEntry } from './ledger';
+export { budgetOf, householdOf } from './household';
+export { instalment, monthInterest, nominalApr, RATE_BASES, toRate } from './interest';
+export { builtUpInterest, inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
 export * from './limits';
+export { monthList } from './monthList';
 export { STRATEGIES, targetOrder } from './order';
-export { projectDebt, projectPlan, savings } from './projection';
+export * from './payments';
+export { dateOfMonth, lastPayoff, projectDebt, projectPlan, savings } from './projection';
 export { simulateDebt } from './simulateDebt';
 export { simulatePlan } from './simulatePlan';
-export { percentRepaid, roundUpToTen, sumOf } from './sums';
+export { sumOf } from './sums';
+export * from './terms';
+export { longestTrail, monthTotals, paidIn, trailMonths, trailRow } from './trail';
+export { holdingPayment, offersAtRisk, whyNever } from './warnings';

@@ -1,11 +1,26 @@
+import { roundUpToTen } from './sums';
+
 // A rate is the APR in ten-thousandths of a percent, so it is always a whole number.
 const PER_MONTH = 12_000_000;
 const HALF_PER_MONTH = PER_MONTH / 2;
-const PER_DAY = PER_MONTH * 30.4375;
 const LARGEST_EXACT_PRODUCT = Number.MAX_SAFE_INTEGER - HALF_PER_MONTH;
 const { floor } = Math;
 
+export const DAYS_PER_MONTH = 30.4375;
+// Sixteenths make that month's length a whole number.
+const PER_SIXTEENTH = PER_MONTH * DAYS_PER_MONTH * 16;
+
 export const toRate = (aprPercent) => Math.round(aprPercent * 10_000);
+
+const TIMES_COMPOUNDED = { effective: 1, halfYearly: 2 };
+export const RATE_BASES = ['nominal', ...Object.keys(TIMES_COMPOUNDED)];
+
+/** The nominal APR, to four decimals, that grows a balance as a quoted rate does. */
+export const nominalApr = (quotedPercent, basis) => {
+    const times = TIMES_COMPOUNDED[basis];
+    if (!times) return quotedPercent;
+    return toRate(1200 * ((1 + quotedPercent / 100 / times) ** (times / 12) - 1)) / 10_000;
+};
 
 /** The quotient of two BigInts as a Number. Half a cent rounds up. */
 const divideHalfUp = (dividend, divisor) => Number((2n * dividend + divisor) / (2n * divisor));
@@ -19,8 +34,13 @@ export const monthInterest = (balance, rate) => {
     return ((balance - rest) / PER_MONTH) * rate + monthInterest(rest, rate);
 };
 
-export const daysInterest = (balance, rate, days) =>
-    divideHalfUp(BigInt(balance) * BigInt(rate * days), BigInt(PER_DAY));
+/** The interest for `rateDays`, the sum of each day's rate, rounded once. */
+export const daysInterest = (balance, rateDays) => {
+    if (rateDays < 0) return 0 - daysInterest(balance, -rateDays);
+    const dividend = balance * rateDays * 16 + PER_SIXTEENTH / 2;
+    if (dividend <= Number.MAX_SAFE_INTEGER) return floor(dividend / PER_SIXTEENTH);
+    return divideHalfUp(BigInt(balance) * BigInt(rateDays * 16), BigInt(PER_SIXTEENTH));
+};
 
 /** P·r / (1 − (1+r)^−n) as an exact fraction, rounded once. */
 export const instalment = ({ balance, aprPercent, termMonths }) => {
@@ -33,5 +53,16 @@ export const instalment = ({ balance, aprPercent, termMonths }) => {
     return divideHalfUp(principal * rate * grown, scale * (grown - scale ** months));
 };
 
-export const neverClears = ({ balance, aprPercent, payment }) =>
-    payment <= monthInterest(balance, toRate(aprPercent));
+/** A falling minimum, ready for `minimumPayment`. A percent a month is twelve times that a year. */
+export const minimumRule = ({ percent, plusInterest, floor: least, roundUp = false }) => ({
+    rate: 12 * toRate(percent),
+    plusInterest,
+    least,
+    roundUp,
+});
+
+export const minimumPayment = (rule, balance, interest) => {
+    const share = monthInterest(balance, rule.rate) + (rule.plusInterest ? interest : 0);
+    const payment = share > rule.least ? share : rule.least;
+    return rule.roundUp ? roundUpToTen(payment) : payment;
+};

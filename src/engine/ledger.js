@@ -1,10 +1,39 @@
-import { daysBetween } from './calendar';
-import { daysInterest, toRate } from './interest';
+import { billIn, firstUnclosedMonth, isMissed, leftOnBill } from './bills';
+import { dayOfMonth, monthDueAfter, monthDueFrom, monthOf } from './calendar';
+import { monthInterest } from './interest';
+import { splitPayment } from './split';
+import { defersInterest, dueIn, flatFeeOn, isPaused, rateOn } from './terms';
 
-/** An entry is a payment (`amount`) or a statement of the balance on a day (`setBalance`). */
+/**
+ * An entry is a payment, or a statement of the balance on a day (`setBalance`, `opening`).
+ *
+ * @typedef {object} Payment
+ * @property {string} date
+ * @property {number} amount
+ * @property {?string} bill The month it counts toward; null when it is extra.
+ * @property {number} [statedInterest] The lender's, in place of the computed and unpaid interest.
+ * @property {number} [escrow] The debt's escrow when it was logged.
+ * @property {Object<string, number>} [settles] What each bill that it completed asked for.
+ *
+ * What a debt's entries add up to.
+ *
+ * @typedef {object} Ledger
+ * @property {number} balance
+ * @property {number} unpaidInterest
+ * @property {object[]} rows Each entry, oldest first, with its split and `balanceAfter`.
+ * @property {object[]} refused Entries that cannot stand and are left out. Each has a `cause`:
+ *     'beforeStart' or 'beforeOpening' with `earliest`, or 'overPayoff' with `payoff`.
+ * @property {string} balanceDate The day of the latest balance entry, or the start.
+ * @property {?string} lastPaymentOn The latest payment since that balance.
+ * @property {number} firstMonth The first month that earns interest.
+ * @property {number} openFrom No bill before this month is open.
+ * @property {Map<number, Bill>} bills Those that have had a payment.
+ * @property {Map<number, { extra, principal }>} months What each month's payments held.
+ */
+
 export const isPayment = (entry) => entry.amount !== undefined;
 
-const inLedgerOrder = (entries) =>
+export const inLedgerOrder = (entries) =>
     entries
         .map((entry, index) => ({ entry, index }))
         .sort((a, b) => {
@@ -13,58 +42,129 @@ const inLedgerOrder = (entries) =>
         })
         .map(({ entry }) => entry);
 
-/**
- * Every split and balance of one debt, oldest first. Replay stops at an entry that cannot stand,
- * and `refused` gives that entry with its cause: 'beforeStart', 'beforeOpening' or 'overPayoff'.
- */
-export const replayLedger = ({ originalBalance, aprPercent, startDate }, entries) => {
-    const rate = toRate(aprPercent);
-    const opening = entries.find((entry) => entry.opening);
-    const rows = [];
-    let balance = originalBalance;
-    let since = startDate;
-    const end = (refused) => ({ currentBalance: balance, rows, refused });
-
-    for (const entry of inLedgerOrder(entries)) {
-        if (opening && entry.date < opening.date) {
-            return end({ cause: 'beforeOpening', entry, earliest: opening.date });
-        }
-        if (entry.date < startDate)
-            return end({ cause: 'beforeStart', entry, earliest: startDate });
-        if (isPayment(entry)) {
-            const days = daysBetween(since, entry.date);
-            const accrued = daysInterest(balance, rate, days);
-            const payoff = balance + accrued;
-            if (entry.amount > payoff) return end({ cause: 'overPayoff', entry, payoff });
-            const interestPart = Math.min(accrued, entry.amount);
-            const principalPart = entry.amount - interestPart;
-            balance -= principalPart;
-            rows.push({ entry, days, since, interestPart, principalPart, balanceAfter: balance });
-        } else {
-            balance = entry.setBalance;
-            rows.push({ entry, balanceAfter: balance });
-        }
-        since = entry.date;
-    }
-    return end(null);
-};
-
 /** The entries with `entry` in place of its earlier self, or at the end when it is new. */
 export const withEntry = (entries, entry) =>
     entries.some(({ id }) => id === entry.id)
         ? entries.map((other) => (other.id === entry.id ? entry : other))
         : [...entries, entry];
 
-/** The most that the payment with this id and date can be; null where it cannot stand at all. */
-export const payoffAmount = (debt, entries, { id, date }) => {
-    const { refused } = replayLedger(debt, withEntry(entries, { id, date, amount: Infinity }));
-    return refused.cause === 'overPayoff' && refused.entry.id === id ? refused.payoff : null;
+/** An offer's deferred interest, as built up by the months before `until`. */
+export const builtUpInterest = ({ saved, ledger }, change, until) => {
+    const rate = rateOn(saved, change.date);
+    const end = Math.min(until, monthDueFrom(change.date, saved.dueDay));
+    let interest = change.deferredInterest;
+    for (let at = Math.max(monthOf(change.deferredFrom), ledger.firstMonth); at < end; at++) {
+        const before = ledger.rows.filter(({ month }) => month < at).pop();
+        interest += monthInterest(before ? before.balanceAfter : saved.originalBalance, rate);
+    }
+    return interest;
 };
 
-/** The balance entry, if any, that follows the payment with this id and date, and so includes it. */
-export const balanceEntryAfter = (entries, { id, date }) => {
-    const ordered = inLedgerOrder(withEntry(entries, { id, date, amount: 0 }));
-    return ordered
-        .slice(ordered.findIndex((entry) => entry.id === id))
-        .find((entry) => !isPayment(entry));
+/** Adds the interest that falls due by a day with no payment to bring it. */
+const chargeUpTo = (debt, day) => {
+    const { saved, ledger } = debt;
+    for (; saved.byMonth && dueIn(saved, ledger.chargedTo) <= day; ledger.chargedTo++) {
+        const month = ledger.chargedTo;
+        if (ledger.bills.has(month) || !(isPaused(saved, month) || isMissed(saved, month)))
+            continue;
+        ledger.unpaidInterest += monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month)));
+        ledger.idleCharged.add(month);
+    }
+    while (ledger.offersRunning.length > 0 && ledger.offersRunning[0].date <= day) {
+        const change = ledger.offersRunning.shift();
+        if (ledger.balance > 0) ledger.unpaidInterest += builtUpInterest(debt, change, Infinity);
+    }
+};
+
+const setBalance = (debt, balance, date, opening) => {
+    const fee = opening ? flatFeeOn(debt.saved, balance) : null;
+    Object.assign(debt.ledger, {
+        balance,
+        unpaidInterest: fee ?? 0,
+        hasFlatFee: fee !== null,
+        balanceDate: date,
+        since: date,
+        lastPaymentOn: null,
+    });
+    debt.ledger.openFrom = Math.max(debt.ledger.openFrom, firstUnclosedMonth(debt));
+};
+
+const applyPayment = (debt, entry) => {
+    const { saved, ledger } = debt;
+    const split = splitPayment(debt, entry);
+    if (entry.amount > split.payoff) {
+        ledger.refused.push({ cause: 'overPayoff', entry, payoff: split.payoff });
+        return;
+    }
+    const balance = ledger.balance - split.principalPart;
+    for (const bill of split.bills) {
+        // A payoff meets its bill, however little it took.
+        const met = balance === 0 && { payment: bill.paid, escrow: bill.escrowPaid };
+        ledger.bills.set(bill.month, met ? { ...bill, ...met } : bill);
+    }
+    const month = monthOf(entry.bill ?? entry.date);
+    const { extra = 0, principal = 0 } = ledger.months.get(month) ?? {};
+    ledger.months.set(month, {
+        extra: extra + split.extraPart,
+        principal: principal + split.principalPart,
+    });
+    ledger.rows.push({ entry, month, since: ledger.since, balanceAfter: balance, ...split });
+    ledger.balance = balance;
+    ledger.unpaidInterest = split.unpaidInterest;
+    ledger.since = ledger.lastPaymentOn = entry.date;
+    for (; ; ledger.openFrom++) {
+        const bill = billIn(debt, ledger.openFrom);
+        if (bill && leftOnBill(bill) > 0 && !isMissed(saved, ledger.openFrom)) break;
+    }
+};
+
+const emptyLedger = (saved, entries, firstDate) => {
+    const firstDue = monthDueAfter(firstDate, saved.dueDay);
+    // A first payment under two months away adds no month of interest.
+    const partMonth = dayOfMonth(firstDate) !== saved.dueDay && isPaused(saved, firstDue);
+    const firstMonth = partMonth ? firstDue + 1 : firstDue;
+    const settledAt = new Map();
+    for (const { settles } of entries) {
+        for (const month in settles) settledAt.set(monthOf(month), settles[month]);
+    }
+    return {
+        rows: [],
+        refused: [],
+        firstMonth,
+        openFrom: firstMonth,
+        bills: new Map(),
+        settledAt,
+        months: new Map(),
+        chargedTo: firstMonth,
+        idleCharged: new Set(),
+        offersRunning: saved.changes.filter(defersInterest),
+    };
+};
+
+/** Replays a debt's entries from its original balance, then brings the ledger up to `today`. */
+export const replayLedger = (saved, entries, today) => {
+    const opening = entries.find((entry) => entry.opening);
+    const ledger = emptyLedger(saved, entries, opening?.date ?? saved.startDate);
+    const debt = { saved, ledger };
+    setBalance(debt, saved.originalBalance, saved.startDate, true);
+
+    for (const entry of inLedgerOrder(entries)) {
+        const { date } = entry;
+        if (opening && date < opening.date) {
+            ledger.refused.push({ cause: 'beforeOpening', entry, earliest: opening.date });
+        } else if (date < saved.startDate) {
+            ledger.refused.push({ cause: 'beforeStart', entry, earliest: saved.startDate });
+        } else {
+            chargeUpTo(debt, date);
+            if (isPayment(entry)) {
+                applyPayment(debt, entry);
+            } else {
+                setBalance(debt, entry.setBalance, date, entry.opening);
+                const month = monthDueAfter(date, saved.dueDay) - 1;
+                ledger.rows.push({ entry, month, balanceAfter: entry.setBalance });
+            }
+        }
+    }
+    if (today) chargeUpTo(debt, today);
+    return ledger;
 };

@@ -8,3 +8,5 @@ export const MAX_TERM = 480;
 export const MAX_DUE_DAY = 28;
 export const MAX_MONTHS = 600;
 export const RUNAWAY_BALANCE = 10_000_000_000 * UNIT;
+export const MAX_CHANGES_TO_COME = 12;
+export const MAX_ONE_OFFS = 50;

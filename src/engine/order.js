@@ -1,22 +1,29 @@
-import { openAccount } from './account';
+import { payMonth, startRun } from './monthlyStep';
 
 export const STRATEGIES = ['avalanche', 'snowball', 'minimum'];
 
 const highestRate = (a, b) => b.rate - a.rate || a.opening - b.opening;
 const smallestBalance = (a, b) => a.opening - b.opening || b.rate - a.rate;
 
-/** Compares accounts: below zero when `a` is paid down first, zero on a full tie. */
-export const priorityFor = ({ strategy, targetId }) => {
-    const byStrategy = strategy === 'snowball' ? smallestBalance : highestRate;
-    if (!targetId || strategy === 'minimum') return byStrategy;
-    return (a, b) => (b.id === targetId) - (a.id === targetId) || byStrategy(a, b);
+/** Compares runs within a month: below zero when `a` is paid down first, zero on a full tie. */
+export const strategyPriority = (strategy) =>
+    strategy === 'snowball' ? smallestBalance : highestRate;
+
+/** The runs that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
+export const goingFirst = (runs, { strategy, order = [] }) => {
+    if (strategy === 'minimum' || order.length === 0) return [];
+    const byId = new Map(runs.map((run) => [run.id, run]));
+    return order.map((id) => byId.get(id)).filter(Boolean);
 };
 
-/** The debts in the order that spare money reaches them this month. */
-export const targetOrder = (debts, plan) => {
-    const priority = priorityFor(plan);
-    return debts
-        .map((debt, index) => ({ debt, index, account: openAccount(debt) }))
-        .sort((a, b) => priority(a.account, b.account) || a.index - b.index)
-        .map(({ debt }) => debt);
+/** The loans' ids in the order that spare money reaches them in month 1. */
+export const targetOrder = (loans, plan) => {
+    const runs = loans.map(startRun);
+    for (const run of runs) payMonth(run, 1);
+    const priority = strategyPriority(plan.strategy);
+    const byStrategy = runs
+        .map((run, index) => ({ run, index }))
+        .sort((a, b) => priority(a.run, b.run) || a.index - b.index)
+        .map(({ run }) => run);
+    return [...new Set([...goingFirst(runs, plan), ...byStrategy])].map(({ id }) => id);
 };

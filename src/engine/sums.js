@@ -1,9 +1,16 @@
 import { UNIT } from './limits';
 
-export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+/** The sum of a field of each item, or of what a function gives for each. */
+export const sumOf = (items, part) =>
+    items.reduce((sum, item) => sum + (typeof part === 'string' ? item[part] : part(item)), 0);
 
 export const roundUpToTen = (cents) => Math.ceil(cents / (10 * UNIT)) * 10 * UNIT;
 
-/** Rounded down, so that 100 always means that nothing is owed. */
-export const percentRepaid = ({ originalBalance, currentBalance }) =>
-    Math.max(0, Math.floor(((originalBalance - currentBalance) * 100) / originalBalance));
+/** The least whole number above `tooLittle` that is enough, given one that is. */
+export const leastEnough = (tooLittle, enough, isEnough) => {
+    if (enough - tooLittle <= 1) return enough;
+    const middle = Math.floor((tooLittle + enough) / 2);
+    return isEnough(middle)
+        ? leastEnough(tooLittle, middle, isEnough)
+        : leastEnough(middle, enough, isEnough);
+};

@@ -1,14 +1,29 @@
 import {
+    cheapestOrder,
+    dayOfMonth,
+    debtOn,
+    householdOf,
     instalment,
     isPayment,
+    lastDueDate,
+    monthDueAfter,
+    dayIn,
+    monthKey,
+    monthList,
+    nominalApr,
+    paidIn,
+    PLAIN_TERMS,
+    projectPlan,
     replayLedger,
     simulateDebt,
     simulatePlan,
     trailMonths,
     trailRow,
 } from '../../src/engine';
-import { debts, instalments, plans } from '../fixtures/engine.json';
+import engine from '../fixtures/engine.json';
 import { ledgers } from '../fixtures/ledger.json';
+import { households } from '../fixtures/months.json';
+import terms from '../fixtures/terms.json';
 
 const debtResult = ({ input, extra }) => {
     const { months, totalInterest, schedule } = simulateDebt(input, extra);
@@ -20,14 +35,20 @@ const debtResult = ({ input, extra }) => {
 const planResult = (each) => {
     const run = simulatePlan(each.debts, each.options);
     const paidInFirstMonths = Array.from({ length: Math.min(10, run.monthsRun) }, (_, i) =>
-        run.trails.map(({ paid }) => paid[i + 1] ?? 0),
+        run.trails.map((trail) => paidIn(trail, i + 1)),
     );
     const { months, totalInterest, clearedIn } = run;
     return { months, totalInterest, clearedIn, paidInFirstMonths };
 };
 
 const ledgerResult = ({ debt, entries }) => {
-    const { currentBalance, rows, refused } = replayLedger(debt, entries);
+    const saved = { ...PLAIN_TERMS, dueDay: dayOfMonth(debt.startDate), payment: 189620, ...debt };
+    const {
+        balance,
+        unpaidInterest,
+        rows,
+        refused: [refused],
+    } = replayLedger(saved, entries);
     if (refused) return { refused: { date: refused.entry.date, payoff: refused.payoff } };
     const payments = rows
         .filter(({ entry }) => isPayment(entry))
@@ -37,7 +58,47 @@ const ledgerResult = ({ debt, entries }) => {
             principalPart,
             balanceAfter,
         }));
-    return { currentBalance, payments };
+    return { currentBalance: balance, unpaidInterest, payments };
+};
+
+const monthResult = ({ enteredOn, debts, plan: { strategy, extra }, payments, today }) => {
+    const all = debts.map(({ balance, ...debt }) => {
+        const saved = {
+            ...PLAIN_TERMS,
+            ...debt,
+            originalBalance: balance,
+            startDate: lastDueDate(enteredOn, debt.dueDay),
+            termStartsOn: dayIn(monthDueAfter(enteredOn, debt.dueDay), debt.dueDay),
+            clearsInTerm: true,
+        };
+        const entries = payments.filter(({ debtId }) => debtId === debt.id);
+        return debtOn(saved, entries, { today });
+    });
+    const household = householdOf(all, today);
+    const plan = { strategy, extraMonthly: extra, order: [], oneOffs: [] };
+    const projection = projectPlan(household, plan);
+    const { month, rows } = monthList(household, plan, projection);
+    const leftOf = ({ id }) => [id, rows.find(({ debt }) => debt.id === id)?.left];
+    return {
+        firstMonth: monthKey(month),
+        leftToPay: Object.fromEntries(debts.map(leftOf).filter(([, left]) => left)),
+        debtFree: projection.date.slice(0, 7),
+        interestToCome: projection.totalInterest,
+    };
+};
+
+const rateResult = ({ input }) => {
+    const aprPercent = nominalApr(input.quotedPercent, input.basis);
+    return { aprPercent, instalment: instalment({ ...input, aprPercent }) };
+};
+
+const orderResult = ({ debts, options }) => {
+    const interestOf = (plan) => simulatePlan(debts, { ...options, ...plan }).totalInterest;
+    return {
+        avalanche: interestOf({ strategy: 'avalanche' }),
+        snowball: interestOf({ strategy: 'snowball' }),
+        bestOfAllOrders: interestOf(cheapestOrder(debts, options)),
+    };
 };
 
 const group = (kind, cases, resultOf) =>
@@ -49,8 +110,11 @@ const group = (kind, cases, resultOf) =>
 
 /** The reference cases, in a form that both Jest and Hermes can run. */
 export const engineCases = [
-    ...group('instalment', instalments, ({ input }) => instalment(input)),
-    ...group('debt', debts, debtResult),
-    ...group('plan', plans, planResult),
+    ...group('instalment', engine.instalments, ({ input }) => instalment(input)),
+    ...group('quoted rate', terms.quotedRates, rateResult),
+    ...group('debt', [...engine.debts, ...terms.debts], debtResult),
+    ...group('plan', [...engine.plans, ...terms.plans], planResult),
+    ...group('cheapest order', terms.cheapestOrders, orderResult),
     ...group('ledger', ledgers, ledgerResult),
+    ...group('month', households, monthResult),
 ];

@@ -1,0 +1,84 @@
+import { billIn, billState, earlierBills } from './bills';
+import { monthOf } from './calendar';
+import { asPlanned, isActive, isPaidOff } from './debt';
+import { MAX_MONTHS } from './limits';
+import { loanOf } from './loan';
+import { paymentIn } from './terms';
+
+/**
+ * Every debt on one calendar, ready to be projected under any plan.
+ *
+ * @typedef {object} Household
+ * @property {string} today
+ * @property {number} startMonth The calendar month that is month 1 of every projection.
+ * @property {Debt[]} all
+ * @property {Debt[]} debts The open ones. `loans`, and a projection's lists, are in their order.
+ * @property {Loan[]} loans
+ * @property {Loan[]} paidOff
+ * @property {{ month, amount }[]} spent What logged payments have taken from each month's budget.
+ * @property {boolean} outOfDate Whether bills from earlier months are still open.
+ */
+
+/** What a debt's logged payments, or its closed bill, take from a month's budget. */
+const takenFromBudget = (debt, month) => {
+    const { saved, ledger, today } = debt;
+    const extra = ledger.months.get(month)?.extra ?? 0;
+    const bill = billIn(debt, month);
+    if (!bill) return extra;
+    const roundedUpBy = bill.paid > 0 ? asPlanned(debt, bill.payment) - bill.payment : 0;
+    if (!saved.rollsOver) return Math.max(0, extra - roundedUpBy);
+    const budgeted = asPlanned(debt, paymentIn(saved, month));
+    const state = billState(debt, bill, today);
+    if (state === 'closed' || state === 'missed') return budgeted + extra;
+    // A payment that was edited after its bill was paid counts from the next one.
+    const paidAsBilled = state === 'paid' && !saved.minimum && isActive(debt);
+    return (paidAsBilled ? budgeted - roundedUpBy : bill.paid) + extra;
+};
+
+const spentFrom = (debt, start) => {
+    const { months, bills } = debt.ledger;
+    const ahead = [...months.keys(), ...bills.keys()].filter((month) => month > start);
+    return [...new Set([start, ...ahead])]
+        .map((month) => ({ month: month - start + 1, amount: -takenFromBudget(debt, month) }))
+        .filter(({ amount }) => amount !== 0);
+};
+
+export const householdOf = (all, today) => {
+    const thisMonth = monthOf(today);
+    const inPlan = all.filter(
+        (debt) => isActive(debt) || debt.saved.rollsOver || debt.ledger.months.has(thisMonth),
+    );
+    const firstBills = inPlan.map(({ ledger }) => ledger.firstMonth);
+    const startMonth = inPlan.length > 0 ? Math.max(thisMonth, Math.min(...firstBills)) : thisMonth;
+    const debts = all.filter(isActive);
+    return {
+        today,
+        startMonth,
+        all,
+        debts,
+        loans: debts.map((debt) => loanOf(debt, startMonth)),
+        paidOff: all.filter(isPaidOff).map((debt) => loanOf(debt, startMonth)),
+        spent: all.flatMap((debt) => spentFrom(debt, startMonth)),
+        outOfDate: debts.some((debt) => earlierBills(debt).length > 0),
+    };
+};
+
+/** Stored one-offs, `{ month: 'YYYY-MM', amount, yearly }`, as the plan months they fall in. */
+export const oneOffsByMonth = ({ today, startMonth }, oneOffs) =>
+    oneOffs.flatMap(({ month: first, amount, yearly }) => {
+        const last = yearly ? startMonth + MAX_MONTHS : monthOf(first);
+        const times = [];
+        for (let month = monthOf(first); month <= last; month += 12) {
+            if (month >= monthOf(today)) {
+                times.push({ month: Math.max(1, month - startMonth + 1), amount });
+            }
+        }
+        return times;
+    });
+
+/** A stored plan's money, as `simulatePlan` and `cheapestOrder` take it. */
+export const budgetOf = (household, { extraMonthly, oneOffs }) => ({
+    extra: extraMonthly,
+    oneOffs: [...oneOffsByMonth(household, oneOffs), ...household.spent],
+    paidOff: household.paidOff,
+});

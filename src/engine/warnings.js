@@ -1,0 +1,89 @@
+import { addDays, monthDueFrom } from './calendar';
+import { changesToCome } from './debt';
+import { instalment, monthInterest, toRate } from './interest';
+import { backInterest, changesOf } from './monthlyStep';
+import { dateOfMonth, ownLoanOf } from './projection';
+import { simulateDebt } from './simulateDebt';
+import { leastEnough, sumOf } from './sums';
+import { defersInterest, nominalAprOn } from './terms';
+import { trailMonths } from './trail';
+
+// The span over which a payment is proposed when the debt has no term left to meet.
+const FIVE_YEARS = 60;
+
+/**
+ * Why a debt's own projection never ends: a month's `interest`, and the `payment` that would clear
+ * it in `months`. `from` is the date of the terms at fault, if they are still to come.
+ */
+export const whyNever = (debt, projection) => {
+    const { loan, schedule } = projection;
+    const lastChange = changesOf(loan).pop()?.month ?? 1;
+    const month = Math.min(lastChange, trailMonths(schedule));
+    const date = dateOfMonth(debt, projection, month);
+    const aprPercent = nominalAprOn(debt.saved, date);
+    // After a change, the month's own charge is left in, as it may hold deferred interest.
+    const balance = schedule.balances[month > 1 ? month : 0];
+    const interest = monthInterest(balance, toRate(aprPercent));
+    const termLeft = loan.termMonths - month + 1;
+    const months = loan.minimum || termLeft < 12 ? FIVE_YEARS : termLeft;
+    const payment = Math.max(interest + 1, instalment({ balance, aprPercent, termMonths: months }));
+    return { interest, payment, months, from: month > 1 ? date : null };
+};
+
+/** A debt's own projection with its falling minimum held at the next bill's amount. */
+export const holdingPayment = ({ loan, startMonth }, payment) => {
+    const changes = loan.changes.map((change) => ({
+        ...change,
+        payment: change.payment && payment,
+    }));
+    const held = { ...loan, payment: loan.payment && payment, changes };
+    return { ...simulateDebt({ ...held, minimum: undefined, termMonths: 0 }), startMonth };
+};
+
+/** The least level payment that clears a debt before a calendar month; null with no bill left. */
+const paymentToClearBefore = (debt, month) => {
+    const { loan, startMonth } = ownLoanOf(debt);
+    if (month <= startMonth) return null;
+    const level = { ...loan, minimum: undefined, termMonths: 0 };
+    level.changes = loan.changes.map(({ payment, ...change }) => change);
+    level.logged = { ...loan.logged, ownLeft: {} };
+    const clears = (payment) =>
+        (simulateDebt({ ...level, payment }).months ?? Infinity) <= month - startMonth;
+    const owed = loan.balance + simulateDebt(level).schedule.interest[1];
+    return leastEnough(0, owed, clears);
+};
+
+/**
+ * The offers that a plan leaves unpaid, soonest first. Each has the offer's last day (`endsOn`), the
+ * `balance` left, the `deferred` interest then charged, all the `interest` from then on (null if the
+ * plan never clears it), and the monthly `payment` that would clear it in time.
+ */
+export const offersAtRisk = ({ debts, loans, startMonth }, { trails, payoffs }) =>
+    debts
+        .flatMap((debt, i) =>
+            changesToCome(debt)
+                .filter(({ kind }) => kind === 'offer')
+                .flatMap((change) => {
+                    const trail = trails[i];
+                    const calendarMonth = monthDueFrom(change.date, debt.saved.dueDay);
+                    const month = Math.max(1, calendarMonth - startMonth + 1);
+                    const balance = trail.balances[month - 1];
+                    if (!balance) return [];
+                    const deferring =
+                        defersInterest(change) &&
+                        loans[i].changes.find(
+                            (each) => each.month === month && defersInterest(each),
+                        );
+                    const run = { loan: loans[i], balances: trail.balances };
+                    return {
+                        debt,
+                        change,
+                        endsOn: addDays(change.date, -1),
+                        balance,
+                        deferred: deferring ? backInterest(run, deferring, month) : 0,
+                        interest: payoffs[i].date && sumOf(trail.interest.slice(month), Number),
+                        payment: paymentToClearBefore(debt, calendarMonth),
+                    };
+                }),
+        )
+        .sort((a, b) => (a.endsOn < b.endsOn ? -1 : 1));
