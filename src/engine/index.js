@@ -19,7 +19,7 @@ export { instalment, monthInterest, nominalApr, RATE_BASES, toRate } from './int
 export { builtUpInterest, inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
 export * from './limits';
 export { monthList } from './monthList';
-export { STRATEGIES, targetOrder } from './order';
+export { aimedAt, STRATEGIES, targetOrder } from './order';
 export * from './payments';
 export { dateOfMonth, lastPayoff, projectDebt, projectPlan, savings } from './projection';
 export { simulateDebt } from './simulateDebt';

@@ -27,3 +27,11 @@ export const targetOrder = (loans, plan) => {
         .map(({ run }) => run);
     return [...new Set([...goingFirst(runs, plan), ...byStrategy])].map(({ id }) => id);
 };
+
+/** A stored plan with a new extra, and one debt first in its order. */
+export const aimedAt = (plan, { debtId, extraMonthly }) => ({
+    ...plan,
+    extraMonthly,
+    strategy: plan.strategy === 'minimum' ? 'avalanche' : plan.strategy,
+    order: [debtId, ...plan.order.filter((id) => id !== debtId)],
+});

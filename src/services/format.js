@@ -1,9 +1,17 @@
-import { isDay, MAX_APR, MAX_DUE_DAY, MAX_TERM, STRATEGIES } from '../engine';
+import {
+    CHANGE_KINDS,
+    isDay,
+    MAX_APR,
+    MAX_DUE_DAY,
+    MAX_TERM,
+    RATE_BASES,
+    STRATEGIES,
+} from '../engine';
 import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
 
 // The stored format. Plain predicates check it: yup is too slow for 5,000 entries at launch.
 
-const FORMAT = 1;
+const FORMAT = 2;
 
 /** Stored data that must be neither used nor overwritten. `kind` is 'damaged' or 'newer'. */
 export class UnreadableData extends Error {
@@ -19,6 +27,10 @@ const moment = (value) => text(value) && !Number.isNaN(Date.parse(value));
 const whole = (least, most) => (value) =>
     Number.isInteger(value) && value >= least && value <= most;
 const cents = whole(1, Number.MAX_SAFE_INTEGER);
+const centsOrNone = whole(0, Number.MAX_SAFE_INTEGER);
+const percent = (value) => Number.isFinite(value) && value >= 0 && value <= MAX_APR;
+const month = (value) => text(value) && /^[1-9]\d{3}-(0[1-9]|1[0-2])$/.test(value);
+const optional = (check) => (value) => value === undefined || check(value);
 const orNull = (check) => (value) => value === null || check(value);
 const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
 const shape = (fields) => {
@@ -27,12 +39,34 @@ const shape = (fields) => {
 };
 
 const entry = { id: text, debtId: text, date: isDay };
-const payment = shape({ ...entry, amount: cents, contractual: cents, note: orNull(text) });
+const payment = shape({
+    ...entry,
+    amount: cents,
+    bill: orNull(month),
+    note: orNull(text),
+    statedInterest: optional(centsOrNone),
+    escrow: optional(cents),
+    settles: optional(
+        (bills) =>
+            bills !== null &&
+            Object.entries(bills).every(([key, asked]) => month(key) && centsOrNone(asked)),
+    ),
+});
 const balanceEntry = shape({
     ...entry,
-    setBalance: cents,
+    setBalance: centsOrNone,
     opening: flag,
     amount: (value) => value === undefined,
+});
+
+const change = shape({
+    kind: (kind) => CHANGE_KINDS.includes(kind),
+    date: isDay,
+    aprPercent: optional(percent),
+    payment: optional(cents),
+    paymentIsManual: optional(flag),
+    deferredInterest: optional(centsOrNone),
+    deferredFrom: optional(month),
 });
 
 const COLLECTIONS = {
@@ -42,7 +76,8 @@ const COLLECTIONS = {
             name: text,
             type: (type) => DEBT_TYPES.has(type),
             originalBalance: cents,
-            aprPercent: (apr) => Number.isFinite(apr) && apr >= 0 && apr <= MAX_APR,
+            aprPercent: percent,
+            rateBasis: (basis) => RATE_BASES.includes(basis),
             termMonths: whole(1, MAX_TERM),
             termStartsOn: isDay,
             payment: cents,
@@ -50,14 +85,24 @@ const COLLECTIONS = {
             startDate: isDay,
             dueDay: whole(1, MAX_DUE_DAY),
             createdAt: moment,
+            enteredOn: isDay,
+            clearsInTerm: flag,
+            byMonth: flag,
+            escrow: centsOrNone,
+            minimum: orNull(shape({ percent, plusInterest: flag, floor: cents })),
+            rollsOver: flag,
+            changes: listOf(change),
+            pauses: listOf(shape({ from: month, until: month })),
+            missedBills: listOf(month),
+            billsFrom: orNull(isDay),
         }),
     ),
     payments: listOf((value) => payment(value) || balanceEntry(value)),
     plan: shape({
-        extraMonthly: whole(0, Number.MAX_SAFE_INTEGER),
+        extraMonthly: centsOrNone,
         strategy: (strategy) => STRATEGIES.includes(strategy),
-        targetId: orNull(text),
-        stoppedRolloverIds: listOf(text),
+        order: listOf(text),
+        oneOffs: listOf(shape({ id: text, month, amount: cents, yearly: flag })),
     }),
     settings: shape({
         currencyCode: (code) => CURRENCIES.has(code),

@@ -1,43 +1,62 @@
 import { createNextState } from '@reduxjs/toolkit';
+import { DEBT_TYPES } from '../constants/catalog';
+import { isActive, isPaidOff, isPayment } from '../engine';
 import { newUnlocks } from './badges';
-import { debtSaved, paymentSaved } from './changes';
+import { debtSaved, entriesSaved } from './changes';
 import { dataReducer } from './data';
+import { debtsOf } from './debts';
 import { refusalOf } from './refusals';
-import { isActive, isPaidOff, standingsOf } from './standings';
 
-/** Only an open debt can be the target, and only a paid-off one has a rollover to stop. */
-const tidyPlan = (plan, debts, startsAfresh) =>
-    createNextState(plan, (draft) => {
-        if (!debts.some((debt) => debt.id === plan.targetId && isActive(debt))) {
-            draft.targetId = null;
+/** The debts that a change gives an entry or a balance, and whether it states a balance for each. */
+const touchedBy = (action) => {
+    if (entriesSaved.match(action)) {
+        return action.payload.map((entry) => ({ id: entry.debtId, restated: !isPayment(entry) }));
+    }
+    if (!debtSaved.match(action)) return [];
+    const { debt, entry, before } = action.payload;
+    return [{ id: debt.id, restated: Boolean(entry) || !before }];
+};
+
+/**
+ * Rollover ends once every debt is paid. It is ended when debt is next taken on, so that undoing
+ * the last payment brings it back. A debt that is used again starts afresh.
+ */
+const withRolloversRenewed = (savedDebts, before, after, touched) => {
+    const wasOpen = (id) => before.some((debt) => debt.id === id && isActive(debt));
+    const takenOn = after.filter(
+        (debt) =>
+            isActive(debt) &&
+            !wasOpen(debt.id) &&
+            touched.some(({ id, restated }) => restated && id === debt.id),
+    );
+    if (takenOn.length === 0) return savedDebts;
+    return createNextState(savedDebts, (draft) => {
+        for (const debt of before.filter(isPaidOff)) {
+            const saved = draft.find(({ id }) => id === debt.id);
+            const usedAgain = takenOn.some(({ id }) => id === debt.id);
+            if (usedAgain) saved.rollsOver = DEBT_TYPES.get(saved.type).rollsOver;
+            else if (before.every(isPaidOff)) saved.rollsOver = false;
         }
-        const stopped = debts
-            .filter(isPaidOff)
-            .map(({ id }) => id)
-            .filter((id) => startsAfresh || plan.stoppedRolloverIds.includes(id));
-        if (stopped.join() !== plan.stoppedRolloverIds.join()) draft.stoppedRolloverIds = stopped;
     });
+};
 
 /** `{ data, unlocked }` after a change and all that follows from it, or `{ error }`. */
-export const applyChange = (before, action, now) => {
+export const applyChange = (before, action, { today, now }) => {
+    const debtsBefore = debtsOf(before, today);
     const changed = dataReducer(before, action);
-    const error = refusalOf(changed);
+    const error = refusalOf(before, changed, action, today);
     if (error) return { error };
 
-    // Rollover ends once every debt is paid. It is ended when debt is next taken on, so that
-    // undoing the last payment brings it back.
-    const startsAfresh =
-        debtSaved.match(action) &&
-        standingsOf(before).every(isPaidOff) &&
-        standingsOf(changed).some(isActive);
-    const unlocked = paymentSaved.match(action)
-        ? newUnlocks(changed, action.payload.debtId, now)
-        : [];
+    const touched = touchedBy(action);
+    const debts = debtsOf(changed, today);
+    const touchedDebts = debts.filter((debt) => touched.some(({ id }) => id === debt.id));
+    const unlocked =
+        touchedDebts.length > 0 ? newUnlocks(debts, touchedDebts, changed.badges, now) : [];
     return {
         unlocked,
         data: {
             ...changed,
-            plan: tidyPlan(changed.plan, standingsOf(changed), startsAfresh),
+            debts: withRolloversRenewed(changed.debts, debtsBefore, debts, touched),
             badges: unlocked.length > 0 ? [...changed.badges, ...unlocked] : changed.badges,
         },
     };

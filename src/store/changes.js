@@ -6,18 +6,24 @@ const change = (name) => createAction(`change/${name}`);
 
 export const isChange = (action) => action.type.startsWith('change/');
 
-/** `{ debt, entry }`, where `entry` is a balance entry or null. */
+/** `{ debt, entry, before }`: any balance entry, and for an edit the saved debt it was made on. */
 export const debtSaved = change('debtSaved');
 export const debtDeleted = change('debtDeleted');
-export const paymentSaved = change('paymentSaved');
-export const entryDeleted = change('entryDeleted');
-/** Any of `extraMonthly`, `strategy` and `targetId`. */
+/** Payments and balance entries, new or edited. All are stored, or none. */
+export const entriesSaved = change('entriesSaved');
+/** Entry ids. */
+export const entriesDeleted = change('entriesDeleted');
+/** `{ debtId, bills, missed }`: closes those 'YYYY-MM' bills as missed, or opens them again. */
+export const billsMarked = change('billsMarked');
+/** Any of `extraMonthly`, `strategy` and `order`. */
 export const planChanged = change('planChanged');
 /** `{ debtId, extraMonthly }` */
 export const extraAimed = change('extraAimed');
+/** `{ id, month, amount, yearly }` */
+export const oneOffSaved = change('oneOffSaved');
+export const oneOffDeleted = change('oneOffDeleted');
 /** `{ debtId, rollsOver }` */
 export const rolloverSet = change('rolloverSet');
 export const settingsChanged = change('settingsChanged');
 
-export const strategyChosen = (strategy, more) =>
-    planChanged({ strategy, targetId: null, ...more });
+export const strategyChosen = (strategy, more) => planChanged({ strategy, order: [], ...more });

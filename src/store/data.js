@@ -1,13 +1,16 @@
 import { combineReducers, createSlice, original } from '@reduxjs/toolkit';
 import { CURRENCIES } from '../constants/catalog';
-import { withEntry } from '../engine';
+import { aimedAt, withEntry } from '../engine';
 import { REGION } from '../utils/locale';
 import {
+    billsMarked,
     debtDeleted,
     debtSaved,
-    entryDeleted,
+    entriesDeleted,
+    entriesSaved,
     extraAimed,
-    paymentSaved,
+    oneOffDeleted,
+    oneOffSaved,
     planChanged,
     rolloverSet,
     settingsChanged,
@@ -27,7 +30,17 @@ const without = (draft, matches) => {
 const debts = collection('debts', [], (on) =>
     on
         .addCase(debtSaved, (draft, { payload }) => withEntry(original(draft), payload.debt))
-        .addCase(debtDeleted, (draft, { payload }) => without(draft, ({ id }) => id === payload)),
+        .addCase(debtDeleted, (draft, { payload }) => without(draft, ({ id }) => id === payload))
+        .addCase(rolloverSet, (draft, { payload }) => {
+            const debt = draft.find(({ id }) => id === payload.debtId);
+            if (debt) debt.rollsOver = payload.rollsOver;
+        })
+        .addCase(billsMarked, (draft, { payload: { debtId, bills, missed } }) => {
+            const debt = draft.find(({ id }) => id === debtId);
+            if (!debt) return;
+            const others = debt.missedBills.filter((bill) => !bills.includes(bill));
+            debt.missedBills = missed ? [...others, ...bills].sort() : others;
+        }),
 );
 
 const payments = collection('payments', [], (on) =>
@@ -35,31 +48,29 @@ const payments = collection('payments', [], (on) =>
         .addCase(debtSaved, (draft, { payload: { entry } }) =>
             entry ? withEntry(original(draft), entry) : draft,
         )
-        .addCase(paymentSaved, (draft, { payload }) => withEntry(original(draft), payload))
-        .addCase(entryDeleted, (draft, { payload }) => without(draft, ({ id }) => id === payload))
+        .addCase(entriesSaved, (draft, { payload }) => payload.reduce(withEntry, original(draft)))
+        .addCase(entriesDeleted, (draft, { payload }) =>
+            without(draft, ({ id }) => payload.includes(id)),
+        )
         .addCase(debtDeleted, (draft, { payload }) =>
             without(draft, ({ debtId }) => debtId === payload),
         ),
 );
 
-const firstPlan = {
-    extraMonthly: 0,
-    strategy: 'avalanche',
-    targetId: null,
-    stoppedRolloverIds: [],
-};
+const firstPlan = { extraMonthly: 0, strategy: 'avalanche', order: [], oneOffs: [] };
 
 const plan = collection('plan', firstPlan, (on) =>
     on
         .addCase(planChanged, (draft, { payload }) => Object.assign(draft, payload))
-        .addCase(extraAimed, (draft, { payload }) => {
-            draft.extraMonthly = payload.extraMonthly;
-            draft.targetId = payload.debtId;
-            if (draft.strategy === 'minimum') draft.strategy = 'avalanche';
+        .addCase(extraAimed, (draft, { payload }) => aimedAt(original(draft), payload))
+        .addCase(oneOffSaved, (draft, { payload }) => {
+            draft.oneOffs = withEntry(original(draft.oneOffs), payload);
         })
-        .addCase(rolloverSet, (draft, { payload: { debtId, rollsOver } }) => {
-            const others = draft.stoppedRolloverIds.filter((id) => id !== debtId);
-            draft.stoppedRolloverIds = rollsOver ? others : [...others, debtId];
+        .addCase(oneOffDeleted, (draft, { payload }) => {
+            draft.oneOffs = without(draft.oneOffs, ({ id }) => id === payload);
+        })
+        .addCase(debtDeleted, (draft, { payload }) => {
+            draft.order = without(draft.order, (id) => id === payload);
         }),
 );
 
@@ -80,7 +91,7 @@ const settings = collection('settings', firstSettings, (on) =>
     on.addCase(settingsChanged, (draft, { payload }) => Object.assign(draft, payload)),
 );
 
-// Badges are a consequence of payments: see applyChange.
+// Badges are a consequence of entries: see applyChange.
 const badges = collection('badges', []);
 
 export const dataReducer = combineReducers({ debts, payments, plan, settings, badges });

@@ -4,7 +4,6 @@ import { ValueTooLarge } from '../services/storage';
 import { applyChange } from './applyChange';
 import { isChange } from './changes';
 import { emptyData } from './data';
-import { refusalOf } from './refusals';
 import { dataStored, eraseRequested, loadRequested, sessionChanged } from './session';
 
 const SAVE_FAILED = "Couldn't save; try again";
@@ -18,7 +17,6 @@ export const persister = (storage) => (store) => (next) => {
     const load = async () => {
         try {
             const data = freeze({ ...emptyData(), ...(await storage.load()) }, true);
-            if (refusalOf(data)) throw new UnreadableData('damaged');
             next(dataStored(data));
             return {};
         } catch (error) {
@@ -38,7 +36,10 @@ export const persister = (storage) => (store) => (next) => {
     const save = async (action) => {
         const { data: before, session } = store.getState();
         if (session.status !== 'ready') return { error: SAVE_FAILED };
-        const { data, unlocked, error } = applyChange(before, action, new Date().toISOString());
+        const { data, unlocked, error } = applyChange(before, action, {
+            today: session.today,
+            now: new Date().toISOString(),
+        });
         if (error) return { error };
         await storage.save(before, data);
         next(dataStored(data));

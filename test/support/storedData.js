@@ -1,3 +1,4 @@
+import { PLAIN_TERMS } from '../../src/engine';
 import { encode } from '../../src/services/format';
 
 export const TODAY = '2027-01-06';
@@ -14,6 +15,9 @@ export const storedDebt = ({ id, balance, ...rest }) => ({
     startDate: '2026-12-15',
     dueDay: 15,
     createdAt: '2026-12-15T12:00:00.000Z',
+    enteredOn: '2026-12-15',
+    clearsInTerm: false,
+    ...PLAIN_TERMS,
     ...rest,
 });
 
@@ -23,7 +27,7 @@ export const storedPayments = (count, debtIds, { amount = 100, note = null } = {
         debtId: debtIds[i % debtIds.length],
         date: `2026-12-${15 + Math.floor((i * 15) / count)}`,
         amount,
-        contractual: 5000,
+        bill: null,
         note,
     }));
 
@@ -34,8 +38,8 @@ export const storedData = ({ debts = [], payments = [], plan, settings }) => ({
     plan: encode({
         extraMonthly: 0,
         strategy: 'avalanche',
-        targetId: null,
-        stoppedRolloverIds: [],
+        order: [],
+        oneOffs: [],
         ...plan,
     }),
     settings: encode({
@@ -115,7 +119,7 @@ export const FAMILY = {
             debtId: 'Visa',
             date: '2026-12-30',
             amount: 21000,
-            contractual: 21000,
+            bill: '2027-01',
             note: 'From the December bonus',
         },
     ],
