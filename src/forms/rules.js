@@ -1,17 +1,42 @@
-import { string } from 'yup';
+import { mixed } from 'yup';
 import { isDay } from '../engine';
 
-/** A yup rule from a function that gives a field's error, if any, from its text and the form. */
+/** A yup rule from a function that gives a field's error, if any, from its text and the reading. */
 export const rule = (errorOf) =>
-    string().test((text = '', { parent, createError }) => {
-        const error = errorOf(text, parent);
-        // As a function, so that yup does not read "${…}" in the message as a template.
-        return !error || createError({ message: () => error });
-    });
+    mixed()
+        .nullable()
+        .test((text, { options, createError }) => {
+            const error = errorOf(text, options.context);
+            // As a function, so that yup does not read "${…}" in the message as a template.
+            return !error || createError({ message: () => error });
+        });
 
 export const readable = (read) => rule((text) => read(text).error);
 
-export const pastDayError = (day, today) => {
-    if (!isDay(day)) return 'Choose a date';
-    return day > today ? 'This can’t be in the future' : undefined;
+/** Each field's error in a reading, by name. */
+export const errorsOf = (schema, reading) => {
+    try {
+        const options = {
+            context: reading,
+            abortEarly: false,
+            strict: true,
+            disableStackTrace: true,
+        };
+        schema.validateSync(reading.texts, options);
+        return {};
+    } catch (error) {
+        if (error.name !== 'ValidationError') throw error;
+        return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+    }
 };
+
+/** A year outside these is a slip of the finger, and would mean thousands of bills. */
+export const isLikelyDay = (day) => isDay(day) && day >= '1950' && day < '2200';
+
+export const dayError = (day) => {
+    if (!isDay(day)) return 'Choose a date';
+    return isLikelyDay(day) ? undefined : 'Check the year';
+};
+
+export const pastDayError = (day, today) =>
+    dayError(day) ?? (day > today ? 'This can’t be in the future' : undefined);

@@ -1,84 +1,89 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { errorsOf } from './rules';
+
+const NOTHING_TYPED = {};
+
+const setField = (typed, name, value) => ({ ...typed, [name]: value });
 
 /**
  * A formik form whose Save is a stored change. It stays open until the change is stored, and asks
- * before edits are dropped. `firstDraft(context)` gives the first values, and
- * `editDraft(values, name, value, context)` those after one field changes.
+ * before edits are dropped.
+ *
+ * Its values are only what the user typed. `read(typed)` gives the reading: every field's text in
+ * `texts`, the `change` to save, and whatever else the screen shows. So an untouched field follows
+ * the others, the store and the calendar. `schema` checks the reading, and `edit(typed, name,
+ * value)` is for a field whose change touches another.
  */
-export const useSavingForm = ({
-    context,
-    firstDraft,
-    editDraft,
-    validationSchema,
-    toChange,
-    onSaved,
-}) => {
+export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
-    const [initialValues] = useState(() => firstDraft(context));
     const [saveError, setSaveError] = useState(null);
-    const [saved, setSaved] = useState(null);
     const [heldBack, setHeldBack] = useState(null);
+    const [refusals, setRefusals] = useState(0);
+    // The reading at Save stays on show, as the store then moves on under the closing form.
+    const [saving, setSaving] = useState(null);
+
+    const { values, touched, dirty, setValues, setTouched, setFieldTouched } = useFormik({
+        initialValues: NOTHING_TYPED,
+        validateOnChange: false,
+        validateOnBlur: false,
+    });
+    const reading = saving?.reading ?? read(values);
+    const errors = errorsOf(schema, reading);
 
     const save = async (change) => {
+        setSaving({ reading });
         const result = await dispatch(change);
         setSaveError(result.error ?? null);
-        // Only the first result counts, so a double tap closes one screen.
-        if (!result.error) setSaved((first) => first ?? result);
+        setSaving(result.error ? null : { reading, result });
+    };
+    const submit = () => {
+        const invalid = Object.keys(errors);
+        if (invalid.length === 0) return save(reading.change);
+        setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
+        return setRefusals(refusals + 1);
     };
 
-    const formik = useFormik({
-        initialValues,
-        validationSchema,
-        onSubmit: (values) => save(toChange(values)),
-    });
-    const { values, errors, touched, setValues, setFieldTouched, isSubmitting } = formik;
-
-    usePreventRemove(formik.dirty && !saved, ({ data }) => {
-        if (!isSubmitting) setHeldBack(data.action);
+    const saved = Boolean(saving?.result);
+    const unsaved = dirty && !saved;
+    usePreventRemove(unsaved, ({ data }) => {
+        if (!saving) setHeldBack(data.action);
     });
 
-    const finish = useEffectEvent(onSaved);
+    const finish = useEffectEvent(() => onSaved(saving.result));
     useEffect(() => {
-        if (saved) finish(saved);
+        if (saved) finish();
     }, [saved]);
 
+    const onChange = (value, name) => {
+        setSaveError(null);
+        setValues((typed) => edit(typed, name, value));
+    };
     // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
-    const showsError = useRef(false);
-    useEffect(() => {
-        showsError.current = Object.keys(errors).some((name) => touched[name]);
-    });
-    const onChange = useCallback(
-        (value, name, { complete = false } = {}) => {
-            setSaveError(null);
-            setValues(
-                (current) => editDraft(current, name, value, context),
-                complete || showsError.current,
-            );
-        },
-        [context, editDraft, setValues],
-    );
-    const onBlur = useCallback((name) => setFieldTouched(name), [setFieldTouched]);
+    const onType = (value, name, { complete = false } = {}) => {
+        onChange(value, name);
+        setFieldTouched(name, complete);
+    };
+    const onBlur = (name) => setFieldTouched(name);
 
     return {
-        values,
+        reading,
         onChange,
         save,
         saveError,
-        submit: formik.submitForm,
-        busy: isSubmitting || saved !== null,
+        submit,
+        busy: saving !== null,
         /** Counts up each time that Save is turned down for a field's error. */
-        refusals: isSubmitting || formik.isValid ? 0 : formik.submitCount,
-        field: (name) => ({
-            name,
-            value: values[name],
-            error: touched[name] ? errors[name] : undefined,
-            onChange,
-            onBlur,
-        }),
+        refusals,
+        hasError: (name) => Boolean(touched[name] && errors[name]),
+        field: (name) => {
+            const error = touched[name] ? errors[name] : undefined;
+            const value = reading.texts[name];
+            return { name, value, error, onChange: error ? onChange : onType, onBlur };
+        },
         leaving: heldBack && {
             onConfirm: () => navigation.dispatch(heldBack),
             onCancel: () => setHeldBack(null),

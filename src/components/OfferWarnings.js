@@ -1,0 +1,47 @@
+import { formatDay } from '../utils/dates';
+import { inSentence } from '../utils/wording';
+import { Icon } from './Icon';
+import { Card, Lines, Row } from './layout';
+import { ShortList } from './ShortList';
+import { Caption, Strong } from './text';
+
+const costOf = ({ deferred, interest }, money) => {
+    const deferredPart = `${money(deferred)} of deferred interest`;
+    if (interest === null) {
+        return deferred > 0
+            ? `That adds ${deferredPart}, and it never clears.`
+            : 'It then never clears.';
+    }
+    return deferred > 0
+        ? `That costs ${money(interest)}, ${deferredPart} included.`
+        : `That costs ${money(interest)} in interest.`;
+};
+
+const OfferWarning = ({ offer, money }) => (
+    <Lines accessible testID="offer warning">
+        <Row>
+            <Icon name="hourglass-outline" size={18} tone="cost" />
+            <Strong>{`${inSentence(offer.debt.saved.name)}’s offer ends ${formatDay(offer.endsOn)}`}</Strong>
+        </Row>
+        <Caption $tone="text">
+            {`Your plan leaves ${money(offer.balance)} on it. ${costOf(offer, money)}`}
+        </Caption>
+        <Caption $tone="gain">
+            {offer.payment === null
+                ? 'Pay it in full by then to avoid that.'
+                : `${money.due(offer.payment)} a month would clear it in time.`}
+        </Caption>
+    </Lines>
+);
+
+/** What each offer that the plan leaves unpaid will cost. `offers` come from `offersAtRisk`. */
+export const OfferWarnings = ({ offers, money }) =>
+    offers.length > 0 && (
+        <Card>
+            <ShortList items={offers} noun="offers">
+                {(offer) => (
+                    <OfferWarning key={offer.debt.id + offer.endsOn} offer={offer} money={money} />
+                )}
+            </ShortList>
+        </Card>
+    );
