@@ -7,8 +7,11 @@ const Digits = styled.Text`
     font-variant: tabular-nums;
 `;
 
+/** The smallest that a sum should be drawn. A layout with less room for it has to give way. */
+export const LEAST_SIZE = 12;
+
 // Space Grotesk Bold's widths in ems, rounded up.
-const emsOf = (text) => {
+export const emsOf = (text) => {
     const narrow = text.match(/[\s.,'’]/g)?.length ?? 0;
     return narrow * 0.31 + (text.length - narrow) * 0.64;
 };

@@ -14,13 +14,15 @@ export { compareStrategies, debtsGoingFirst, firstPayoffMonth } from './comparis
 export * from './debt';
 export { dueThisMonth } from './dueThisMonth';
 export { extraToFinishBy } from './goal';
-export { budgetOf, householdOf } from './household';
+export { budgetOf, householdOf, oneOffsByMonth } from './household';
 export { instalment, monthInterest, nominalApr, RATE_BASES, toRate } from './interest';
 export { builtUpInterest, inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
 export * from './limits';
 export { monthList } from './monthList';
 export { aimedAt, STRATEGIES, targetOrder } from './order';
+export * from './ownOrder';
 export * from './payments';
+export * from './planMoney';
 export { dateOfMonth, lastPayoff, projectDebt, projectPlan, savings } from './projection';
 export { simulateDebt } from './simulateDebt';
 export { simulatePlan } from './simulatePlan';

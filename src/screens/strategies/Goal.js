@@ -1,37 +1,31 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Spread } from '../../components/layout';
+import { MonthPicker } from '../../components/MonthPicker';
 import { Caption, Heading, Strong } from '../../components/text';
 import { STRATEGY_LABELS } from '../../constants/catalog';
-import { dayIn, extraToFinishBy, MAX_MONTHS, monthOf } from '../../engine';
+import { debtsGoingFirst, extraToFinishBy, MAX_MONTHS, monthOf } from '../../engine';
 import { useSave } from '../../hooks/useSave';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { strategyChosen } from '../../store/changes';
-import { selectExtra, selectStrategy, selectTargetId, selectToday } from '../../store/selectors';
-import { formatMonth } from '../../utils/dates';
-import { MonthPicker } from '../../components/MonthPicker';
+import { monthName } from './monthName';
 
 const OPENS_MONTHS_AHEAD = 36;
 
-const Answer = memo(function Answer({ debts, freed, strategy, month, money }) {
+const Answer = ({ household, oneOffs, strategy, month, extraInUse, money, onUse }) => {
     const save = useSave();
-    const needed = useMemo(
-        () => extraToFinishBy(debts, { strategy, freed }, month),
-        [debts, strategy, freed, month],
-    );
-    const inUse = useVisibleSelector(
-        (state) =>
-            selectExtra(state) === needed &&
-            selectStrategy(state) === strategy &&
-            !selectTargetId(state),
-    );
+    const needed = extraToFinishBy(household, { strategy, oneOffs }, month);
+    const inUse = extraInUse === needed;
     const label = STRATEGY_LABELS[strategy];
     const answer = { 0: 'No extra needed', null: 'No extra is enough' }[needed];
+    const use = () => {
+        onUse();
+        save(strategyChosen(strategy, { extraMonthly: needed }));
+    };
     return (
         <Spread testID={`${label} goal`}>
             <View accessible style={{ flexShrink: 1 }}>
-                <Caption>{`${label} by ${formatMonth(dayIn(month, 1))}`}</Caption>
+                <Caption>{`${label} by ${monthName(month)}`}</Caption>
                 <Strong $tone={needed === null ? 'cost' : 'text'}>
                     {answer ?? `${money(needed)} extra`}
                 </Strong>
@@ -41,21 +35,23 @@ const Answer = memo(function Answer({ debts, freed, strategy, month, money }) {
                     label={inUse ? 'In use' : 'Use'}
                     name={`${inUse ? 'In use' : 'Use'}: ${label} with ${money(needed)} extra`}
                     disabled={inUse}
-                    onPress={() => save(strategyChosen(strategy, { extraMonthly: needed }))}
+                    onPress={use}
                 />
             )}
         </Spread>
     );
-});
+};
 
-export const Goal = memo(function Goal({ debts, freed, money }) {
-    const thisMonth = monthOf(useVisibleSelector(selectToday));
+export const Goal = ({ household, plan, money, onUse }) => {
+    const thisMonth = monthOf(household.today);
     const [month, setMonth] = useState(null);
     const solvedMonth = useDeferredValue(month);
+    const pure = debtsGoingFirst(household, plan).length === 0;
+    const besides = plan.oneOffs.length > 0 ? ', besides your one-offs' : '';
     return (
         <Card>
             <Heading>Debt-free by a date</Heading>
-            <Caption>Pick a month to see the monthly extra it takes.</Caption>
+            <Caption>{`Pick a month to see the monthly extra it takes${besides}.`}</Caption>
             {month === null ? (
                 <Button
                     icon="calendar-outline"
@@ -74,10 +70,12 @@ export const Goal = memo(function Goal({ debts, freed, money }) {
                 ['avalanche', 'snowball'].map((strategy) => (
                     <Answer
                         key={strategy}
-                        {...{ debts, freed, strategy, money }}
+                        {...{ household, strategy, money, onUse }}
+                        oneOffs={plan.oneOffs}
                         month={solvedMonth}
+                        extraInUse={pure && plan.strategy === strategy && plan.extraMonthly}
                     />
                 ))}
         </Card>
     );
-});
+};

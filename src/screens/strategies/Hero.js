@@ -1,45 +1,93 @@
-import { Button } from '../../components/Button';
-import { Card, Spread } from '../../components/layout';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Figure } from '../../components/Figure';
+import { Card, CARD_INSET, Row } from '../../components/layout';
+import { OutOfDate } from '../../components/OutOfDate';
 import { Stat } from '../../components/Stat';
-import { Caption } from '../../components/text';
-import { savings } from '../../engine';
-import { useSave } from '../../hooks/useSave';
-import { planChanged } from '../../store/changes';
-import { duration, inSentence, payoffLabel } from '../../utils/wording';
+import { Caption, Eyebrow } from '../../components/text';
+import { color, radius, space } from '../../constants/theme';
+import { dwarfingDebt, payoffWithout, savings } from '../../engine';
+import { useLive } from '../../hooks/useLive';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { duration, payoffLabel } from '../../utils/wording';
+import { shortName } from './shortName';
 
-const subline = ({ active, columns }, money) => {
-    if (!active.date) return { tone: 'cost', text: 'Raise the extra or a payment to finish.' };
+// The widest pill, "49 years 11 months", and the gap before it.
+const PILL_ROOM = 148;
+// The height never follows the extra, or the slider below would move under the finger.
+const GAIN_HEIGHT = 48;
+
+const Pill = styled.View`
+    padding: ${space.xs}px 12px;
+    border: 1px solid ${color.gain};
+    border-radius: ${radius.pill}px;
+`;
+
+const Interest = ({ label, value, tone, room }) => (
+    <View accessible testID={label}>
+        <Eyebrow>{label}</Eyebrow>
+        <Figure size={24} room={room} tone={tone}>
+            {value}
+        </Figure>
+    </View>
+);
+
+/** What the plan gains on minimum-only, or else what it costs. */
+const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
+    const { room, fontScale, cramped } = useTextRoom();
     const saved = savings(active, columns.minimum);
-    const gains = [
-        saved?.months > 0 && `${duration(saved.months)} sooner`,
-        saved?.interest > 0 && `${money(saved.interest)} saved`,
-    ].filter(Boolean);
-    return gains.length > 0
-        ? { tone: 'gain', text: gains.join(' · ') }
-        : { tone: 'muted', text: `${duration(active.months)} of payments` };
+    const sooner = saved?.months > 0;
+    const interest =
+        saved?.interest > 0
+            ? { label: 'Interest saved', value: money(saved.interest), tone: 'gain' }
+            : { label: 'Interest in all', value: active.date && money(active.totalInterest) };
+    const wayOut =
+        plan.strategy === 'minimum'
+            ? 'Raise a payment, or choose another strategy, to finish.'
+            : `Raise the extra or a payment${hasOwnOrder ? ', or change your order,' : ''} to finish.`;
+    return (
+        <Row
+            style={[
+                { minHeight: GAIN_HEIGHT * fontScale, justifyContent: 'space-between' },
+                cramped && { flexDirection: 'column', alignItems: 'flex-start' },
+            ]}
+        >
+            {active.date ? (
+                <Interest
+                    {...interest}
+                    room={room - CARD_INSET - (sooner && !cramped ? PILL_ROOM : 0)}
+                />
+            ) : (
+                <Caption $tone="cost">{wayOut}</Caption>
+            )}
+            {sooner && (
+                <Pill accessible testID="sooner">
+                    <Caption $tone="gain" $centred>{`${duration(saved.months)}\nsooner`}</Caption>
+                </Pill>
+            )}
+        </Row>
+    );
 };
 
-export const Hero = ({ comparison, target, money }) => {
-    const save = useSave();
-    const { active } = comparison;
-    const { tone, text } = subline(comparison, money);
+const Others = ({ largest, payoff }) => (
+    <Caption testID="all but the largest" $tone="text" numberOfLines={1}>
+        {`All but ${shortName(largest)}: ${payoffLabel(payoff)}`}
+    </Caption>
+);
+
+export const Hero = ({ outlook, money }) => {
+    const { household, active, hasOwnOrder } = outlook;
+    const largest = dwarfingDebt(household.debts);
+    const date = payoffLabel(active);
     return (
-        <Card style={{ gap: 0 }}>
-            <Stat hero label="Debt-free date" value={payoffLabel(active)} />
-            <Caption $tone={tone}>{text}</Caption>
-            {target && (
-                <Spread testID="Target">
-                    <Caption $tone="text">
-                        {`${inSentence(target.name)} goes first`}
-                        {active.date && `: ${money(active.totalInterest)} interest in all`}
-                    </Caption>
-                    <Button
-                        kind="quiet"
-                        label="Clear target"
-                        onPress={() => save(planChanged({ targetId: null }))}
-                    />
-                </Spread>
-            )}
+        <Card style={{ gap: space.sm }}>
+            <View {...useLive(`Debt-free date: ${date}`)}>
+                <Stat hero label="Debt-free date" value={date} />
+            </View>
+            {largest && <Others largest={largest} payoff={payoffWithout(largest, household, active)} />}
+            <Gain outlook={outlook} money={money} />
+            {hasOwnOrder && <Caption $tone="highlight">With your own order</Caption>}
+            {household.outOfDate && <OutOfDate />}
         </Card>
     );
 };

@@ -1,25 +1,49 @@
-import { memo } from 'react';
+import { useDeferredValue } from 'react';
+import { OfferWarnings } from '../../components/OfferWarnings';
 import { Body } from '../../components/text';
-import { ExtraField } from './ExtraField';
+import { offersAtRisk } from '../../engine';
+import { FieldGroup } from '../../forms/FieldGroup';
+import { ExtraCard } from './ExtraCard';
+import { Goal } from './Goal';
 import { Hero } from './Hero';
+import { LeftToPay } from './LeftToPay';
+import { OrderCard } from './order/OrderCard';
+import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
-import { ThisMonth } from './ThisMonth';
 import { tradeOff } from './tradeOff';
+import { useTypedExtra } from './useTypedExtra';
 
-/** What is in view while the extra is typed. */
-export const Overview = memo(function Overview({ debts, plan, comparison, money, saveExtra }) {
-    const target = debts.find(({ id }) => id === plan.targetId);
-    const hint =
-        plan.freed > 0
-            ? `Plus ${money(plan.freed)} freed by debts you have paid off.`
-            : 'On top of your payments. Minimum-only ignores it.';
+const Consequences = ({ outlook, settled, money }) => (
+    <>
+        <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
+        {outlook.household.debts.length > 1 && (
+            <OrderCard outlook={outlook} settled={settled} money={money} />
+        )}
+        <OfferWarnings offers={offersAtRisk(outlook.household, outlook.active)} money={money} />
+        <LeftToPay outlook={outlook} money={money} />
+    </>
+);
+
+/** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
+export const Overview = ({ household, plan, money, children }) => {
+    const extra = useTypedExtra(plan.extraMonthly);
+    // Deferred, so that a typed character shows before its results.
+    const extraMonthly = useDeferredValue(extra.value);
+    const outlook = outlookOf(household, { ...plan, extraMonthly });
     return (
         <>
-            <Hero comparison={comparison} target={target} money={money} />
-            <ExtraField saveExtra={saveExtra} money={money} hint={hint} />
-            <StrategyColumns comparison={comparison} strategy={plan.strategy} money={money} />
-            <Body testID="trade-off">{tradeOff(comparison, plan, money)}</Body>
-            <ThisMonth {...{ debts, plan, comparison, money }} />
+            <Hero outlook={outlook} money={money} />
+            <FieldGroup>
+                <ExtraCard extra={extra} outlook={outlook} money={money} />
+                <StrategyColumns outlook={outlook} money={money} />
+            </FieldGroup>
+            <Consequences
+                outlook={outlook}
+                settled={extraMonthly === plan.extraMonthly}
+                money={money}
+            />
+            {children}
+            <Goal household={household} plan={plan} money={money} onUse={extra.drop} />
         </>
     );
-});
+};

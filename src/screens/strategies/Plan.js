@@ -1,96 +1,81 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { styled } from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
 import { TableList } from '../../components/TableList';
-import { Caption, Heading } from '../../components/text';
-import { space } from '../../constants/theme';
-import { compareStrategies } from '../../engine';
-import { useListPadding } from '../../hooks/useListPadding';
-import { useTrailing } from '../../hooks/useTrailing';
-import { Goal } from './Goal';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
+import { selectMoney, selectPlan } from '../../store/selectors';
+import { OneOffs } from './oneOffs/OneOffs';
+import { outlookOf } from './outlook';
 import { Overview } from './Overview';
 import { Rollovers } from './Rollovers';
 import { monthTable } from './trail/monthTable';
+import { TableTitle } from './trail/TableTitle';
 import { Trail } from './trail/Trail';
-import { bandsOf } from './trail/trailModel';
-
-const Floating = styled.View`
-    position: absolute;
-    align-self: center;
-`;
-
-const TABLE_TITLE = (
-    <View>
-        <Heading>Month by month</Heading>
-        <Caption>Gold marks a debt that gets more than its own payment.</Caption>
-    </View>
-);
+import { trailOf } from './trail/trailModel';
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
-export const Plan = memo(function Plan({
-    debts,
-    money,
-    saveExtra,
-    strategy,
-    extra,
-    freed,
-    targetId,
-}) {
-    const results = useMemo(() => {
-        const plan = { strategy, extra, freed, targetId };
-        return { debts, plan, comparison: compareStrategies(debts, plan) };
-    }, [debts, strategy, extra, freed, targetId]);
-
-    // The chart and the table are further down, so they are drawn after the figures in view.
-    const drawn = useTrailing(results);
-    const bands = useMemo(() => bandsOf(drawn.debts, drawn.comparison.active), [drawn]);
-    const table = useMemo(() => monthTable(bands, money), [bands, money]);
-
+export const Plan = ({ household }) => {
+    const plan = useVisibleSelector(selectPlan);
+    const money = useVisibleSelector(selectMoney);
+    // What is further down follows the stored plan, and gives way to any input.
+    const settled = useDeferredValue(outlookOf(household, plan));
+    const [view, setView] = useState(null);
+    const [jumped, setJumped] = useState(false);
     const list = useRef(null);
     const chart = useRef(null);
-    const [jumped, setJumped] = useState(false);
-    const { paddingBottom } = useListPadding({ overTabs: true });
+    const cursor = useRef(null);
     useScrollToTop(list);
-    const showMonth = useCallback(
-        (month) => {
-            list.current.showRow(table.rowOf(month));
-            setJumped(true);
-        },
-        [table],
-    );
 
+    const showChart = () => list.current.showPart(chart.current);
+    const trail = trailOf(settled, view);
+    const table = monthTable(trail, money);
+    const showInTable = (month) => {
+        list.current.showRow(table.rowOf(month));
+        setJumped(true);
+    };
+    const showOnChart = ({ month }) => {
+        cursor.current.moveTo(month);
+        showChart();
+    };
+
+    const back = jumped && (
+        <Button
+            kind="quiet"
+            icon="arrow-up"
+            label="Chart"
+            name="Back to the chart"
+            onPress={showChart}
+        />
+    );
     return (
-        <>
-            <TableList ref={list} table={table} overTabs onContentInView={() => setJumped(false)}>
+        <Screen title="Strategies" actions={back}>
+            <TableList
+                ref={list}
+                table={table}
+                overTabs
+                onContentInView={() => setJumped(false)}
+                onRowPress={showOnChart}
+            >
                 <Stack>
-                    <Overview {...results} money={money} saveExtra={saveExtra} />
+                    <Overview household={household} plan={plan} money={money}>
+                        <OneOffs outlook={settled} money={money} />
+                    </Overview>
                     <Rollovers money={money} />
-                    <Goal debts={debts} freed={freed} money={money} />
                     <View ref={chart} collapsable={false}>
                         <Trail
-                            debts={drawn.debts}
-                            comparison={drawn.comparison}
-                            bands={bands}
+                            ref={cursor}
+                            trail={trail}
                             money={money}
-                            onShowMonth={showMonth}
+                            onView={setView}
+                            onShowMonth={showInTable}
                         />
                     </View>
-                    {TABLE_TITLE}
+                    <TableTitle trail={trail} />
                 </Stack>
             </TableList>
-            {jumped && (
-                <Floating style={{ bottom: paddingBottom - space.md }}>
-                    <Button
-                        kind="primary"
-                        icon="arrow-up"
-                        label="Back to the chart"
-                        onPress={() => list.current.showPart(chart.current)}
-                    />
-                </Floating>
-            )}
-        </>
+        </Screen>
     );
-});
+};

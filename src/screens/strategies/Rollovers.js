@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Card } from '../../components/layout';
 import { ShortList } from '../../components/ShortList';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -6,12 +5,14 @@ import { Caption, Heading } from '../../components/text';
 import { useSave } from '../../hooks/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { rolloverSet } from '../../store/changes';
-import { selectRollovers } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors';
+import { inSentence } from '../../utils/wording';
 
-export const Rollovers = memo(function Rollovers({ money }) {
-    const paidOff = useVisibleSelector(selectRollovers);
+export const Rollovers = ({ money }) => {
+    const { all, paidOff } = useVisibleSelector(selectHousehold);
     const save = useSave();
     if (paidOff.length === 0) return null;
+    const nameOf = (id) => inSentence(all.find((debt) => debt.id === id).saved.name);
     return (
         <Card>
             <Heading>Freed payments</Heading>
@@ -20,16 +21,16 @@ export const Rollovers = memo(function Rollovers({ money }) {
                 money now goes elsewhere.
             </Caption>
             <ShortList items={paidOff} noun="freed payments">
-                {(debt) => (
+                {({ id, payment, rollsOver }) => (
                     <SwitchRow
-                        key={debt.id}
-                        label={`Roll over ${debt.name}`}
-                        hint={`${money(debt.payment)} a month`}
-                        value={debt.rollsOver}
-                        onChange={(rollsOver) => save(rolloverSet({ debtId: debt.id, rollsOver }))}
+                        key={id}
+                        label={`Roll over ${nameOf(id)}`}
+                        hint={`${money.due(payment)} a month`}
+                        value={rollsOver}
+                        onChange={(on) => save(rolloverSet({ debtId: id, rollsOver: on }))}
                     />
                 )}
             </ShortList>
         </Card>
     );
-});
+};

@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Figure } from '../../components/Figure';
+import { emsOf, Figure, LEAST_SIZE } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Caption } from '../../components/text';
@@ -11,8 +10,19 @@ import { color, font, radius, space } from '../../constants/theme';
 import { STRATEGIES } from '../../engine';
 import { useSave } from '../../hooks/useSave';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { strategyChosen } from '../../store/changes';
+import { selectSettings } from '../../store/selectors';
+import { moneyFormatter } from '../../utils/money';
 import { counted, payoffLabel } from '../../utils/wording';
+
+const WHAT_IT_DOES = {
+    avalanche: 'Highest rate first',
+    snowball: 'Smallest debt first',
+    minimum: 'No extra or rollover',
+};
+// With less room in a column, those take two lines.
+const ONE_LINE = 112;
 
 const Table = styled.View`
     overflow: hidden;
@@ -23,6 +33,7 @@ const Table = styled.View`
 
 const Segment = styled(Touchable)`
     align-items: center;
+    padding-vertical: 6px;
     border-bottom-width: 1px;
     border-bottom-color: ${color.outline};
 `;
@@ -30,6 +41,14 @@ const Segment = styled(Touchable)`
 const Name = styled.Text`
     font-family: ${font.medium};
     font-size: 13px;
+    line-height: 18px;
+`;
+
+const Does = styled.Text`
+    font-family: ${font.regular};
+    font-size: 11px;
+    line-height: 14px;
+    text-align: center;
 `;
 
 const Results = styled.View`
@@ -38,11 +57,14 @@ const Results = styled.View`
     padding-vertical: 10px;
 `;
 
-const Choice = memo(function Choice({ strategy, chosen }) {
+const Choice = ({ strategy, chosen, room }) => {
     const save = useSave();
+    const does = WHAT_IT_DOES[strategy];
     return (
         <Segment
             role="radio"
+            aria-label={STRATEGY_LABELS[strategy]}
+            accessibilityHint={does}
             aria-checked={chosen}
             style={chosen && { backgroundColor: color.accent }}
             onPress={() => save(strategyChosen(strategy))}
@@ -50,11 +72,14 @@ const Choice = memo(function Choice({ strategy, chosen }) {
             <Name style={{ color: chosen ? color.ground : color.text }}>
                 {STRATEGY_LABELS[strategy]}
             </Name>
+            <Does style={{ color: chosen ? color.ground : color.muted }}>
+                {room < ONE_LINE ? does.replace(/ (\w+)$/, '\n$1') : does}
+            </Does>
         </Segment>
     );
-});
+};
 
-const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, room }) {
+const Outcome = ({ name, date, months, interest, cheapest, room }) => {
     return (
         <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
             <Figure size={16} room={room} tone={months ? 'text' : 'cost'}>
@@ -77,25 +102,30 @@ const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, 
             )}
         </Results>
     );
-});
+};
 
 /** The three results side by side. Their headings are the segmented choice. */
-export const StrategyColumns = ({ comparison: { columns, cheapest }, strategy: chosen, money }) => {
-    const { room, cramped } = useTextRoom();
+export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {
+    const settings = useVisibleSelector(selectSettings);
+    const { room: whole, cramped } = useTextRoom();
+    const room = whole / (cramped ? 1 : 3) - 6;
+    // Cents are dropped before a sum is made too small to read.
+    const most = Math.max(...STRATEGIES.map((strategy) => columns[strategy].totalInterest));
+    const format = emsOf(money(most)) * LEAST_SIZE > room ? moneyFormatter(settings, true) : money;
     return (
         <Table role="radiogroup" aria-label="Strategy" style={!cramped && { flexDirection: 'row' }}>
             {STRATEGIES.map((strategy) => {
                 const result = columns[strategy];
                 return (
                     <View key={strategy} style={!cramped && { flex: 1 }}>
-                        <Choice strategy={strategy} chosen={strategy === chosen} />
+                        <Choice strategy={strategy} chosen={strategy === plan.strategy} room={room} />
                         <Outcome
                             name={STRATEGY_LABELS[strategy]}
                             date={payoffLabel(result)}
                             months={result.months}
-                            interest={result.months && money(result.totalInterest)}
+                            interest={result.months && format(result.totalInterest)}
                             cheapest={cheapest.includes(strategy)}
-                            room={room / (cramped ? 1 : 3) - 6}
+                            room={room}
                         />
                     </View>
                 );

@@ -5,24 +5,30 @@ import { duration, payoffLabel } from '../../utils/wording';
 const fallsShort = ({ outcome }) =>
     outcome === 'slow' ? 'takes over 50 years' : 'never gets you out of debt';
 
-const againstMinimum = (name, result, minimum, { extra, freed }, money) => {
-    if (!result.date) return `${name} ${fallsShort(result)} on what you pay now.`;
-    if (!minimum.date) {
-        return `Minimum-only ${fallsShort(minimum)}. ${name} finishes in ${payoffLabel(result)}.`;
-    }
-    const { months, interest } = savings(result, minimum);
-    const saves = `saves ${money(interest)} in interest`;
-    if (months > 0) {
-        const sooner = `${name} finishes ${duration(months)} sooner than minimum-only`;
-        return interest > 0 ? `${sooner} and ${saves}.` : `${sooner}.`;
-    }
-    if (interest > 0) return `${name} ${saves} over minimum-only, and finishes in the same month.`;
-    const same = `${name} takes as long and costs as much as minimum-only.`;
-    return extra + freed === 0 ? `${same} Add a monthly extra to do better.` : same;
+/** What is given up by staying on minimum-only. The hero says this for the other two. */
+const insteadOfMinimum = ({ columns, cheapest }, money) => {
+    const strategy = cheapest.find((each) => each !== 'minimum') ?? 'avalanche';
+    const [name, result] = [STRATEGY_LABELS[strategy], columns[strategy]];
+    if (!result.date) return null;
+    if (!columns.minimum.date) return `${name} would finish in ${payoffLabel(result)}.`;
+    const { months, interest } = savings(result, columns.minimum);
+    const gains = [
+        months > 0 && `finish ${duration(months)} sooner`,
+        interest > 0 && `save ${money(interest)} in interest`,
+    ].filter(Boolean);
+    return gains.length > 0 ? `${name} would ${gains.join(' and ')}.` : null;
+};
+
+const againstMinimum = ({ active, columns: { minimum }, plan }) => {
+    if (!active.date) return null;
+    if (!minimum.date) return `Minimum-only ${fallsShort(minimum)}.`;
+    const { months, interest } = savings(active, minimum);
+    const gainsNothing = months <= 0 && interest <= 0 && plan.extraMonthly === 0;
+    return gainsNothing ? 'Add a monthly extra to do better than minimum-only.' : null;
 };
 
 const snowballAgainstAvalanche = ({ avalanche, snowball }, money) => {
-    if (!avalanche.date && !snowball.date) return null;
+    if (!avalanche.date && !snowball.date) return 'Neither avalanche nor snowball finishes on this extra.';
     if (!snowball.date) return `Snowball ${fallsShort(snowball)}, but avalanche finishes.`;
     if (!avalanche.date) return `Avalanche ${fallsShort(avalanche)}, but snowball finishes.`;
 
@@ -39,19 +45,15 @@ const snowballAgainstAvalanche = ({ avalanche, snowball }, money) => {
     return `Snowball ${costs}${cost * lead > 0 ? ', but' : ' and'} clears a first debt ${clears}.`;
 };
 
-/** The comparison in words. Under minimum-only, it speaks for the better of the other two. */
-export const tradeOff = ({ columns, active, cheapest }, plan, money) => {
-    const onMinimum = plan.strategy === 'minimum';
-    const strategy = onMinimum
-        ? (cheapest.find((each) => each !== 'minimum') ?? 'avalanche')
-        : plan.strategy;
-    const name = plan.targetId ? 'Your plan' : STRATEGY_LABELS[strategy];
-    return [
-        againstMinimum(name, onMinimum ? columns[strategy] : active, columns.minimum, plan, money),
-        active.trails.length === 1
-            ? 'With one debt, avalanche and snowball are the same plan.'
-            : snowballAgainstAvalanche(columns, money),
+/** What the columns and the hero do not say by themselves. */
+export const tradeOff = (outlook, money) =>
+    [
+        outlook.household.debts.length === 1
+            ? 'One debt leaves no order to choose, so avalanche and snowball are the same plan.'
+            : snowballAgainstAvalanche(outlook.columns, money),
+        outlook.plan.strategy === 'minimum'
+            ? insteadOfMinimum(outlook, money)
+            : againstMinimum(outlook),
     ]
         .filter(Boolean)
         .join(' ');
-};

@@ -1,36 +1,43 @@
 import { Lines } from '../../../components/layout';
 import { ShortList } from '../../../components/ShortList';
 import { Caption } from '../../../components/text';
-import { monthTotals } from '../../../engine';
+import { monthTotals, receivedIn } from '../../../engine';
 import { payoffPhrase } from '../../../utils/wording';
 import { LegendRow } from './LegendRow';
 
-export const Legend = ({ bands, month, aloneId, onAlone, money }) => (
+const receives = ({ total, own, spare }, money) => {
+    if (total === 0) return 'Nothing to pay';
+    const whole = `Receives ${money.due(total)}`;
+    if (spare === 0) return whole;
+    if (own === 0) return `${whole} of spare money`;
+    return `${whole}: ${money.dueParts([own, spare]).join(' + ')} spare`;
+};
+
+export const Legend = ({ bands, month, viewed, onAlone, money }) => (
     <Lines>
         <ShortList items={bands} noun="debts">
-            {({ debt, trail, payoff, number, color }) => {
-                const { paid, balance } = monthTotals([trail], month);
-                const frees = payoff.date ? ` · frees ${money(debt.payment)}` : '';
+            {({ debt, trail, payoff, clearedIn, frees, number, color }) => {
+                const received = receivedIn(trail, month);
+                const { balance } = monthTotals([trail], month);
                 return (
                     <LegendRow
                         key={debt.id}
                         id={debt.id}
-                        name={debt.name}
+                        name={debt.saved.name}
                         number={number}
                         swatch={color}
                         owes={balance === 0 ? 'Paid off' : money(balance)}
-                        receives={paid === 0 ? 'Needs nothing more' : `Receives ${money(paid)}`}
-                        retirement={payoffPhrase(payoff) + frees}
-                        alone={debt.id === aloneId}
+                        receives={month <= (clearedIn ?? month) && receives(received, money)}
+                        boosted={received.spare > 0}
+                        retirement={
+                            payoffPhrase(payoff) + (frees > 0 ? ` · frees ${money.due(frees)}` : '')
+                        }
+                        alone={debt.id === viewed}
                         onAlone={onAlone}
                     />
                 );
             }}
         </ShortList>
-        {bands.length > 1 && (
-            <Caption $centred>
-                {aloneId ? 'Tap it again to chart every debt.' : 'Tap a debt to chart it alone.'}
-            </Caption>
-        )}
+        {bands.length > 1 && <Caption $centred>Tap a debt to see it alone.</Caption>}
     </Lines>
 );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { Figure } from '../../../components/Figure';
 import { Fill, Spread } from '../../../components/layout';
@@ -23,25 +22,23 @@ const Swatch = styled.View`
     border-radius: ${radius.pill}px;
 `;
 
-const Key = memo(function Key({ number, swatch }) {
-    return (
+const Key = ({ number, swatch }) => (
         <Swatch style={{ backgroundColor: swatch }}>
             <Figure size={11} tone="ground">
                 {String(number)}
             </Figure>
         </Swatch>
     );
-});
 
 /** One debt of the chart: when it is retired, and how it stands in the chosen month. */
-export const LegendRow = memo(function LegendRow(props) {
-    const { id, name, number, swatch, retirement, receives, owes, alone, onAlone } = props;
+export const LegendRow = (props) => {
+    const { id, name, number, swatch, retirement, receives, boosted, owes, alone, onAlone } = props;
     return (
         <Line
             testID="legend row"
             aria-pressed={alone}
             accessibilityState={{ selected: alone }}
-            accessibilityHint="Shows this debt alone on the chart"
+            accessibilityHint="Shows this debt alone on the chart and in the table"
             style={alone && { backgroundColor: color.raised }}
             onPress={() => onAlone(alone ? null : id)}
         >
@@ -51,9 +48,9 @@ export const LegendRow = memo(function LegendRow(props) {
                     <Strong>{name}</Strong>
                     <Figure size={14}>{owes}</Figure>
                 </Spread>
-                <Caption $tone="text">{receives}</Caption>
+                {receives && <Caption $tone={boosted ? 'highlight' : 'text'}>{receives}</Caption>}
                 <Caption>{retirement}</Caption>
             </Fill>
         </Line>
     );
-});
+};

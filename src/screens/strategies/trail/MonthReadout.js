@@ -1,24 +1,27 @@
+import { View } from 'react-native';
 import { Stat, Stats } from '../../../components/Stat';
 import { Stepper } from '../../../components/Stepper';
 import { Caption, Strong } from '../../../components/text';
 import { monthTotals } from '../../../engine';
+import { useLive } from '../../../hooks/useLive';
 import { useTextRoom } from '../../../hooks/useTextRoom';
-import { monthNames } from './trailModel';
+import { monthName } from '../monthName';
+import { monthEvents } from './monthEvents';
 
 /** The month under the chart's cursor, with a way to step it that needs no drag. */
-export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
-    const { paid, balance } = monthTotals(
-        bands.map(({ trail }) => trail),
-        month,
-    );
+export const MonthReadout = ({ trail, month, onMonth, money }) => {
+    const { months, startMonth, trails } = trail;
+    const { paid, balance } = monthTotals(trails, month);
     const { cramped } = useTextRoom();
-    const name = <Strong $centred>{monthNames(bands, month).join(' – ')}</Strong>;
+    const title = monthName(startMonth + month - 1);
+    const name = <Strong $centred>{title}</Strong>;
+    const events = monthEvents(trail, month, money);
     return (
         <>
             {cramped && name}
             <Stepper
                 testID="chart month"
-                aria-live="polite"
+                {...useLive(title)}
                 back={{
                     label: 'Month before',
                     disabled: month === 1,
@@ -36,9 +39,18 @@ export const MonthReadout = ({ bands, month, months, onMonth, money }) => {
                 </Caption>
             </Stepper>
             <Stats>
-                <Stat label="Paid that month" value={money(paid)} />
+                <Stat label="To pay" value={money.due(paid)} />
                 <Stat label="Still owed" value={money(balance)} />
             </Stats>
+            {events.length > 0 && (
+                <View accessible testID="month events">
+                    {events.map(({ text, tone }, i) => (
+                        <Caption key={i} $tone={tone}>
+                            {text}
+                        </Caption>
+                    ))}
+                </View>
+            )}
         </>
     );
 };

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
 import { color, font } from '../../../constants/theme';
@@ -7,8 +6,7 @@ import { PLOT } from './chartGeometry';
 
 const AXIS_TEXT = { fontFamily: font.regular, fontSize: 11, fill: color.muted };
 
-const Gridline = memo(function Gridline({ cents, y, width }) {
-    return (
+const Gridline = ({ cents, y, width }) => (
         <>
             <Line x1={PLOT.left} x2={width - PLOT.right} y1={y} y2={y} stroke={color.hairline} />
             <Text {...AXIS_TEXT} x={PLOT.left - 6} y={y + 4} textAnchor="end">
@@ -16,7 +14,6 @@ const Gridline = memo(function Gridline({ cents, y, width }) {
             </Text>
         </>
     );
-});
 
 const Marker = ({ label, left, width, color: fill }) => (
     <G>
@@ -37,8 +34,8 @@ const Marker = ({ label, left, width, color: fill }) => (
 const leader = ({ left, width, at }) =>
     `M${left + width / 2},22L${at},${PLOT.top - 2}V${PLOT.bottom}`;
 
-const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, showMinimum }) {
-    const { ticks, areas, markers, minimumLine, months, x } = geometry;
+const Drawing = ({ geometry, width, endLabel, middleLabel }) => {
+    const { ticks, areas, markers, marks, minimumLine, months, x } = geometry;
     const dateLine = { ...AXIS_TEXT, y: PLOT.height - 5 };
     return (
         <Svg width={width} height={PLOT.height} pointerEvents="none">
@@ -48,7 +45,7 @@ const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, 
             {areas.map((area) => (
                 <Path key={area.color} d={area.path} fill={area.color} />
             ))}
-            {showMinimum && (
+            {minimumLine !== '' && (
                 <Path
                     d={minimumLine}
                     fill="none"
@@ -64,6 +61,9 @@ const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, 
                 strokeOpacity={0.4}
                 strokeDasharray="2 3"
             />
+            {marks.map(({ kind, path, fill }) => (
+<Path key={kind} d={path} fill={fill} />
+))}
             {markers.map((marker, i) => (
                 <Marker key={i} {...marker} />
             ))}
@@ -80,7 +80,7 @@ const Drawing = memo(function Drawing({ geometry, width, endLabel, middleLabel, 
             </Text>
         </Svg>
     );
-});
+};
 
 const CURSOR = {
     position: 'absolute',
@@ -92,8 +92,7 @@ const CURSOR = {
 };
 
 /** The stacked balances. A touch or a sideways drag picks a month; a vertical one still scrolls. */
-export const TrailChart = ({ summary, month, onMonth, ...drawing }) => {
-    const { geometry } = drawing;
+export const TrailChart = ({ summary, month, onMonth, geometry, width, endLabel, middleLabel }) => {
     const pick = ({ nativeEvent }) => onMonth(geometry.monthAt(nativeEvent.locationX));
     return (
         <View
@@ -106,8 +105,8 @@ export const TrailChart = ({ summary, month, onMonth, ...drawing }) => {
             onResponderGrant={pick}
             onResponderMove={pick}
         >
-            <Drawing {...drawing} />
-            <View style={[CURSOR, { transform: [{ translateX: geometry.x(month) - 1 }] }]} />
+            <Drawing {...{ geometry, width, endLabel, middleLabel }} />
+            {month <= geometry.months && <View style={[CURSOR, { transform: [{ translateX: geometry.x(month) - 1 }] }]} />}
         </View>
     );
 };

@@ -1,11 +1,14 @@
 import { longestTrail, monthTotals } from '../../../engine';
+import { roundStep } from '../roundStep';
 import { markersOf } from './chartMarkers';
+import { marksOf } from './eventMarks';
 
-export const PLOT = { left: 44, right: 12, top: 38, bottom: 198, height: 220 };
+export const PLOT = { left: 44, right: 12, top: 38, bottom: 198, height: 228 };
 const MOST_SAMPLES = 48;
 
-// How far above today's total a balance that never clears is followed.
+// How far above today's total a balance that never clears is followed, after a first year.
 const RUNAWAY_HEADROOM = 1.5;
+const FEWEST_MONTHS = 12;
 
 const sampleMonths = (months) => {
     const count = Math.min(months, MOST_SAMPLES);
@@ -14,8 +17,7 @@ const sampleMonths = (months) => {
 
 /** Round steps up to `peak`, at most five of them. */
 const axisTicks = (peak) => {
-    const power = 10 ** Math.floor(Math.log10(Math.max(1, peak / 5)));
-    const step = power * [1, 2, 5, 10].find((factor) => factor * power * 5 >= peak);
+    const step = roundStep(peak / 5);
     return Array.from({ length: Math.floor(peak / step) + 1 }, (_, i) => i * step);
 };
 
@@ -40,29 +42,53 @@ const areasOf = (bands, samples, point) => {
     return [...paths].map(([color, path]) => ({ color, path }));
 };
 
-/** The chart of `bands` in points, with a line for the same debts' `minimumTrails`. */
-export const chartGeometry = (bands, minimumTrails, width) => {
-    const trails = bands.map(({ trail }) => trail);
-    const months = longestTrail(trails);
-    const samples = sampleMonths(months);
-    const totals = samples.map((month) => monthTotals(trails, month).balance);
-    const minimumMonths = longestTrail(minimumTrails);
-    // Past the end of an unfinished run the balance is unknown, not zero.
-    const minimumEnds = monthTotals(minimumTrails, minimumMonths).balance === 0;
-    const minimumTotals = samples
-        .filter((month) => minimumEnds || month <= minimumMonths)
-        .map((month) => monthTotals(minimumTrails, month).balance);
+/** A balance that runs away is charted until it passes the `ceiling`, so that it ends rising. */
+const monthsToChart = ({ shown, trails, months }, ceiling) => {
+    if (shown.every(({ payoff }) => payoff.outcome !== 'never')) return months;
+    let month = Math.min(months, FEWEST_MONTHS);
+    while (month < months && monthTotals(trails, month).balance <= ceiling) month++;
+    return month;
+};
 
-    const ceiling = totals[0] * RUNAWAY_HEADROOM;
-    const planPeak = Math.min(Math.max(...totals), totals.at(-1) === 0 ? Infinity : ceiling);
-    const top = Math.max(planPeak, Math.min(Math.max(...minimumTotals), ceiling));
+/** Totals at the sampled months. Past the end of an unfinished run they are unknown, not zero. */
+const knownTotals = (trails, samples) => {
+    const last = longestTrail(trails);
+    const ends = monthTotals(trails, last).balance === 0;
+    return samples
+        .filter((month) => ends || month <= last)
+        .map((month) => monthTotals(trails, month).balance);
+};
+
+/** A line that leaves the chart ends where it crosses the `top`, at its true slope. */
+const lineUpTo = (top, totals, samples, point) => {
+    const off = totals.findIndex((total) => total > top);
+    const points = totals.slice(0, off < 0 ? undefined : off).map((total, i) => point(samples[i], total));
+    if (off > 0) {
+        const share = (top - totals[off - 1]) / (totals[off] - totals[off - 1]);
+        points.push(point(samples[off - 1] + share * (samples[off] - samples[off - 1]), top));
+    }
+    return `M${points.join('')}`;
+};
+
+/** The chart of a `trailOf` in points, with a line for the same debts under minimum-only. */
+export const chartGeometry = (trail, width) => {
+    const { shown, trails, onMinimum } = trail;
+    const ceiling = monthTotals(trails, 0).balance * RUNAWAY_HEADROOM;
+    const months = monthsToChart(trail, ceiling);
+    const samples = sampleMonths(months);
+    const minimumTotals = knownTotals(
+        shown.map(({ minimumTrail }) => minimumTrail),
+        samples,
+    );
+    const top = Math.max(
+        ...knownTotals(trails, samples),
+        Math.min(Math.max(...minimumTotals), ceiling),
+    );
 
     const span = width - PLOT.left - PLOT.right;
     const x = (month) => PLOT.left + (span * month) / months;
-    const y = (cents) => PLOT.bottom - ((PLOT.bottom - PLOT.top) * Math.min(cents, top)) / top;
+    const y = (cents) => PLOT.bottom - ((PLOT.bottom - PLOT.top) * cents) / top;
     const point = (month, cents) => `${Math.round(x(month))},${Math.round(y(cents) * 2) / 2} `;
-    const offTop = minimumTotals.findIndex((total) => total > top);
-    const drawn = offTop < 0 ? minimumTotals : minimumTotals.slice(0, offTop + 1);
 
     return {
         months,
@@ -70,8 +96,9 @@ export const chartGeometry = (bands, minimumTrails, width) => {
         monthAt: (position) =>
             Math.min(months, Math.max(1, Math.round(((position - PLOT.left) * months) / span))),
         ticks: axisTicks(top).map((cents) => ({ cents, y: y(cents) })),
-        areas: areasOf(bands, samples, point),
-        minimumLine: `M${drawn.map((total, i) => point(samples[i], total)).join('')}`,
-        markers: markersOf(bands, x, width),
+        areas: areasOf(shown, samples, point),
+        minimumLine: onMinimum ? '' : lineUpTo(top, minimumTotals, samples, point),
+        markers: markersOf(shown, months, x, width),
+        marks: marksOf(trail, months, x, PLOT.bottom + 2),
     };
 };

@@ -38,8 +38,8 @@ const grouped = (retired, x, chartWidth) => {
 };
 
 /** Numbered markers for the retired debts. Each stands at `left` and points to its month, `at`. */
-export const markersOf = (bands, x, chartWidth) => {
-    const retired = bands.filter(({ clearedIn }) => clearedIn !== null);
+export const markersOf = (bands, months, x, chartWidth) => {
+    const retired = bands.filter(({ clearedIn }) => clearedIn !== null && clearedIn <= months);
     const allFit = retired.length * (DISC + GAP) <= chartWidth;
     return (allFit ? spreadOut : grouped)(retired, x, chartWidth);
 };

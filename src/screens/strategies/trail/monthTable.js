@@ -1,34 +1,45 @@
-import { longestTrail, paymentDate, trailMonths } from '../../../engine';
-import { formatDay } from '../../../utils/dates';
+import { monthTotals, paidIn } from '../../../engine';
+import { monthName } from '../monthName';
+import { shortName } from '../shortName';
+import { monthEvents } from './monthEvents';
 
-const COLUMNS = ['Receives', 'Still owes'];
+const COLUMNS = ['To pay', 'Still owed'];
 
-/** The trail for a TableList: under each month's heading, a row for every debt still open. */
-export const monthTable = (bands, money) => {
-    const months = longestTrail(bands.map(({ trail }) => trail));
-    // Bands are in the order they end, so those open in a month are the list's tail.
-    const sections = [];
-    let rowCount = 0;
-    let retired = 0;
-    for (let month = 1; month <= months; month++) {
-        while (trailMonths(bands[retired].trail) < month) retired++;
-        sections.push({ month, start: rowCount, retired });
-        rowCount += 1 + bands.length - retired;
-    }
+/** The month's first event, or else the debt that its spare money goes to. */
+const noteOn = (trail, month, money) => {
+    const [event, ...others] = monthEvents(trail, month, money);
+    const more = others.length > 0 ? ` · ${others.length} more` : '';
+    if (event) return { note: event.text + more, noteTone: event.tone };
+    const target = trail.shown.find((band) => band.trail.extra[month] > 0);
+    if (!target) return {};
+    return { note: `${shortName(target.debt)} gets ${money.due(paidIn(target.trail, month))}` };
+};
 
+/** The trail for a TableList: one calendar month a row, under a heading for each year. */
+export const monthTable = (trail, money) => {
+    const { startMonth, months, trails } = trail;
+    // Rows are counted as if the first year were whole: its heading, then twelve months.
+    const skipped = startMonth % 12;
+    const rowOf = (month) => month + Math.floor((skipped + month - 1) / 12);
     const rowAt = (index) => {
-        const section = sections.findLast(({ start }) => start <= index);
-        const { month } = section;
-        if (index === section.start) return { title: `Month ${month}` };
-        const { debt, trail } = bands[section.retired + index - section.start - 1];
-        const [paid, balance] = [trail.paid[month], trail.balances[month]];
-        const boosted = paid > debt.payment ? 'highlight' : undefined;
+        const years = Math.floor((index + skipped) / 13);
+        if (index === 0 || (index + skipped) % 13 === 0) {
+            return { title: String(Math.floor(startMonth / 12) + years) };
+        }
+        const month = index - years;
+        const { paid, balance } = monthTotals(trails, month);
         return {
-            title: debt.name,
-            note: formatDay(paymentDate(debt.firstDue, month)),
-            tone: balance === 0 ? 'gain' : boosted,
-            figures: [money(paid), balance === 0 ? 'Paid off' : money(balance)],
+            month,
+            title: monthName(startMonth + month - 1),
+            figures: [money.due(paid), money(balance)],
+            ...noteOn(trail, month, money),
         };
     };
-    return { columns: COLUMNS, rowCount, rowAt, rowOf: (month) => sections[month - 1].start };
+    return {
+        columns: COLUMNS,
+        rowCount: rowOf(months) + 1,
+        rowAt,
+        // A year's first month is shown with the heading that names its columns.
+        rowOf: (month) => rowOf(month) - (rowAt(rowOf(month) - 1).figures ? 0 : 1),
+    };
 };

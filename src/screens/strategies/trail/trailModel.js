@@ -1,34 +1,92 @@
 import { bandColor } from '../../../constants/theme';
-import { paymentDate, sumOf, trailMonths } from '../../../engine';
-import { formatMonth } from '../../../utils/dates';
+import {
+    changesToCome,
+    dwarfingDebt,
+    freedBy,
+    longestTrail,
+    monthDueFrom,
+    monthList,
+    oneOffsByMonth,
+    sumOf,
+    trailMonths,
+} from '../../../engine';
+import { shortName } from '../shortName';
 
-/** A plan's debts in the order they are retired, each with its trail, number and colour. */
-export const bandsOf = (debts, { trails, payoffs, clearedIn }) =>
-    debts
+// A view is every debt (null), all but the largest, or the id of one debt.
+const ALL_BUT_LARGEST = 'all but the largest';
+
+/** A plan's debts in the order they are retired, each with its trails, number and colour. */
+const bandsOf = ({ household, plan, active, columns }) =>
+    household.debts
         .map((debt, index) => ({
             debt,
-            index,
-            trail: trails[index],
-            payoff: payoffs[index],
-            clearedIn: clearedIn[debt.id],
+            trail: active.trails[index],
+            minimumTrail: columns.minimum.trails[index],
+            payoff: active.payoffs[index],
+            clearedIn: active.clearedIn[debt.id],
+            frees: freedBy(debt, plan, active),
             // By the order entered, so that a debt keeps its colour under every strategy.
             color: bandColor(index),
         }))
-        .sort((a, b) => (a.clearedIn ?? Infinity) - (b.clearedIn ?? Infinity) || a.index - b.index)
+        .sort((a, b) => (a.clearedIn ?? Number.MAX_VALUE) - (b.clearedIn ?? Number.MAX_VALUE))
         .map((band, place) => ({ ...band, number: place + 1 }));
 
-/** The debt that dwarfs the others, as a mortgage does, if there is one. */
-export const dwarfingDebt = (debts) => {
-    const total = sumOf(debts, 'balance');
-    return debts.length > 2 ? debts.find(({ balance }) => balance > total / 2) : undefined;
+const viewsOf = (debts, wanted) => {
+    const largest = debts.length > 2 && dwarfingDebt(debts);
+    const alone = debts.find(({ id }) => id === wanted);
+    return [
+        { value: null, label: 'All debts', has: () => true },
+        largest && {
+            value: ALL_BUT_LARGEST,
+            label: `Without ${shortName(largest)}`,
+            has: (debt) => debt !== largest,
+        },
+        alone && {
+            value: alone.id,
+            label: `Only ${shortName(alone)}`,
+            has: (debt) => debt === alone,
+        },
+    ].filter(Boolean);
 };
 
-/** Month k holds each debt's k-th payment, and those can fall in two calendar months. */
-export const monthNames = (bands, month) => {
-    const firstDues = bands
-        .filter(({ trail }) => trailMonths(trail) >= month)
-        .map(({ debt }) => debt.firstDue)
-        .sort();
-    const ends = [firstDues[0], firstDues.at(-1)];
-    return [...new Set(ends.map((firstDue) => formatMonth(paymentDate(firstDue, month))))];
+/** Each change of terms that a debt lives to see, in the month whose bill it first affects. */
+const changesOf = (bands, startMonth) =>
+    bands.flatMap(({ debt, trail }) =>
+        changesToCome(debt)
+            .map((change) => {
+                const first = monthDueFrom(change.date, debt.saved.dueDay);
+                return { debt, change, month: Math.max(1, first - startMonth + 1) };
+            })
+            .filter(({ month }) => month <= trailMonths(trail)),
+    );
+
+/** What the chart and the table show of an outlook, for the debts in the `wanted` view. */
+export const trailOf = (outlook, wanted) => {
+    const { household, plan, active } = outlook;
+    const { startMonth } = household;
+    const views = viewsOf(household.debts, wanted);
+    const view = views.find(({ value }) => value === wanted) ?? views[0];
+    const bands = bandsOf(outlook);
+    const shown = bands.filter(({ debt }) => view.has(debt));
+    const trails = shown.map(({ trail }) => trail);
+    const onMinimum = plan.strategy === 'minimum';
+    const listed = monthList(household, plan, active).rows.filter(({ debt }) => view.has(debt));
+    return {
+        startMonth,
+        onMinimum,
+        views,
+        view,
+        bands,
+        shown,
+        trails,
+        months: longestTrail(trails),
+        changes: changesOf(shown, startMonth),
+        // A one-off belongs to a view in the months that its debts get spare money.
+        oneOffs: oneOffsByMonth(household, plan.oneOffs).filter(({ month }) =>
+            trails.some(({ extra }) => extra[month] > 0),
+        ),
+        alreadyPaid: sumOf(listed, 'paid'),
+        hasEscrow: shown.some(({ debt }) => debt.saved.escrow > 0),
+        outOfDate: household.outOfDate,
+    };
 };

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { ExtraSlider } from '../../components/ExtraSlider';
+import { Figure } from '../../components/Figure';
+import { Card, CARD_INSET, Fill } from '../../components/layout';
+import { Caption } from '../../components/text';
+import { space } from '../../constants/theme';
+import { monthlyTotal, standingMoney, UNIT } from '../../engine';
+import { AmountField } from '../../forms/AmountField';
+import { extraText } from '../../forms/fields';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { roundStep } from './roundStep';
+
+const NOTCHES = 100;
+
+const Frame = styled(Card)`
+    gap: 0px;
+    padding-vertical: 12px;
+`;
+
+const madeUpOf = ({ payments, freed, escrow }, strategy, money) => {
+    const parts =
+        strategy === 'minimum'
+            ? 'Minimum-only ignores the extra.'
+            : `On top of ${money.due(payments)} in payments${freed > 0 ? ` and ${money.due(freed)} freed` : ''}.`;
+    return escrow > 0 ? `${parts} The total leaves out ${money.due(escrow)} of escrow.` : parts;
+};
+
+const Total = ({ value, room }) => (
+    <View accessible testID="Monthly total" style={{ alignItems: 'flex-end', gap: 14 }}>
+        <Caption>Monthly total</Caption>
+        <Figure size={20} room={room}>
+            {value}
+        </Figure>
+    </View>
+);
+
+/** The extra, typed or slid, and the monthly total that it makes. `extra` is a useTypedExtra. */
+export const ExtraCard = ({ extra, outlook: { household, plan }, money }) => {
+    const { room, cramped } = useTextRoom();
+    const { text, value, error, saveError, type } = extra;
+    const standing = standingMoney(household, plan.strategy);
+    // A drag gives round amounts, up to at least half as much again as the payments.
+    const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
+    return (
+        <Frame>
+            <View style={{ flexDirection: cramped ? 'column' : 'row', gap: space.sm }}>
+                <Fill style={cramped && { flex: undefined }}>
+                    <AmountField
+                        label="Monthly extra"
+                        placeholder="0"
+                        value={text}
+                        error={error ? `${error}. The figures use ${money(value)}.` : saveError}
+                        onChange={type}
+                    />
+                </Fill>
+                <View style={!cramped && { width: '45%' }}>
+                    <Total
+                        value={money.due(monthlyTotal(standing, plan))}
+                        room={(room - CARD_INSET) * (cramped ? 1 : 0.45)}
+                    />
+                </View>
+            </View>
+            {saveError && !error && (
+                <Button kind="quiet" label="Try again" onPress={() => type(text)} />
+            )}
+            <ExtraSlider
+                value={Math.min(NOTCHES, Math.round(value / notch))}
+                most={NOTCHES}
+                valueText={money(value)}
+                onChange={(notches) => type(extraText(notches * notch))}
+            />
+            <Caption>{madeUpOf(standing, plan.strategy, money)}</Caption>
+        </Frame>
+    );
+};

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { Figure } from '../../components/Figure';
+import { Icon } from '../../components/Icon';
+import { Card } from '../../components/layout';
+import { LinkRow } from '../../components/LinkRow';
+import { space } from '../../constants/theme';
+import { monthList } from '../../engine';
+import { monthName } from './monthName';
+
+/** The way to the month's list, which is on the Ladder. */
+export const LeftToPay = ({ outlook: { household, plan, active }, money }) => {
+    const navigation = useNavigation();
+    const { month, rows, leftToPay } = monthList(household, plan, active);
+    const amount = money.due(leftToPay);
+    const withEscrow = rows.some(({ escrow }) => escrow > 0);
+    return (
+        <Card style={{ paddingVertical: space.sm }}>
+            <LinkRow
+                testID="month link"
+                label="Left to pay"
+                aria-label={`Left to pay: ${amount}`}
+                accessibilityHint={`Opens the list for ${monthName(month)} on the Ladder`}
+                hint={`${monthName(month)}${withEscrow ? ', with escrow' : ''}`}
+                onPress={() => navigation.navigate('Ladder')}
+            >
+                <Figure size={17}>{amount}</Figure>
+                <Icon name="chevron-forward" />
+            </LinkRow>
+        </Card>
+    );
+};

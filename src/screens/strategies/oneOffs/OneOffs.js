@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { Icon } from '../../../components/Icon';
+import { Card, Fill, Row } from '../../../components/layout';
+import { ShortList } from '../../../components/ShortList';
+import { Caption, Strong } from '../../../components/text';
+import { Touchable } from '../../../components/Touchable';
+import { isPastOneOff } from '../../../engine';
+import { CardTitle } from '../CardTitle';
+import { oneOffTitle, oneOffVerdict } from './oneOffWording';
+
+const OneOff = ({ oneOff, outlook, money }) => {
+    const navigation = useNavigation();
+    const { tone, text } = oneOffVerdict(oneOff, outlook, money);
+    return (
+        <Touchable testID="one-off" onPress={() => navigation.navigate('OneOff', { id: oneOff.id })}>
+            <Row>
+                <Fill>
+                    <Strong>{oneOffTitle(oneOff, money)}</Strong>
+                    <Caption $tone={tone}>{text}</Caption>
+                </Fill>
+                <Icon name="chevron-forward" />
+            </Row>
+        </Touchable>
+    );
+};
+
+/** Soonest first, and the past ones last. */
+const inOrder = (oneOffs, today) =>
+    [...oneOffs].sort(
+        (a, b) => isPastOneOff(a, today) - isPastOneOff(b, today) || a.month.localeCompare(b.month),
+    );
+
+export const OneOffs = ({ outlook, money }) => {
+    const navigation = useNavigation();
+    const oneOffs = inOrder(outlook.plan.oneOffs, outlook.household.today);
+    return (
+        <Card>
+            <CardTitle
+                title="One-off extras"
+                icon="add"
+                label="Add"
+                name="Add a one-off extra"
+                onPress={() => navigation.navigate('OneOff')}
+            />
+            {oneOffs.length === 0 && <Caption>A tax refund or a bonus, once or every year.</Caption>}
+            <ShortList items={oneOffs} noun="one-offs">
+                {(oneOff) => <OneOff key={oneOff.id} {...{ oneOff, outlook, money }} />}
+            </ShortList>
+        </Card>
+    );
+};

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Figure } from '../../../components/Figure';
+import { Card, Fill, Row } from '../../../components/layout';
+import { Body, Caption } from '../../../components/text';
+import { cheaperOrder, keepingPaidOff, targetOrder } from '../../../engine';
+import { useLive } from '../../../hooks/useLive';
+import { useSave } from '../../../hooks/useSave';
+import { useTextRoom } from '../../../hooks/useTextRoom';
+import { planChanged } from '../../../store/changes';
+import { CardTitle } from '../CardTitle';
+import { shortName } from '../shortName';
+import { cheaperWording, orderVerdict } from './orderWording';
+import { useCheapestOrder } from './useCheapestOrder';
+
+const NAMED = 3;
+
+const Sequence = ({ outlook, money }) => {
+    const { household, plan, hasOwnOrder } = outlook;
+    const { debts, loans } = household;
+    const names = targetOrder(loans, plan)
+        .slice(0, NAMED)
+        .map((id) => shortName(debts.find((debt) => debt.id === id)));
+    const rest = debts.length > NAMED ? `, and ${debts.length - NAMED} more` : '';
+    const verdict = hasOwnOrder && orderVerdict(outlook, money);
+    return (
+        <View accessible testID="order">
+            <Body numberOfLines={3}>
+                {plan.strategy === 'minimum'
+                    ? 'Under minimum-only, each debt gets its own payment and none goes first.'
+                    : `Spare money goes to ${names.join(', then ')}${rest}.`}
+            </Body>
+            {verdict && <Caption $tone={verdict.tone}>{verdict.text}</Caption>}
+        </View>
+    );
+};
+
+const Cheaper = ({ saving, why, onApply }) => (
+    <View testID="cheapest order">
+        <Row>
+            <Fill accessible>
+                <Caption $tone="gain">Cheapest order found</Caption>
+                <Figure size={15} tone="gain">
+                    {saving}
+                </Figure>
+            </Fill>
+            <Button kind="primary" label="Apply" name="Apply the cheapest order" onPress={onApply} />
+        </Row>
+        <Caption $tone="text">{why}</Caption>
+    </View>
+);
+
+/** Who gets the spare money. A cheaper order takes the same space, so finding one moves nothing. */
+export const OrderCard = ({ outlook, settled, money }) => {
+    const navigation = useNavigation();
+    const save = useSave();
+    const { room, fontScale, cramped } = useTextRoom();
+    const { household, plan } = outlook;
+    const found = useCheapestOrder(household, plan, settled);
+    const cheaper = found && cheaperOrder(household, outlook, found);
+    const words = cheaper && cheaperWording(cheaper, money);
+    const apply = () =>
+        save(
+            planChanged({
+                strategy: found.strategy,
+                order: keepingPaidOff(household, plan, found.order),
+            }),
+        );
+    const height = (cramped ? 160 : room < 340 ? 98 : 84) * fontScale;
+    return (
+        <Card>
+            <CardTitle
+                title="Your order"
+                label="Change"
+                name="Change the order"
+                onPress={() => navigation.navigate('Order')}
+            />
+            <View style={{ minHeight: height }}>
+                <View {...useLive(words ? `${words.saving}. ${words.why}` : '')}>
+                    {words && <Cheaper {...words} onApply={apply} />}
+                </View>
+                {!words && <Sequence outlook={outlook} money={money} />}
+            </View>
+        </Card>
+    );
+};

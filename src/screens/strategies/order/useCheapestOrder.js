@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { budgetOf, searchOrders } from '../../../engine';
+
+// The rest of the screen is drawn first.
+const START_MS = 200;
+// Well inside a frame, so that a key pressed meanwhile does not wait.
+const SLICE_MS = 3;
+
+/** The cheapest order found for these figures, or null until then. Any change starts afresh. */
+export const useCheapestOrder = (household, { extraMonthly, oneOffs }, settled) => {
+    const focused = useIsFocused();
+    const [last, setLast] = useState(null);
+    const isCurrent =
+        last?.household === household &&
+        last.extraMonthly === extraMonthly &&
+        last.oneOffs === oneOffs;
+    const wanted = settled && focused && !isCurrent;
+
+    useEffect(() => {
+        if (!wanted) return undefined;
+        const money = { extraMonthly, oneOffs };
+        const search = searchOrders(household.loans, budgetOf(household, money));
+        const slice = () => {
+            const until = performance.now() + SLICE_MS;
+            let step = search.next();
+            while (!step.done && performance.now() < until) step = search.next();
+            if (step.done) setLast({ household, ...money, found: step.value });
+            else timer = setTimeout(slice);
+        };
+        let timer = setTimeout(slice, START_MS);
+        return () => clearTimeout(timer);
+    }, [wanted, household, extraMonthly, oneOffs]);
+
+    return isCurrent ? last.found : null;
+};
