@@ -1,7 +1,9 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { View, VirtualizedList } from 'react-native';
 import { useListPadding } from '../hooks/useListPadding';
-import { TableRow, useTableShape } from './TableRow';
+import { useTextRoom } from '../hooks/useTextRoom';
+import { TableRow } from './TableRow';
+import { tableShape } from './tableShape';
 
 // Until it is measured, the content is taken to fill the screen, so that no row is drawn for it.
 const UNMEASURED = 4000;
@@ -13,16 +15,18 @@ const indexOf = (_, index) => index;
 
 /**
  * A screen's content followed by a long table, of which only the rows near view exist. `table` is
- * `{ columns, rowCount, rowAt }`, and `rowAt(index)` gives a TableRow's props.
+ * `{ columns, rowCount, rowAt }`, and `rowAt(index)` gives a TableRow's props. `onRowPress` is
+ * given those of a row that has figures.
  *
  * The content is item 0, not a list header: while only a header is in view, VirtualizedList finds
  * no visible item and goes on to draw every row.
  */
-export const TableList = ({ ref, table, overTabs, onContentInView, children }) => {
+export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, children }) => {
     const list = useRef(null);
     const content = useRef(null);
     const [contentHeight, setContentHeight] = useState(UNMEASURED);
-    const { height } = useTableShape(table.columns.length);
+    const shape = tableShape(table, useTextRoom());
+    const { height } = shape;
     const offsetOf = (row) => contentHeight + row * height;
 
     useImperativeHandle(ref, () => {
@@ -42,13 +46,21 @@ export const TableList = ({ ref, table, overTabs, onContentInView, children }) =
     // A browser reports a hidden screen's height as 0.
     const measure = ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || UNMEASURED);
 
+    const renderRow = (row) => (
+        <TableRow
+            columns={table.columns}
+            shape={shape}
+            onPress={onRowPress && row.figures && (() => onRowPress(row))}
+            {...row}
+        />
+    );
     const renderItem = ({ index }) =>
         index === 0 ? (
             <View ref={content} onLayout={measure}>
                 {children}
             </View>
         ) : (
-            <TableRow columns={table.columns} {...table.rowAt(index - 1)} />
+            renderRow(table.rowAt(index - 1))
         );
 
     return (

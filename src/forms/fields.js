@@ -55,6 +55,8 @@ export const readAmount = amountReader({ missing: 'Enter the amount', most: 1e15
 export const readTerm = countReader('Enter the months left', MAX_TERM);
 export const readDueDay = countReader('Enter the due day', MAX_DUE_DAY);
 
+export const readOneOff = amountReader({ missing: 'Enter the amount', most: MAX_EXTRA });
+
 const readTypedExtra = amountReader({ most: MAX_EXTRA, allowZero: true });
 export const readExtra = (text) => readTypedExtra(text.trim() || '0');
 

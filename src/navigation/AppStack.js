@@ -6,6 +6,8 @@ import LedgerScreen from '../screens/debtDetail/LedgerScreen';
 import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/MilestonesScreen';
+import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
+import OrderScreen from '../screens/strategies/order/OrderScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
 import { Tabs } from './Tabs';
 
@@ -31,6 +33,12 @@ export const AppStack = () => (
             options={{ presentation: 'transparentModal' }}
         />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen
+            name="OneOff"
+            component={OneOffScreen}
+            options={{ presentation: 'transparentModal' }}
+        />
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

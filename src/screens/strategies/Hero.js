@@ -84,7 +84,9 @@ export const Hero = ({ outlook, money }) => {
             <View {...useLive(`Debt-free date: ${date}`)}>
                 <Stat hero label="Debt-free date" value={date} />
             </View>
-            {largest && <Others largest={largest} payoff={payoffWithout(largest, household, active)} />}
+            {largest && (
+                <Others largest={largest} payoff={payoffWithout(largest, household, active)} />
+            )}
             <Gain outlook={outlook} money={money} />
             {hasOwnOrder && <Caption $tone="highlight">With your own order</Caption>}
             {household.outOfDate && <OutOfDate />}

@@ -118,7 +118,11 @@ export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money })
                 const result = columns[strategy];
                 return (
                     <View key={strategy} style={!cramped && { flex: 1 }}>
-                        <Choice strategy={strategy} chosen={strategy === plan.strategy} room={room} />
+                        <Choice
+                            strategy={strategy}
+                            chosen={strategy === plan.strategy}
+                            room={room}
+                        />
                         <Outcome
                             name={STRATEGY_LABELS[strategy]}
                             date={payoffLabel(result)}

@@ -28,7 +28,8 @@ const againstMinimum = ({ active, columns: { minimum }, plan }) => {
 };
 
 const snowballAgainstAvalanche = ({ avalanche, snowball }, money) => {
-    if (!avalanche.date && !snowball.date) return 'Neither avalanche nor snowball finishes on this extra.';
+    if (!avalanche.date && !snowball.date)
+        return 'Neither avalanche nor snowball finishes on this extra.';
     if (!snowball.date) return `Snowball ${fallsShort(snowball)}, but avalanche finishes.`;
     if (!avalanche.date) return `Avalanche ${fallsShort(avalanche)}, but snowball finishes.`;
 

@@ -2,7 +2,6 @@ import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { object } from 'yup';
 import { DangerButton } from '../../../components/DangerButton';
-import { Lines } from '../../../components/layout';
 import { MonthPicker } from '../../../components/MonthPicker';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -69,14 +68,14 @@ const OneOffScreen = ({ navigation, route }) => {
         <Sheet title={isNew ? 'New one-off extra' : 'Edit one-off extra'} onClose={close}>
             <Form form={form} summary={<Preview {...{ oneOff, household, plan, money }} />}>
                 <AmountField label="Amount" replaces {...form.field('amount')} />
-                <Lines>
-                    <MonthPicker
-                        value={monthOf(oneOff.month)}
-                        earliest={Math.min(thisMonth, monthOf(before.month))}
-                        latest={thisMonth + MAX_MONTHS - 1}
-                        onChange={(month) => form.onChange(monthKey(month), 'month')}
-                    />
-                </Lines>
+
+                <MonthPicker
+                    value={monthOf(oneOff.month)}
+                    earliest={Math.min(thisMonth, monthOf(before.month))}
+                    latest={thisMonth + MAX_MONTHS - 1}
+                    onChange={(month) => form.onChange(monthKey(month), 'month')}
+                />
+
                 <SwitchRow
                     label="Every year"
                     hint="In the same month, until you are debt-free"

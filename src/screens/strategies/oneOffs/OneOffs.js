@@ -12,7 +12,10 @@ const OneOff = ({ oneOff, outlook, money }) => {
     const navigation = useNavigation();
     const { tone, text } = oneOffVerdict(oneOff, outlook, money);
     return (
-        <Touchable testID="one-off" onPress={() => navigation.navigate('OneOff', { id: oneOff.id })}>
+        <Touchable
+            testID="one-off"
+            onPress={() => navigation.navigate('OneOff', { id: oneOff.id })}
+        >
             <Row>
                 <Fill>
                     <Strong>{oneOffTitle(oneOff, money)}</Strong>
@@ -42,7 +45,9 @@ export const OneOffs = ({ outlook, money }) => {
                 name="Add a one-off extra"
                 onPress={() => navigation.navigate('OneOff')}
             />
-            {oneOffs.length === 0 && <Caption>A tax refund or a bonus, once or every year.</Caption>}
+            {oneOffs.length === 0 && (
+                <Caption>A tax refund or a bonus, once or every year.</Caption>
+            )}
             <ShortList items={oneOffs} noun="one-offs">
                 {(oneOff) => <OneOff key={oneOff.id} {...{ oneOff, outlook, money }} />}
             </ShortList>

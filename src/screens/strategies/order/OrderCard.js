@@ -45,7 +45,12 @@ const Cheaper = ({ saving, why, onApply }) => (
                     {saving}
                 </Figure>
             </Fill>
-            <Button kind="primary" label="Apply" name="Apply the cheapest order" onPress={onApply} />
+            <Button
+                kind="primary"
+                label="Apply"
+                name="Apply the cheapest order"
+                onPress={onApply}
+            />
         </Row>
         <Caption $tone="text">{why}</Caption>
     </View>

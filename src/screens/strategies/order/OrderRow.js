@@ -55,7 +55,12 @@ export const OrderRow = ({ name, detail, place, count, onMove }) => {
                 <Caption>{detail}</Caption>
             </Fill>
             {count > SHORT_LIST && (
-                <MoveButton {...moves} label={`Put ${name} first`} icon="arrow-up-circle-outline" to={0} />
+                <MoveButton
+                    {...moves}
+                    label={`Put ${name} first`}
+                    icon="arrow-up-circle-outline"
+                    to={0}
+                />
             )}
             <MoveButton
                 {...moves}

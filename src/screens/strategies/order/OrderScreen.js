@@ -71,7 +71,8 @@ const Order = ({ household }) => {
         );
     };
     const moved = debts.find(({ id }) => id === movedId);
-    const lastMove = moved && `${inSentence(moved.saved.name)} is ${ids.indexOf(movedId) + 1} of ${ids.length}`;
+    const lastMove =
+        moved && `${inSentence(moved.saved.name)} is ${ids.indexOf(movedId) + 1} of ${ids.length}`;
     return (
         <>
             <FlatList

@@ -23,12 +23,12 @@ const Swatch = styled.View`
 `;
 
 const Key = ({ number, swatch }) => (
-        <Swatch style={{ backgroundColor: swatch }}>
-            <Figure size={11} tone="ground">
-                {String(number)}
-            </Figure>
-        </Swatch>
-    );
+    <Swatch style={{ backgroundColor: swatch }}>
+        <Figure size={11} tone="ground">
+            {String(number)}
+        </Figure>
+    </Swatch>
+);
 
 /** One debt of the chart: when it is retired, and how it stands in the chosen month. */
 export const LegendRow = (props) => {

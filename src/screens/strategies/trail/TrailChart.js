@@ -7,13 +7,13 @@ import { PLOT } from './chartGeometry';
 const AXIS_TEXT = { fontFamily: font.regular, fontSize: 11, fill: color.muted };
 
 const Gridline = ({ cents, y, width }) => (
-        <>
-            <Line x1={PLOT.left} x2={width - PLOT.right} y1={y} y2={y} stroke={color.hairline} />
-            <Text {...AXIS_TEXT} x={PLOT.left - 6} y={y + 4} textAnchor="end">
-                {formatRough(cents)}
-            </Text>
-        </>
-    );
+    <>
+        <Line x1={PLOT.left} x2={width - PLOT.right} y1={y} y2={y} stroke={color.hairline} />
+        <Text {...AXIS_TEXT} x={PLOT.left - 6} y={y + 4} textAnchor="end">
+            {formatRough(cents)}
+        </Text>
+    </>
+);
 
 const Marker = ({ label, left, width, color: fill }) => (
     <G>
@@ -62,8 +62,8 @@ const Drawing = ({ geometry, width, endLabel, middleLabel }) => {
                 strokeDasharray="2 3"
             />
             {marks.map(({ kind, path, fill }) => (
-<Path key={kind} d={path} fill={fill} />
-))}
+                <Path key={kind} d={path} fill={fill} />
+            ))}
             {markers.map((marker, i) => (
                 <Marker key={i} {...marker} />
             ))}
@@ -106,7 +106,9 @@ export const TrailChart = ({ summary, month, onMonth, geometry, width, endLabel,
             onResponderMove={pick}
         >
             <Drawing {...{ geometry, width, endLabel, middleLabel }} />
-            {month <= geometry.months && <View style={[CURSOR, { transform: [{ translateX: geometry.x(month) - 1 }] }]} />}
+            {month <= geometry.months && (
+                <View style={[CURSOR, { transform: [{ translateX: geometry.x(month) - 1 }] }]} />
+            )}
         </View>
     );
 };

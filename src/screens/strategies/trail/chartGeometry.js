@@ -62,7 +62,9 @@ const knownTotals = (trails, samples) => {
 /** A line that leaves the chart ends where it crosses the `top`, at its true slope. */
 const lineUpTo = (top, totals, samples, point) => {
     const off = totals.findIndex((total) => total > top);
-    const points = totals.slice(0, off < 0 ? undefined : off).map((total, i) => point(samples[i], total));
+    const points = totals
+        .slice(0, off < 0 ? undefined : off)
+        .map((total, i) => point(samples[i], total));
     if (off > 0) {
         const share = (top - totals[off - 1]) / (totals[off] - totals[off - 1]);
         points.push(point(samples[off - 1] + share * (samples[off] - samples[off - 1]), top));
