@@ -2,6 +2,8 @@ import { acceptance } from '../test/journeys/acceptance';
 import { editor } from '../test/journeys/editor';
 import { extras } from '../test/journeys/extras';
 import { ledger } from '../test/journeys/ledger';
+import { oneOffs } from '../test/journeys/oneOffs';
+import { order } from '../test/journeys/order';
 import { strategies } from '../test/journeys/strategies';
 import { test } from './browserApp';
 
@@ -9,6 +11,8 @@ for (const [group, journeys] of Object.entries({
     acceptance,
     editor,
     strategies,
+    oneOffs,
+    order,
     ledger,
     extras,
 })) {

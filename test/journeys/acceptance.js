@@ -70,9 +70,11 @@ export const acceptance = {
         await app.press('Snowball');
         await app.isChosen('Snowball');
         for (let month = 1; month < 5; month++) await app.press('Month after');
-        await app.press('Show month 5 in the table');
-        await app.showsRow('B, May 15, 2027, Receives $5.27, Still owes Paid off');
-        await app.showsRow('A, Jun 15, 2027, Receives $175.00, Still owes $568.41');
+        await app.shows('month events', 'B paid off, frees $25.00');
+        await app.press('Month after');
+        await app.shows('legend row', 'B Paid off', 'Receives $175.00: $50.00 + $125.00 spare');
+        await app.press('Show month 6 in the table');
+        await app.showsRow('Jun 2027, A gets $175.00, To pay $175.00, Still owed $568.41');
     },
 
     '7. What-if slider': async (app) => {

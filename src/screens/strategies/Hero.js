@@ -16,6 +16,7 @@ import { shortName } from './shortName';
 const PILL_ROOM = 148;
 // The height never follows the extra, or the slider below would move under the finger.
 const GAIN_HEIGHT = 48;
+const CORNER = { position: 'absolute', top: space.md - 1, right: space.md };
 
 const Pill = styled.View`
     padding: ${space.xs}px 12px;
@@ -79,16 +80,21 @@ export const Hero = ({ outlook, money }) => {
     const { household, active, hasOwnOrder } = outlook;
     const largest = dwarfingDebt(household.debts);
     const date = payoffLabel(active);
+    const { cramped } = useTextRoom();
     return (
         <Card style={{ gap: space.sm }}>
             <View {...useLive(`Debt-free date: ${date}`)}>
                 <Stat hero label="Debt-free date" value={date} />
             </View>
+            {hasOwnOrder && (
+                <Caption $tone="highlight" style={!cramped && CORNER}>
+                    With your own order
+                </Caption>
+            )}
             {largest && (
                 <Others largest={largest} payoff={payoffWithout(largest, household, active)} />
             )}
             <Gain outlook={outlook} money={money} />
-            {hasOwnOrder && <Caption $tone="highlight">With your own order</Caption>}
             {household.outOfDate && <OutOfDate />}
         </Card>
     );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Figure } from '../../../components/Figure';
-import { Card, Fill, Row } from '../../../components/layout';
+import { Card, Fill, Lines, Row } from '../../../components/layout';
 import { Body, Caption } from '../../../components/text';
 import { cheaperOrder, keepingPaidOff, targetOrder } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
@@ -36,35 +36,8 @@ const Sequence = ({ outlook, money }) => {
     );
 };
 
-const Cheaper = ({ saving, why, onApply }) => (
-    <View testID="cheapest order">
-        <Row>
-            <Fill accessible>
-                <Caption $tone="gain">Cheapest order found</Caption>
-                <Figure size={15} tone="gain">
-                    {saving}
-                </Figure>
-            </Fill>
-            <Button
-                kind="primary"
-                label="Apply"
-                name="Apply the cheapest order"
-                onPress={onApply}
-            />
-        </Row>
-        <Caption $tone="text">{why}</Caption>
-    </View>
-);
-
-/** Who gets the spare money. A cheaper order takes the same space, so finding one moves nothing. */
-export const OrderCard = ({ outlook, settled, money }) => {
-    const navigation = useNavigation();
+const Cheaper = ({ saving, why, found, household, plan }) => {
     const save = useSave();
-    const { room, fontScale, cramped } = useTextRoom();
-    const { household, plan } = outlook;
-    const found = useCheapestOrder(household, plan, settled);
-    const cheaper = found && cheaperOrder(household, outlook, found);
-    const words = cheaper && cheaperWording(cheaper, money);
     const apply = () =>
         save(
             planChanged({
@@ -72,7 +45,36 @@ export const OrderCard = ({ outlook, settled, money }) => {
                 order: keepingPaidOff(household, plan, found.order),
             }),
         );
-    const height = (cramped ? 160 : room < 340 ? 98 : 84) * fontScale;
+    return (
+        <Lines testID="cheapest order">
+            <Row>
+                <Fill accessible>
+                    <Caption $tone="gain">Cheapest order found</Caption>
+                    <Figure size={15} tone="gain">
+                        {saving}
+                    </Figure>
+                </Fill>
+                <Button
+                    kind="primary"
+                    label="Apply"
+                    name="Apply the cheapest order"
+                    onPress={apply}
+                />
+            </Row>
+            <Caption $tone="text">{why}</Caption>
+        </Lines>
+    );
+};
+
+/** Who gets the spare money. A cheaper order takes the same space, so finding one moves nothing. */
+export const OrderCard = ({ outlook, settled, money }) => {
+    const navigation = useNavigation();
+    const { room, fontScale, cramped } = useTextRoom();
+    const { household, plan } = outlook;
+    const found = useCheapestOrder(household, plan, settled);
+    const cheaper = found && cheaperOrder(household, outlook, found);
+    const words = cheaper && cheaperWording(cheaper, money);
+    const height = (cramped ? 160 : room < 340 ? 102 : 84) * fontScale;
     return (
         <Card>
             <CardTitle
@@ -83,7 +85,7 @@ export const OrderCard = ({ outlook, settled, money }) => {
             />
             <View style={{ minHeight: height }}>
                 <View {...useLive(words ? `${words.saving}. ${words.why}` : '')}>
-                    {words && <Cheaper {...words} onApply={apply} />}
+                    {words && <Cheaper {...words} {...{ found, household, plan }} />}
                 </View>
                 {!words && <Sequence outlook={outlook} money={money} />}
             </View>

@@ -17,9 +17,11 @@ import { outlookOf } from '../outlook';
 import { OrderRow } from './OrderRow';
 import { orderVerdict, strategyInSentence } from './orderWording';
 
-const INTRO = (
-    <Caption>
-        Every debt gets its own payment. Spare money goes to the top one, and then down the list.
+const Intro = ({ strategy }) => (
+    <Caption style={{ marginBottom: space.sm }}>
+        {strategy === 'minimum'
+            ? 'Minimum-only has no spare money to send down a list. A move switches to avalanche.'
+            : 'Every debt gets its own payment. Spare money goes to the top one, then down the list.'}
     </Caption>
 );
 
@@ -79,7 +81,7 @@ const Order = ({ household }) => {
                 data={ids}
                 keyExtractor={String}
                 renderItem={renderItem}
-                ListHeaderComponent={INTRO}
+                ListHeaderComponent={<Intro strategy={plan.strategy} />}
                 windowSize={3}
                 contentContainerStyle={{ paddingHorizontal: space.md }}
             />

@@ -27,8 +27,9 @@ export const cheaperWording = ({ saves, against, debt, ahead, change }, money) =
     const rival = against === 'own' ? 'your order' : against && strategyInSentence(against);
     return {
         saving: saves ? `Saves ${money(saves)}` : 'Clears every debt',
-        why: [change ? `${move}, before ${reason}` : move, rival ? `, beats ${rival}.` : '.'].join(
-            '',
-        ),
+        why: [
+            change ? `${move}, before ${reason}` : move,
+            rival ? `. Compared with ${rival}.` : '.',
+        ].join(''),
     };
 };

@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 import { Figure } from '../../../components/Figure';
-import { Fill, Spread } from '../../../components/layout';
+import { Fill, Row } from '../../../components/layout';
 import { Caption, Strong } from '../../../components/text';
 import { Touchable } from '../../../components/Touchable';
 import { color, radius, space } from '../../../constants/theme';
@@ -44,10 +44,10 @@ export const LegendRow = (props) => {
         >
             <Key number={number} swatch={swatch} />
             <Fill>
-                <Spread>
+                <Row style={{ justifyContent: 'space-between', alignItems: 'baseline' }}>
                     <Strong>{name}</Strong>
                     <Figure size={14}>{owes}</Figure>
-                </Spread>
+                </Row>
                 {receives && <Caption $tone={boosted ? 'highlight' : 'text'}>{receives}</Caption>}
                 <Caption>{retirement}</Caption>
             </Fill>
