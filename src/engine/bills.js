@@ -66,7 +66,7 @@ export const billState = (debt, bill, today) => {
 };
 
 export const isOpenBill = (debt, bill) =>
-    bill !== null && ['overdue', 'partPaid', 'due'].includes(billState(debt, bill, bill.due));
+    Boolean(bill) && ['overdue', 'partPaid', 'due'].includes(billState(debt, bill, bill.due));
 
 /** The open bills from one month through another, oldest first. */
 export const openBills = (debt, through, from = debt.ledger.openFrom) => {

@@ -1,6 +1,6 @@
-import { earlierBills, leftOnBill, nextBill } from './bills';
-import { laterOf, monthKey, monthOf } from './calendar';
-import { asPlanned, debtOn } from './debt';
+import { billIn, earlierBills, isOpenBill, leftOnBill, nextBill } from './bills';
+import { monthKey } from './calendar';
+import { asPlanned, debtOn, termsToday } from './debt';
 import { inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
 
 // A payment here is `{ id, date, amount, bill }`, with any of `note` and `statedInterest`.
@@ -64,20 +64,46 @@ export const balanceIncluding = ({ saved, entries }, { id, date }) => {
 export const askedByBill = (debt, bill) =>
     leftOnBill({ ...bill, payment: asPlanned(debt, bill.payment) });
 
-/** The entries that log each open bill from an earlier month as paid on its due date. */
-export const catchUpPayments = (before, newId) => {
+/** The contractual payment. It has escrow in it only where it counts toward a `bill`. */
+export const usualPayment = (debt, bill) => {
+    const { payment } = bill ?? nextBill(debt) ?? termsToday(debt);
+    return asPlanned(debt, payment) + (bill?.escrow ?? 0);
+};
+
+const logInTurn = (before, paymentFor, items) => {
     const entries = [];
     let debt = before;
-    for (const { month } of earlierBills(before)) {
-        const bill = nextBill(debt, month);
-        if (!bill || bill.month >= monthOf(debt.today)) break;
-        const payment = { id: newId(), date: laterOf(bill.due, debt.saved.startDate) };
-        payment.bill = monthKey(bill.month);
-        payment.amount = Math.min(askedByBill(debt, bill), payoffAmount(debt, payment));
-        if (payment.amount === 0) break;
-        const tried = tryPayment(debt, payment);
-        entries.push(tried.entry);
-        debt = debtOn(debt.saved, [...debt.entries, tried.entry], debt);
+    for (const item of items) {
+        const payment = paymentFor(debt, item);
+        if (!(payment?.amount > 0)) continue;
+        const { entry } = tryPayment(debt, payment);
+        entries.push(entry);
+        debt = debtOn(debt.saved, [...debt.entries, entry], debt);
     }
     return entries;
+};
+
+/** The entries that log each open bill from an earlier month as paid on its due date. */
+export const catchUpPayments = (before, newId) =>
+    logInTurn(
+        before,
+        (debt, { month }) => {
+            const bill = billIn(debt, month);
+            if (!isOpenBill(debt, bill)) return null;
+            const payment = { id: newId(), date: bill.due, bill: monthKey(month) };
+            const payoff = payoffAmount(debt, payment);
+            return { ...payment, amount: Math.min(askedByBill(debt, bill), payoff) };
+        },
+        earlierBills(before),
+    );
+
+/** The entries that mark a row of the month's list as paid. */
+export const paymentsForRow = ({ debt, bill, payment, clears }, newId) => {
+    // Left on the bill, the extra would be taken for earlier bills that the user has not spoken of.
+    const apart = payment.bill && bill && !clears && earlierBills(debt).length > 0;
+    const amount = apart ? Math.min(payment.amount, leftOnBill(bill)) : payment.amount;
+    return logInTurn(debt, (_, part) => ({ id: newId(), ...part }), [
+        { ...payment, amount },
+        { ...payment, amount: payment.amount - amount, bill: null },
+    ]);
 };

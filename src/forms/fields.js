@@ -49,6 +49,12 @@ const countReader = (missing, most) =>
     });
 
 export const readBalance = amountReader({ missing: 'Enter the balance', most: MAX_BALANCE });
+export const readNewBalance = amountReader({
+    missing: 'Enter the balance, or 0',
+    most: MAX_BALANCE,
+    allowZero: true,
+});
+export const readFloor = amountReader({ missing: 'Enter the least payment', most: MAX_PAYMENT });
 export const readPayment = amountReader({ missing: 'Enter the payment', most: MAX_PAYMENT });
 // A logged payment has no limit of its own: the payoff amount bounds it.
 export const readAmount = amountReader({ missing: 'Enter the amount', most: 1e15 });
@@ -67,6 +73,15 @@ export const readApr = reader({
             ? { error: `This can’t be above ${MAX_APR}` }
             : { value: scaled / RATE_SCALE },
 });
+
+export const readShare = (text) => {
+    const read = readApr(text);
+    if (read.value > 0 && read.value <= 100) return read;
+    return { error: read.error && text.trim() ? read.error : 'Use a percent above 0, up to 100' };
+};
+
+/** A reader for a field that may be left empty, which gives no value and no error. */
+export const optional = (read) => (text) => (text.trim() ? read(text) : {});
 
 const textUpTo = (most, text) =>
     Array.from(text).length > most ? { error: `Use at most ${most} characters` } : { value: text };

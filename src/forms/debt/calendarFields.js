@@ -1,0 +1,98 @@
+import {
+    comingBill,
+    dayIn,
+    dayOfMonth,
+    debtOn,
+    dueIn,
+    earlierOf,
+    isPayment,
+    lastDueDate,
+    MAX_DUE_DAY,
+    monthDueAfter,
+    monthDueFrom,
+    monthKey,
+    monthOf,
+    monthsLeft,
+    nextBill,
+} from '../../engine';
+import { readDueDay, readTerm } from '../fields';
+import { isLikelyDay } from '../rules';
+import { statesBalance } from './balanceFields';
+
+/** How far ahead the next payment can be moved. */
+export const MAX_PAUSE_MONTHS = 120;
+
+const likely = (day) => (isLikelyDay(day) ? day : undefined);
+
+/** The due day and start date. They go by the day the editor opened, so midnight moves neither. */
+export const readDates = (typed, { debt, openedOn }) => {
+    const usualDueDay = debt?.saved.dueDay ?? Math.min(MAX_DUE_DAY, dayOfMonth(openedOn));
+    const dueDayText = typed.dueDay ?? String(usualDueDay);
+    const typedDueDay = readDueDay(dueDayText).value;
+    const dueDay = typedDueDay ?? usualDueDay;
+    const lastDue = lastDueDate(openedOn, dueDay);
+    const usualDate = likely(typed.nextPayment)
+        ? earlierOf(lastDue, dayIn(monthOf(typed.nextPayment) - 1, dueDay))
+        : lastDue;
+    const asOf = (statesBalance(typed) && likely(typed.balanceAsOf)) || usualDate;
+    const usualStart = debt?.saved.startDate ?? earlierOf(usualDate, asOf);
+    return {
+        texts: { dueDay: dueDayText, startDate: typed.startDate ?? usualStart },
+        readable: typedDueDay !== undefined,
+        dueDay,
+        startDate: likely(typed.startDate) ?? usualStart,
+        usualDate,
+    };
+};
+
+/** A new debt's term counts from its first bill, even one that is past. */
+const nextMonthOf = (debt, isNew) =>
+    (isNew ? nextBill(debt) : comingBill(debt))?.month ??
+    monthDueAfter(debt.today, debt.saved.dueDay);
+
+/** The pauses that move the next payment to the typed month, and the `earliest` it could be. */
+const pausesFor = (typed, context, { saved, entries }) => {
+    const now = monthKey(monthDueFrom(context.today, saved.dueDay));
+    const moved = likely(typed.nextPayment);
+    const kept = moved
+        ? saved.pauses
+              .map(({ from, until }) => ({ from, until: earlierOf(until, now) }))
+              .filter(({ from, until }) => from < until)
+        : saved.pauses;
+    const earliest = nextMonthOf(debtOn({ ...saved, pauses: kept }, entries, context), !context.debt);
+    const chosen = moved ? monthOf(moved) : earliest;
+    const pauses = chosen > earliest && chosen - earliest <= MAX_PAUSE_MONTHS;
+    return {
+        earliest,
+        nextMonth: pauses ? chosen : earliest,
+        pauses: pauses ? [...kept, { from: monthKey(earliest), until: monthKey(chosen) }] : kept,
+    };
+};
+
+/** The next payment and the term, for a debt with these `saved` terms and `entries`. */
+export const readSchedule = (typed, context, { saved, entries, typicalTerm }) => {
+    const { debt } = context;
+    const { earliest, nextMonth, pauses } = pausesFor(typed, context, { saved, entries });
+
+    // The term's last month is fixed, unless it is the payments themselves that are being moved.
+    const datesEdited = saved.dueDay !== debt?.saved.dueDay || saved.startDate !== debt.saved.startDate;
+    const restarts =
+        !debt ||
+        (nextMonth !== nextMonthOf(debt, false) &&
+            ('nextPayment' in typed || (datesEdited && !entries.some(isPayment))));
+    const left = debt && monthsLeft(restarts ? debt : debtOn({ ...saved, pauses }, entries, context));
+    const usualTerm = debt ? Math.max(1, left) : typicalTerm;
+    const text = typed.term ?? String(usualTerm);
+    const termMonths = readTerm(text).value;
+    const retyped = termMonths !== undefined && termMonths !== usualTerm;
+    const newTerm = { termMonths: termMonths ?? usualTerm, termStartsOn: dueIn(saved, nextMonth) };
+    return {
+        texts: { term: text, nextPayment: typed.nextPayment ?? dueIn(saved, nextMonth) },
+        readable: termMonths !== undefined,
+        terms: { pauses, ...((restarts || retyped) && newTerm) },
+        earliest,
+        nextMonth,
+        termChanged: retyped || 'nextPayment' in typed && restarts,
+        termHasRunOut: left === 0 && !retyped,
+    };
+};

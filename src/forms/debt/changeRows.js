@@ -1,0 +1,85 @@
+import { addDays, defersInterest, monthKey } from '../../engine';
+import { namedDayOf } from '../../utils/termsWording';
+import { amountText, optional, rateText, readApr, readExtra, readPayment } from '../fields';
+import { isLikelyDay } from '../rules';
+
+// A row is a change still to come, or one being added: `{ key, kind, was }`. Its fields are named
+// by its key, as in "new1Date".
+
+export const keyOf = (change) => `on${change.date.replace(/-/g, '')}`;
+
+const textsOf = (typed, { key, was }) => ({
+    date: typed[`${key}Date`] ?? (was ? namedDayOf(was) : ''),
+    apr: typed[`${key}Apr`] ?? (was?.aprPercent === undefined ? '' : rateText(was.aprPercent)),
+    payment: typed[`${key}Payment`] ?? (was?.payment ? amountText(was.payment) : ''),
+    defers: typed[`${key}Defers`] ?? Boolean(was && defersInterest(was)),
+    builtUp: typed[`${key}BuiltUp`] ?? (was?.builtUp ? amountText(was.builtUp) : ''),
+});
+
+const readRow = (typed, row) => {
+    const { key, kind, was } = row;
+    const texts = textsOf(typed, row);
+    const aprPercent = optional(readApr)(texts.apr).value;
+    const payment = optional(readPayment)(texts.payment).value;
+    const date = isLikelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
+    const paymentIsManual = typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual);
+    return {
+        ...row,
+        texts,
+        edited: !was || ['Date', 'Apr', 'Defers', 'BuiltUp'].some((field) => key + field in typed),
+        restatesBuiltUp: texts.defers && (`${key}BuiltUp` in typed || !(was && defersInterest(was))),
+        change: date && {
+            kind,
+            date,
+            ...(aprPercent !== undefined && { aprPercent }),
+            ...(payment && { payment }),
+            ...(paymentIsManual && { paymentIsManual }),
+            ...(texts.defers && was && defersInterest(was) && {
+                deferredInterest: was.deferredInterest,
+                deferredFrom: was.deferredFrom,
+            }),
+        },
+    };
+};
+
+/** `toCome` are the saved changes still ahead, each with the interest `builtUp` by now. */
+export const readChangeRows = (typed, toCome) =>
+    [...toCome.map((was) => ({ key: keyOf(was), kind: was.kind, was })), ...(typed.added ?? [])]
+        .filter(({ key }) => !typed.removed?.includes(key))
+        .map((row) => readRow(typed, row));
+
+/** Built-up interest, as it was typed, covers the time before the bill of `month`. */
+export const withBuiltUp = (row, month) =>
+    row.change && row.restatesBuiltUp
+        ? {
+              ...row,
+              change: {
+                  ...row.change,
+                  deferredInterest: readExtra(row.texts.builtUp).value ?? 0,
+                  deferredFrom: monthKey(month),
+              },
+          }
+        : row;
+
+export const withRowPayment = (row, proposed) => {
+    const { payment, ...change } = row.change;
+    return {
+        ...row,
+        texts: { ...row.texts, payment: proposed ? amountText(proposed) : '' },
+        change: proposed ? { ...change, payment: proposed } : change,
+    };
+};
+
+export const inDateOrder = (changes) =>
+    changes.filter(Boolean).sort((a, b) => a.date.localeCompare(b.date));
+
+export const rowTexts = (rows) =>
+    Object.fromEntries(
+        rows.flatMap(({ key, texts }) => [
+            [`${key}Date`, texts.date],
+            [`${key}Apr`, texts.apr],
+            [`${key}Payment`, texts.payment],
+            [`${key}Defers`, texts.defers],
+            [`${key}BuiltUp`, texts.builtUp],
+        ]),
+    );

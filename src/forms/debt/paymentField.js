@@ -1,0 +1,101 @@
+import {
+    debtOn,
+    earlierBills,
+    interestOnlyPayment,
+    isPaidOff,
+    isPayment,
+    minimumOn,
+    monthDueFrom,
+    nominalApr,
+    paymentToEndOnTerm,
+    termsOn,
+    termsToday,
+} from '../../engine';
+import { amountText, readPayment } from '../fields';
+import { withRowPayment } from './changeRows';
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+/** What the terms on the screen give, on `draft`, the debt with no payment typed. */
+const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
+    const { saved, ledger } = draft;
+    const nominal = nominalApr(aprPercent, saved.rateBasis);
+    if (isPaidOff(draft)) return null;
+    if (saved.minimum) return minimumOn(saved.minimum, ledger.balance, nominal);
+    if (rows.some(({ kind }) => kind === 'interestOnly')) {
+        return interestOnlyPayment(ledger.balance, nominal);
+    }
+    return paymentToEndOnTerm(draft, nextMonth, nominal);
+};
+
+/** Whether a saved debt's loan is another one now, so that a computed payment must follow. */
+const isNewLoan = (draft, debt, facts) => {
+    const [now, was] = [draft.saved, debt.saved];
+    if (!same(now.minimum, was.minimum)) return true;
+    // A plan goes on paying what a falling minimum gives up.
+    if (now.minimum && debt.entries.some(isPayment)) return false;
+    // An instalment for a paid-off debt's last cents, or over months that have gone by, is no use.
+    if (isPaidOff(debt) && !facts.statesBalance) return false;
+    if (facts.termHasRunOut || earlierBills(draft).length > 0) return false;
+    const interestOnly = (changes) => changes.some(({ kind }) => kind === 'interestOnly');
+    return (
+        facts.termChanged ||
+        draft.ledger.balance !== debt.ledger.balance ||
+        facts.aprPercent !== termsToday(debt).aprPercent ||
+        now.rateBasis !== was.rateBasis ||
+        interestOnly(facts.rows) !== interestOnly(was.changes.filter(({ date }) => date > debt.today))
+    );
+};
+
+/**
+ * The Payment field. It is the user's own figure where one was typed, now or before, and otherwise
+ * the `computed` one. A typed payment of null hands it back. `source` holds the saved one.
+ */
+export const readPaymentField = (typed, { debt }, draft, facts) => {
+    const { source, readable } = facts;
+    const computed = readable ? computedPayment(draft, facts) : null;
+    const { minimum } = draft.saved;
+    const own = minimum ? undefined : typed.payment;
+    const keepsOwn = own === undefined && !minimum && Boolean(source.paymentIsManual);
+    const newLoan = !debt || isNewLoan(draft, debt, facts);
+    const follows = own === null || (own === undefined && !keepsOwn && newLoan);
+
+    const usual = follows ? (computed ?? (isPaidOff(draft) ? source.payment : null)) : source.payment;
+    const text = own ?? (usual ? amountText(usual) : '');
+    return {
+        text,
+        newLoan,
+        computed: debt && earlierBills(draft).length > 0 && own !== null ? null : computed,
+        payment: readPayment(text).value,
+        paymentIsManual: typeof own === 'string' || keepsOwn,
+    };
+};
+
+/**
+ * The rows, each with the payment that clears the debt on time under its new terms, unless the user
+ * has given one. `savedWith(rows)` is the debt as it would be saved.
+ */
+export const withProposedPayments = (rows, context, { savedWith, entries, proposes, newLoan }) => {
+    let proposed = rows;
+    let follows = newLoan;
+    const dated = rows.filter(({ change }) => change);
+    for (const row of dated.sort((a, b) => a.change.date.localeCompare(b.change.date))) {
+        const { kind, change } = row;
+        follows ||= row.edited;
+        if (change.paymentIsManual || !follows) continue;
+        const replace = (payment) =>
+            proposed.map((each) => (each.key === row.key ? withRowPayment(row, payment) : each));
+        const saved = savedWith(replace(null));
+        const wanted = proposes && (kind === 'interestOnly' || change.aprPercent !== undefined);
+        const { aprPercent } = termsOn(saved, change.date);
+        proposed = replace(
+            wanted &&
+                paymentToEndOnTerm(
+                    debtOn(saved, entries, context),
+                    monthDueFrom(change.date, saved.dueDay),
+                    nominalApr(aprPercent, saved.rateBasis),
+                ),
+        );
+    }
+    return proposed;
+};

@@ -1,0 +1,45 @@
+import { amountText, extraText, rateText, readExtra, readFloor, readShare } from '../fields';
+
+// The terms that stand apart from every other field: basis, charging, escrow, minimum and rollover.
+
+/** The usual formulas for a falling minimum, by the value of their choice. */
+const FORMULAS = {
+    plusInterest: { percent: 1, plusInterest: true, floor: 2500 },
+    share: { percent: 2, plusInterest: false, floor: 2500 },
+};
+
+const formulaOf = (minimum) => {
+    if (!minimum) return 'fixed';
+    return minimum.plusInterest ? 'plusInterest' : 'share';
+};
+
+/** `was` is the saved debt, or the plain terms of its type. */
+export const readTermFields = (typed, was) => {
+    const formula = typed.formula ?? formulaOf(was.minimum);
+    const usual = formula === formulaOf(was.minimum) ? was.minimum : FORMULAS[formula];
+    const texts = {
+        rateBasis: typed.rateBasis ?? was.rateBasis,
+        byMonth: typed.byMonth ?? was.byMonth,
+        rollsOver: typed.rollsOver ?? was.rollsOver,
+        escrow: typed.escrow ?? (was.escrow ? amountText(was.escrow) : ''),
+        formula,
+        share: usual && (typed.share ?? rateText(usual.percent)),
+        floor: usual && (typed.floor ?? extraText(usual.floor)),
+    };
+    const percent = usual && readShare(texts.share).value;
+    const floor = usual && readFloor(texts.floor).value;
+    const escrow = readExtra(texts.escrow).value;
+    return {
+        texts,
+        readable: escrow !== undefined && (!usual || Boolean(percent && floor)),
+        terms: {
+            rateBasis: texts.rateBasis,
+            byMonth: texts.byMonth,
+            escrow: escrow ?? 0,
+            minimum: usual
+                ? { ...usual, percent: percent ?? usual.percent, floor: floor ?? usual.floor }
+                : null,
+            rollsOver: texts.rollsOver,
+        },
+    };
+};

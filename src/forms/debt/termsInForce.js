@@ -1,0 +1,21 @@
+import { inDateOrder } from './changeRows';
+
+// The APR and Payment fields show the terms in force today. Those come from the latest past change
+// that sets them, or else from the debt itself. `history` is `{ base, past }`.
+
+export const sourceOf = ({ base, past }, field) =>
+    past.findLast((change) => change[field] !== undefined) ?? base;
+
+/** Puts right the figure in force, from the day it began. */
+export const corrected = (history, field, values) => {
+    const source = sourceOf(history, field);
+    const amend = (terms) => (terms === source ? { ...terms, ...values } : terms);
+    return { base: amend(history.base), past: history.past.map(amend) };
+};
+
+/** Records that the rate changed on a day, leaving the time before it as it was. */
+export const rateChangedOn = ({ base, past }, date, aprPercent) => {
+    const sameDay = past.find((change) => change.date === date);
+    const others = past.filter((change) => change !== sameDay);
+    return { base, past: inDateOrder([...others, { kind: 'change', date, ...sameDay, aprPercent }]) };
+};
