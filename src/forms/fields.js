@@ -7,6 +7,7 @@ import { CURRENCY_SIGN, parseNumber, PERCENT_SIGN } from '../utils/parseNumber';
 
 const MAX_NAME = 40;
 const MAX_NOTE = 200;
+const LONGEST_MONTH = 31;
 const RATE_SCALE = 10_000;
 const WHOLE_NUMBER = 'Use a whole number';
 
@@ -19,6 +20,7 @@ const reader =
             empty: missing,
             negative: 'This can’t be negative',
             notNumber: 'This is not a number',
+            unclear: 'This has unclear grouping. Leave out the thousands mark',
             tooPrecise,
         }[refused];
         return { error };
@@ -36,7 +38,7 @@ const amountReader = ({ missing, most, allowZero }) =>
         },
     });
 
-const countReader = (missing, most) =>
+const countReader = (missing, most, errorFor) =>
     reader({
         options: { decimals: 1 },
         missing,
@@ -44,7 +46,8 @@ const countReader = (missing, most) =>
         check: (tenths) => {
             if (tenths % 10 !== 0) return { error: WHOLE_NUMBER };
             const value = tenths / 10;
-            return value >= 1 && value <= most ? { value } : { error: `Use 1 to ${most}` };
+            if (value >= 1 && value <= most) return { value };
+            return { error: errorFor?.(value) ?? `Use 1 to ${most}` };
         },
     });
 
@@ -53,7 +56,11 @@ export const readPayment = amountReader({ missing: 'Enter the payment', most: MA
 // A logged payment has no limit of its own: the payoff amount bounds it.
 export const readAmount = amountReader({ missing: 'Enter the amount', most: 1e15 });
 export const readTerm = countReader('Enter the months left', MAX_TERM);
-export const readDueDay = countReader('Enter the due day', MAX_DUE_DAY);
+export const readDueDay = countReader('Enter the due day', MAX_DUE_DAY, (day) =>
+    day > MAX_DUE_DAY && day <= LONGEST_MONTH
+        ? `Use 1 to ${MAX_DUE_DAY}. For a later day, use ${MAX_DUE_DAY}`
+        : null,
+);
 
 const readTypedExtra = amountReader({ most: MAX_EXTRA, allowZero: true });
 export const readExtra = (text) => readTypedExtra(text.trim() || '0');
@@ -71,8 +78,11 @@ export const readApr = reader({
 const textUpTo = (most, text) =>
     Array.from(text).length > most ? { error: `Use at most ${most} characters` } : { value: text };
 
+// Spaces, controls, joiners, direction marks, variation selectors, tags and the blank "letters".
+const NOTHING_VISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
 export const readName = (text = '') =>
-    text.trim() ? textUpTo(MAX_NAME, text.trim()) : { error: 'Enter a name' };
+    NOTHING_VISIBLE.test(text) ? { error: 'Enter a name' } : textUpTo(MAX_NAME, text.trim());
 
 export const readNote = (text = '') => textUpTo(MAX_NOTE, text.trim());
 
