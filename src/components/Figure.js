@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { color, font } from '../constants/theme';
+import { DIRECTION_MARKS } from '../utils/direction';
 
 const Digits = styled.Text`
     font-family: ${font.bold};
@@ -10,7 +11,7 @@ const Digits = styled.Text`
 // Space Grotesk Bold's widths in ems, rounded up.
 const emsOf = (text) => {
     const narrow = text.match(/[\s.,'’]/g)?.length ?? 0;
-    return narrow * 0.31 + (text.length - narrow) * 0.64;
+    return narrow * 0.31 + (text.replace(DIRECTION_MARKS, '').length - narrow) * 0.64;
 };
 
 /** A sum or date in tabular digits. Given its `room`, it shrinks to fit: it is never cut off. */

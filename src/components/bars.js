@@ -30,6 +30,7 @@ export const ProgressBar = ({ percent }) => (
 /** How one payment divides between principal and interest. */
 export const SplitBar = ({ row: { principalPart, interestPart }, money }) => {
     const percent = Math.round((100 * principalPart) / (principalPart + interestPart));
+    const [principal, interest] = money.parts([principalPart, interestPart]);
     return (
         <Lines>
             <Track aria-hidden>
@@ -37,8 +38,8 @@ export const SplitBar = ({ row: { principalPart, interestPart }, money }) => {
                 <Segment colors={[color.highlight, color.cost]} percent={100 - percent} />
             </Track>
             <Spread>
-                <Caption $tone="gain">{`Principal ${money(principalPart)} (${percent}%)`}</Caption>
-                <Caption $tone="cost">{`Interest ${money(interestPart)} (${100 - percent}%)`}</Caption>
+                <Caption $tone="gain">{`Principal ${principal} (${percent}%)`}</Caption>
+                <Caption $tone="cost">{`Interest ${interest} (${100 - percent}%)`}</Caption>
             </Spread>
         </Lines>
     );

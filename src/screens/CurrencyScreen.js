@@ -7,13 +7,13 @@ import { CURRENCIES } from '../constants/catalog';
 import { useSave } from '../hooks/useSave';
 import { settingsChanged } from '../store/changes';
 import { selectSettings } from '../store/selectors';
-import { inSentence } from '../utils/wording';
+import { currencyChange, currencyLabel, currencySettings } from '../utils/currency';
 
 const CurrencyScreen = ({ navigation }) => {
     const { currencyCode } = useSelector(selectSettings);
     const save = useSave();
-    const choose = async ({ code, symbol }) => {
-        const change = settingsChanged({ currencyCode: code, currencySymbol: symbol });
+    const choose = async (currency) => {
+        const change = settingsChanged(currencyChange(CURRENCIES.get(currencyCode), currency));
         if (await save(change)) navigation.popTo('Tabs');
     };
     return (
@@ -27,7 +27,7 @@ const CurrencyScreen = ({ navigation }) => {
                             role="radio"
                             aria-checked={currency.code === currencyCode}
                             label={currency.name}
-                            hint={`${currency.code} (${inSentence(currency.symbol)})`}
+                            hint={currencyLabel(currencySettings(currency))}
                             icon={currency.code === currencyCode ? 'checkmark-circle' : null}
                             onPress={() => choose(currency)}
                         />

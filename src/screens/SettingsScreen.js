@@ -7,6 +7,7 @@ import { useSave } from '../hooks/useSave';
 import { useVisibleSelector } from '../hooks/useVisibleSelector';
 import { settingsChanged } from '../store/changes';
 import { selectSettings } from '../store/selectors';
+import { currencyLabel } from '../utils/currency';
 
 const SWITCHES = [
     { key: 'hideCents', label: 'Hide cents', hint: 'For display only. Every sum stays exact.' },
@@ -31,7 +32,7 @@ const SettingsScreen = ({ navigation }) => {
                 <Card>
                     <LinkRow
                         label="Currency"
-                        hint={`${settings.currencyCode} (${settings.currencySymbol})`}
+                        hint={currencyLabel(settings)}
                         onPress={() => navigation.navigate('Currency')}
                     />
                     <Divider />

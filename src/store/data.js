@@ -1,7 +1,5 @@
 import { combineReducers, createSlice, original } from '@reduxjs/toolkit';
-import { CURRENCIES } from '../constants/catalog';
 import { withEntry } from '../engine';
-import { REGION } from '../utils/locale';
 import {
     debtDeleted,
     debtSaved,
@@ -12,6 +10,7 @@ import {
     rolloverSet,
     settingsChanged,
 } from './changes';
+import { firstSettings } from './firstSettings';
 
 // One slice for each stored collection. Balances and splits are not here: the ledger gives them.
 
@@ -62,19 +61,6 @@ const plan = collection('plan', firstPlan, (on) =>
             draft.stoppedRolloverIds = rollsOver ? others : [...others, debtId];
         }),
 );
-
-const firstSettings = () => {
-    const local = [...CURRENCIES.values()].find(({ regions }) => regions.includes(REGION));
-    const { code, symbol } = local ?? CURRENCIES.get('USD');
-    return {
-        currencyCode: code,
-        currencySymbol: symbol,
-        hideCents: false,
-        roundUpTen: false,
-        motionEnabled: true,
-        disclaimerAccepted: false,
-    };
-};
 
 const settings = collection('settings', firstSettings, (on) =>
     on.addCase(settingsChanged, (draft, { payload }) => Object.assign(draft, payload)),

@@ -22,6 +22,32 @@ export const extras = {
         await app.shows('Total balance', '€10,000.00');
     },
 
+    'Settings and the currency list show the symbol that amounts use': async (app) => {
+        await app.launch({ debts: [LOAN] });
+        await app.press('Settings');
+        await app.press('Currency');
+        await app.sees('AUD (A$)');
+        await app.press('Canadian dollar');
+        await app.sees('CAD (CA$)');
+        await app.press('Ladder');
+        await app.sees('CA$10,000.00');
+    },
+
+    'choosing the yen hides cents, and leaving it brings them back': async (app) => {
+        const choose = async (currency) => {
+            await app.press('Settings');
+            await app.press('Currency');
+            await app.press(currency);
+            await app.press('Ladder');
+        };
+        await app.launch({ debts: [LOAN] });
+        await choose('Japanese yen');
+        await app.sees('¥10,000');
+        await app.lacks('¥10,000.00');
+        await choose('Euro');
+        await app.sees('€10,000.00');
+    },
+
     'turning ambient motion off stills the background': async (app) => {
         await app.launch({});
         await app.press('Settings');
