@@ -3,15 +3,17 @@ import { onOutsideChange } from '../services/outsideChanges';
 import { localDay } from '../utils/dates';
 import { loadRequested, sessionChanged } from './session';
 
+// Midnight falls on a quarter of an hour in every zone, whichever the device has moved to.
+const QUARTER_HOUR = 900_000;
+
 /** Keeps the store in step with the calendar, the system's motion setting and other tabs. */
 export const watchDevice = ({ dispatch }) => {
-    let midnightTimer;
+    let timer;
     const refreshToday = () => {
         const now = new Date();
         dispatch(sessionChanged({ today: localDay(now) }));
-        const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
-        clearTimeout(midnightTimer);
-        midnightTimer = setTimeout(refreshToday, midnight - now);
+        clearTimeout(timer);
+        timer = setTimeout(refreshToday, QUARTER_HOUR - (now % QUARTER_HOUR));
     };
     const setReduceMotion = (reduceMotion) => dispatch(sessionChanged({ reduceMotion }));
 
@@ -23,7 +25,7 @@ export const watchDevice = ({ dispatch }) => {
         { remove: onOutsideChange(() => dispatch(loadRequested())) },
     ];
     return () => {
-        clearTimeout(midnightTimer);
+        clearTimeout(timer);
         subscriptions.forEach((subscription) => subscription.remove());
     };
 };
