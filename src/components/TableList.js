@@ -1,5 +1,6 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View, VirtualizedList } from 'react-native';
+import { createFieldScroller, FieldScroller } from '../forms/fieldScroller';
 import { useListPadding } from '../hooks/useListPadding';
 import { TableRow, useTableShape } from './TableRow';
 
@@ -25,6 +26,10 @@ export const TableList = ({ ref, table, overTabs, onContentInView, children }) =
     const { height } = useTableShape(table.columns.length);
     const offsetOf = (row) => contentHeight + row * height;
 
+    // iOS does not lift a focused field above the keyboard by itself.
+    const [scroller] = useState(createFieldScroller);
+    useEffect(() => scroller.attach(list.current.getScrollRef(), content.current), [scroller]);
+
     useImperativeHandle(ref, () => {
         const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
         return {
@@ -45,7 +50,7 @@ export const TableList = ({ ref, table, overTabs, onContentInView, children }) =
     const renderItem = ({ index }) =>
         index === 0 ? (
             <View ref={content} onLayout={measure}>
-                {children}
+                <FieldScroller value={scroller}>{children}</FieldScroller>
             </View>
         ) : (
             <TableRow columns={table.columns} {...table.rowAt(index - 1)} />
@@ -66,7 +71,9 @@ export const TableList = ({ ref, table, overTabs, onContentInView, children }) =
             maxToRenderPerBatch={24}
             windowSize={2}
             removeClippedSubviews={false}
+            onLayout={scroller.onLayout}
             onScroll={({ nativeEvent }) => {
+                scroller.onScroll({ nativeEvent });
                 if (nativeEvent.contentOffset.y < contentHeight - CONTENT_TAIL) onContentInView?.();
             }}
             keyboardShouldPersistTaps="handled"

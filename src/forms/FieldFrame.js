@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef } from 'react';
 import { color, font, radius } from '../constants/theme';
-import { FormFields } from './Form';
+import { FieldScroller } from './fieldScroller';
 import { Lines } from '../components/layout';
 import { Problem } from '../components/Problem';
 import { Caption } from '../components/text';
@@ -24,7 +24,7 @@ export const inputLook = (error, focused) => ({
 /** A field's label and its error or hint. It tells the form where to scroll. */
 export const FieldFrame = ({ label, error, hint, focused, children }) => {
     const frame = useRef(null);
-    const form = useContext(FormFields);
+    const form = useContext(FieldScroller);
     useEffect(() => (focused ? form?.markFocused(frame.current) : undefined), [focused, form]);
     useEffect(() => (error ? form?.markInvalid(frame.current) : undefined), [error, form]);
     return (

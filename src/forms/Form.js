@@ -1,15 +1,13 @@
-import { createContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { space } from '../constants/theme';
-import { createFieldScroller } from './fieldScroller';
+import { createFieldScroller, FieldScroller } from './fieldScroller';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/Dialog';
 import { Footer } from '../components/Footer';
 import { Stack } from '../components/layout';
 import { Problem } from '../components/Problem';
-
-export const FormFields = createContext(null);
 
 const Fields = styled(Stack)`
     padding: ${space.md}px;
@@ -27,7 +25,7 @@ export const Form = ({ form, summary, children }) => {
     }, [form.refusals, scroller]);
 
     return (
-        <FormFields value={scroller}>
+        <FieldScroller value={scroller}>
             <ScrollView
                 ref={scrollView}
                 keyboardShouldPersistTaps="handled"
@@ -52,6 +50,6 @@ export const Form = ({ form, summary, children }) => {
                     {...form.leaving}
                 />
             )}
-        </FormFields>
+        </FieldScroller>
     );
 };

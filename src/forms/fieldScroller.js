@@ -1,6 +1,11 @@
+import { createContext } from 'react';
+
 const MARGIN = 16;
 
-/** Scrolls a form to the field being typed in when the keyboard opens, or to its first error. */
+/** Gives a field the scroller of the form or list that it stands in. */
+export const FieldScroller = createContext(null);
+
+/** Scrolls to the field being typed in when the keyboard opens, or to its first error. */
 export const createFieldScroller = () => {
     const focused = new Set();
     const invalid = new Set();
@@ -26,7 +31,12 @@ export const createFieldScroller = () => {
     };
 
     return {
-        markFocused: mark(focused),
+        markFocused: (field) => {
+            const unmark = mark(focused)(field);
+            // The keyboard may be up already, and then no new layout follows.
+            showFirst(focused);
+            return unmark;
+        },
         markInvalid: mark(invalid),
         showFirstInvalid: () => showFirst(invalid),
         attach: (scrollView, content) => {
