@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -31,6 +31,9 @@ const Label = styled.Text`
 // Rows fade out behind the bar, so that none shows in pieces around it.
 const FADE = { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' };
 
+// iOS has no trait for a tab, so VoiceOver would not say that one can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export const TabBar = ({ state, descriptors, navigation, insets }) => {
     const width = Math.min(useWindowDimensions().width - space.sm, 358);
     const bottom = Math.max(insets.bottom, 12);
@@ -48,7 +51,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
                     return (
                         <Item
                             key={key}
-                            role="tab"
+                            role={TAB_ROLE}
                             aria-label={name}
                             aria-selected={selected}
                             style={selected && { backgroundColor: color.accent }}

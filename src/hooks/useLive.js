@@ -1,0 +1,19 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+// Long enough for a drag or a typed number to come to rest.
+const PAUSE_MS = 600;
+
+/** Props for a view whose changes are read out. iOS ignores aria-live, so there `text` is said. */
+export const useLive = (text) => {
+    const said = useRef(text);
+    useEffect(() => {
+        if (Platform.OS !== 'ios' || text === said.current) return undefined;
+        const timer = setTimeout(() => {
+            said.current = text;
+            AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+        }, PAUSE_MS);
+        return () => clearTimeout(timer);
+    }, [text]);
+    return { 'aria-live': 'polite' };
+};
