@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { styled } from 'styled-components/native';
 import { color } from '../constants/theme';
-import { Lines, Spread } from './layout';
+import { Fill, Lines, Row } from './layout';
 import { Caption } from './text';
 
 const Track = styled.View`
@@ -27,19 +27,33 @@ export const ProgressBar = ({ percent }) => (
     </Track>
 );
 
-/** How one payment divides between principal and interest. */
-export const SplitBar = ({ row: { principalPart, interestPart }, money }) => {
-    const percent = Math.round((100 * principalPart) / (principalPart + interestPart));
+const Part = ({ label, tone, end, children }) => (
+    <Fill style={end && { alignItems: 'flex-end' }}>
+        <Caption $tone={tone}>{label}</Caption>
+        <Caption $tone={tone}>{children}</Caption>
+    </Fill>
+);
+
+/** How one payment divides between principal and interest. Its height is the same for any. */
+export const SplitBar = ({ row: { principalPart, interestPart, escrowPart }, money }) => {
+    const total = principalPart + interestPart;
+    const percent = total && Math.round((100 * principalPart) / total);
+    const rest = total && 100 - percent;
+    const [principal, interest] = money.parts([principalPart, interestPart, escrowPart]);
     return (
         <Lines>
             <Track aria-hidden>
                 <Segment colors={[color.teal, color.gain]} percent={percent} />
-                <Segment colors={[color.highlight, color.cost]} percent={100 - percent} />
+                <Segment colors={[color.highlight, color.cost]} percent={rest} />
             </Track>
-            <Spread>
-                <Caption $tone="gain">{`Principal ${money(principalPart)} (${percent}%)`}</Caption>
-                <Caption $tone="cost">{`Interest ${money(interestPart)} (${100 - percent}%)`}</Caption>
-            </Spread>
+            <Row style={{ alignItems: 'flex-start' }}>
+                <Part label="Principal" tone={total ? 'gain' : 'muted'}>
+                    {total ? `${principal} (${percent}%)` : '–'}
+                </Part>
+                <Part label="Interest" tone={total ? 'cost' : 'muted'} end>
+                    {total ? `${interest} (${rest}%)` : '–'}
+                </Part>
+            </Row>
         </Lines>
     );
 };

@@ -24,12 +24,14 @@ export const ownLoanOf = (debt) => {
     return { startMonth, loan: loanOf(debt, startMonth) };
 };
 
-/** One open debt on its own payment, with any `extra` each month and a `lumpSum` at once. */
-export const projectDebt = (debt, extra = 0, lumpSum = 0) => {
-    const own = ownLoanOf(debt);
+export const projectLoan = (debt, own, extra, lumpSum) => {
     const run = simulateDebt(own.loan, extra, lumpSum);
     return { ...run, ...own, date: dated(debt, own, run.months) };
 };
+
+/** One open debt on its own payment, with any `extra` each month and a `lumpSum` at once. */
+export const projectDebt = (debt, extra, lumpSum) =>
+    projectLoan(debt, ownLoanOf(debt), extra, lumpSum);
 
 /** The latest of some payoffs. One that never comes is the latest of all. */
 export const lastPayoff = (payoffs) =>

@@ -16,7 +16,13 @@ export const usualBalanceDate = (debt) =>
 export const balanceEntry = ({ saved, entries }, { id, date, setBalance }) => {
     const opening = loneOpening(entries);
     const corrects = date <= opening?.date && setBalance > 0 && setBalance <= saved.originalBalance;
-    return { id: corrects ? opening.id : id, debtId: saved.id, date, setBalance, opening: corrects };
+    return {
+        id: corrects ? opening.id : id,
+        debtId: saved.id,
+        date,
+        setBalance,
+        opening: corrects,
+    };
 };
 
 /** Why the date of a balance entry cannot stand, given the debt that holds it. */

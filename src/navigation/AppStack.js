@@ -7,6 +7,7 @@ import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/MilestonesScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
+import UpdateBalanceScreen from '../screens/UpdateBalanceScreen';
 import { Tabs } from './Tabs';
 
 export const Stack = createStackNavigator();
@@ -28,6 +29,11 @@ export const AppStack = () => (
         <Stack.Screen
             name="LogPayment"
             component={LogPaymentScreen}
+            options={{ presentation: 'transparentModal' }}
+        />
+        <Stack.Screen
+            name="UpdateBalance"
+            component={UpdateBalanceScreen}
             options={{ presentation: 'transparentModal' }}
         />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />

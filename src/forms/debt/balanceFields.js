@@ -22,7 +22,9 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
     const before = debtOn(saved, logged, context);
     const replays = before.ledger.refused.length <= (debt?.ledger.refused.length ?? 0);
     const onLedger = (replays ? before : debt).ledger.balance;
-    const stated = statesBalance(typed) ? readCurrentBalance(typed.currentBalance, debt).value : null;
+    const stated = statesBalance(typed)
+        ? readCurrentBalance(typed.currentBalance, debt).value
+        : null;
     const balance = stated ?? onLedger;
 
     const { dueDay, startDate, originalBalance } = saved;
@@ -45,7 +47,13 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
     let entry = null;
     if (opens) {
         when = dated(laterOf(startDate, usualDate));
-        entry = { id: fresh.entryId, debtId: saved.id, date: when.date, setBalance: balance, opening: true };
+        entry = {
+            id: fresh.entryId,
+            debtId: saved.id,
+            date: when.date,
+            setBalance: balance,
+            opening: true,
+        };
     } else if (debt && balance !== onLedger) {
         when = dated(usualBalanceDate(before));
         entry = balanceEntry(before, { id: fresh.entryId, date: when.date, setBalance: balance });

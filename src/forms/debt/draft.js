@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { DEBT_TYPES } from '../../constants/catalog';
 import {
     builtUpInterest,
@@ -87,7 +88,11 @@ const readRate = (typed, { debt, today }, history) => {
         dated,
         inForceSince: inForce.date,
         history: dated
-            ? rateChangedOn(history, isLikelyDay(texts.rateDate) ? texts.rateDate : today, aprPercent)
+            ? rateChangedOn(
+                  history,
+                  isLikelyDay(texts.rateDate) ? texts.rateDate : today,
+                  aprPercent,
+              )
             : corrected(history, 'aprPercent', { aprPercent }),
     };
 };
@@ -101,7 +106,7 @@ const savedFrom = ({ base, past }, rows) => ({
 const withClearsInTerm = (saved, entries, context) => {
     const was = context.debt?.saved;
     const draft = debtOn(saved, entries, { today: context.today });
-    const untouched = was && JSON.stringify({ ...saved, name: was.name }) === JSON.stringify(was);
+    const untouched = was && equal({ ...saved, name: was.name }, was);
     if (untouched || !isActive(draft) || earlierBills(draft).length > 0) return saved;
     const { date } = projectDebt(draft);
     return { ...saved, clearsInTerm: date !== null && monthOf(date) <= lastMonthOfTerm(saved) };
@@ -141,7 +146,11 @@ export const readDebtDraft = (typed, context) => {
     let rows = readChangeRows(typed, debt ? savedChangesToCome(debt) : []);
     const unscheduled = savedFrom(rate.history, rows);
     const { usualDate } = dates;
-    const balance = readBalanceFields(typed, context, { saved: unscheduled, originalText, usualDate });
+    const balance = readBalanceFields(typed, context, {
+        saved: unscheduled,
+        originalText,
+        usualDate,
+    });
     const { entries } = balance;
     const schedule = readSchedule(typed, context, { saved: unscheduled, entries, typicalTerm });
     const history = { ...rate.history, base: { ...rate.history.base, ...schedule.terms } };
@@ -171,16 +180,22 @@ export const readDebtDraft = (typed, context) => {
         savedWith(complete ? { payment: payment.payment, paymentIsManual } : {}, someRows);
 
     const open = isActive(unpriced);
-    const builtUpTo = open ? firstProjectedMonth(unpriced, monthOf(asOf.today)) : schedule.nextMonth;
+    const builtUpTo = open
+        ? firstProjectedMonth(unpriced, monthOf(asOf.today))
+        : schedule.nextMonth;
     rows = rows.map((row) => withBuiltUp(row, builtUpTo));
     if (complete && open) {
-        rows = withProposedPayments(rows, { today: asOf.today }, {
-            savedWith: pricedWith,
-            entries,
-            // A card's own payment has no term to meet.
-            proposes: !terms.terms.minimum && !(isCard && paymentIsManual),
-            newLoan: payment.newLoan,
-        });
+        rows = withProposedPayments(
+            rows,
+            { today: asOf.today },
+            {
+                savedWith: pricedWith,
+                entries,
+                // A card's own payment has no term to meet.
+                proposes: !terms.terms.minimum && !(isCard && paymentIsManual),
+                newLoan: payment.newLoan,
+            },
+        );
     }
 
     const saved = withClearsInTerm(pricedWith(rows), entries, asOf);

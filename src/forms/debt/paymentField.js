@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {
     debtOn,
     earlierBills,
@@ -14,7 +15,7 @@ import {
 import { amountText, readPayment } from '../fields';
 import { withRowPayment } from './changeRows';
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const ESCROW_LIKELY_ABOVE = 1.1;
 
 /** What the terms on the screen give, on `draft`, the debt with no payment typed. */
 const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
@@ -31,7 +32,7 @@ const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
 /** Whether a saved debt's loan is another one now, so that a computed payment must follow. */
 const isNewLoan = (draft, debt, facts) => {
     const [now, was] = [draft.saved, debt.saved];
-    if (!same(now.minimum, was.minimum)) return true;
+    if (!equal(now.minimum, was.minimum)) return true;
     // A plan goes on paying what a falling minimum gives up.
     if (now.minimum && debt.entries.some(isPayment)) return false;
     // An instalment for a paid-off debt's last cents, or over months that have gone by, is no use.
@@ -43,7 +44,8 @@ const isNewLoan = (draft, debt, facts) => {
         draft.ledger.balance !== debt.ledger.balance ||
         facts.aprPercent !== termsToday(debt).aprPercent ||
         now.rateBasis !== was.rateBasis ||
-        interestOnly(facts.rows) !== interestOnly(was.changes.filter(({ date }) => date > debt.today))
+        interestOnly(facts.rows) !==
+            interestOnly(was.changes.filter(({ date }) => date > debt.today))
     );
 };
 
@@ -60,13 +62,20 @@ export const readPaymentField = (typed, { debt }, draft, facts) => {
     const newLoan = !debt || isNewLoan(draft, debt, facts);
     const follows = own === null || (own === undefined && !keepsOwn && newLoan);
 
-    const usual = follows ? (computed ?? (isPaidOff(draft) ? source.payment : null)) : source.payment;
+    const usual = follows
+        ? (computed ?? (isPaidOff(draft) ? source.payment : null))
+        : source.payment;
     const text = own ?? (usual ? amountText(usual) : '');
+    const payment = readPayment(text).value;
+    const mayBeEscrow = draft.saved.type === 'mortgage' && !draft.saved.escrow && !typed.noEscrow;
+    const farAbove = own && computed && payment > computed * ESCROW_LIKELY_ABOVE;
     return {
         text,
+        /** How much of a typed mortgage payment may be escrow; null where that is not in doubt. */
+        mayHoldEscrow: mayBeEscrow && farAbove ? payment - computed : null,
         newLoan,
         computed: debt && earlierBills(draft).length > 0 && own !== null ? null : computed,
-        payment: readPayment(text).value,
+        payment,
         paymentIsManual: typeof own === 'string' || keepsOwn,
     };
 };

@@ -17,5 +17,11 @@ export const corrected = (history, field, values) => {
 export const rateChangedOn = ({ base, past }, date, aprPercent) => {
     const sameDay = past.find((change) => change.date === date);
     const others = past.filter((change) => change !== sameDay);
-    return { base, past: inDateOrder([...others, { kind: 'change', date, ...sameDay, aprPercent }]) };
+    return {
+        base,
+        past: inDateOrder([
+            ...others,
+            { kind: 'change', date, paymentIsManual: false, ...sameDay, aprPercent },
+        ]),
+    };
 };

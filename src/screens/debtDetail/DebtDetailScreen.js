@@ -1,51 +1,38 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
-import { Stack } from '../../components/layout';
+import { Stack, Wrap } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { TableList } from '../../components/TableList';
 import { Caption, Heading } from '../../components/text';
+import { isActive } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';
-import { isActive } from '../../store/standings';
 import { DebtSummary } from './DebtSummary';
+import { DebtTerms } from './DebtTerms';
 import { RecentLedger } from './RecentLedger';
-import { scheduleTable } from './scheduleTable';
+import { scheduleCaption, scheduleTable } from './scheduleTable';
 import { WhatIf } from './WhatIf';
+
+const NOTHING_MORE = { extra: 0, lumpSum: 0 };
+const HALF = { flexGrow: 1, flexBasis: 'auto' };
 
 const Details = ({ debt, money }) => {
     // The schedule follows the slider when there is time, so that it never holds up a drag.
-    const [extra, setExtra] = useState(0);
-    const table = useMemo(() => scheduleTable(debt, extra, money), [debt, extra, money]);
-    const cards = useMemo(
-        () => (
-            <>
-                <DebtSummary debt={debt} money={money} />
-                {isActive(debt) && (
-                    <WhatIf
-                        debt={debt}
-                        money={money}
-                        onExtra={(cents) => startTransition(() => setExtra(cents))}
-                    />
-                )}
-                <RecentLedger debt={debt} money={money} />
-            </>
-        ),
-        [debt, money],
-    );
+    const [more, setMore] = useState(NOTHING_MORE);
+    const follow = (amounts) => startTransition(() => setMore(amounts));
     return (
-        <TableList table={table}>
+        <TableList table={scheduleTable(debt, more, money)}>
             <Stack>
-                {cards}
+                <DebtSummary debt={debt} money={money} />
+                <DebtTerms debt={debt} money={money} />
+                {isActive(debt) && <WhatIf debt={debt} money={money} onChange={follow} />}
+                <RecentLedger debt={debt} money={money} />
                 {isActive(debt) && (
                     <View>
                         <Heading>Schedule</Heading>
-                        <Caption>
-                            {extra > 0
-                                ? `With ${money(extra)} extra each month.`
-                                : 'On this debt’s own payment, with no extra.'}
-                        </Caption>
+                        <Caption>{scheduleCaption(debt, more, money)}</Caption>
                     </View>
                 )}
             </Stack>
@@ -57,25 +44,30 @@ const DebtDetailScreen = ({ navigation, route: { params } }) => {
     const debt = useVisibleSelector((state) => selectDebt(state, params.debtId));
     const money = useVisibleSelector(selectMoney);
     if (!debt) return <Screen title="This debt has been deleted" back />;
-    const edit = (
-        <Button
-            kind="quiet"
-            label="Edit"
-            onPress={() => navigation.navigate('DebtEditor', params)}
-        />
-    );
+    const open = (screen) => () => navigation.navigate(screen, { debtId: debt.id });
     return (
-        <Screen title={debt.name} back actions={edit}>
-            <Details key={debt.status} debt={debt} money={money} />
-            {isActive(debt) && (
-                <Footer>
-                    <Button
-                        kind="primary"
-                        label="Log payment"
-                        onPress={() => navigation.navigate('LogPayment', params)}
-                    />
-                </Footer>
-            )}
+        <Screen
+            title={debt.saved.name}
+            back
+            actions={<Button kind="quiet" label="Edit" onPress={open('DebtEditor')} />}
+        >
+            <Details key={isActive(debt)} debt={debt} money={money} />
+            <Footer>
+                <Wrap>
+                    <View style={HALF}>
+                        <Button label="Update balance" onPress={open('UpdateBalance')} />
+                    </View>
+                    {isActive(debt) && (
+                        <View style={HALF}>
+                            <Button
+                                kind="primary"
+                                label="Log payment"
+                                onPress={open('LogPayment')}
+                            />
+                        </View>
+                    )}
+                </Wrap>
+            </Footer>
         </Screen>
     );
 };

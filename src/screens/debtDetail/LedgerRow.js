@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { styled } from 'styled-components/native';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
 import { Fill, Spread } from '../../components/layout';
+import { Problem } from '../../components/Problem';
 import { Caption, Strong } from '../../components/text';
 import { Touchable } from '../../components/Touchable';
 import { color, space } from '../../constants/theme';
-import { isPayment } from '../../engine';
+import { isPayment, monthKey } from '../../engine';
 import { useSave } from '../../hooks/useSave';
-import { entryDeleted } from '../../store/changes';
-import { formatDay } from '../../utils/dates';
+import { billsMarked, entriesDeleted } from '../../store/changes';
+import { formatDay, formatDayOfYear } from '../../utils/dates';
 
 const Line = styled(Touchable)`
     flex-direction: row;
@@ -35,7 +36,25 @@ const Entry = ({ date, figure, icon, children, ...touch }) => (
     </Line>
 );
 
-const PaymentEntry = ({ row: { entry, principalPart, interestPart, balanceAfter }, money }) => {
+/** A line whose tap makes one `change`, after the `question`. */
+const AskingEntry = ({ question, change, ...line }) => {
+    const [asking, setAsking] = useState(false);
+    const save = useSave();
+    return (
+        <>
+            <Entry {...line} accessibilityHint={question.title} onPress={() => setAsking(true)} />
+            {asking && (
+                <ConfirmDialog
+                    {...question}
+                    onConfirm={() => save(change)}
+                    onCancel={() => setAsking(false)}
+                />
+            )}
+        </>
+    );
+};
+
+const PaymentEntry = ({ entry, money, children }) => {
     const navigation = useNavigation();
     return (
         <Entry
@@ -47,47 +66,77 @@ const PaymentEntry = ({ row: { entry, principalPart, interestPart, balanceAfter 
                 navigation.navigate('LogPayment', { debtId: entry.debtId, entryId: entry.id })
             }
         >
-            <Spread>
-                <Caption $tone="gain">{`Principal ${money(principalPart)}`}</Caption>
-                <Caption $tone="cost">{`Interest ${money(interestPart)}`}</Caption>
-            </Spread>
-            <Caption>{`Balance after ${money(balanceAfter)}`}</Caption>
+            {children}
             {entry.note !== null && <Caption $tone="text">{entry.note}</Caption>}
         </Entry>
     );
 };
 
-const BalanceEntry = ({ row: { entry }, money }) => {
-    const [asking, setAsking] = useState(false);
-    const save = useSave();
+const Split = ({ row, money }) => {
+    const { principalPart, interestPart, escrowPart, bills, balanceAfter } = row;
+    const [principal, interest, escrow] = money.parts([principalPart, interestPart, escrowPart]);
+    const toward = bills.map(({ due }) => `${formatDayOfYear(due)} bill`).join(', ') || 'Extra';
     return (
         <>
-            <Entry
-                date={entry.date}
-                figure={money(entry.setBalance)}
-                icon="trash-outline"
-                accessibilityHint="Delete this balance entry"
-                onPress={() => setAsking(true)}
-            >
-                <Caption>{entry.opening ? 'Opening balance' : 'Balance updated'}</Caption>
-            </Entry>
-            {asking && (
-                <ConfirmDialog
-                    title="Delete this balance entry?"
-                    message={
-                        entry.opening
-                            ? 'The ledger then starts from the original balance on the start date.'
-                            : 'The balance is worked out again from the entries before it.'
-                    }
-                    action="Delete"
-                    onConfirm={() => save(entryDeleted(entry.id))}
-                    onCancel={() => setAsking(false)}
-                />
-            )}
+            <Spread>
+                <Caption $tone="gain">{`Principal ${principal}`}</Caption>
+                <Caption $tone="cost">{`Interest ${interest}`}</Caption>
+                {escrowPart > 0 && <Caption>{`Escrow ${escrow}`}</Caption>}
+            </Spread>
+            <Spread>
+                <Caption>{`Balance after ${money(balanceAfter)}`}</Caption>
+                <Caption>{toward}</Caption>
+            </Spread>
         </>
     );
 };
 
-export const LedgerRow = memo(function LedgerRow(props) {
-    return isPayment(props.row.entry) ? <PaymentEntry {...props} /> : <BalanceEntry {...props} />;
-});
+const BalanceEntry = ({ entry, money, children }) => (
+    <AskingEntry
+        date={entry.date}
+        figure={money(entry.setBalance)}
+        icon="trash-outline"
+        change={entriesDeleted([entry.id])}
+        question={{
+            title: 'Delete this balance entry?',
+            message: entry.opening
+                ? 'The ledger then starts from the original balance on the start date.'
+                : 'The balance is worked out again from the entries before it.',
+            action: 'Delete',
+        }}
+    >
+        <Caption>{entry.opening ? 'Opening balance' : 'Balance updated'}</Caption>
+        {children}
+    </AskingEntry>
+);
+
+const whyLeftOut = ({ cause, payoff, earliest }, money) =>
+    cause === 'overPayoff'
+        ? `Not counted: it is above the payoff amount of ${money(payoff)}.`
+        : `Not counted: it is dated before ${formatDay(earliest)}, when the ledger starts.`;
+
+export const LedgerRow = ({ debtId, line: { row, refused, missed }, money }) => {
+    if (missed) {
+        return (
+            <AskingEntry
+                date={missed.due}
+                figure="Missed"
+                icon="arrow-undo-outline"
+                change={billsMarked({ debtId, bills: [monthKey(missed.month)], missed: false })}
+                question={{
+                    title: 'Open this bill again?',
+                    message: 'It is then overdue until you log a payment toward it.',
+                    action: 'Open it',
+                }}
+            />
+        );
+    }
+    const { entry } = row ?? refused;
+    const Kind = isPayment(entry) ? PaymentEntry : BalanceEntry;
+    return (
+        <Kind entry={entry} money={money}>
+            {refused && <Problem standing>{whyLeftOut(refused, money)}</Problem>}
+            {row && isPayment(entry) && <Split row={row} money={money} />}
+        </Kind>
+    );
+};

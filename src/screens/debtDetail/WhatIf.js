@@ -1,80 +1,70 @@
-import { useMemo, useState } from 'react';
-import { Button } from '../../components/Button';
+import { useState } from 'react';
+import { ExtraSlider } from '../../components/ExtraSlider';
 import { Card } from '../../components/layout';
 import { Stat, Stats } from '../../components/Stat';
-import { Caption, Heading } from '../../components/text';
-import { TextField } from '../../forms/TextField';
-import { MAX_EXTRA, projectDebt, savings, UNIT } from '../../engine';
-import { useSave } from '../../hooks/useSave';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { extraAimed } from '../../store/changes';
-import { selectExtra, selectTargetId } from '../../store/selectors';
+import { Heading } from '../../components/text';
+import { MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } from '../../engine';
+import { AmountField } from '../../forms/AmountField';
+import { FieldGroup } from '../../forms/FieldGroup';
 import { extraText, readExtra } from '../../forms/fields';
+import { Pair } from '../../forms/Pair';
 import { payoffLabel } from '../../utils/wording';
-import { ExtraSlider } from '../../components/ExtraSlider';
+import { ApplyExtra } from './ApplyExtra';
 
-export const WhatIf = ({ debt, money, onExtra }) => {
-    const [typed, setTyped] = useState({ text: '', extra: 0 });
-    const { text, extra, error } = typed;
-    const planExtra = useVisibleSelector(selectExtra);
-    const isTarget = useVisibleSelector(selectTargetId) === debt.id;
-    const save = useSave();
+const EMPTY = { text: '', value: 0 };
 
-    const baseline = useMemo(() => projectDebt(debt), [debt]);
-    const projection = projectDebt(debt, extra);
-    const saved = savings(projection, baseline);
-    const most = Math.ceil(Math.min(MAX_EXTRA, 2 * debt.payment) / UNIT);
+export const WhatIf = ({ debt, money, onChange }) => {
+    const [typed, setTyped] = useState({ extra: EMPTY, lumpSum: EMPTY });
+    const extra = typed.extra.value;
+    const projection = projectDebt(debt, extra, typed.lumpSum.value);
+    const saved = savings(projection, projectDebt(debt));
+    const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
 
-    const type = (newText) => {
-        const { value = extra, error: newError } = readExtra(newText);
-        setTyped({ text: newText, extra: value, error: newError });
-        onExtra(value);
+    // Unreadable text leaves the figures on its last good value.
+    const type = (text, name) => {
+        const next = { ...typed, [name]: { text, value: typed[name].value, ...readExtra(text) } };
+        setTyped(next);
+        onChange({ extra: next.extra.value, lumpSum: next.lumpSum.value });
     };
+    const field = (name) => ({
+        name,
+        placeholder: '0',
+        value: typed[name].text,
+        error: typed[name].error,
+        onChange: type,
+    });
     return (
         <Card>
             <Heading>What if you pay more?</Heading>
-            <TextField
-                label="Extra each month"
-                inputMode="decimal"
-                placeholder="0"
-                value={text}
-                error={error}
-                onChange={type}
-            />
-            <ExtraSlider
-                value={Math.min(most, Math.round(extra / UNIT))}
-                most={most}
-                valueText={money(extra)}
-                onChange={(units) => type(extraText(units * UNIT))}
-            />
-            <Stats>
-                <Stat
-                    label="Payoff date"
-                    value={payoffLabel(projection)}
-                    tone={projection.date ? 'text' : 'cost'}
+            <FieldGroup>
+                <Pair>
+                    <AmountField label="Extra each month" {...field('extra')} />
+                    <AmountField label="Lump sum" {...field('lumpSum')} />
+                </Pair>
+                <ExtraSlider
+                    value={Math.min(most, Math.round(extra / UNIT))}
+                    most={most}
+                    valueText={money(extra)}
+                    onChange={(units) => type(extraText(units * UNIT), 'extra')}
                 />
-                {saved && <Stat label="Months saved" value={String(saved.months)} tone="gain" />}
-                {saved && <Stat label="Interest saved" value={money(saved.interest)} tone="gain" />}
-                {!saved && projection.date && (
-                    <Stat label="Total interest" value={money(projection.totalInterest)} />
-                )}
-            </Stats>
-            {isTarget && planExtra === extra ? (
-                <Caption role="status" $tone="gain">
-                    {`Your plan sends its extra of ${money(extra)} to this debt first.`}
-                </Caption>
-            ) : (
-                <>
-                    <Button
-                        label="Apply as my extra"
-                        disabled={extra === 0 || Boolean(error)}
-                        onPress={() => save(extraAimed({ debtId: debt.id, extraMonthly: extra }))}
+                <Stats>
+                    <Stat
+                        label="Payoff date"
+                        value={payoffLabel(projection)}
+                        tone={projection.date ? 'text' : 'cost'}
                     />
-                    {planExtra > 0 && (
-                        <Caption>{`This replaces your extra of ${money(planExtra)}.`}</Caption>
+                    {saved && (
+                        <Stat label="Months saved" value={String(saved.months)} tone="gain" />
                     )}
-                </>
-            )}
+                    {saved && (
+                        <Stat label="Interest saved" value={money(saved.interest)} tone="gain" />
+                    )}
+                    {!saved && projection.date && (
+                        <Stat label="Total interest" value={money(projection.totalInterest)} />
+                    )}
+                </Stats>
+            </FieldGroup>
+            <ApplyExtra debt={debt} extra={typed.extra.error ? 0 : extra} money={money} />
         </Card>
     );
 };

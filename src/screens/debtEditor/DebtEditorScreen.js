@@ -1,76 +1,75 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
-import { Form } from '../../forms/Form';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/text';
+import { showBadgeToast } from '../../components/toasts';
+import { isActive, isPaidOff, projectDebt } from '../../engine';
+import { readDebtDraft } from '../../forms/debt/draft';
+import { editDebtDraft } from '../../forms/debt/edits';
+import { debtSchema } from '../../forms/debt/schema';
+import { Form } from '../../forms/Form';
 import { useSavingForm } from '../../forms/useSavingForm';
+import { useOpenedDebt } from '../../hooks/useOpenedDebt';
 import { debtDeleted } from '../../store/changes';
-import { selectDebt, selectExactMoney, selectRoundUpTen, selectToday } from '../../store/selectors';
+import { selectExactMoney, selectRoundUpTen, selectToday } from '../../store/selectors';
 import { newId } from '../../utils/newId';
-import { inSentence, payoffPhrase } from '../../utils/wording';
-import { DebtFields } from './DebtFields';
-import { editDraft, firstDraft } from './draft';
-import { figuresOf } from './figures';
+import { inSentence } from '../../utils/wording';
+import { BalanceFields } from './BalanceFields';
+import { LoanFields } from './LoanFields';
 import { PayoffPreview } from './PayoffPreview';
-import { changeFor, previewOf } from './result';
-import { debtSchema } from './schema';
+import { summaryOf } from './summary';
+import { Terms } from './Terms';
+import { TextField } from '../../forms/TextField';
+import { TypePicker } from './TypePicker';
+
+const deleteWarning = (debt) =>
+    isPaidOff(debt) && debt.saved.rollsOver
+        ? 'The debt and all its logged payments are removed, and its freed payment stops rolling over. This can’t be undone.'
+        : 'The debt and all its logged payments are removed, and its payment leaves your plan. This can’t be undone.';
 
 const DebtEditorScreen = ({ navigation, route }) => {
     const today = useSelector(selectToday);
     const money = useSelector(selectExactMoney);
     const roundUpTen = useSelector(selectRoundUpTen);
-    // The draft is compared with the debt as it was opened.
-    const [debt] = useState(useSelector((state) => selectDebt(state, route.params?.debtId)));
-    // Made once, so that a retry or a double tap saves the same debt again, not a second one.
-    const [fresh] = useState(() => ({
-        debtId: newId(),
-        entryId: newId(),
-        createdAt: new Date().toISOString(),
+    const debt = useOpenedDebt(route.params?.debtId);
+    const [opened] = useState(() => ({
+        openedOn: today,
+        fresh: { debtId: newId(), entryId: newId(), createdAt: new Date().toISOString() },
     }));
-    const context = useMemo(() => ({ debt, today }), [debt, today]);
 
     const form = useSavingForm({
-        context,
-        firstDraft,
-        editDraft,
-        validationSchema: useMemo(() => debtSchema(context), [context]),
-        toChange: (draft) => changeFor(draft, context, fresh),
-        onSaved: () => navigation.popTo('Tabs', { screen: 'Ladder' }),
+        read: (typed) => readDebtDraft(typed, { ...opened, debt, today, roundUpTen }),
+        schema: debtSchema,
+        edit: editDebtDraft,
+        onSaved: ({ unlocked }) => {
+            navigation.popTo('Tabs', { screen: 'Ladder' });
+            showBadgeToast(unlocked);
+        },
     });
-    const figures = figuresOf(form.values, context);
-    const preview = previewOf(form.values, figures, context, roundUpTen);
+    const { reading } = form;
+    const preview = reading.complete && isActive(reading.debt) ? projectDebt(reading.debt) : null;
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (
         <Caption $tone={preview ? 'text' : 'muted'} $centred>
-            {preview
-                ? `${money(preview.payment)} a month · ${payoffPhrase(preview)}`
-                : figures.balance === 0
-                  ? 'This debt is paid off'
-                  : 'The payment shows here as you type'}
+            {summaryOf(reading, preview, money)}
         </Caption>
     );
     return (
         <Screen title={debt ? 'Edit debt' : 'New debt'} back>
             <Form form={form} summary={summary}>
-                <DebtFields
-                    {...{ form, figures, today, money }}
-                    preview={
-                        preview && (
-                            <PayoffPreview
-                                preview={preview}
-                                typedPayment={figures.payment}
-                                money={money}
-                            />
-                        )
-                    }
-                />
+                <TextField label="Name" placeholder="Such as Visa or Car" {...form.field('name')} />
+                <TypePicker value={reading.texts.type} onChange={form.onChange} />
+                <BalanceFields form={form} />
+                <LoanFields form={form} money={money} />
+                {preview && <PayoffPreview reading={reading} preview={preview} money={money} />}
+                <Terms form={form} money={money} />
                 {debt && (
                     <DangerButton
                         label="Delete debt"
-                        title={`Delete ${inSentence(debt.name)}?`}
-                        message="The debt and all its logged payments are removed. This can’t be undone."
+                        title={`Delete ${inSentence(debt.saved.name)}?`}
+                        message={deleteWarning(debt)}
                         action="Delete"
                         onConfirm={() => form.save(debtDeleted(debt.id))}
                     />

@@ -1,11 +1,12 @@
 import { Card } from '../../components/layout';
-import { Problem } from '../../components/Problem';
+import { NeverClears } from '../../components/NeverClears';
+import { OutOfDate } from '../../components/OutOfDate';
 import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
-import { NEVER_CLEARS } from '../../constants/statements';
+import { earlierBills, paidIn } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 
-export const PayoffPreview = ({ preview, typedPayment, money }) => (
+export const PayoffPreview = ({ reading: { debt }, preview, money }) => (
     <Card>
         <Stats>
             <Stat
@@ -14,11 +15,18 @@ export const PayoffPreview = ({ preview, typedPayment, money }) => (
                 tone={preview.date ? 'gain' : 'cost'}
             />
             {preview.date && <Stat label="Total interest" value={money(preview.totalInterest)} />}
-            {preview.date && <Stat label="Final payment" value={money(preview.lastPayment)} />}
+            {preview.date && (
+                <Stat
+                    label="Final payment"
+                    value={money(paidIn(preview.schedule, preview.months))}
+                />
+            )}
         </Stats>
-        {preview.neverClears && <Problem>{NEVER_CLEARS}</Problem>}
-        {preview.payment !== typedPayment && (
-            <Caption>{`Planned at ${money(preview.payment)}, as rounding up is on.`}</Caption>
+        <NeverClears debt={debt} own={preview} money={money} standing />
+        {debt.ledger.hasFlatFee && (
+            <Caption>This one payment clears it. The difference is its interest.</Caption>
         )}
+        {debt.roundUpTen && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
+        {earlierBills(debt).length > 0 && <OutOfDate />}
     </Card>
 );

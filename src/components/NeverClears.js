@@ -1,0 +1,14 @@
+import { whyNever } from '../engine';
+import { neverClearsWarning } from '../utils/termsWording';
+import { Problem } from './Problem';
+
+/** The warning on a debt whose `own` projection never ends. `payoff` is the plan's, if known. */
+export const NeverClears = ({ debt, own, payoff, money, standing }) =>
+    own.outcome === 'never' && (
+        <Problem standing={standing}>
+            {neverClearsWarning(whyNever(debt, own), money, {
+                minimum: debt.saved.minimum,
+                planClears: Boolean(payoff?.date),
+            })}
+        </Problem>
+    );

@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card, Spread } from '../../components/layout';
+import { Note } from '../../components/Note';
+import { ShortList } from '../../components/ShortList';
+import { Stat } from '../../components/Stat';
+import { Caption } from '../../components/text';
+import { dayIn } from '../../engine';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
+import { selectMonthList } from '../../store/selectors';
+import { formatDay, formatMonth } from '../../utils/dates';
+import { inSentence } from '../../utils/wording';
+import { MonthRow } from './MonthRow';
+import { useMarking } from './useMarking';
+import { useSteady } from './useSteady';
+
+// Every bill of an ordinary household stays in view.
+const SHOWN_WHOLE = 20;
+
+const finishedLine = ({ rows, next }, monthName, money) => {
+    const allPaid = rows.length > 0 && rows.every(({ state }) => state === 'paid');
+    const done = allPaid ? `${monthName} is paid.` : `Nothing is left to pay in ${monthName}.`;
+    return next
+        ? `${done} Next: ${money.due(next.amount)} to ${inSentence(next.debt.saved.name)} on ${formatDay(next.due)}.`
+        : done;
+};
+
+export const MonthList = ({ money }) => {
+    const list = useVisibleSelector(selectMonthList);
+    const { canUndo, mark, undo } = useMarking();
+    const { rows, leftToPay, next } = list;
+    const open = rows.filter(({ left }) => left > 0);
+    const undoable = rows.filter(canUndo);
+    const steady = useSteady(leftToPay === 0);
+    if (rows.length === 0 && !next) return null;
+    const monthName = formatMonth(dayIn(list.month, 1));
+    return (
+        <Card testID="month list" style={{ gap: 4 }}>
+            <Spread style={{ alignItems: 'flex-start', flexWrap: 'nowrap' }}>
+                <Stat
+                    label="Left to pay"
+                    value={money.due(leftToPay)}
+                    tone={leftToPay === 0 ? 'gain' : 'text'}
+                />
+                <Caption>{monthName}</Caption>
+            </Spread>
+            <View>
+                <ShortList items={rows} noun="bills" whole={SHOWN_WHOLE}>
+                    {(row) => (
+                        <MonthRow
+                            key={row.debt.id}
+                            row={row}
+                            money={money}
+                            onMark={() => mark([row])}
+                            onUndo={canUndo(row) && (() => undo([row]))}
+                        />
+                    )}
+                </ShortList>
+            </View>
+            {leftToPay > 0 && rows.length > 1 && (
+                <Button
+                    icon="checkmark-done"
+                    label="Mark all paid"
+                    disabled={!steady}
+                    onPress={() => mark(open)}
+                />
+            )}
+            {leftToPay === 0 && (
+                <Note
+                    testID="month finished"
+                    icon="checkmark-circle"
+                    tone="gain"
+                    style={{ minHeight: 44 }}
+                >
+                    {finishedLine(list, monthName, money)}
+                </Note>
+            )}
+            {leftToPay === 0 && undoable.length > 1 && (
+                <Button
+                    kind="quiet"
+                    label="Undo all"
+                    disabled={!steady}
+                    onPress={() => undo(undoable)}
+                />
+            )}
+        </Card>
+    );
+};
