@@ -1,11 +1,8 @@
-import { Icon } from './Icon';
-import { Row } from './layout';
-import { Caption } from './text';
+import { Note } from './Note';
 
 /** Marks figures that wait on bills from earlier months. */
 export const OutOfDate = () => (
-    <Row testID="out of date">
-        <Icon name="time-outline" size={16} tone="highlight" />
-        <Caption $tone="highlight">Out of date: bills from earlier months are still open.</Caption>
-    </Row>
+    <Note testID="out of date" icon="time-outline" tone="highlight">
+        Out of date: bills from earlier months are still open.
+    </Note>
 );

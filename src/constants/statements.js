@@ -6,5 +6,3 @@ export const STAYS_ON_DEVICE =
 
 export const NO_BACKUP =
     'There is no backup. If you remove the app, erase its data or lose this device, your debts and payments go with it.';
-
-export const NEVER_CLEARS = 'This payment never clears the balance';

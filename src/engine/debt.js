@@ -3,7 +3,7 @@ import { lastDueDate, laterOf, monthOf } from './calendar';
 import { replayLedger } from './ledger';
 import { MAX_TERM } from './limits';
 import { roundUpToTen, sumOf } from './sums';
-import { lastMonthOfTerm, termsOn } from './terms';
+import { isPaused, lastMonthOfTerm, termsOn } from './terms';
 
 /**
  * A debt as it stands on a day. What a plan gives for it is a separate thing, a projection.
@@ -59,3 +59,11 @@ export const repaidOf = (debts) => {
 /** The day that a new balance is most likely from. A card's is read today, a loan's after a payment. */
 export const likelyBalanceDate = ({ saved, ledger, today }, isCard) =>
     laterOf(ledger.since, isCard ? today : lastDueDate(today, saved.dueDay));
+
+/** The first bill after a stretch with none, while that stretch lasts; else null. */
+export const laterFirstBill = (debt) => {
+    const bill = comingBill(debt);
+    return bill && bill.month > monthOf(debt.today) && isPaused(debt.saved, bill.month - 1)
+        ? bill
+        : null;
+};

@@ -2,7 +2,8 @@ import { addDays, monthDueFrom } from './calendar';
 import { changesToCome } from './debt';
 import { instalment, monthInterest, toRate } from './interest';
 import { backInterest, changesOf } from './monthlyStep';
-import { dateOfMonth, ownLoanOf } from './projection';
+import { usualPayment } from './payments';
+import { dateOfMonth, ownLoanOf, projectLoan } from './projection';
 import { simulateDebt } from './simulateDebt';
 import { leastEnough, sumOf } from './sums';
 import { defersInterest, nominalAprOn } from './terms';
@@ -30,14 +31,13 @@ export const whyNever = (debt, projection) => {
     return { interest, payment, months, from: month > 1 ? date : null };
 };
 
-/** A debt's own projection with its falling minimum held at the next bill's amount. */
-export const holdingPayment = ({ loan, startMonth }, payment) => {
-    const changes = loan.changes.map((change) => ({
-        ...change,
-        payment: change.payment && payment,
-    }));
-    const held = { ...loan, payment: loan.payment && payment, changes };
-    return { ...simulateDebt({ ...held, minimum: undefined, termMonths: 0 }), startMonth };
+/** A debt's own projection with its falling minimum held at the next bill's `payment`. */
+export const holdingPayment = (debt) => {
+    const { loan, startMonth } = ownLoanOf(debt);
+    const payment = usualPayment(debt, null);
+    const hold = (terms) => ({ ...terms, payment: terms.payment && payment });
+    const held = { ...hold(loan), changes: loan.changes.map(hold), minimum: undefined };
+    return { ...projectLoan(debt, { startMonth, loan: { ...held, termMonths: 0 } }), payment };
 };
 
 /** The least level payment that clears a debt before a calendar month; null with no bill left. */

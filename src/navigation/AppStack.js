@@ -9,6 +9,7 @@ import MilestonesScreen from '../screens/MilestonesScreen';
 import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
 import OrderScreen from '../screens/strategies/order/OrderScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
+import UpdateBalanceScreen from '../screens/UpdateBalanceScreen';
 import { Tabs } from './Tabs';
 
 export const Stack = createStackNavigator();
@@ -30,6 +31,11 @@ export const AppStack = () => (
         <Stack.Screen
             name="LogPayment"
             component={LogPaymentScreen}
+            options={{ presentation: 'transparentModal' }}
+        />
+        <Stack.Screen
+            name="UpdateBalance"
+            component={UpdateBalanceScreen}
             options={{ presentation: 'transparentModal' }}
         />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />

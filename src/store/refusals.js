@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { changesToCome, isPayment, MAX_CHANGES_TO_COME, MAX_ONE_OFFS } from '../engine';
 import { formatDay } from '../utils/dates';
 import { formatCount, moneyFormatter } from '../utils/money';
@@ -36,9 +37,8 @@ const staleness = ({ debts }, { type, payload }) => {
     const current = stored(payload.before.id);
     if (!current) return DELETED;
     return (
-        ![payload.before, payload.debt].some(
-            (debt) => JSON.stringify(debt) === JSON.stringify(current),
-        ) && 'This debt has just been changed elsewhere. Check it, and save again.'
+        ![payload.before, payload.debt].some((debt) => equal(debt, current)) &&
+        'This debt has just been changed elsewhere. Check it, and save again.'
     );
 };
 

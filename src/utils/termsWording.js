@@ -1,4 +1,4 @@
-import { addDays, defersInterest } from '../engine';
+import { addDays, defersInterest, termsToday } from '../engine';
 import { formatDay } from './dates';
 import { formatApr } from './money';
 import { duration } from './wording';
@@ -10,12 +10,23 @@ export const CHANGE_LABELS = {
     change: 'Terms change',
 };
 
+const BASIS_WORDS = { nominal: '', effective: ', effective', halfYearly: ', half-yearly' };
+
+/** The rate in force, as it was quoted. */
+export const ratePhrase = (debt) =>
+    formatApr(termsToday(debt).aprPercent) + BASIS_WORDS[debt.saved.rateBasis];
+
+export const unpaidPhrase = ({ ledger }, money) =>
+    ledger.unpaidInterest > 0 && `Plus ${money(ledger.unpaidInterest)} of unpaid interest`;
+
 /** The day that a change is known by: an offer or period by its last, any other by its first. */
 export const namedDayOf = ({ kind, date }) => (kind === 'change' ? date : addDays(date, -1));
 
-/** "Offer ends Aug 31, 2027" */
-export const changeHeadline = (change) =>
-    `${CHANGE_LABELS[change.kind]} ${formatDay(namedDayOf(change))}`;
+/** "Offer ends Aug 31, 2027", or once it is `past`, "Offer ended …". */
+export const changeHeadline = (change, past = false) => {
+    const label = CHANGE_LABELS[change.kind];
+    return `${past ? label.replace(/[es]$/, 'ed') : label} ${formatDay(namedDayOf(change))}`;
+};
 
 /** "27.99% APR, $310.00 a month" */
 export const newTermsPhrase = (change, money) =>

@@ -1,23 +1,24 @@
-import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';
+import { inSentence } from '../../utils/wording';
+import { ledgerLinesOf } from './ledgerLines';
 import { LedgerRow } from './LedgerRow';
 
-const LedgerScreen = ({ route }) => {
-    const rows = useVisibleSelector((state) => selectDebt(state, route.params.debtId)?.rows);
+const LedgerScreen = ({ route: { params } }) => {
+    const debt = useVisibleSelector((state) => selectDebt(state, params.debtId));
     const money = useVisibleSelector(selectMoney);
-    const newestFirst = useMemo(() => [...(rows ?? [])].reverse(), [rows]);
+    const padding = useListPadding();
+    if (!debt) return <Screen title="This debt has been deleted" back />;
     return (
-        <Screen title="Ledger" back>
+        <Screen title={`Ledger of ${inSentence(debt.saved.name)}`} back>
             <FlatList
-                data={newestFirst}
-                keyExtractor={({ entry }) => entry.id}
-                renderItem={({ item }) => <LedgerRow row={item} money={money} />}
+                data={ledgerLinesOf(debt)}
+                renderItem={({ item }) => <LedgerRow debtId={debt.id} line={item} money={money} />}
                 windowSize={5}
-                contentContainerStyle={useListPadding()}
+                contentContainerStyle={padding}
             />
         </Screen>
     );

@@ -3,29 +3,28 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Caption, Heading } from '../../components/text';
 import { formatCount } from '../../utils/money';
+import { ledgerLinesOf } from './ledgerLines';
 import { LedgerRow } from './LedgerRow';
 
 const SHOWN = 5;
 
-export const RecentLedger = ({ debt: { id, rows }, money }) => {
+export const RecentLedger = ({ debt, money }) => {
     const navigation = useNavigation();
+    const lines = ledgerLinesOf(debt);
     return (
         <View>
             <Heading>Ledger</Heading>
-            {rows.length === 0 && (
+            {lines.length === 0 && (
                 <Caption>Payments you log show here, split into principal and interest.</Caption>
             )}
-            {rows
-                .slice(-SHOWN)
-                .reverse()
-                .map((row) => (
-                    <LedgerRow key={row.entry.id} row={row} money={money} />
-                ))}
-            {rows.length > SHOWN && (
+            {lines.slice(0, SHOWN).map((line) => (
+                <LedgerRow key={line.key} debtId={debt.id} line={line} money={money} />
+            ))}
+            {lines.length > SHOWN && (
                 <Button
                     kind="quiet"
-                    label={`Show all ${formatCount(rows.length)} entries`}
-                    onPress={() => navigation.navigate('Ledger', { debtId: id })}
+                    label={`Show all ${formatCount(lines.length)} entries`}
+                    onPress={() => navigation.navigate('Ledger', { debtId: debt.id })}
                 />
             )}
         </View>

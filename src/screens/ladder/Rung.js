@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ProgressBar } from '../../components/bars';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
 import { Card, CARD_INSET, Row, Spread, Wrap } from '../../components/layout';
+import { NeverClears } from '../../components/NeverClears';
+import { Note } from '../../components/Note';
 import { Problem } from '../../components/Problem';
 import { Caption, Eyebrow, Strong } from '../../components/text';
 import { Touchable } from '../../components/Touchable';
-import { BADGES, DEBT_TYPES } from '../../constants/catalog';
-import { NEVER_CLEARS } from '../../constants/statements';
+import { DEBT_TYPES } from '../../constants/catalog';
 import { color, radius, space } from '../../constants/theme';
-import { neverClears, percentRepaid } from '../../engine';
+import { changesToCome, laterFirstBill, paidOffOn, projectDebt, repaidOf } from '../../engine';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { badgesOf } from '../../store/badges';
 import { formatDay } from '../../utils/dates';
-import { formatApr } from '../../utils/money';
+import { changeHeadline, ratePhrase, unpaidPhrase } from '../../utils/termsWording';
 import { payoffPhrase } from '../../utils/wording';
 
 const Step = styled(Card)`
@@ -40,13 +41,44 @@ const LOOKS = {
     paidOff: { text: 'muted', mark: 'muted', rank: 'muted', disc: 'raised', edge: 'raised' },
 };
 
+/** What is next to happen to a debt's terms, and what stands in its way. */
+const Outlook = ({ debt, payoff, money }) => {
+    const [change] = changesToCome(debt);
+    const firstBill = laterFirstBill(debt);
+    const unpaid = unpaidPhrase(debt, money);
+    return (
+        <>
+            {unpaid && (
+                <Note icon="add-circle-outline" tone="cost">
+                    {unpaid}
+                </Note>
+            )}
+            {firstBill && (
+                <Note icon="pause-circle-outline">{`No bill until ${formatDay(firstBill.due)}`}</Note>
+            )}
+            {change && (
+                <Note icon="hourglass-outline" tone="highlight">
+                    {changeHeadline(change)}
+                </Note>
+            )}
+            <NeverClears
+                debt={debt}
+                own={projectDebt(debt)}
+                payoff={payoff}
+                money={money}
+                standing
+            />
+        </>
+    );
+};
+
 /** One debt on the Ladder. A paid-off debt has no rank or payoff. */
-export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, money }) {
+export const Rung = ({ debt, rank, isTarget, payoff, unlocks, money }) => {
     const navigation = useNavigation();
     const { room } = useTextRoom();
     const look = LOOKS[payoff ? (isTarget ? 'target' : 'waiting') : 'paidOff'];
-    const percent = percentRepaid(debt);
-    const badges = unlocks.filter(({ debtId }) => debtId === debt.id);
+    const { percent } = repaidOf([debt]);
+    const badges = badgesOf(debt, unlocks);
     return (
         <Touchable
             testID="rung"
@@ -66,14 +98,14 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, 
                     </Rank>
                     <Spread style={{ flex: 1 }}>
                         <View style={{ flexShrink: 1 }}>
-                            <Strong $tone={look.text}>{debt.name}</Strong>
+                            <Strong $tone={look.text}>{debt.saved.name}</Strong>
                             <Row>
                                 <Icon
-                                    name={DEBT_TYPES.get(debt.type).icon}
+                                    name={DEBT_TYPES.get(debt.saved.type).icon}
                                     size={14}
                                     tone={look.mark}
                                 />
-                                <Caption>{formatApr(debt.aprPercent)}</Caption>
+                                <Caption>{ratePhrase(debt)}</Caption>
                             </Row>
                         </View>
                         <Figure
@@ -81,7 +113,7 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, 
                             room={room - CARD_INSET - RANK - space.sm}
                             tone={look.text}
                         >
-                            {money(debt.balance)}
+                            {money(debt.ledger.balance)}
                         </Figure>
                     </Spread>
                 </Row>
@@ -93,16 +125,19 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, 
                             {payoffPhrase(payoff)}
                         </Caption>
                     ) : (
-                        <Caption>{`Paid off ${formatDay(debt.paidOffAt)}`}</Caption>
+                        <Caption>{`Paid off ${formatDay(paidOffOn(debt))}`}</Caption>
                     )}
                 </Spread>
-                {payoff && neverClears(debt) && <Problem standing>{NEVER_CLEARS}</Problem>}
+                {payoff && <Outlook debt={debt} payoff={payoff} money={money} />}
+                {debt.ledger.refused.length > 0 && (
+                    <Problem standing>Part of its ledger is not counted. Tap to mend it.</Problem>
+                )}
                 {badges.length > 0 && (
                     <Wrap>
-                        {badges.map(({ badgeId }) => (
-                            <Row key={badgeId} style={{ gap: space.xs, maxWidth: '100%' }}>
-                                <Icon name={BADGES.get(badgeId).icon} size={14} tone={look.mark} />
-                                <Caption>{BADGES.get(badgeId).title}</Caption>
+                        {badges.map(({ id, icon, title }) => (
+                            <Row key={id} style={{ gap: space.xs, maxWidth: '100%' }}>
+                                <Icon name={icon} size={14} tone={look.mark} />
+                                <Caption>{title}</Caption>
                             </Row>
                         ))}
                     </Wrap>
@@ -110,4 +145,4 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, payoff, unlocks, 
             </Step>
         </Touchable>
     );
-});
+};

@@ -7,9 +7,8 @@ import { Card, CARD_INSET, Fill } from '../../components/layout';
 import { Caption } from '../../components/text';
 import { space } from '../../constants/theme';
 import { monthlyTotal, standingMoney, UNIT } from '../../engine';
-import { AmountField } from '../../forms/AmountField';
-import { extraText } from '../../forms/fields';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { ExtraField } from './ExtraField';
 import { roundStep } from './roundStep';
 
 const NOTCHES = 100;
@@ -36,10 +35,10 @@ const Total = ({ value, room }) => (
     </View>
 );
 
-/** The extra, typed or slid, and the monthly total that it makes. `extra` is a useTypedExtra. */
-export const ExtraCard = ({ extra, outlook: { household, plan }, money }) => {
+/** The extra, typed or slid, and the monthly total that it makes. `extra` is a useExtra. */
+export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money }) => {
     const { room, cramped } = useTextRoom();
-    const { text, value, error, saveError, type } = extra;
+    const { value, saveError, set, retry } = extra;
     const standing = standingMoney(household, plan.strategy);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
@@ -47,13 +46,7 @@ export const ExtraCard = ({ extra, outlook: { household, plan }, money }) => {
         <Frame>
             <View style={{ flexDirection: cramped ? 'column' : 'row', gap: space.sm }}>
                 <Fill style={cramped && { flex: undefined }}>
-                    <AmountField
-                        label="Monthly extra"
-                        placeholder="0"
-                        value={text}
-                        error={error ? `${error}. The figures use ${money(value)}.` : saveError}
-                        onChange={type}
-                    />
+                    <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
                 </Fill>
                 <View style={!cramped && { width: '45%' }}>
                     <Total
@@ -62,14 +55,12 @@ export const ExtraCard = ({ extra, outlook: { household, plan }, money }) => {
                     />
                 </View>
             </View>
-            {saveError && !error && (
-                <Button kind="quiet" label="Try again" onPress={() => type(text)} />
-            )}
+            {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
             <ExtraSlider
                 value={Math.min(NOTCHES, Math.round(value / notch))}
                 most={NOTCHES}
                 valueText={money(value)}
-                onChange={(notches) => type(extraText(notches * notch))}
+                onChange={(notches) => set(notches * notch)}
             />
             <Caption>{madeUpOf(standing, plan.strategy, money)}</Caption>
         </Frame>

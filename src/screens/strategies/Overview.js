@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useState } from 'react';
 import { OfferWarnings } from '../../components/OfferWarnings';
 import { Body } from '../../components/text';
 import { offersAtRisk } from '../../engine';
@@ -11,7 +11,7 @@ import { OrderCard } from './order/OrderCard';
 import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
 import { tradeOff } from './tradeOff';
-import { useTypedExtra } from './useTypedExtra';
+import { useExtra } from './useExtra';
 
 const Consequences = ({ outlook, settled, money }) => (
     <>
@@ -26,24 +26,29 @@ const Consequences = ({ outlook, settled, money }) => (
 
 /** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
 export const Overview = ({ household, plan, money, children }) => {
-    const extra = useTypedExtra(plan.extraMonthly);
-    // Deferred, so that a typed character shows before its results.
-    const extraMonthly = useDeferredValue(extra.value);
-    const outlook = outlookOf(household, { ...plan, extraMonthly });
+    const extra = useExtra(plan.extraMonthly);
+    const { drop } = extra;
+    const outlook = outlookOf(household, { ...plan, extraMonthly: extra.value });
+    // A goal's extra starts the field afresh, even where it is the amount already stored.
+    const [goalsUsed, setGoalsUsed] = useState(0);
+    const takeGoal = () => {
+        drop();
+        setGoalsUsed((count) => count + 1);
+    };
     return (
         <>
             <Hero outlook={outlook} money={money} />
             <FieldGroup>
-                <ExtraCard extra={extra} outlook={outlook} money={money} />
+                <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
                 <StrategyColumns outlook={outlook} money={money} />
             </FieldGroup>
             <Consequences
                 outlook={outlook}
-                settled={extraMonthly === plan.extraMonthly}
+                settled={extra.value === plan.extraMonthly}
                 money={money}
             />
             {children}
-            <Goal household={household} plan={plan} money={money} onUse={extra.drop} />
+            <Goal household={household} plan={plan} money={money} onUse={takeGoal} />
         </>
     );
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { emsOf, Figure, LEAST_SIZE } from '../../components/Figure';
@@ -57,7 +58,8 @@ const Results = styled.View`
     padding-vertical: 10px;
 `;
 
-const Choice = ({ strategy, chosen, room }) => {
+// Choice and Outcome are made in a loop, where the compiler would draw all six on every key.
+const Choice = memo(function Choice({ strategy, chosen, room }) {
     const save = useSave();
     const does = WHAT_IT_DOES[strategy];
     return (
@@ -77,9 +79,9 @@ const Choice = ({ strategy, chosen, room }) => {
             </Does>
         </Segment>
     );
-};
+});
 
-const Outcome = ({ name, date, months, interest, cheapest, room }) => {
+const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, room }) {
     return (
         <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
             <Figure size={16} room={room} tone={months ? 'text' : 'cost'}>
@@ -102,7 +104,7 @@ const Outcome = ({ name, date, months, interest, cheapest, room }) => {
             )}
         </Results>
     );
-};
+});
 
 /** The three results side by side. Their headings are the segmented choice. */
 export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {

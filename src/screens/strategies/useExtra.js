@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { showErrorToast } from '../../components/toasts';
-import { extraText, readExtra } from '../../forms/fields';
 import { planChanged } from '../../store/changes';
 
 // Longer than the gap between two keys, or two steps of a drag.
@@ -17,17 +16,15 @@ const writeNow = (waiting) => {
 };
 
 /**
- * The extra as it is typed. Its `value` runs ahead of the `stored` one, and falls back to that if
- * the write fails. It is written once typing settles, or at once on leaving the screen or the app.
+ * The extra to show figures for. Once `set`, it runs ahead of the `stored` one, and falls back to
+ * that if the write fails. It is written when it settles, or on leaving the screen or the app.
  */
-export const useTypedExtra = (stored) => {
+export const useExtra = (stored) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const focused = useIsFocused();
-    const [typed, setTyped] = useState(null);
-    // `{ value }` until it is written, and `{ error }` if that fails.
+    // `{ value }` until it is written, then any `{ error }` with the value that `failed`.
     const [unsaved, setUnsaved] = useState(null);
-    const [known, setKnown] = useState(stored);
     const waiting = useRef({});
 
     useEffect(() => {
@@ -39,17 +36,14 @@ export const useTypedExtra = (stored) => {
         };
     }, [focused]);
 
-    const type = (text) => {
-        setTyped(text);
-        const read = readExtra(text);
-        if (read.error) return;
+    const set = (value) => {
+        const mine = { value };
         const write = async () => {
-            const { error } = await dispatch(planChanged({ extraMonthly: read.value }));
+            const { error } = await dispatch(planChanged({ extraMonthly: value }));
             if (error && !navigation.isFocused()) showErrorToast(error);
-            if (!error) setKnown(read.value);
-            setUnsaved((latest) => (latest === read ? error && { error } : latest));
+            setUnsaved((latest) => (latest === mine ? { error, failed: value } : latest));
         };
-        setUnsaved(read);
+        setUnsaved(mine);
         clearTimeout(waiting.current.timer);
         waiting.current = { write, timer: setTimeout(writeNow, SETTLE_MS, waiting) };
     };
@@ -57,26 +51,20 @@ export const useTypedExtra = (stored) => {
     const drop = () => {
         clearTimeout(waiting.current.timer);
         waiting.current = {};
-        setTyped(null);
         setUnsaved(null);
     };
 
-    // An extra that this field did not write replaces the text, and any error with it.
-    if (stored !== known) {
-        setKnown(stored);
-        if (unsaved?.value === undefined) {
-            setTyped(null);
-            setUnsaved(null);
-        }
+    // An extra that is set elsewhere ends the error.
+    const [seen, setSeen] = useState(stored);
+    if (stored !== seen) {
+        setSeen(stored);
+        if (unsaved?.error) setUnsaved(null);
     }
-
-    const text = typed ?? extraText(stored);
     return {
-        text,
         value: unsaved?.value ?? stored,
-        error: readExtra(text).error,
         saveError: unsaved?.error,
-        type,
+        set,
         drop,
+        retry: () => set(unsaved?.failed),
     };
 };

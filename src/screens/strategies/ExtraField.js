@@ -1,0 +1,33 @@
+import { startTransition, useState } from 'react';
+import { AmountField } from '../../forms/AmountField';
+import { extraText, readExtra } from '../../forms/fields';
+
+/** It alone holds the typed text, so that a key is drawn before the figures that follow from it. */
+export const ExtraField = ({ value, saveError, onChange, money }) => {
+    // `amount` is the last that could be read.
+    const [typed, setTyped] = useState(null);
+    const text = typed?.text ?? extraText(value);
+    const { error } = readExtra(text);
+
+    // An extra from the slider or another screen replaces the text. Nothing else rewrites it.
+    const [seen, setSeen] = useState(value);
+    if (value !== seen) {
+        setSeen(value);
+        if (value !== typed?.amount && !saveError) setTyped(null);
+    }
+
+    const type = (newText) => {
+        const read = readExtra(newText);
+        setTyped({ text: newText, amount: read.value ?? typed?.amount });
+        if (!read.error) startTransition(() => onChange(read.value));
+    };
+    return (
+        <AmountField
+            label="Monthly extra"
+            placeholder="0"
+            value={text}
+            error={error ? `${error}. The figures use ${money(value)}.` : saveError}
+            onChange={type}
+        />
+    );
+};
