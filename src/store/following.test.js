@@ -1,0 +1,143 @@
+import { borrower } from '../../test/support/borrower';
+import { draws, household } from '../../test/support/households';
+import {
+    addDays,
+    dayIn,
+    extraToFinishBy,
+    isPaidOff,
+    monthOf,
+    nextBill,
+    paidIn,
+    projectDebt,
+} from '../engine';
+import { planChanged } from './changes';
+import { selectHousehold, selectPlan, selectProjection } from './selectors';
+
+// Living with a plan: every payment goes through the editor's and the list's own rules and the store.
+
+const seeds = (count) => Array.from({ length: count }, (_, i) => i + 1);
+const anyDay = ({ whole }) => addDays('2027-01-01', whole(0, 364));
+const shareOf = (results, holds) => results.filter(holds).length / results.length;
+
+const plainFields = ({ type, balance, aprPercent, termMonths }, { whole }) => ({
+    type,
+    originalBalance: (balance / 100).toFixed(2),
+    apr: String(aprPercent),
+    term: String(termMonths),
+    dueDay: String(whole(1, 28)),
+});
+
+const withTerms = (fields, { whole }, today) => {
+    const ending = (kind) => ({
+        addChange: { kind, apr: fields.apr },
+        new1Date: addDays(today, whole(90, 500)),
+    });
+    const choices = {
+        mortgage: [{ escrow: '412.50' }, { ...ending('fixedRate'), new1Apr: '7.9', escrow: '300' }],
+        creditCard: [
+            { formula: 'plusInterest' },
+            ending('offer'),
+            { formula: 'plusInterest', ...ending('offer') },
+        ],
+    }[fields.type] ?? [{}, { escrow: '12' }, { ...ending('fixedRate'), new1Apr: '13' }];
+    return { ...fields, ...choices[whole(0, choices.length - 1)] };
+};
+
+const withDeferrals = (fields, random, today) => {
+    const terms = withTerms(fields, random, today);
+    if (terms.addChange?.kind === 'offer') return { ...terms, new1Defers: random.whole(0, 1) === 1 };
+    const later = dayIn(monthOf(today) + random.whole(2, 7), Number(fields.dueDay));
+    return fields.type === 'student' && !terms.addChange ? { ...terms, nextPayment: later } : terms;
+};
+
+const enter = async (seed, shape = (fields) => fields, mortgage = seed % 3 === 0) => {
+    const random = draws(seed);
+    const today = anyDay(random);
+    const user = await borrower({}, today);
+    for (const loan of household(random.whole(3, 6), seed).slice(mortgage ? 0 : 1)) {
+        await user.editor(loan.id, shape(plainFields(loan, random), random, today)).save();
+    }
+    const strategy = seed % 2 ? 'avalanche' : 'snowball';
+    await user.must(planChanged({ strategy, extraMonthly: 5000 * random.whole(0, 16) }));
+    return user;
+};
+
+test.each([
+    ['plain debts', undefined],
+    ['offers, minimums and escrow', withDeferrals],
+])('following the list for 14 months holds the debt-free month: %s', async (_, shape) => {
+    const moves = [];
+    const payoffs = [];
+    for (const seed of seeds(300)) {
+        const user = await enter(seed, shape);
+        const first = monthOf(user.debtFree());
+        let moved = 0;
+        for (let month = 0; month < 14; month++) {
+            await user.payMonth(({ debt, clears }) => {
+                if (clears) payoffs.push(isPaidOff(user.debt(debt.id)));
+                const now = user.debtFree();
+                if (now) moved = Math.max(moved, Math.abs(monthOf(now) - first));
+            });
+        }
+        moves.push(moved);
+    }
+    console.log(shareOf(moves, (moved) => moved === 0), Math.max(...moves), payoffs.length);
+    expect(shareOf(moves, (moved) => moved === 0)).toBeGreaterThanOrEqual(0.93);
+    expect(Math.max(...moves)).toBeLessThanOrEqual(1);
+    expect(payoffs.length).toBeGreaterThan(50);
+    expect(payoffs).not.toContain(false);
+});
+
+test('a loan paid up to 5 days early or late for two years keeps its payoff month', async () => {
+    const kept = [];
+    for (const seed of seeds(200)) {
+        const random = draws(seed);
+        const today = anyDay(random);
+        const user = await borrower({}, today);
+        await user.editor('Loan', plainFields(household(2, seed)[seed % 4 ? 1 : 0], random)).save();
+        const dates = new Set([projectDebt(user.debt('Loan')).date]);
+        for (let month = 0; month < 24; month++) {
+            const day = addDays(nextBill(user.debt('Loan')).due, random.whole(-5, 5));
+            user.goTo(day < today ? today : day);
+            await user.payment('Loan').save();
+            dates.add(projectDebt(user.debt('Loan')).date);
+        }
+        kept.push(dates.size === 1);
+    }
+    console.log(shareOf(kept, Boolean));
+    expect(shareOf(kept, Boolean)).toBeGreaterThanOrEqual(0.97);
+});
+
+test('a plan made for a date, and followed to its end, meets that date', async () => {
+    const met = [];
+    for (const seed of seeds(100)) {
+        const user = await enter(seed, undefined, false);
+        const goal = user.list().month + draws(seed).whole(6, 30);
+        const needed = extraToFinishBy(user.select(selectHousehold), user.select(selectPlan), goal);
+        await user.must(planChanged({ extraMonthly: needed }));
+        while (user.list().month <= goal) await user.payMonth();
+        met.push(user.select(selectHousehold).debts.length === 0);
+    }
+    console.log(shareOf(met, Boolean));
+    expect(shareOf(met, Boolean)).toBeGreaterThanOrEqual(0.98);
+});
+
+test.each(seeds(12))(
+    'charged by the month, following the list gives the first projection to the cent (%i)',
+    async (seed) => {
+        const byMonth = (...draft) => ({ ...withTerms(...draft), byMonth: true });
+        const user = await enter(seed, byMonth, seed === 1);
+        const { trails, months } = user.select(selectProjection);
+        const lived = [];
+        const projected = [];
+        for (let month = 1; month <= months; month++) {
+            const paid = {};
+            await user.payMonth(({ debt, left, escrow }) => (paid[debt.id] = left - escrow));
+            for (const trail of trails) {
+                lived.push([paid[trail.id] ?? 0, user.debt(trail.id).ledger.balance]);
+                projected.push([paidIn(trail, month), trail.balances[month] ?? 0]);
+            }
+        }
+        expect(lived).toEqual(projected);
+    },
+);

@@ -1,0 +1,91 @@
+import { dayIn, laterOf, paymentsForRow } from '../../src/engine';
+import { balanceSchema, readBalanceDraft } from '../../src/forms/balanceDraft';
+import { readDebtDraft } from '../../src/forms/debt/draft';
+import { editDebtDraft } from '../../src/forms/debt/edits';
+import { debtSchema } from '../../src/forms/debt/schema';
+import { editPaymentDraft, paymentSchema, readPaymentDraft } from '../../src/forms/paymentDraft';
+import { errorsOf } from '../../src/forms/rules';
+import { entriesSaved } from '../../src/store/changes';
+import {
+    selectDebt,
+    selectExactMoney,
+    selectMonthList,
+    selectProjection,
+    selectRoundUpTen,
+    selectToday,
+} from '../../src/store/selectors';
+import { sessionChanged } from '../../src/store/session';
+import { storedData, TODAY } from './storedData';
+import { launchStore } from './stores';
+
+const typeAll = (fields, edit) =>
+    Object.entries(fields).reduce((typed, [name, value]) => edit(typed, name, value), {});
+
+/** Someone using the real forms' rules and the real store, with no screen. A debt's id is its name. */
+export const borrower = async (data = {}, today = TODAY) => {
+    const app = await launchStore(storedData(data));
+    let ids = 0;
+    const newId = () => `entry-${++ids}`;
+    const debt = (id) => app.select(selectDebt, id);
+    const list = () => app.select(selectMonthList);
+    const goTo = (day) => app.dispatch(sessionChanged({ today: day }));
+    const must = async (change) => {
+        const result = await app.dispatch(change);
+        if (result.error) throw new Error(result.error);
+        return result;
+    };
+    const form = (reading, schema) => {
+        const errors = errorsOf(schema, reading);
+        const save = () => {
+            if (Object.keys(errors).length > 0) throw new Error(JSON.stringify(errors));
+            return must(reading.change);
+        };
+        return { ...reading, errors, save };
+    };
+    const editor = (id, fields) => {
+        const day = app.select(selectToday);
+        const context = {
+            debt: debt(id),
+            today: day,
+            openedOn: day,
+            roundUpTen: app.select(selectRoundUpTen),
+            fresh: { debtId: id, entryId: newId(), createdAt: `${day}T12:00:00.000Z` },
+        };
+        const typed = typeAll(context.debt ? fields : { name: id, ...fields }, editDebtDraft);
+        return form(readDebtDraft(typed, context), debtSchema);
+    };
+    const payment = (debtId, fields = {}, { id = newId(), fromList = false } = {}) => {
+        const context = {
+            debt: debt(debtId),
+            id,
+            fromList,
+            listed: list().rows.find((row) => row.debt.id === debtId && row.left > 0),
+            money: app.select(selectExactMoney),
+        };
+        return form(readPaymentDraft(typeAll(fields, editPaymentDraft), context), paymentSchema);
+    };
+    const balance = (id, typed) =>
+        form(readBalanceDraft(typed, { debt: debt(id), id: newId() }), balanceSchema);
+    const mark = (row) => must(entriesSaved(paymentsForRow(row, newId)));
+
+    /** Ticks off the month's list, each row on its due day. `afterEach` gets the row as it was. */
+    const payMonth = async (afterEach) => {
+        const { month } = list();
+        for (let row; (row = list().rows.find(({ left }) => left > 0)); ) {
+            goTo(laterOf(app.select(selectToday), dayIn(month, row.debt.saved.dueDay)));
+            const seen = list().rows.find((each) => each.debt.id === row.debt.id && each.left > 0);
+            if (!seen) continue;
+            await mark(seen);
+            afterEach?.(seen);
+        }
+        goTo(dayIn(month + 1, 1));
+    };
+
+    goTo(today);
+    return {
+        ...app,
+        ...{ newId, debt, list, goTo, must, editor, payment, balance, mark, payMonth },
+        row: (id) => list().rows.find((row) => row.debt.id === id),
+        debtFree: () => app.select(selectProjection).date?.slice(0, 7),
+    };
+};
