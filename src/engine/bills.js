@@ -1,6 +1,8 @@
 import { daysBetween, monthDueAfter, monthDueFrom, monthKey, monthOf } from './calendar';
+import { builtUpInterest } from './deferredInterest';
 import { minimumPayment, minimumRule, monthInterest } from './interest';
-import { dueIn, isPaused, paymentIn, rateOn } from './terms';
+import { sumOf } from './sums';
+import { defersInterest, dueIn, isPaused, paymentIn, rateOn } from './terms';
 
 // Each function takes a debt's `saved` terms and its `ledger`, at any point of the replay.
 
@@ -30,11 +32,16 @@ export const firstUnclosedMonth = ({ saved, ledger }) =>
         saved.billsFrom ? monthDueFrom(saved.billsFrom, saved.dueDay) : 0,
     );
 
-const paymentAsked = ({ saved, ledger }, month) => {
+const paymentAsked = (debt, month) => {
+    const { saved, ledger } = debt;
     if (!saved.minimum) return paymentIn(saved, month);
-    const interest = monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month)));
-    const rule = minimumRule(saved.minimum);
-    return minimumPayment(rule, ledger.balance, interest + ledger.unpaidInterest);
+    const endingOffers = saved.changes.filter(
+        (change) => defersInterest(change) && monthDueFrom(change.date, saved.dueDay) === month,
+    );
+    const interest =
+        monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month))) +
+        sumOf(endingOffers, (change) => builtUpInterest(debt, change, month));
+    return minimumPayment(minimumRule(saved.minimum), ledger.balance, interest);
 };
 
 /** A month's bill, or null where it has none. */

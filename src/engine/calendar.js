@@ -8,14 +8,19 @@ const pad = (number, width) => String(number).padStart(width, '0');
 /** The month of a day, or of a stored month. */
 export const monthOf = (day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
 
-export const monthKey = (month) => `${pad(Math.floor(month / 12), 4)}-${pad((month % 12) + 1, 2)}`;
+// A replay names the same few hundred months again and again.
+const monthKeys = {};
+
+export const monthKey = (month) =>
+    (monthKeys[month] ??= `${pad(Math.floor(month / 12), 4)}-${pad((month % 12) + 1, 2)}`);
 
 export const dayOfMonth = (day) => Number(day.slice(8));
 
-export const dayIn = (month, date) => `${monthKey(month)}-${pad(date, 2)}`;
+export const dayIn = (month, date) => monthKey(month) + (date < 10 ? '-0' : '-') + date;
 
 /** UTC has no clock changes, so every day is the same length. */
-export const utcTime = (day) => Date.UTC(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8));
+export const utcTime = (day) =>
+    Date.UTC(Number(day.slice(0, 4)), day.slice(5, 7) - 1, dayOfMonth(day));
 
 export const daysBetween = (from, to) => (utcTime(to) - utcTime(from)) / MS_PER_DAY;
 

@@ -1,5 +1,6 @@
 import { billIn, firstUnclosedMonth, isMissed, leftOnBill } from './bills';
-import { dayOfMonth, monthDueAfter, monthDueFrom, monthOf } from './calendar';
+import { dayOfMonth, monthDueAfter, monthOf } from './calendar';
+import { builtUpInterest } from './deferredInterest';
 import { monthInterest } from './interest';
 import { splitPayment } from './split';
 import { defersInterest, dueIn, flatFeeOn, isPaused, rateOn } from './terms';
@@ -47,18 +48,6 @@ export const withEntry = (entries, entry) =>
     entries.some(({ id }) => id === entry.id)
         ? entries.map((other) => (other.id === entry.id ? entry : other))
         : [...entries, entry];
-
-/** An offer's deferred interest, as built up by the months before `until`. */
-export const builtUpInterest = ({ saved, ledger }, change, until) => {
-    const rate = rateOn(saved, change.date);
-    const end = Math.min(until, monthDueFrom(change.date, saved.dueDay));
-    let interest = change.deferredInterest;
-    for (let at = Math.max(monthOf(change.deferredFrom), ledger.firstMonth); at < end; at++) {
-        const before = ledger.rows.filter(({ month }) => month < at).pop();
-        interest += monthInterest(before ? before.balanceAfter : saved.originalBalance, rate);
-    }
-    return interest;
-};
 
 /** Adds the interest that falls due by a day with no payment to bring it. */
 const chargeUpTo = (debt, day) => {

@@ -1,8 +1,8 @@
 import { billIn, earlierBills, firstUnclosedMonth, isOpenBill } from './bills';
 import { daysBetween, monthDueFrom, monthOf } from './calendar';
 import { asPlanned, isPaidOff } from './debt';
+import { builtUpInterest } from './deferredInterest';
 import { DAYS_PER_MONTH, monthInterest } from './interest';
-import { builtUpInterest } from './ledger';
 import { dueIn, lastMonthOfTerm, nominalAprOn, paymentIn, rateOn } from './terms';
 
 // Turns a debt's terms and ledger into the Loan that the simulations take. `start` is the calendar

@@ -47,15 +47,15 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         return setRefusals(refusals + 1);
     };
 
-    const saved = Boolean(saving?.result);
+    const saved = saving?.result;
     const unsaved = dirty && !saved;
     usePreventRemove(unsaved, ({ data }) => {
         if (!saving) setHeldBack(data.action);
     });
 
-    const finish = useEffectEvent(() => onSaved(saving.result));
+    const finish = useEffectEvent(onSaved);
     useEffect(() => {
-        if (saved) finish();
+        if (saved) finish(saved);
     }, [saved]);
 
     const onChange = (value, name) => {

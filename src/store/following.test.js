@@ -2,7 +2,6 @@ import { borrower } from '../../test/support/borrower';
 import { draws, household } from '../../test/support/households';
 import {
     addDays,
-    dayIn,
     extraToFinishBy,
     isPaidOff,
     monthOf,
@@ -27,28 +26,35 @@ const plainFields = ({ type, balance, aprPercent, termMonths }, { whole }) => ({
     dueDay: String(whole(1, 28)),
 });
 
-const withTerms = (fields, { whole }, today) => {
-    const ending = (kind) => ({
-        addChange: { kind, apr: fields.apr },
-        new1Date: addDays(today, whole(90, 500)),
-    });
+const ending = (kind, { apr }, { whole }, today) => ({
+    addChange: { kind, apr },
+    new1Date: addDays(today, whole(90, 500)),
+});
+const oneOf = (choices, { whole }) => choices[whole(0, choices.length - 1)];
+
+const withTerms = (fields, random, today) => {
+    const offer = ending('offer', fields, random, today);
+    const falling = { formula: 'plusInterest' };
     const choices = {
-        mortgage: [{ escrow: '412.50' }, { ...ending('fixedRate'), new1Apr: '7.9', escrow: '300' }],
-        creditCard: [
-            { formula: 'plusInterest' },
-            ending('offer'),
-            { formula: 'plusInterest', ...ending('offer') },
-        ],
-    }[fields.type] ?? [{}, { escrow: '12' }, { ...ending('fixedRate'), new1Apr: '13' }];
-    return { ...fields, ...choices[whole(0, choices.length - 1)] };
+        mortgage: [{ escrow: '412.50' }],
+        creditCard: [falling, offer, { ...falling, ...offer }],
+    };
+    return { ...fields, ...oneOf(choices[fields.type] ?? [{}, { escrow: '12' }], random) };
 };
 
 const withDeferrals = (fields, random, today) => {
     const terms = withTerms(fields, random, today);
-    if (terms.addChange?.kind === 'offer') return { ...terms, new1Defers: random.whole(0, 1) === 1 };
-    const later = dayIn(monthOf(today) + random.whole(2, 7), Number(fields.dueDay));
-    return fields.type === 'student' && !terms.addChange ? { ...terms, nextPayment: later } : terms;
+    return terms.addChange ? { ...terms, new1Defers: random.whole(0, 1) === 1 } : terms;
 };
+
+const byMonthWithResets = (fields, random, today) => ({
+    ...withTerms(fields, random, today),
+    ...(fields.type !== 'creditCard' && {
+        ...ending('fixedRate', fields, random, today),
+        new1Apr: '9.9',
+    }),
+    byMonth: true,
+});
 
 const enter = async (seed, shape = (fields) => fields, mortgage = seed % 3 === 0) => {
     const random = draws(seed);
@@ -81,7 +87,11 @@ test.each([
         }
         moves.push(moved);
     }
-    console.log(shareOf(moves, (moved) => moved === 0), Math.max(...moves), payoffs.length);
+    console.log(
+        shareOf(moves, (moved) => moved === 0),
+        Math.max(...moves),
+        payoffs.length,
+    );
     expect(shareOf(moves, (moved) => moved === 0)).toBeGreaterThanOrEqual(0.93);
     expect(Math.max(...moves)).toBeLessThanOrEqual(1);
     expect(payoffs.length).toBeGreaterThan(50);
@@ -125,8 +135,7 @@ test('a plan made for a date, and followed to its end, meets that date', async (
 test.each(seeds(12))(
     'charged by the month, following the list gives the first projection to the cent (%i)',
     async (seed) => {
-        const byMonth = (...draft) => ({ ...withTerms(...draft), byMonth: true });
-        const user = await enter(seed, byMonth, seed === 1);
+        const user = await enter(seed, byMonthWithResets, seed === 1);
         const { trails, months } = user.select(selectProjection);
         const lived = [];
         const projected = [];

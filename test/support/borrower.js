@@ -71,7 +71,7 @@ export const borrower = async (data = {}, today = TODAY) => {
     /** Ticks off the month's list, each row on its due day. `afterEach` gets the row as it was. */
     const payMonth = async (afterEach) => {
         const { month } = list();
-        for (let row; (row = list().rows.find(({ left }) => left > 0)); ) {
+        for (let row; (row = list().rows.find(({ left }) => left > 0));) {
             goTo(laterOf(app.select(selectToday), dayIn(month, row.debt.saved.dueDay)));
             const seen = list().rows.find((each) => each.debt.id === row.debt.id && each.left > 0);
             if (!seen) continue;

@@ -49,7 +49,11 @@ export const householdWithTerms = (count, seed) => {
             };
         }
         if (type === 'student') {
-            return { ...loan, payment: 0, changes: [{ month, payment: Math.round(payment * 1.2) }] };
+            return {
+                ...loan,
+                payment: 0,
+                changes: [{ month, payment: Math.round(payment * 1.2) }],
+            };
         }
         const reset = { ...loan, aprPercent: aprPercent + whole(1, 6) };
         return {
