@@ -31,7 +31,11 @@ export const TableRow = ({ title, note, tone, noteTone, columns, figures, shape,
     ));
     const Name = heading ? Strong : Caption;
     const name = (
-        <Name numberOfLines={1} $tone={heading ? 'highlight' : 'text'} style={{ flexShrink: 0 }}>
+        <Name
+            numberOfLines={heading ? 2 : 1}
+            $tone={heading ? 'highlight' : 'text'}
+            style={{ flexShrink: 0 }}
+        >
             {title}
         </Name>
     );

@@ -1,28 +1,14 @@
 import { useState } from 'react';
-import { OfferWarnings } from '../../components/OfferWarnings';
 import { Body } from '../../components/text';
-import { offersAtRisk } from '../../engine';
 import { FieldGroup } from '../../forms/FieldGroup';
 import { ExtraCard } from './ExtraCard';
 import { Goal } from './Goal';
 import { Hero } from './Hero';
-import { LeftToPay } from './LeftToPay';
 import { OrderCard } from './order/OrderCard';
 import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
 import { tradeOff } from './tradeOff';
 import { useExtra } from './useExtra';
-
-const Consequences = ({ outlook, settled, money }) => (
-    <>
-        <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
-        {outlook.household.debts.length > 1 && (
-            <OrderCard outlook={outlook} settled={settled} money={money} />
-        )}
-        <OfferWarnings offers={offersAtRisk(outlook.household, outlook.active)} money={money} />
-        <LeftToPay outlook={outlook} money={money} />
-    </>
-);
 
 /** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
 export const Overview = ({ household, plan, money, children }) => {
@@ -42,11 +28,14 @@ export const Overview = ({ household, plan, money, children }) => {
                 <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
                 <StrategyColumns outlook={outlook} money={money} />
             </FieldGroup>
-            <Consequences
-                outlook={outlook}
-                settled={extra.value === plan.extraMonthly}
-                money={money}
-            />
+            <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
+            {household.debts.length > 1 && (
+                <OrderCard
+                    outlook={outlook}
+                    settled={extra.value === plan.extraMonthly}
+                    money={money}
+                />
+            )}
             {children}
             <Goal household={household} plan={plan} money={money} onUse={takeGoal} />
         </>

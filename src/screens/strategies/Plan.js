@@ -3,10 +3,13 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
+import { OfferWarnings } from '../../components/OfferWarnings';
 import { Screen } from '../../components/Screen';
 import { TableList } from '../../components/TableList';
+import { offersAtRisk } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';
+import { LeftToPay } from './LeftToPay';
 import { OneOffs } from './oneOffs/OneOffs';
 import { outlookOf } from './outlook';
 import { Overview } from './Overview';
@@ -61,6 +64,11 @@ export const Plan = ({ household }) => {
             >
                 <Stack>
                     <Overview household={household} plan={plan} money={money}>
+                        <OfferWarnings
+                            offers={offersAtRisk(settled.household, settled.active)}
+                            money={money}
+                        />
+                        <LeftToPay outlook={settled} money={money} />
                         <OneOffs outlook={settled} money={money} />
                     </Overview>
                     <Rollovers money={money} />

@@ -6,7 +6,7 @@ import { showErrorToast } from '../../components/toasts';
 import { planChanged } from '../../store/changes';
 
 // Longer than the gap between two keys, or two steps of a drag.
-const SETTLE_MS = 300;
+const SETTLE_MS = 500;
 
 const writeNow = (waiting) => {
     const { timer, write } = waiting.current;
