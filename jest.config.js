@@ -22,6 +22,7 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     transform: compiling(require(`jest-expo/${platform}/jest-preset`)),
     testMatch: ['<rootDir>/test/screens/*.test.js'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['.android.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/localeSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
     transformIgnorePatterns: [`node_modules/(?!${transformed.join('|')})`],
