@@ -9,8 +9,12 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { cacheApp } from './src/browser/offline';
+import { Launching } from './src/components/Launching';
+import { TapShield } from './src/components/tapGuard';
 import { ToastHost } from './src/components/toasts';
 import { color } from './src/constants/theme';
+import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { LaunchGate } from './src/navigation/LaunchGate';
 import { createStore } from './src/store/createStore';
 import { loadRequested } from './src/store/session';
@@ -31,14 +35,18 @@ const App = () => {
         store.dispatch(loadRequested());
         return watchDevice(store);
     }, [store]);
+    useEffect(cacheApp, []);
 
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: color.ground }}>
             <SafeAreaProvider>
                 <Provider store={store}>
                     <StatusBar style="light" />
-                    {(fontsLoaded || fontError) && <LaunchGate />}
+                    <CrashBoundary>
+                        {fontsLoaded || fontError ? <LaunchGate /> : <Launching />}
+                    </CrashBoundary>
                     <ToastHost />
+                    <TapShield />
                 </Provider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

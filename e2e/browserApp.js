@@ -44,12 +44,22 @@ export const browserApp = (page) => {
         CONTROLS.map((role) => page.getByRole(role, { name, exact: true }))
             .reduce((any, next) => any.or(next))
             .last();
+    // A click would wait for the tap guard by itself, but in long steps, and scroll as it retried.
+    const settle = () =>
+        page.waitForFunction(() => !document.querySelector('[data-testid="tap shield"]'));
+    const click = async (target, options) => {
+        await target.waitFor();
+        await settle();
+        await target.click(options);
+    };
 
     return {
+        settle,
         byId,
         field,
         control,
         launch: async (data, now = `${TODAY}T12:00:00-05:00`) => {
+            await settle();
             await page.addInitScript(startCalendarAt, Date.parse(now) - Date.now());
             await page.goto('/metadata.json');
             await page.evaluate(
@@ -61,13 +71,16 @@ export const browserApp = (page) => {
             );
             await page.goto('/');
         },
-        relaunch: () => page.reload(),
+        relaunch: async () => {
+            await settle();
+            await page.reload();
+        },
         stores: async (key, data) =>
             expect(
                 await page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}').data, key),
             ).toEqual(data),
-        press: (name) => control(name).click(),
-        open: (id, words) => byId(id).filter({ hasText: words }).first().click(),
+        press: (name) => click(control(name)),
+        open: (id, words) => click(byId(id).filter({ hasText: words }).first()),
         type: (label, value) => field(label).fill(value),
         pickDate: async (label, day) => {
             await field(label).fill(day);
@@ -80,7 +93,7 @@ export const browserApp = (page) => {
         },
         touchChart: async (share) => {
             const { width } = await byId('chart').boundingBox();
-            await byId('chart').click({ position: { x: (width - 2) * share + 1, y: 100 } });
+            await click(byId('chart'), { position: { x: (width - 2) * share + 1, y: 100 } });
         },
         goOffline: () => page.context().setOffline(true),
         sees: (words) => expect(text(words).first()).toBeVisible(),

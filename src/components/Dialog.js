@@ -1,8 +1,10 @@
 import { Modal, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useClosedByBack } from '../browser/history';
 import { color, space } from '../constants/theme';
 import { Button } from './Button';
 import { Card } from './layout';
+import { TapShield, useGuardedLayer } from './tapGuard';
 import { Body, Heading } from './text';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.md };
@@ -13,16 +15,21 @@ const Box = styled(Card)`
     border-color: ${color.outline};
 `;
 
-export const Dialog = ({ title, onClose, children }) => (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-        <ScrollView style={{ backgroundColor: color.scrim }} contentContainerStyle={CENTRED}>
-            <Box>
-                <Heading>{title}</Heading>
-                {children}
-            </Box>
-        </ScrollView>
-    </Modal>
-);
+export const Dialog = ({ title, onClose, children }) => {
+    useGuardedLayer();
+    useClosedByBack(onClose);
+    return (
+        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+            <ScrollView style={{ backgroundColor: color.scrim }} contentContainerStyle={CENTRED}>
+                <Box>
+                    <Heading>{title}</Heading>
+                    {children}
+                </Box>
+            </ScrollView>
+            <TapShield />
+        </Modal>
+    );
+};
 
 /** The question before anything is lost. */
 export const ConfirmDialog = ({

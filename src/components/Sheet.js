@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { IconButton } from './Button';
 import { Fill, Row } from './layout';
+import { unlessGuarded } from './tapGuard';
 import { Heading } from './text';
 import { color, radius, size, space } from '../constants/theme';
 
@@ -30,7 +31,13 @@ const TitleBar = styled(Row)`
 
 export const Sheet = ({ title, onClose, children }) => (
     <Scrim behavior="padding">
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+            testID="scrim"
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={unlessGuarded(onClose)}
+        />
         <Panel style={{ marginTop: useSafeAreaInsets().top + space.sm }}>
             <TitleBar>
                 <Fill>

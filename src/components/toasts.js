@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,6 +8,7 @@ import { color, size, space } from '../constants/theme';
 import { BadgeMedal } from './BadgeMedal';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';
+import { GUARD_MS, guardArea } from './tapGuard';
 import { Eyebrow, Strong } from './text';
 
 const Box = styled(Card)`
@@ -18,10 +20,30 @@ const Box = styled(Card)`
     background-color: ${color.raised};
 `;
 
-// A dismissed toast is only moved off the screen, so its content is taken away here.
-const Banner = ({ isVisible, text1, text2, props }) =>
-    isVisible && (
-        <Box role="alert" testID="toast">
+const useToastTop = () => useSafeAreaInsets().top + size.header + space.xs;
+
+/** A tap belongs to what was there a moment before the toast came, or before it went. */
+const Banner = ({ text1, text2, props }) => {
+    const top = useToastTop();
+    const area = useRef(null);
+    const [seen, setSeen] = useState(false);
+    useLayoutEffect(() => {
+        const timer = setTimeout(() => setSeen(true), GUARD_MS);
+        return () => {
+            clearTimeout(timer);
+            guardArea('toast', area.current);
+        };
+    }, []);
+    const measure = ({ nativeEvent: { layout } }) => {
+        area.current = { top, left: layout.x, width: layout.width, height: layout.height };
+    };
+    return (
+        <Box
+            role="alert"
+            testID="toast"
+            style={{ pointerEvents: seen ? 'auto' : 'none' }}
+            onLayout={measure}
+        >
             {props.badgeIcon ? (
                 <BadgeMedal icon={props.badgeIcon} />
             ) : (
@@ -33,23 +55,21 @@ const Banner = ({ isVisible, text1, text2, props }) =>
             </Fill>
         </Box>
     );
+};
 
-const CONFIG = { success: (props) => <Banner {...props} /> };
+// A dismissed toast is only moved off the screen, so its content is taken away here.
+const CONFIG = { success: (toast) => toast.isVisible && <Banner {...toast} /> };
 // Sliding in would carry the toast over Back, where it could take a tap meant for that.
 const AT_ONCE = { type: 'timing', duration: 0 };
 
-export const ToastHost = () => {
-    const { top } = useSafeAreaInsets();
-
-    return (
-        <Toast
-            config={CONFIG}
-            topOffset={top + size.header + space.xs}
-            visibilityTime={5000}
-            animationConfig={AT_ONCE}
-        />
-    );
-};
+export const ToastHost = () => (
+    <Toast
+        config={CONFIG}
+        topOffset={useToastTop()}
+        visibilityTime={5000}
+        animationConfig={AT_ONCE}
+    />
+);
 
 const show = (toast) => {
     Toast.show(toast);

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useAskBeforeUnload } from '../browser/history';
 
 /**
  * A formik form whose Save is a stored change. It stays open until the change is stored, and asks
@@ -37,7 +38,9 @@ export const useSavingForm = ({
     });
     const { values, errors, touched, setValues, setFieldTouched, isSubmitting } = formik;
 
-    usePreventRemove(formik.dirty && !saved, ({ data }) => {
+    const unsaved = formik.dirty && !saved;
+    useAskBeforeUnload(unsaved);
+    usePreventRemove(unsaved, ({ data }) => {
         if (!isSubmitting) setHeldBack(data.action);
     });
 

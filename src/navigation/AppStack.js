@@ -1,4 +1,3 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import AboutScreen from '../screens/AboutScreen';
 import CurrencyScreen from '../screens/CurrencyScreen';
 import DebtDetailScreen from '../screens/debtDetail/DebtDetailScreen';
@@ -7,15 +6,13 @@ import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/MilestonesScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
+import { GuardedStack, Stack } from './Stack';
 import { Tabs } from './Tabs';
 
-export const Stack = createStackNavigator();
-
-// In a browser, a card scrolls only once it is given the window's height.
-export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SHEET = { presentation: 'transparentModal' };
 
 export const AppStack = () => (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <GuardedStack>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="DebtEditor" component={DebtEditorScreen} />
         <Stack.Screen
@@ -25,14 +22,10 @@ export const AppStack = () => (
             options={{ gestureResponseDistance: 20 }}
         />
         <Stack.Screen name="Ledger" component={LedgerScreen} />
-        <Stack.Screen
-            name="LogPayment"
-            component={LogPaymentScreen}
-            options={{ presentation: 'transparentModal' }}
-        />
+        <Stack.Screen name="LogPayment" component={LogPaymentScreen} options={SHEET} />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-    </Stack.Navigator>
+    </GuardedStack>
 );

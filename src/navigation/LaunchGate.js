@@ -1,10 +1,15 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { historyProps } from '../browser/history';
+import { keepStorage } from '../browser/offline';
+import { Launching } from '../components/Launching';
 import { color } from '../constants/theme';
 import StorageProblemScreen from '../screens/StorageProblemScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { selectSettings, selectStatus } from '../store/selectors';
-import { AppStack, Stack, STACK_OPTIONS } from './AppStack';
+import { AppStack } from './AppStack';
+import { GuardedStack, Stack } from './Stack';
 
 const THEME = {
     ...DarkTheme,
@@ -16,14 +21,24 @@ const PAGE_TITLE = { formatter: () => 'Debt Ladder' };
 export const LaunchGate = () => {
     const status = useSelector(selectStatus);
     const accepted = useSelector((state) => selectSettings(state).disclaimerAccepted);
-    if (status === 'loading') return null;
+    // Firefox puts this to the user, who should first have read where the data lives.
+    useEffect(() => {
+        if (accepted) keepStorage();
+    }, [accepted]);
+
+    if (status === 'loading') return <Launching />;
     const gate = status === 'ready' ? !accepted && WelcomeScreen : StorageProblemScreen;
     return (
-        <NavigationContainer key={gate ? 'gate' : 'app'} theme={THEME} documentTitle={PAGE_TITLE}>
+        <NavigationContainer
+            key={gate ? 'gate' : 'app'}
+            theme={THEME}
+            documentTitle={PAGE_TITLE}
+            {...historyProps}
+        >
             {gate ? (
-                <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                <GuardedStack>
                     <Stack.Screen name="Gate" component={gate} />
-                </Stack.Navigator>
+                </GuardedStack>
             ) : (
                 <AppStack />
             )}

@@ -1,14 +1,36 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useRef } from 'react';
+import { guardWindow } from '../components/tapGuard';
 import LadderScreen from '../screens/ladder/LadderScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import StrategiesScreen from '../screens/strategies/StrategiesScreen';
 import TipsScreen from '../screens/tips/TipsScreen';
+import { withinBoundary } from './CrashBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+/** A tab opened from the bar needs no tap guard, as the bar is still what lies under the finger. */
+const useTabGuard = () => {
+    const pressed = useRef(null);
+    return {
+        tabPress: ({ target }) => {
+            pressed.current = target;
+        },
+        focus: ({ target }) => {
+            if (pressed.current !== target) guardWindow();
+            pressed.current = null;
+        },
+    };
+};
+
 export const Tabs = () => (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+        screenLayout={withinBoundary}
+        screenListeners={useTabGuard()}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+    >
         <Tab.Screen name="Ladder" component={LadderScreen} options={{ icon: 'podium-outline' }} />
         <Tab.Screen
             name="Strategies"
