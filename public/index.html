@@ -53,7 +53,7 @@
         <div id="root">
             <!-- On show until the bundle runs and draws the app in its place. -->
             <div id="launch">
-                <img src="/icon-512.png" width="200" height="200" alt="Opening Debt Ladder" />
+                <img src="/mark-512.png" width="200" height="200" alt="Opening Debt Ladder" />
                 <p>
                     Debt Ladder hasn’t started yet. It needs JavaScript, and a connection the first
                     time.

@@ -47,3 +47,13 @@ test('Back closes an untouched form at once, and leaves the app only from the La
     await pressBack();
     expect(exitApp).toHaveBeenCalledTimes(1);
 });
+
+test('a tab that comes up without a tap on the bar is guarded', async () => {
+    await app.launch({});
+    await app.press('Settings');
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await app.press('Add a debt');
+    await app.lacks('New debt');
+    await app.press('Add a debt');
+    await app.sees('New debt');
+});
