@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
 
 const NOTHING_TYPED = {};
@@ -35,10 +36,11 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const errors = errorsOf(schema, reading);
 
     const save = async (change) => {
-        setSaving({ reading });
+        setSaving((first) => first ?? { reading });
         const result = await dispatch(change);
         setSaveError(result.error ?? null);
-        setSaving(result.error ? null : { reading, result });
+        // Only the first result counts, so a double tap closes one screen.
+        setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
     const submit = () => {
         const invalid = Object.keys(errors);
@@ -49,6 +51,7 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
 
     const saved = saving?.result;
     const unsaved = dirty && !saved;
+    useAskBeforeUnload(unsaved);
     usePreventRemove(unsaved, ({ data }) => {
         if (!saving) setHeldBack(data.action);
     });
