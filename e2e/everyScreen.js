@@ -17,6 +17,11 @@ export const visitEveryScreen = async (app, inspect, data = FAMILY) => {
     await app.goOffline();
     await show('ladder');
     await show('strategies', 'Strategies');
+    await show('own order', 'Change the order');
+    await show('one-off with an error', 'Back', 'Add a one-off extra', 'Save');
+    await app.type('Amount', '2000');
+    await show('one-off', 'Every year');
+    await show('strategies with a one-off', 'Save');
     await show('goal', 'Pick a month');
     await show('month table', 'Show month 1 in the table');
     await show('tips', 'Tips');

@@ -46,7 +46,7 @@ test('dragging on the chart moves the month, and the table jumps there and back'
     await app.press('Minimum-only');
     await app.shows('chart month', 'Month 1 of 360');
     await page.waitForTimeout(1000);
-    await expect(page.getByRole('group'), 'rows far below the screen').toHaveCount(0);
+    await expect(app.byId('table row'), 'rows far below the screen').toHaveCount(0);
     await app.byId('chart').hover();
     const { x, y, width } = await app.byId('chart').boundingBox();
     await page.mouse.down();
@@ -54,11 +54,11 @@ test('dragging on the chart moves the month, and the table jumps there and back'
     await app.shows('chart month', 'Month 270 of 360');
     await page.mouse.up();
     await app.press('Show month 270 in the table');
-    await app.showsRow('Month 270');
-    expect(await page.getByRole('group').count()).toBeLessThan(120);
+    await expect(app.control(/^Jun 2049, /)).toBeInViewport();
+    expect(await app.byId('table row').count()).toBeLessThan(120);
     await app.press('Back to the chart');
     await expect(app.byId('chart')).toBeInViewport({ ratio: 1 });
-    await app.lacks('Back to the chart');
+    await expect(app.control('Back to the chart')).toHaveCount(0);
 });
 
 test('no line on the chart is filled in over the balances', async ({ app }) => {

@@ -38,7 +38,7 @@ const Total = ({ value, room }) => (
 /** The extra, typed or slid, and the monthly total that it makes. `extra` is a useExtra. */
 export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money }) => {
     const { room, cramped } = useTextRoom();
-    const { value, saveError, set, retry } = extra;
+    const { value, onSlider, saveError, set, retry } = extra;
     const standing = standingMoney(household, plan.strategy);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
@@ -57,10 +57,10 @@ export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money
             </View>
             {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
             <ExtraSlider
-                value={Math.min(NOTCHES, Math.round(value / notch))}
+                value={Math.min(NOTCHES, Math.round(onSlider / notch))}
                 most={NOTCHES}
-                valueText={money(value)}
-                onChange={(notches) => set(notches * notch)}
+                valueText={money(onSlider)}
+                onChange={(notches) => set(notches * notch, true)}
             />
             <Caption>{madeUpOf(standing, plan.strategy, money)}</Caption>
         </Frame>

@@ -36,8 +36,8 @@ export const useExtra = (stored) => {
         };
     }, [focused]);
 
-    const set = (value) => {
-        const mine = { value };
+    const set = (value, slid) => {
+        const mine = { value, slid };
         const write = async () => {
             const { error } = await dispatch(planChanged({ extraMonthly: value }));
             if (error && !navigation.isFocused()) showErrorToast(error);
@@ -62,6 +62,8 @@ export const useExtra = (stored) => {
     }
     return {
         value: unsaved?.value ?? stored,
+        /** A slider follows its own moves at once, and typing only when that has settled. */
+        onSlider: unsaved?.slid ? unsaved.value : stored,
         saveError: unsaved?.error,
         set,
         drop,

@@ -1,15 +1,13 @@
 import * as fc from 'fast-check';
 import { household } from '../../../../test/support/households';
+import { outlookFor } from '../../../../test/support/outlooks';
 import { check, extras, portfolios } from '../../../../test/support/properties';
-import { compareStrategies } from '../../../engine';
-import { chartGeometry } from './chartGeometry';
-import { bandsOf } from './trailModel';
+import { STUCK } from '../../../../test/support/storedData';
+import { chartGeometry, PLOT } from './chartGeometry';
+import { trailOf } from './trailModel';
 
-const chartOf = (undated, extra, width) => {
-    const debts = undated.map((debt) => ({ firstDue: '2027-01-15', ...debt }));
-    const { active, columns } = compareStrategies(debts, { strategy: 'avalanche', extra });
-    return chartGeometry(bandsOf(debts, active), columns.minimum.trails, width);
-};
+const chartOf = (debts, extraMonthly, width) =>
+    chartGeometry(trailOf(outlookFor({ debts, plan: { extraMonthly } }), null), width);
 
 const expand = ({ label }) => {
     const [first, last = first] = label.split('–').map(Number);
@@ -36,6 +34,14 @@ test('a runaway minimum-only line does not flatten the plan', () => {
         324,
     );
     expect(ticks.at(-1).cents).toBeLessThanOrEqual(75000);
+});
+
+test('a balance that runs away is still rising where the chart ends', () => {
+    const { areas, months } = chartOf([STUCK], 0, 324);
+    // 7,500 + 2,500 × 1.02ⁿ passes 15,000 at n = 55.5.
+    expect(months).toBe(56);
+    const heights = [...areas[0].path.matchAll(/,([\d.]+)/g)].map(([, y]) => Number(y));
+    expect(heights.filter((y) => y <= PLOT.top)).toEqual([PLOT.top]);
 });
 
 test('any debts give a drawable chart', () => {
