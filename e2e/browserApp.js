@@ -75,6 +75,12 @@ export const browserApp = (page) => {
             await settle();
             await page.reload();
         },
+        /** Opens the app again at noon on another day. */
+        returnOn: async (day) => {
+            await settle();
+            await page.addInitScript(startCalendarAt, Date.parse(`${day}T17:00Z`) - Date.now());
+            await page.reload();
+        },
         stores: async (key, data) =>
             expect(
                 await page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}').data, key),
@@ -82,6 +88,7 @@ export const browserApp = (page) => {
         press: (name) => click(control(name)),
         open: (id, words) => click(byId(id).filter({ hasText: words }).first()),
         type: (label, value) => field(label).fill(value),
+        leave: (label) => field(label).blur(),
         pickDate: async (label, day) => {
             await field(label).fill(day);
             await field(label).blur();

@@ -2,6 +2,8 @@ import { acceptance } from '../test/journeys/acceptance';
 import { editor } from '../test/journeys/editor';
 import { extras } from '../test/journeys/extras';
 import { ledger } from '../test/journeys/ledger';
+import { month } from '../test/journeys/month';
+import { terms } from '../test/journeys/terms';
 import { strategies } from '../test/journeys/strategies';
 import { test } from './browserApp';
 
@@ -10,6 +12,8 @@ for (const [group, journeys] of Object.entries({
     editor,
     strategies,
     ledger,
+    month,
+    terms,
     extras,
 })) {
     test.describe(group, () => {

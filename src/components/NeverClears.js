@@ -6,9 +6,6 @@ import { Problem } from './Problem';
 export const NeverClears = ({ debt, own, payoff, money, standing }) =>
     own.outcome === 'never' && (
         <Problem standing={standing}>
-            {neverClearsWarning(whyNever(debt, own), money, {
-                minimum: debt.saved.minimum,
-                planClears: Boolean(payoff?.date),
-            })}
+            {neverClearsWarning(whyNever(debt, own), money, Boolean(payoff?.date))}
         </Problem>
     );

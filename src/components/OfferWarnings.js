@@ -6,15 +6,12 @@ import { ShortList } from './ShortList';
 import { Caption, Strong } from './text';
 
 const costOf = ({ deferred, interest }, money) => {
-    const deferredPart = `${money(deferred)} of deferred interest`;
     if (interest === null) {
-        return deferred > 0
-            ? `That adds ${deferredPart}, and it never clears.`
-            : 'It then never clears.';
+        const adds = deferred > 0 ? `That adds ${money(deferred)} of deferred interest. ` : '';
+        return `${adds}It then never clears.`;
     }
-    return deferred > 0
-        ? `That costs ${money(interest)}, ${deferredPart} included.`
-        : `That costs ${money(interest)} in interest.`;
+    const costs = `That costs ${money(interest)} in interest`;
+    return deferred > 0 ? `${costs}, of which ${money(deferred)} is deferred.` : `${costs}.`;
 };
 
 const OfferWarning = ({ offer, money }) => (

@@ -117,7 +117,10 @@ const billAfter = ({ debts, startMonth }, { trails }) =>
         .filter(({ amount }) => amount > 0)
         .reduce((first, next) => (first && first.due <= next.due ? first : next), null);
 
-/** What a plan asks for in its first `month`: `rows` by due day, `leftToPay` and the `next` bill. */
+/**
+ * What a plan asks for in its first `month`: `rows` by due day, `leftToPay`, the open debts that are
+ * `unbilled` in it, and the `next` bill after it.
+ */
 export const monthList = (household, plan, projection) => {
     const { all, debts, loans, paidOff, startMonth: month } = household;
     const trails = new Map(debts.map((debt, i) => [debt, projection.trails[i]]));
@@ -139,6 +142,7 @@ export const monthList = (household, plan, projection) => {
     return {
         month,
         rows: listed,
+        unbilled: debts.filter((debt) => !listed.some((row) => row.debt === debt)),
         leftToPay: sumOf(listed, 'left'),
         next: billAfter(household, projection),
     };

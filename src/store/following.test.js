@@ -87,11 +87,6 @@ test.each([
         }
         moves.push(moved);
     }
-    console.log(
-        shareOf(moves, (moved) => moved === 0),
-        Math.max(...moves),
-        payoffs.length,
-    );
     expect(shareOf(moves, (moved) => moved === 0)).toBeGreaterThanOrEqual(0.93);
     expect(Math.max(...moves)).toBeLessThanOrEqual(1);
     expect(payoffs.length).toBeGreaterThan(50);
@@ -114,7 +109,6 @@ test('a loan paid up to 5 days early or late for two years keeps its payoff mont
         }
         kept.push(dates.size === 1);
     }
-    console.log(shareOf(kept, Boolean));
     expect(shareOf(kept, Boolean)).toBeGreaterThanOrEqual(0.97);
 });
 
@@ -128,7 +122,6 @@ test('a plan made for a date, and followed to its end, meets that date', async (
         while (user.list().month <= goal) await user.payMonth();
         met.push(user.select(selectHousehold).debts.length === 0);
     }
-    console.log(shareOf(met, Boolean));
     expect(shareOf(met, Boolean)).toBeGreaterThanOrEqual(0.98);
 });
 

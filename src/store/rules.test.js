@@ -1,133 +1,116 @@
-import {
-    A_AND_B,
-    LOAN,
-    storedData,
-    storedDebt,
-    storedPayments,
-} from '../../test/support/storedData';
-import { launchStore } from '../../test/support/stores';
-import { projectDebt } from '../engine';
-import {
-    debtDeleted,
-    debtSaved,
-    entryDeleted,
-    extraAimed,
-    paymentSaved,
-    strategyChosen,
-} from './changes';
-import { selectDebt, selectFreed, selectLastPayment, selectTargetId } from './selectors';
-import { sessionChanged } from './session';
+import { borrower } from '../../test/support/borrower';
+import { A_AND_B, LOAN, storedPayments } from '../../test/support/storedData';
+import { badgesOf } from './badges';
+import { debtDeleted, entriesDeleted, extraAimed, oneOffSaved, strategyChosen } from './changes';
+import { selectLastPayment, selectPlan, selectRungs, selectUnlocks } from './selectors';
 
-const pay = (debtId, amount, date = '2026-12-15') =>
-    paymentSaved({
-        id: `${debtId} ${date} ${amount}`,
-        debtId,
-        date,
-        amount,
-        contractual: amount,
-        note: null,
-    });
-const launch = (data) => launchStore(storedData(data));
-const badgesOf = ({ unlocked }) => unlocked.map(({ badgeId }) => badgeId);
+const payOff = async (user, id) => {
+    const form = user.payment(id, { fill: 'full' });
+    await form.save();
+    return form.context.id;
+};
+const ids = ({ unlocked }) => unlocked.map(({ badgeId }) => badgeId);
+const ladder = (user) => user.select(selectRungs).map(({ debt }) => debt.id);
+const nextMonth = (user, id) => {
+    user.goTo('2027-02-01');
+    return user.row(id);
+};
 
 test('rollover ends when every debt is paid, unless that payment is undone', async () => {
-    const app = await launch({ debts: A_AND_B });
-    const last = pay('A', 100000);
-    await app.dispatch(pay('B', 50000));
-    await app.dispatch(last);
-    await app.dispatch(entryDeleted(last.payload.id));
-    expect(app.select(selectFreed)).toBe(2500);
-    await app.dispatch(last);
-    await app.dispatch(debtSaved({ debt: storedDebt(LOAN), entry: null }));
-    expect(app.select(selectFreed)).toBe(0);
+    const user = await borrower({ debts: A_AND_B });
+    await payOff(user, 'B');
+    await user.must(entriesDeleted([await payOff(user, 'A')]));
+    expect(nextMonth(user, 'A').rolledOver).toBe(2500);
+    await payOff(user, 'A');
+    await user.editor('New', { originalBalance: '5000', dueDay: '15' }).save();
+    user.goTo('2027-03-01');
+    expect(user.row('New').rolledOver).toBe(0);
+});
+
+test('a card that is used again after every debt was paid rolls over again, alone', async () => {
+    const user = await borrower({ debts: A_AND_B });
+    await payOff(user, 'A');
+    await payOff(user, 'B');
+    await user.balance('A', { balance: '300' }).save();
+    expect(user.data().debts.map(({ rollsOver }) => rollsOver)).toEqual([true, false]);
+    await user.balance('B', { balance: '300' }).save();
+    expect(user.debt('B').saved.rollsOver).toBe(true);
 });
 
 test('rollover ends when its debt is deleted', async () => {
-    const app = await launch({ debts: A_AND_B });
-    await app.dispatch(pay('B', 50000));
-    await app.dispatch(debtDeleted('B'));
-    expect(app.select(selectFreed)).toBe(0);
+    const user = await borrower({ debts: A_AND_B });
+    await payOff(user, 'B');
+    await user.must(debtDeleted('B'));
+    expect(nextMonth(user, 'A').left).toBe(5000);
 });
 
 test.each([
     ['choosing a strategy', strategyChosen('avalanche')],
-    ['paying it off', pay('B', 50000)],
-    ['deleting it', debtDeleted('B')],
-])('a target is cleared by %s', async (_, change) => {
-    const app = await launch({ debts: A_AND_B });
-    await app.dispatch(extraAimed({ debtId: 'B', extraMonthly: 100 }));
-    expect(app.select(selectTargetId)).toBe('B');
-    await app.dispatch(change);
-    expect(app.select(selectTargetId)).toBeNull();
+    ['deleting its debt', debtDeleted('B')],
+])('an order is cleared by %s', async (_, change) => {
+    const user = await borrower({ debts: A_AND_B });
+    await user.must(extraAimed({ debtId: 'B', extraMonthly: 100 }));
+    expect(ladder(user)).toEqual(['B', 'A']);
+    await user.must(change);
+    expect(user.select(selectPlan).order).toEqual([]);
+});
+
+test('undoing a payoff puts the debt back in its place, without its badges', async () => {
+    const user = await borrower({ debts: A_AND_B, plan: { order: ['B'] } });
+    await payOff(user, 'A');
+    const shown = () => badgesOf(user.debt('A'), user.select(selectUnlocks)).map(({ id }) => id);
+    expect(shown()).toEqual(['firstPayment', 'firstRetired']);
+    const payments = [user.debt('A').entries[0].id, await payOff(user, 'B')];
+    await user.must(entriesDeleted(payments));
+    expect([ladder(user), shown(), user.select(selectUnlocks).length]).toEqual([['B', 'A'], [], 6]);
 });
 
 test('badges count payments but not balance entries, unlock once, and outlive their debt', async () => {
-    const stated = {
-        id: 'stated',
-        debtId: 'A',
-        date: '2026-12-15',
-        setBalance: 100000,
-        opening: false,
-    };
-    const app = await launch({ debts: A_AND_B, payments: [stated, ...storedPayments(8, ['A'])] });
-    expect(badgesOf(await app.dispatch(pay('B', 1)))).toEqual(['firstPayment']);
-    expect(badgesOf(await app.dispatch(pay('B', 2)))).toEqual(['payments10']);
-    await app.dispatch(debtDeleted('B'));
-    expect(app.data().badges.map(({ debtId }) => debtId)).toEqual(['B', 'B']);
+    const user = await borrower({ debts: A_AND_B, payments: storedPayments(8, ['A']) });
+    expect(ids(await user.balance('A', { balance: '990' }).save())).toEqual(['firstPayment']);
+    expect(ids(await user.payment('B', { amount: '1' }).save())).toEqual([]);
+    expect(ids(await user.payment('B', { amount: '1' }).save())).toEqual(['payments10']);
+    await user.must(debtDeleted('B'));
+    expect(user.data().badges.map(({ debtId }) => debtId)).toEqual(['A', 'B']);
+});
+
+test('a debt entered at 64% repaid unlocks its badges at once', async () => {
+    const user = await borrower();
+    const saved = await user
+        .editor('Car', { originalBalance: '10000', currentBalance: '3600' })
+        .save();
+    expect(ids(saved)).toEqual(['repaid25', 'repaid50']);
 });
 
 test('a share is repaid only once its last cent is', async () => {
-    const app = await launch({ debts: [LOAN] });
-    expect(badgesOf(await app.dispatch(pay('Loan', 249999)))).toEqual(['firstPayment']);
-    expect(badgesOf(await app.dispatch(pay('Loan', 1)))).toEqual(['repaid25']);
+    const user = await borrower({ debts: [LOAN] }, '2026-12-15');
+    expect(ids(await user.payment('Loan', { amount: '2499.99' }).save())).toEqual(['firstPayment']);
+    expect(ids(await user.payment('Loan', { amount: '0.01' }).save())).toEqual(['repaid25']);
 });
 
-test('the last payment is the latest by date, not the last entered', async () => {
-    const app = await launch({ debts: A_AND_B });
-    await app.dispatch(pay('A', 5000, '2027-01-02'));
-    await app.dispatch(pay('B', 2500, '2026-12-20'));
-    expect(app.select(selectLastPayment).name).toBe('A');
+test('the last payment is the latest by date, then the last entered', async () => {
+    const user = await borrower({ debts: A_AND_B });
+    await user.payment('B', { date: '2027-01-02' }).save();
+    await user.payment('A', { date: '2027-01-02' }).save();
+    await user.payment('B', { date: '2026-12-20' }).save();
+    expect(user.select(selectLastPayment).name).toBe('A');
 });
 
-describe.each([
-    ['a year’s loan', LOAN, '2027-12-15'],
-    [
-        'a car loan',
-        { ...LOAN, balance: 2000000, aprPercent: 7, termMonths: 48, payment: 47892 },
-        '2030-12-15',
-    ],
-    [
-        'an interest-free loan',
-        { ...LOAN, balance: 100000, aprPercent: 0, termMonths: 3, payment: 33333 },
-        '2027-03-15',
-    ],
-])('the payoff date of %s', (_, debt, date) => {
-    test.each(['10', '12', '15', '18', '19'])(
-        'stays when January’s payment is logged on day %s',
-        async (day) => {
-            const app = await launch({ debts: [debt] });
-            expect(projectDebt(app.select(selectDebt, 'Loan')).date).toBe(date);
-            app.dispatch(sessionChanged({ today: `2027-01-${day}` }));
-            await app.dispatch(pay('Loan', debt.payment, `2027-01-${day}`));
-            expect(projectDebt(app.select(selectDebt, 'Loan')).date).toBe(date);
-        },
-    );
+test('the 50th one-off is kept and the next refused', async () => {
+    const oneOff = (id) => ({ id: String(id), month: '2027-04', amount: 100, yearly: false });
+    const user = await borrower({
+        plan: { oneOffs: Array.from({ length: 49 }, (_, i) => oneOff(i)) },
+    });
+    await user.must(oneOffSaved(oneOff('50th')));
+    expect((await user.dispatch(oneOffSaved(oneOff('51st')))).error).toContain('50 one-off extras');
 });
 
-test.each([
-    [{ balance: 700000, aprPercent: 24, termMonths: 36, payment: 27463 }, '2027-01-18', 3344],
-    [{ balance: 30000000, aprPercent: 6.5, termMonths: 360, payment: 189620 }, '2027-01-15', 21444],
-    [
-        { balance: 30000000, aprPercent: 6.5, termMonths: 360, payment: 189620 },
-        '2027-01-18',
-        133429,
-    ],
-])(
-    'extra days of interest that outgrow the allowance add a last one: %j on %s',
-    async (terms, date, last) => {
-        const app = await launch({ debts: [{ id: 'Loan', ...terms }] });
-        await app.dispatch(pay('Loan', terms.payment, date));
-        const { months, schedule } = projectDebt(app.select(selectDebt, 'Loan'));
-        expect([months, schedule.paid.at(-1)]).toEqual([terms.termMonths, last]);
-    },
-);
+test('an edit made on a debt that has since changed, or gone, is refused', async () => {
+    const user = await borrower({ debts: [LOAN] });
+    const [rename, payment] = [user.editor('Loan', { name: 'Renamed' }), user.payment('Loan')];
+    await user.editor('Loan', { apr: '9' }).save();
+    await expect(rename.save()).rejects.toThrow('changed elsewhere');
+    await user.must(debtDeleted('Loan'));
+    for (const form of [rename, payment])
+        await expect(form.save()).rejects.toThrow('has been deleted');
+});

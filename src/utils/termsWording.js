@@ -39,12 +39,12 @@ export const newTermsPhrase = (change, money) =>
         .join(', ');
 
 /** The spec's warning, with what would work. `why` is the engine's `whyNever`. */
-export const neverClearsWarning = (why, money, { minimum, planClears }) => {
-    const own = `This ${minimum ? 'minimum ' : ''}payment never clears the balance`;
+export const neverClearsWarning = (why, money, planClears) => {
+    const own = 'This payment never clears the balance';
     const when = why.from ? `From ${formatDay(why.from)}, a` : 'A';
     return [
         planClears ? `${own}; only your plan’s spare money does.` : `${own}.`,
-        `${when} month’s interest is ${money(why.interest)}.`,
+        `${when} month’s interest is ${money(why.interest)}, and`,
         `${money.due(why.payment)} a month would clear it in ${duration(why.months)}.`,
     ].join(' ');
 };

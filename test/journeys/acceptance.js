@@ -39,7 +39,7 @@ export const acceptance = {
         await app.press('Mortgage');
         await app.holds('APR', '19.9');
         await app.holds('Months left', '360');
-        await app.sees('Leave out escrow, tax and insurance');
+        await app.sees('Escrow and fees');
     },
 
     '4. Zero-rate instalment': async (app) => {

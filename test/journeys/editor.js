@@ -75,10 +75,36 @@ export const editor = {
         await app.open('rung', 'Home');
         await app.press('Log payment');
         await app.pickDate('Date', '2026-11-30');
-        await app.sees('The balance as of Dec 1, 2026 already includes earlier payments');
+        await app.sees('Already included in the balance as of Dec 1, 2026');
         await app.pickDate('Date', '2027-01-01');
         await app.press('Save');
         await app.shows('ledger row', 'Principal $436.62 Interest $827.52', 'Dec 1, 2026');
+    },
+
+    'leaving a valid balance shows no error from before it was typed': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await app.type('Name', 'Car');
+        await app.leave('Name');
+        await app.type('Original balance', '500');
+        await app.leave('Original balance');
+        await app.lacks('Enter the balance');
+        await app.type('Original balance', '');
+        await app.leave('Original balance');
+        await app.sees('Enter the balance');
+    },
+
+    'an old start date asks whether the balance is from then or today': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await fill(app, LOAN_FIELDS);
+        await app.pickDate('Start date', '2019-03-01');
+        await app.press('Save');
+        await app.sees('Is this balance from then, or from today?');
+        await app.press('Balance today');
+        await app.press('Save');
+        await app.shows('rung', 'Clears Jan 2028');
+        await app.shows('earlier bills');
     },
 
     'a saved payment follows the instalment only once the terms change': async (app) => {
@@ -110,6 +136,7 @@ export const editor = {
         await logPayment(app);
         await app.press('Edit');
         await app.type('APR', '12.5');
+        await app.press('Wrong from the start');
         await app.holds('Current balance', '3.01');
         await app.holds('Payment', '888.49');
     },

@@ -62,6 +62,7 @@ export const ledger = {
         await app.press('Ladder');
         await editDebt(app, 'Done');
         await app.type('APR', '6');
+        await app.press('Wrong from the start');
         await app.press('Save');
         await app.sees(
             'the $10,072.28 payment of Jan 6, 2027 over its payoff amount of $10,036.14',
@@ -84,11 +85,14 @@ export const ledger = {
         await app.press('Edit');
         await app.holds('Current balance', '9072.28');
         await app.type('APR', '6');
-        await app.holds('Current balance', '9036.14');
+        await app.isChosen('Changed on a date');
+        await app.holds('Current balance', '9072.28');
+        await app.press('Wrong from the start');
+        await app.sees('The balance goes from $9,072.28 to $9,036.14');
         await app.type('Current balance', '9500');
         await app.press('Save');
         await app.shows('Total balance', '$9,500.00');
-        await app.shows('Last payment', '$1,000.00 to Loan');
+        await app.shows('Last payment', 'Loan $1,000.00 on Jan 6, 2027');
         await app.open('rung', 'Loan');
         await app.open('ledger row', 'Balance updated');
         await app.press('Delete');
@@ -112,10 +116,43 @@ export const ledger = {
         await app.sees('The balance you gave for Jan 6, 2027 already includes this payment');
     },
 
+    'a lender’s payoff a little above ours clears the debt': async (app) => {
+        await openLoan(app);
+        await app.press('Log payment');
+        await app.type('Amount', '10072.33');
+        await app.press('This is my lender’s payoff');
+        await app.holds('Stated interest', '72.33');
+        await app.press('Save');
+        await app.shows('Paid off', 'Jan 6, 2027');
+    },
+
+    '"Update balance" may pass the original, and reopens a paid-off debt': async (app) => {
+        await openLoan(app);
+        await logPayment(app);
+        await app.press('Update balance');
+        await app.type('New balance', '12,000');
+        await app.press('Save');
+        await app.shows('Balance', '$12,000.00');
+        await app.sees('0% of $10,000.00 repaid');
+    },
+
+    'an entry that cannot stand is left out of its own debt, and can be deleted': async (app) => {
+        await app.launch({
+            debts: [LOAN],
+            payments: storedPayments(1, ['Loan'], { amount: 2000000 }),
+        });
+        await app.open('rung', 'Part of its ledger is not counted');
+        await app.open('ledger row', 'above the payoff amount of $10,000.00');
+        await app.press('Delete payment');
+        await app.press('Delete');
+        await app.shows('ledger row');
+    },
+
     'a long ledger opens in full, newest first': async (app) => {
         await openLoan(app, { payments: storedPayments(7, ['Loan']) });
         await app.shows('ledger row', 'Dec 27', 'Dec 25', 'Dec 23', 'Dec 21', 'Dec 19');
         await app.press('Show all 7 entries');
+        await app.sees('Ledger of Loan');
         await app.shows('ledger row', ...[27, 25, 23, 21, 19, 17, 15].map((day) => `Dec ${day}`));
     },
 };

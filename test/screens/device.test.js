@@ -9,16 +9,15 @@ test('today moves on at midnight and on a return to the foreground', async () =>
     await app.press('Settings');
     await app.press('Ambient motion');
     await app.press('Ladder');
-    await app.open('rung', 'Loan');
-    await app.shows('Next due', 'Jan 6, 2027');
+    await app.shows('month row', 'Due Jan 6');
     await act(() => jest.advanceTimersByTimeAsync(12 * 3600 * 1000));
-    await app.shows('Next due', 'Feb 6, 2027');
+    await app.shows('month row', 'Overdue since Jan 6');
 
     jest.setSystemTime(new Date(2027, 2, 1));
     const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
     await act(async () => listeners.at(-1)[1]('active'));
     await settle();
-    await app.shows('Next due', 'Mar 6, 2027');
+    await app.shows('month row', 'Due Mar 6');
 });
 
 test('the system’s reduce-motion setting stills everything', async () => {

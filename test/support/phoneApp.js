@@ -53,6 +53,11 @@ export const app = {
         screen.unmount();
         await start();
     },
+    /** Opens the app again at noon on another day. */
+    returnOn: async (day) => {
+        jest.setSystemTime(localNoon(day));
+        await app.relaunch();
+    },
     stores: async (key, data) => expect(JSON.parse(disk.values[key] ?? '{}').data).toEqual(data),
     press: (name) => fire(control(name), 'press'),
     open: (id, words) =>
@@ -61,6 +66,7 @@ export const app = {
             'press',
         ),
     type: (label, text) => fire(screen.getByLabelText(label), 'changeText', text),
+    leave: (label) => fire(screen.getByLabelText(label), 'blur'),
     pickDate: async (label, day) => {
         await app.press(label);
         await fire(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, localNoon(day));

@@ -22,7 +22,6 @@ const debt = fc
         ),
         termMonths: fc.integer({ min: 1, max: 90 }),
         share: fc.constantFrom(1, 1, 1, 1, 1.5, 0.4),
-        firstDue: fc.constantFrom('2027-01-15', '2027-02-03'),
     })
     .map(({ share, ...terms }) => ({
         ...terms,
@@ -32,6 +31,51 @@ const debt = fc
 export const portfolios = fc
     .array(debt, { minLength: 1, maxLength: 6 })
     .map((debts) => debts.map((each, i) => ({ id: `d${i}`, ...each })));
+
+const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+
+const change = fc.record({
+    month: fc.integer({ min: 1, max: 30 }),
+    aprPercent: fc.integer({ min: 0, max: 35 }),
+    share: optional(fc.constantFrom(0, 0.8, 1.5)),
+    deferredInterest: optional(fc.nat(50_000)),
+});
+
+const lenderTerms = fc.record({
+    firstMonth: optional(fc.integer({ min: 1, max: 3 })),
+    rollsOver: optional(fc.boolean()),
+    changes: optional(fc.uniqueArray(change, { maxLength: 3, selector: ({ month }) => month })),
+    minimum: optional(
+        fc.record({
+            percent: fc.constantFrom(1, 2, 3.25),
+            plusInterest: fc.boolean(),
+            floor: fc.integer({ min: 1, max: 5000 }),
+        }),
+    ),
+});
+
+const withTerms = ([loan, terms], i) => ({
+    id: `d${i}`,
+    ...loan,
+    ...terms,
+    changes: terms.changes?.map(({ share, ...each }) => ({
+        ...each,
+        payment: share === undefined ? undefined : Math.round(loan.payment * share),
+    })),
+});
+
+/** Plain portfolios, and ones with any mix of a lender's terms. */
+export const anyPortfolios = fc.oneof(
+    portfolios,
+    fc
+        .array(fc.tuple(debt, lenderTerms), { minLength: 1, maxLength: 5 })
+        .map((all) => all.map(withTerms)),
+);
+
+export const oneOffLists = fc.array(
+    fc.record({ month: fc.integer({ min: 1, max: 24 }), amount: fc.nat(900_000) }),
+    { maxLength: 3 },
+);
 
 export const extras = fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 500_000 }));
 export const rollingStrategies = fc.constantFrom('avalanche', 'snowball');

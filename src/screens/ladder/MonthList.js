@@ -25,10 +25,16 @@ const finishedLine = ({ rows, next }, monthName, money) => {
         : done;
 };
 
+/** Why "Left to pay" can be less than "Due this month" with nothing paid. */
+const unbilledLine = (debts) => {
+    const names = debts.map(({ saved }) => inSentence(saved.name));
+    return `No bill in this month for ${names.length > 3 ? `${names.length} other debts` : names.join(', ')}.`;
+};
+
 export const MonthList = ({ money }) => {
     const list = useVisibleSelector(selectMonthList);
     const { canUndo, mark, undo } = useMarking();
-    const { rows, leftToPay, next } = list;
+    const { rows, unbilled, leftToPay, next } = list;
     const open = rows.filter(({ left }) => left > 0);
     const undoable = rows.filter(canUndo);
     const steady = useSteady(leftToPay === 0);
@@ -57,6 +63,7 @@ export const MonthList = ({ money }) => {
                     )}
                 </ShortList>
             </View>
+            {rows.length > 0 && unbilled.length > 0 && <Caption>{unbilledLine(unbilled)}</Caption>}
             {leftToPay > 0 && rows.length > 1 && (
                 <Button
                     icon="checkmark-done"

@@ -2,7 +2,7 @@ import { billState } from '../../engine';
 import { formatDayOfYear } from '../../utils/dates';
 
 const LOOKS = {
-    due: { icon: 'ellipse-outline', tone: 'muted' },
+    due: { icon: 'calendar-outline', tone: 'muted' },
     partPaid: { icon: 'contrast-outline', tone: 'highlight' },
     overdue: { icon: 'alert-circle', tone: 'cost' },
     paid: { icon: 'checkmark-circle', tone: 'gain' },

@@ -1,0 +1,215 @@
+import { borrower } from '../../test/support/borrower';
+import { A_AND_B, LOAN } from '../../test/support/storedData';
+import { catchUpPayments, earlierBills, isPaidOff, nextBill, projectDebt } from '../engine';
+import { billsMarked, entriesSaved } from './changes';
+import { selectHousehold, selectTotals } from './selectors';
+
+// The calendar as a borrower meets it. Unless a test moves it, today is 6 January 2027.
+
+const nextDue = (user, id = 'Loan') => nextBill(user.debt(id)).due;
+const states = (user) =>
+    user.list().rows.map(({ debt, state, left }) => `${debt.id} ${state} ${left}`);
+const MORTGAGE = {
+    id: 'Home',
+    balance: 30000000,
+    aprPercent: 6.5,
+    termMonths: 360,
+    payment: 189620,
+};
+
+test('December’s payment logged in January leaves January due', async () => {
+    const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-11-15' }] });
+    await user.payment('Loan').save();
+    expect([nextDue(user), ...states(user)]).toEqual(['2027-01-15', 'Loan due 88849']);
+});
+
+test('a lump sum after January is paid leaves February due', async () => {
+    const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-12-01', dueDay: 1 }] });
+    await user.payment('Loan').save();
+    user.goTo('2027-01-19');
+    await user.payment('Loan', { amount: '1000' }).save();
+    expect(nextDue(user)).toBe('2027-02-01');
+});
+
+test.each([
+    ['7 days ahead and in full', '2027-01-25', '888.49', '2027-02'],
+    ['8 days ahead', '2027-01-24', '888.49', 'extra'],
+    ['a cent short', '2027-01-30', '888.48', 'extra'],
+])(
+    'next month’s bill is the default only when near and covered: %s',
+    async (_, day, amount, bill) => {
+        const user = await borrower(
+            { debts: [{ ...LOAN, startDate: '2027-01-01', dueDay: 1 }] },
+            day,
+        );
+        expect(user.payment('Loan', { amount }).texts.bill).toBe(bill);
+    },
+);
+
+test('a bill is due, part paid, overdue and at last paid', async () => {
+    const user = await borrower(
+        { debts: [{ ...LOAN, dueDay: 25, startDate: '2026-12-25' }] },
+        '2027-01-02',
+    );
+    const seen = states(user);
+    await user.payment('Loan', { amount: '444.25' }).save();
+    seen.push(...states(user));
+    user.goTo('2027-01-26');
+    seen.push(...states(user));
+    await user.payment('Loan', { amount: '444.24' }).save();
+    expect([...seen, ...states(user), nextDue(user)]).toEqual([
+        'Loan due 88849',
+        'Loan partPaid 44424',
+        'Loan overdue 44424',
+        'Loan paid 0',
+        '2027-02-25',
+    ]);
+});
+
+test('what is above a bill pays the overdue ones first, and never one that is not yet due', async () => {
+    const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-10-15' }] });
+    const { row } = user.payment('Loan', { amount: '3000' });
+    expect([row.bills.map(({ due }) => due), row.extraPart]).toEqual([
+        ['2026-11-15', '2026-12-15'],
+        122302,
+    ]);
+});
+
+test('paid bills stay paid, and the month asks no more, when the payment is raised', async () => {
+    const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-11-15' }] }, '2027-01-20');
+    await user.payment('Loan', { amount: '1776.98' }).save();
+    await user.editor('Loan', { payment: '950' }).save();
+    expect([nextDue(user), ...states(user)]).toEqual(['2027-02-15', 'Loan paid 0']);
+});
+
+test('the extra is still to send after the target’s own payment, however small it is', async () => {
+    const user = await borrower({ debts: [LOAN], plan: { extraMonthly: 500 } });
+    await user.payment('Loan').save();
+    expect(states(user)).toEqual(['Loan partPaid 500']);
+});
+
+describe('a payoff that the list asks for', () => {
+    const household = { debts: A_AND_B, plan: { strategy: 'snowball', extraMonthly: 60000 } };
+
+    test('is exact, clears its debt, and leaves the month’s total standing', async () => {
+        const user = await borrower(household);
+        // B's 500.00 has earned 22 days at 5%.
+        expect(states(user)).toEqual(['A due 17349', 'B due 50151']);
+        await user.mark(user.row('B'));
+        expect([isPaidOff(user.debt('B')), ...states(user)]).toEqual([
+            true,
+            'A due 17349',
+            'B paid 0',
+        ]);
+    });
+
+    test('asks for no top-up of cents where it turns out lower', async () => {
+        const user = await borrower(household, '2027-01-15');
+        await user.mark(user.row('A'));
+        await user.payment('B', { date: '2027-01-06', fill: 'full' }).save();
+        expect(user.list().leftToPay).toBe(0);
+    });
+});
+
+test('the target does not move while the month is being paid', async () => {
+    const debts = [A_AND_B[1], { ...A_AND_B[0], balance: 52000 }];
+    const user = await borrower({ debts, plan: { strategy: 'snowball', extraMonthly: 10000 } });
+    await user.mark(user.row('A'));
+    expect(states(user)).toEqual(['B due 12500', 'A paid 0']);
+});
+
+test('a plan that starts next month can be ticked off today, once', async () => {
+    const user = await borrower({ plan: { extraMonthly: 10000 } });
+    await user.editor('Loan', { originalBalance: '10000', apr: '12', term: '12' }).save();
+    await user.mark(user.row('Loan'));
+    expect(states(user)).toEqual(['Loan paid 0']);
+    user.goTo('2027-02-06');
+    expect(states(user)).toEqual(['Loan paid 0']);
+});
+
+test('no debt is due for more than its last payment', async () => {
+    const user = await borrower({
+        debts: [{ id: 'Car', balance: 12000, aprPercent: 6, payment: 45000 }],
+    });
+    expect(user.select(selectTotals).due).toBe(12060);
+});
+
+describe('a mortgage of 300,000 at 6.5%', () => {
+    const liveAYear = async (eachMonth) => {
+        const saved = { ...MORTGAGE, dueDay: 1, startDate: '2026-12-01', clearsInTerm: true };
+        const user = await borrower({ debts: [saved] });
+        for (let month = 1; month <= 12; month++) {
+            const day = (date) => `2027-${String(month).padStart(2, '0')}-${date}`;
+            user.goTo(day('01'));
+            await user.payment('Home').save();
+            await eachMonth(user, day);
+        }
+        return user.debt('Home').ledger;
+    };
+
+    test('forgives no interest for 100 more on each 20th', async () => {
+        const { balance, unpaidInterest } = await liveAYear(async (user, day) => {
+            user.goTo(day('20'));
+            await user.payment('Home', { amount: '100' }).save();
+        });
+        expect(Math.abs(balance - 29540000)).toBeLessThan(20000);
+        expect(unpaidInterest).toBeGreaterThan(80000);
+    });
+
+    test('keeps one payoff month when paid on each due day', async () => {
+        const dates = new Set();
+        await liveAYear((user) => dates.add(projectDebt(user.debt('Home')).date));
+        expect([...dates]).toEqual(['2056-12-01']);
+    });
+});
+
+describe('after a gap', () => {
+    const away = (plan) =>
+        borrower({ debts: [{ ...LOAN, clearsInTerm: true }], plan }, '2027-04-06');
+    const isStale = (user) => user.select(selectHousehold).outOfDate;
+
+    test('logging the bills as paid restores the date', async () => {
+        const user = await away();
+        expect([isStale(user), user.debtFree()]).toEqual([true, '2028-03']);
+        await user.must(entriesSaved(catchUpPayments(user.debt('Loan'), user.newId)));
+        const dates = user.debt('Loan').entries.map(({ date }) => date);
+        expect(dates).toEqual(['2027-01-15', '2027-02-15', '2027-03-15']);
+        expect([isStale(user), user.debt('Loan').ledger.balance, user.debtFree()]).toEqual([
+            false,
+            760767,
+            '2027-12',
+        ]);
+    });
+
+    test('a new balance closes them', async () => {
+        const user = await away();
+        const form = user.balance('Loan', { balance: '7600' });
+        await form.save();
+        expect([form.texts.date, isStale(user), nextDue(user)]).toEqual([
+            '2027-03-15',
+            false,
+            '2027-04-15',
+        ]);
+    });
+
+    test.each([false, true])(
+        'missed ones still earn their interest (by the month: %s)',
+        async (byMonth) => {
+            const user = await borrower({ debts: [{ ...LOAN, byMonth }] }, '2027-04-06');
+            const bills = ['2027-01', '2027-02', '2027-03'];
+            await user.must(billsMarked({ debtId: 'Loan', bills, missed: true }));
+            expect(isStale(user)).toBe(false);
+            const first = projectDebt(user.debt('Loan')).schedule.interest[1];
+            expect(first).toBe(byMonth ? 40000 : 40604);
+        },
+    );
+
+    test('ticking this month says nothing about them', async () => {
+        const user = await away({ extraMonthly: 100000 });
+        await user.mark(user.row('Loan'));
+        expect([
+            earlierBills(user.debt('Loan')).map(({ paid }) => paid),
+            user.list().leftToPay,
+        ]).toEqual([[0, 0, 0], 0]);
+    });
+});

@@ -1,0 +1,143 @@
+import { fill } from './steps';
+
+const begin = async (app, type, fields) => {
+    await app.press('Add a debt');
+    await app.press(type);
+    await fill(app, fields);
+};
+
+export const terms = {
+    'a deferred-interest offer is priced in time, and ends by itself': async (app) => {
+        await app.launch({});
+        const sofa = { Name: 'Sofa', 'Original balance': '2400', APR: '31.99', Payment: '100' };
+        await begin(app, 'Store card', { ...sofa, 'Due day': '15' });
+        await app.press('0% until…');
+        await app.holds('APR', '0');
+        await app.holds('APR after', '31.99');
+        await app.press('Save');
+        await app.sees('Choose a date');
+        await app.pickDate('Offer ends', '2027-03-31');
+        await app.press('Deferred interest');
+        await app.type('Interest built up', '250');
+        await app.press('Save');
+        // 250, and 31.99% a year on 2,400, 2,300 and 2,200.
+        await app.shows(
+            'offer warning',
+            'of which $433.95 is deferred. $800.00 a month would clear it in time.',
+        );
+        await app.shows('rung', 'Offer ends Mar 31, 2027');
+        for (const day of ['2027-01-15', '2027-02-15', '2027-03-15']) {
+            await app.returnOn(day);
+            await app.press('Mark Sofa paid');
+            await app.shows('Left to pay', '$0.00');
+        }
+        await app.returnOn('2027-04-01');
+        await app.shows('offer warning');
+        await app.shows('rung', '31.99% APR $2,100.00');
+        await app.open('rung', 'Sofa');
+        await app.sees('Plus $433.95 of unpaid interest');
+        await app.shows('term', 'Offer ended Mar 31, 2027');
+    },
+
+    'a card on its minimum, and what holding that payment would save': async (app) => {
+        await app.launch({});
+        await begin(app, 'Credit card', { Name: 'Visa', 'Original balance': '5000', APR: '18' });
+        await app.press('Percent + interest');
+        await app.type('At least', '0');
+        await app.press('Save');
+        await app.sees('This must be above 0');
+        await app.type('At least', '15');
+        await app.sees('$125.00 at first');
+        await app.shows('Total interest', '$6,923.14');
+        await app.press('Save');
+        await app.press('Strategies');
+        await app.shows('Minimum-only', '273 months');
+        await app.press('Ladder');
+        await app.open('rung', 'Visa');
+        await app.shows('term', 'Holding today’s $125.00 would clear it 17 years 7 months sooner');
+    },
+
+    'a mortgage’s escrow is asked about, billed, and repays nothing': async (app) => {
+        await app.launch({});
+        const home = { Name: 'Home', 'Original balance': '300,000', 'Due day': '15' };
+        await begin(app, 'Mortgage', { ...home, Payment: '2,350' });
+        await app.press('Yes, that is escrow');
+        await app.holds('Payment', '1896.20');
+        await app.holds('Escrow and fees', '453.80');
+        await app.press('By the month');
+        await app.press('Save');
+        await app.shows('Due this month', '$2,350.00');
+        await app.shows('month row', '$1,896.20 payment + $453.80 escrow');
+        await app.press('Mark Home paid');
+        await app.shows('Total balance', '$299,728.80');
+        await app.shows('Debt-free', 'Dec 2056');
+        await app.open('rung', 'Home');
+        await app.shows('ledger row', 'Principal $271.20 Interest $1,625.00 Escrow $453.80');
+    },
+
+    'a payday loan is cleared by its real repayment, and rescues no card': async (app) => {
+        await app.launch({
+            debts: [{ id: 'Card', balance: 450000, aprPercent: 29.99, payment: 11000 }],
+        });
+        await begin(app, 'Payday loan', {
+            Name: 'Payday',
+            'Original balance': '500',
+            Payment: '575',
+            'Due day': '20',
+        });
+        await app.shows('Total interest', '$75.00');
+        await app.press('Save');
+        await app.shows('Debt-free', 'Never');
+        await app.press('Mark Payday paid');
+        await app.shows('month row', 'Card $110.00', 'Payday $575.00 Paid off');
+    },
+
+    'a student loan in its grace period has nothing due': async (app) => {
+        await app.launch({});
+        await begin(app, 'Student loan', { Name: 'Study', 'Original balance': '28,000' });
+        await app.pickDate('Next payment', '2027-07-06');
+        await app.sees('5 months of interest first');
+        await app.holds('Payment', '310.90');
+        await app.press('Save');
+        await app.shows('Due this month', '$0.00');
+        await app.shows('month finished', 'Next: $310.90 to Study on Jul 6, 2027');
+        await app.shows('rung', 'No bill until Jul 6, 2027');
+    },
+
+    'a UK loan’s rate is shown as quoted': async (app) => {
+        await app.launch({});
+        await begin(app, 'Personal loan', {
+            Name: 'Loan',
+            'Original balance': '2000',
+            APR: '99.9',
+            'Months left': '24',
+        });
+        await app.holds('Payment', '195.13');
+        await app.press('More terms');
+        await app.press('Effective');
+        await app.holds('Payment', '158.50');
+        await app.press('Save');
+        await app.shows('rung', '99.9% APR, effective');
+    },
+
+    'a fixed rate that ends is given a new payment, and can be removed': async (app) => {
+        await app.launch({});
+        await begin(app, 'Mortgage', {
+            Name: 'Home',
+            'Original balance': '200000',
+            APR: '1.9',
+            'Months left': '300',
+        });
+        await app.press('Fixed rate ends…');
+        await app.pickDate('Fixed rate ends', '2029-01-31');
+        await app.type('APR after', '5.2');
+        await app.holds('Payment after', '1164.51');
+        await app.press('Save');
+        await app.open('rung', 'Home');
+        await app.shows('term', 'Then: 5.2% APR, $1,164.51 a month');
+        await app.press('Edit');
+        await app.press('Remove fixed rate');
+        await app.press('Save');
+        await app.lacks('Fixed rate ends');
+    },
+};
