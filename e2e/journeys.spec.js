@@ -4,6 +4,8 @@ import { extras } from '../test/journeys/extras';
 import { ledger } from '../test/journeys/ledger';
 import { oneOffs } from '../test/journeys/oneOffs';
 import { order } from '../test/journeys/order';
+import { month } from '../test/journeys/month';
+import { terms } from '../test/journeys/terms';
 import { strategies } from '../test/journeys/strategies';
 import { test } from './browserApp';
 
@@ -14,6 +16,8 @@ for (const [group, journeys] of Object.entries({
     oneOffs,
     order,
     ledger,
+    month,
+    terms,
     extras,
 })) {
     test.describe(group, () => {

@@ -29,11 +29,7 @@ export const AppStack = () => (
         <Stack.Screen name="UpdateBalance" component={UpdateBalanceScreen} options={SHEET} />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />
         <Stack.Screen name="Order" component={OrderScreen} />
-        <Stack.Screen
-            name="OneOff"
-            component={OneOffScreen}
-            options={{ presentation: 'transparentModal' }}
-        />
+        <Stack.Screen name="OneOff" component={OneOffScreen} options={SHEET} />
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

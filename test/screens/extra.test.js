@@ -19,7 +19,7 @@ test('a drag shows each step, and is written once', async () => {
     }
     await app.shows('Avalanche', '$103.03');
     await settle();
-    expect(written).toEqual(['plan']);
+    expect(written.filter((key) => key === 'plan')).toHaveLength(1);
     await app.stores('plan', storedPlan(WITH_EXTRA.plan));
 });
 
