@@ -11,6 +11,7 @@ import { useLive } from '../../hooks/useLive';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { duration, payoffLabel } from '../../utils/wording';
 import { shortName } from './shortName';
+import { useLegibleMoney } from './useLegibleMoney';
 
 // The widest pill, "49 years 11 months", and the gap before it.
 const PILL_ROOM = 148;
@@ -24,14 +25,17 @@ const Pill = styled.View`
     border-radius: ${radius.pill}px;
 `;
 
-const Interest = ({ label, value, tone, room }) => (
-    <View accessible testID={label}>
-        <Eyebrow>{label}</Eyebrow>
-        <Figure size={24} room={room} tone={tone}>
-            {value}
-        </Figure>
-    </View>
-);
+const Interest = ({ label, cents, tone, room, money }) => {
+    const format = useLegibleMoney(money, cents, room);
+    return (
+        <View accessible testID={label}>
+            <Eyebrow>{label}</Eyebrow>
+            <Figure size={24} room={room} tone={tone}>
+                {format(cents)}
+            </Figure>
+        </View>
+    );
+};
 
 /** What the plan gains on minimum-only, or else what it costs. */
 const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
@@ -40,8 +44,8 @@ const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
     const sooner = saved?.months > 0;
     const interest =
         saved?.interest > 0
-            ? { label: 'Interest saved', value: money(saved.interest), tone: 'gain' }
-            : { label: 'Interest in all', value: active.date && money(active.totalInterest) };
+            ? { label: 'Interest saved', cents: saved.interest, tone: 'gain' }
+            : { label: 'Interest in all', cents: active.totalInterest };
     const wayOut =
         plan.strategy === 'minimum'
             ? 'Raise a payment, or choose another strategy, to finish.'
@@ -56,6 +60,7 @@ const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
             {active.date ? (
                 <Interest
                     {...interest}
+                    money={money}
                     room={room - CARD_INSET - (sooner && !cramped ? PILL_ROOM : 0)}
                 />
             ) : (
@@ -70,8 +75,8 @@ const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
     );
 };
 
-const Others = ({ largest, payoff }) => (
-    <Caption testID="all but the largest" $tone="text" numberOfLines={1}>
+const Others = ({ largest, payoff, wraps }) => (
+    <Caption testID="all but the largest" $tone="text" numberOfLines={wraps ? undefined : 1}>
         {`All but ${shortName(largest)}: ${payoffLabel(payoff)}`}
     </Caption>
 );
@@ -92,7 +97,11 @@ export const Hero = ({ outlook, money }) => {
                 </Caption>
             )}
             {largest && (
-                <Others largest={largest} payoff={payoffWithout(largest, household, active)} />
+                <Others
+                    wraps={cramped}
+                    largest={largest}
+                    payoff={payoffWithout(largest, household, active)}
+                />
             )}
             <Gain outlook={outlook} money={money} />
             {household.outOfDate && <OutOfDate />}

@@ -5,6 +5,7 @@ import { Card } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { space } from '../../constants/theme';
 import { monthList } from '../../engine';
+import { useTextRoom } from '../../hooks/useTextRoom';
 import { monthName } from './monthName';
 
 /** The way to the month's list, which is on the Ladder. */
@@ -12,6 +13,7 @@ export const LeftToPay = ({ outlook: { household, plan, active }, money }) => {
     const navigation = useNavigation();
     const { month, rows, leftToPay } = monthList(household, plan, active);
     const amount = money.due(leftToPay);
+    const { cramped } = useTextRoom();
     const withEscrow = rows.some(({ escrow }) => escrow > 0);
     return (
         <Card style={{ paddingVertical: space.sm }}>
@@ -20,10 +22,10 @@ export const LeftToPay = ({ outlook: { household, plan, active }, money }) => {
                 label="Left to pay"
                 aria-label={`Left to pay: ${amount}`}
                 accessibilityHint={`Opens the list for ${monthName(month)} on the Ladder`}
-                hint={`${monthName(month)}${withEscrow ? ', with escrow' : ''}`}
+                hint={`${cramped ? `${amount} in ` : ''}${monthName(month)}${withEscrow ? ', with escrow' : ''}`}
                 onPress={() => navigation.navigate('Ladder')}
             >
-                <Figure size={17}>{amount}</Figure>
+                {!cramped && <Figure size={17}>{amount}</Figure>}
                 <Icon name="chevron-forward" />
             </LinkRow>
         </Card>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { emsOf, Figure, LEAST_SIZE } from '../../components/Figure';
+import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Caption } from '../../components/text';
@@ -11,11 +11,9 @@ import { color, font, radius, space } from '../../constants/theme';
 import { STRATEGIES } from '../../engine';
 import { useSave } from '../../hooks/useSave';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { strategyChosen } from '../../store/changes';
-import { selectSettings } from '../../store/selectors';
-import { moneyFormatter } from '../../utils/money';
 import { counted, payoffLabel } from '../../utils/wording';
+import { useLegibleMoney } from './useLegibleMoney';
 
 const WHAT_IT_DOES = {
     avalanche: 'Highest rate first',
@@ -108,12 +106,10 @@ const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, 
 
 /** The three results side by side. Their headings are the segmented choice. */
 export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {
-    const settings = useVisibleSelector(selectSettings);
     const { room: whole, cramped } = useTextRoom();
     const room = whole / (cramped ? 1 : 3) - 6;
-    // Cents are dropped before a sum is made too small to read.
     const most = Math.max(...STRATEGIES.map((strategy) => columns[strategy].totalInterest));
-    const format = emsOf(money(most)) * LEAST_SIZE > room ? moneyFormatter(settings, true) : money;
+    const format = useLegibleMoney(money, most, room);
     return (
         <Table role="radiogroup" aria-label="Strategy" style={!cramped && { flexDirection: 'row' }}>
             {STRATEGIES.map((strategy) => {

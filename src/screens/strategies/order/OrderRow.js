@@ -6,8 +6,10 @@ import { Figure } from '../../../components/Figure';
 import { Fill, Row } from '../../../components/layout';
 import { Caption, Strong } from '../../../components/text';
 import { color, space } from '../../../constants/theme';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 
 const Line = styled(Row)`
+    flex-wrap: wrap;
     gap: 0px;
     padding-vertical: ${space.sm}px;
     border-bottom-width: 1px;
@@ -44,13 +46,14 @@ const MoveButton = ({ label, icon, place, to, onMove }) => {
 const SHORT_LIST = 5;
 
 export const OrderRow = ({ name, detail, place, count, onMove }) => {
+    const { cramped } = useTextRoom();
     const moves = { place, onMove };
     return (
         <Line testID="order row">
             <View style={{ minWidth: 30 }}>
                 <Figure tone="accent">{String(place + 1)}</Figure>
             </View>
-            <Fill accessible>
+            <Fill accessible style={{ minWidth: cramped ? '75%' : 0 }}>
                 <Strong>{name}</Strong>
                 <Caption>{detail}</Caption>
             </Fill>

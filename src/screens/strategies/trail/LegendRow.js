@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 import { Figure } from '../../../components/Figure';
-import { Fill, Row } from '../../../components/layout';
+import { Fill, Spread } from '../../../components/layout';
 import { Caption, Strong } from '../../../components/text';
 import { Touchable } from '../../../components/Touchable';
 import { color, radius, space } from '../../../constants/theme';
@@ -44,10 +44,10 @@ export const LegendRow = (props) => {
         >
             <Key number={number} swatch={swatch} />
             <Fill>
-                <Row style={{ justifyContent: 'space-between', alignItems: 'baseline' }}>
-                    <Strong>{name}</Strong>
+                <Spread style={{ alignItems: 'baseline' }}>
+                    <Strong style={{ flexBasis: 96, flexGrow: 1 }}>{name}</Strong>
                     <Figure size={14}>{owes}</Figure>
-                </Row>
+                </Spread>
                 {receives && <Caption $tone={boosted ? 'highlight' : 'text'}>{receives}</Caption>}
                 <Caption>{retirement}</Caption>
             </Fill>
