@@ -39,7 +39,7 @@ export const acceptance = {
         await app.press('Mortgage');
         await app.holds('APR', '19.9');
         await app.holds('Months left', '360');
-        await app.sees('Escrow and fees');
+        await app.holds('Escrow and fees', '');
     },
 
     '4. Zero-rate instalment': async (app) => {
