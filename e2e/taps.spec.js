@@ -2,6 +2,7 @@ import { A_AND_B, FAMILY, LOAN, storedPayments } from '../test/support/storedDat
 import { expect, test } from './browserApp';
 
 const PAID_LOAN = { debts: [LOAN], payments: storedPayments(2, ['Loan']) };
+const BEHIND = { debts: [{ ...LOAN, startDate: '2026-10-01', dueDay: 1 }] };
 const DETAIL = [['rung', 'Loan']];
 const SHEET = [...DETAIL, 'Log payment'];
 const ENTRY = [...DETAIL, ['ledger row', 'Principal']];
@@ -31,6 +32,22 @@ const TRIPLE_TAPS = [
     ['Close on the sheet', [...SHEET, 'Close'], 'Schedule'],
     ['the sheet’s scrim', [...SHEET, (app) => app.byId('scrim')], 'Schedule'],
     ['Close on an edited sheet', [...SHEET, { Note: 'Hi' }, 'Close'], 'Discard your changes?'],
+    ['Update balance', [...DETAIL, 'Update balance'], 'Update the balance of'],
+    [
+        'Save on a balance',
+        [...DETAIL, 'Update balance', { 'New balance': '9' }, 'Save'],
+        'Schedule',
+    ],
+    ['a row of the month’s list', [['month row', 'Loan']], 'Log payment to'],
+    ['Close as missed', [['month row', 'Loan'], 'Close as missed'], 'Close bill', BEHIND],
+    [
+        'Close bill',
+        [['month row', 'Loan'], 'Close as missed', 'Close bill'],
+        'Missed Jan 1',
+        BEHIND,
+    ],
+    ['earlier bills', [['earlier bill', 'Loan']], 'What happened with Loan?', BEHIND],
+    ['Log as paid', [['earlier bill', 'Loan'], 'Log as paid'], 'Overdue since Jan 1', BEHIND],
     ['a ledger row', ENTRY, 'Edit payment to'],
     ['Delete payment', [...ENTRY, 'Delete payment'], 'Delete this payment?'],
     ['Delete for a payment', [...ENTRY, 'Delete payment', 'Delete'], 'Schedule'],

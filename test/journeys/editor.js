@@ -100,7 +100,7 @@ export const editor = {
         await fill(app, LOAN_FIELDS);
         await app.pickDate('Start date', '2019-03-01');
         await app.press('Save');
-        await app.sees('Is this balance from then, or from today?');
+        await app.sees('Choose one');
         await app.press('Balance today');
         await app.press('Save');
         await app.shows('rung', 'Clears Jan 2028');

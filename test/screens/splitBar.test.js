@@ -4,7 +4,9 @@ import { moneyFormatter } from '../../src/utils/money';
 
 test('with cents hidden, the split of 50 adds up to 50', () => {
     const money = moneyFormatter({ currencyCode: 'USD', currencySymbol: '$' }, true);
-    render(<SplitBar row={{ principalPart: 4650, interestPart: 350 }} money={money} />);
-    expect(screen.getByText('Principal $47 (93%)')).toBeOnTheScreen();
-    expect(screen.getByText('Interest $3 (7%)')).toBeOnTheScreen();
+    render(
+        <SplitBar row={{ principalPart: 4650, interestPart: 350, escrowPart: 0 }} money={money} />,
+    );
+    expect(screen.getByText('$47 (93%)')).toBeOnTheScreen();
+    expect(screen.getByText('$3 (7%)')).toBeOnTheScreen();
 });

@@ -1,0 +1,27 @@
+import { expect, test } from './browserApp';
+
+const FIRST_SIGHT = ['Name', 'Current balance', 'APR', 'Months left', 'Payment', 'Next payment'];
+
+for (const [locale, basisShown] of [
+    ['en-US', 0],
+    ['en-GB', 1],
+    ['en-CA', 1],
+    ['fr-FR', 1],
+]) {
+    test.describe(locale, () => {
+        test.use({ locale });
+        test('every type’s main fields show without scrolling, and the basis where it matters', async ({
+            app,
+        }) => {
+            await app.launch({});
+            await app.press('Add a debt');
+            await app.type('Original balance', '9000');
+            for (const type of ['Mortgage', 'Credit card', 'Payday loan']) {
+                await app.press(type);
+                for (const label of FIRST_SIGHT)
+                    await expect(app.field(label)).toBeInViewport({ ratio: 1 });
+            }
+            await expect(app.control('Half-yearly')).toHaveCount(basisShown);
+        });
+    });
+}
