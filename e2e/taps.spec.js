@@ -69,7 +69,8 @@ const perform = async (app, step) => {
 
 /** The middle of a target, or its top edge where a sheet covers the middle. */
 const pointOn = async (target) => {
-    await target.scrollIntoViewIfNeeded();
+    // To the centre, since a control at the edge can be in view but under the tab bar.
+    await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width, height } = await target.boundingBox();
     return [x + width / 2, y + (height > 400 ? 4 : height / 2)];
 };

@@ -5,7 +5,8 @@ import { size } from '../constants/theme';
 /** The taps of a double tap are up to 300 ms apart. */
 export const GUARD_MS = 350;
 
-let covers = {};
+// The window's cover is drawn last, so a tap that lands on it also ends on it.
+let covers = { toast: null, finger: null, window: null };
 const timers = {};
 const listeners = new Set();
 
