@@ -13,6 +13,12 @@ const BALANCE = [
     ['rung', 'Home'],
     ['ledger row', 'Opening balance'],
 ];
+const NEW_ONE_OFF = ['Strategies', 'Add a one-off extra'];
+const ONE_OFF = ['Strategies', ['one-off', 'Mar 2027'], 'Delete one-off'];
+const PLANNED = {
+    debts: A_AND_B,
+    plan: { oneOffs: [{ id: 'refund', month: '2027-03', amount: 30000, yearly: false }] },
+};
 
 /**
  * Each row is [name, steps, the words that the last step brings up, data]. The last step is tapped
@@ -63,6 +69,11 @@ const TRIPLE_TAPS = [
         'Payoff order',
         FAMILY,
     ],
+    ['Add a one-off extra', NEW_ONE_OFF, 'New one-off extra'],
+    ['Save for a one-off', [...NEW_ONE_OFF, { Amount: '50' }, 'Save'], '$50.00 in Feb 2027'],
+    ['Delete one-off', ONE_OFF, 'Delete this one-off?', PLANNED],
+    ['Delete for a one-off', [...ONE_OFF, 'Delete'], 'A tax refund', PLANNED],
+    ['Change the order', ['Strategies', 'Change the order'], 'Back to avalanche', PLANNED],
 ];
 
 const DEVICES = [

@@ -1,25 +1,43 @@
-import { memo } from 'react';
+import { useState } from 'react';
 import { Body } from '../../components/text';
-import { ExtraField } from './ExtraField';
+import { FieldGroup } from '../../forms/FieldGroup';
+import { ExtraCard } from './ExtraCard';
+import { Goal } from './Goal';
 import { Hero } from './Hero';
+import { OrderCard } from './order/OrderCard';
+import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
-import { ThisMonth } from './ThisMonth';
 import { tradeOff } from './tradeOff';
+import { useExtra } from './useExtra';
 
-/** What is in view while the extra is typed. */
-export const Overview = memo(function Overview({ debts, plan, comparison, money, saveExtra }) {
-    const target = debts.find(({ id }) => id === plan.targetId);
-    const hint =
-        plan.freed > 0
-            ? `Plus ${money(plan.freed)} freed by debts you have paid off.`
-            : 'On top of your payments. Minimum-only ignores it.';
+/** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
+export const Overview = ({ household, plan, money, children }) => {
+    const extra = useExtra(plan.extraMonthly);
+    const { drop } = extra;
+    const outlook = outlookOf(household, { ...plan, extraMonthly: extra.value });
+    // A goal's extra starts the field afresh, even where it is the amount already stored.
+    const [goalsUsed, setGoalsUsed] = useState(0);
+    const takeGoal = () => {
+        drop();
+        setGoalsUsed((count) => count + 1);
+    };
     return (
         <>
-            <Hero comparison={comparison} target={target} money={money} />
-            <ExtraField saveExtra={saveExtra} money={money} hint={hint} />
-            <StrategyColumns comparison={comparison} strategy={plan.strategy} money={money} />
-            <Body testID="trade-off">{tradeOff(comparison, plan, money)}</Body>
-            <ThisMonth {...{ debts, plan, comparison, money }} />
+            <Hero outlook={outlook} money={money} />
+            <FieldGroup>
+                <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
+                <StrategyColumns outlook={outlook} money={money} />
+            </FieldGroup>
+            <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
+            {household.debts.length > 1 && (
+                <OrderCard
+                    outlook={outlook}
+                    settled={extra.value === plan.extraMonthly}
+                    money={money}
+                />
+            )}
+            {children}
+            <Goal household={household} plan={plan} money={money} onUse={takeGoal} />
         </>
     );
-});
+};
