@@ -1,11 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { EraseButton } from '../components/EraseButton';
+import { Card } from '../components/layout';
 import { Notice } from '../components/Notice';
 import { Page, Screen } from '../components/Screen';
+import { Body, Heading } from '../components/text';
 import { showErrorToast } from '../components/toasts';
 import { selectStatus } from '../store/selectors';
-import { loadRequested } from '../store/session';
+import { damageAccepted, loadRequested, selectDamage } from '../store/session';
+import { damageLines } from './damageLines';
 
 const PROBLEMS = {
     unread: {
@@ -15,7 +18,7 @@ const PROBLEMS = {
     damaged: {
         title: 'Your saved data is damaged',
         message:
-            'Part of it can’t be understood, so none of it is shown. Nothing has been changed.',
+            'Nothing has been changed. You can go on with the rest, and the unreadable text will be kept aside on this device.',
     },
     newer: {
         title: 'Your data is from a newer version',
@@ -23,18 +26,44 @@ const PROBLEMS = {
     },
 };
 
+const Unreadable = () => (
+    <Card>
+        <Heading>What couldn’t be read</Heading>
+        {damageLines(useSelector(selectDamage)).map((line) => (
+            <Body key={line} testID="unreadable">
+                {line}
+            </Body>
+        ))}
+    </Card>
+);
+
 const StorageProblemScreen = () => {
     const dispatch = useDispatch();
-    const problem = PROBLEMS[useSelector(selectStatus)];
-    const retry = async () => {
-        const { failed } = await dispatch(loadRequested());
+    const status = useSelector(selectStatus);
+    const isDamaged = status === 'damaged';
+    const open = async (request) => {
+        const { failed } = await dispatch(request);
         if (failed) showErrorToast('It still can’t be opened');
     };
     return (
         <Screen title="Debt Ladder">
             <Page>
-                <Notice icon="warning-outline" {...problem} />
-                <Button kind="primary" label="Try again" onPress={retry} />
+                <Notice icon="warning-outline" {...PROBLEMS[status]} />
+                {isDamaged && (
+                    <>
+                        <Unreadable />
+                        <Button
+                            kind="primary"
+                            label="Continue with the rest"
+                            onPress={() => open(damageAccepted())}
+                        />
+                    </>
+                )}
+                <Button
+                    kind={isDamaged ? 'secondary' : 'primary'}
+                    label="Try again"
+                    onPress={() => open(loadRequested())}
+                />
                 <EraseButton />
             </Page>
         </Screen>

@@ -1,42 +1,32 @@
 import {
     CHANGE_KINDS,
     isDay,
-    MAX_APR,
     MAX_DUE_DAY,
     MAX_TERM,
     RATE_BASES,
     STRATEGIES,
 } from '../engine';
 import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
+import {
+    absent,
+    cents,
+    centsOrNone,
+    either,
+    flag,
+    listOf,
+    moment,
+    month,
+    optional,
+    orNull,
+    percent,
+    shape,
+    text,
+    whole,
+} from './shapes';
 
-// The stored format. Plain predicates check it: yup is too slow for 5,000 entries at launch.
+// The stored format. docs/storage.md describes each field.
 
-const FORMAT = 2;
-
-/** Stored data that must be neither used nor overwritten. `kind` is 'damaged' or 'newer'. */
-export class UnreadableData extends Error {
-    constructor(kind) {
-        super(`Stored data is ${kind}`);
-        this.kind = kind;
-    }
-}
-
-const text = (value) => typeof value === 'string';
-const flag = (value) => typeof value === 'boolean';
-const moment = (value) => text(value) && !Number.isNaN(Date.parse(value));
-const whole = (least, most) => (value) =>
-    Number.isInteger(value) && value >= least && value <= most;
-const cents = whole(1, Number.MAX_SAFE_INTEGER);
-const centsOrNone = whole(0, Number.MAX_SAFE_INTEGER);
-const percent = (value) => Number.isFinite(value) && value >= 0 && value <= MAX_APR;
-const month = (value) => text(value) && /^[1-9]\d{3}-(0[1-9]|1[0-2])$/.test(value);
-const optional = (check) => (value) => value === undefined || check(value);
-const orNull = (check) => (value) => value === null || check(value);
-const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
-const shape = (fields) => {
-    const names = Object.keys(fields);
-    return (value) => value != null && names.every((name) => fields[name](value[name]));
-};
+export const FORMAT = 2;
 
 const entry = { id: text, debtId: text, date: isDay };
 const payment = shape({
@@ -56,10 +46,10 @@ const balanceEntry = shape({
     ...entry,
     setBalance: centsOrNone,
     opening: flag,
-    amount: (value) => value === undefined,
+    amount: absent,
 });
 
-const change = shape({
+const changeFields = shape({
     kind: (kind) => CHANGE_KINDS.includes(kind),
     date: isDay,
     aprPercent: optional(percent),
@@ -69,7 +59,10 @@ const change = shape({
     deferredFrom: optional(month),
 });
 
-const COLLECTIONS = {
+const change = (value) =>
+    changeFields(value) && (absent(value.deferredInterest) || month(value.deferredFrom));
+
+export const SHAPES = {
     debts: listOf(
         shape({
             id: text,
@@ -97,7 +90,7 @@ const COLLECTIONS = {
             billsFrom: orNull(isDay),
         }),
     ),
-    payments: listOf((value) => payment(value) || balanceEntry(value)),
+    payments: listOf(either(payment, balanceEntry)),
     plan: shape({
         extraMonthly: centsOrNone,
         strategy: (strategy) => STRATEGIES.includes(strategy),
@@ -117,23 +110,37 @@ const COLLECTIONS = {
     ),
 };
 
-export const KEYS = Object.keys(COLLECTIONS);
+export const KEYS = Object.keys(SHAPES);
 
-const CHECKS = {
-    ...COLLECTIONS,
-    commit: shape({ keys: listOf((key) => KEYS.includes(key)), erase: flag }),
-};
+/** Holds the end of a ledger that outgrew one value by being migrated. */
+export const MORE_PAYMENTS = 'payments.more';
+
+export const VALUE_KEYS = [...KEYS, MORE_PAYMENTS];
 
 export const encode = (data) => JSON.stringify({ format: FORMAT, data });
 
-export const decode = (key, stored) => {
-    let value;
+/** The value of some JSON; undefined where it has none. */
+export const parse = (json) => {
     try {
-        value = JSON.parse(stored);
+        return JSON.parse(json);
     } catch {
-        throw new UnreadableData('damaged');
+        return undefined;
     }
-    if (value?.format > FORMAT) throw new UnreadableData('newer');
-    if (value?.format !== FORMAT || !CHECKS[key](value.data)) throw new UnreadableData('damaged');
-    return value.data;
+};
+
+/** The stored data is from a later release, and must be neither used nor overwritten. */
+export class NewerData extends Error {}
+
+/** A change would store something that a launch could not read. */
+export class InvalidData extends Error {}
+
+/** Throws unless each record that a change brings is in the format. */
+export const checkRecords = (before, after) => {
+    for (const key of KEYS.filter((each) => after[each] !== before[each])) {
+        const { item } = SHAPES[key];
+        const isSound = item
+            ? after[key].every((record, i) => record === before[key][i] || item(record))
+            : SHAPES[key](after[key]);
+        if (!isSound) throw new InvalidData(`A change to "${key}" breaks the stored format`);
+    }
 };

@@ -1,96 +1,100 @@
-import { decode, encode, KEYS } from './format';
+import { keepAside } from './aside';
+import { decode } from './decoding';
+import { createDisk, ignoreDiskFailure } from './disk';
+import { encodeCollections, ValueTooLarge } from './encoding';
+import { checkRecords, InvalidData, KEYS, VALUE_KEYS } from './format';
+import { createTransactions } from './transactions';
 
-const COMMIT = 'commit';
-const staged = (key) => `${key}.next`;
-
-/** Android writes a larger value, but cannot read it back. */
-const MAX_VALUE_BYTES = 1_900_000;
-
-export class ValueTooLarge extends Error {}
-
-const encodeWithinLimit = (data) => {
-    const stored = encode(data);
-    if (new TextEncoder().encode(stored).length > MAX_VALUE_BYTES) throw new ValueTooLarge();
-    return stored;
+const checkOwners = ({ debts, payments }) => {
+    const ids = new Set(debts.map(({ id }) => id));
+    if (!payments.every(({ debtId }) => ids.has(debtId))) {
+        throw new InvalidData('An entry has no debt');
+    }
 };
 
 /**
- * All-or-nothing saves over a key-value backend. Calls must not overlap.
- *
- * A change to one key is one write. A wider change is staged beside its keys, takes effect when
- * the commit record is written, and is then copied into place.
+ * The app's data over a key-value backend. `defaults()` is the data of an empty app. Calls must
+ * not overlap, here or in another tab, and each turn begins with `read`.
  */
-export const createStorage = (backend) => {
-    // What each key must still be set to (null: removed) before the backend is at rest.
-    let unsettled = null;
+export const createStorage = (backend, tabs, defaults) => {
+    const disk = createDisk(backend, tabs.noteWrite);
+    const transactions = createTransactions(disk);
+    // The texts last seen, with what `decode` made of them.
+    let stored = null;
 
-    const settle = async () => {
-        if (!unsettled) return;
-        for (const [key, stored] of unsettled) {
-            await (stored === null ? backend.removeItem(key) : backend.setItem(key, stored));
-        }
-        await backend.removeItem(COMMIT);
-        for (const key of KEYS) await backend.removeItem(staged(key));
-        unsettled = null;
+    const noteStored = (data, texts) => {
+        stored = { data, texts, brokenCommit: null, damage: [], unreadable: [], outdated: [] };
     };
 
-    // The outcome is decided by now. What fails here is done again before the next save.
-    const settleLater = () => settle().catch(() => {});
+    /** Stores what has changed, and with it all that is still in an old format or damaged. */
+    const write = async (after) => {
+        const { data, texts, unreadable, outdated } = stored;
+        const keys = KEYS.filter((key) => after[key] !== data[key] || outdated.includes(key));
+        const values = Object.entries(encodeCollections(keys, stored, after));
+        const changed = Object.fromEntries(values.filter(([key, text]) => text !== texts[key]));
+        await keepAside(disk, unreadable);
+        if (Object.keys(changed).length > 0) await transactions.write(changed);
+        else if (stored.brokenCommit !== null) await transactions.settle();
+        noteStored(after, { ...texts, ...changed });
+    };
 
-    const commit = async (values, erase) => {
-        await backend.setItem(COMMIT, encode({ keys: values.map(([key]) => key), erase }));
-        unsettled = values;
-        await settleLater();
+    /** A migration or repair that finds no room is kept in memory, and goes with the next save. */
+    const catchUp = async () => {
+        if (stored.outdated.length + stored.unreadable.length === 0) return;
+        await write(stored.data).catch((error) => {
+            if (!(error instanceof ValueTooLarge)) ignoreDiskFailure(error);
+        });
+    };
+
+    const deleteDebt = async (id, after) => {
+        await catchUp();
+        await transactions.deleteDebt(id);
+        const { texts } = (await transactions.read().catch(ignoreDiskFailure)) ?? stored;
+        stored = { ...stored, data: after, texts };
+        await catchUp();
     };
 
     return {
-        /** The collections that are stored. Reading never writes. */
-        load: async () => {
-            const record = await backend.getItem(COMMIT);
-            const { keys, erase } = record === null ? { keys: [] } : decode(COMMIT, record);
-            const values = await Promise.all(
-                KEYS.map(async (key) => {
-                    if (erase) return [key, null];
-                    if (!keys.includes(key)) return [key, await backend.getItem(key)];
-                    // A staged value that has gone missing is damage, not an empty collection.
-                    return [key, (await backend.getItem(staged(key))) ?? ''];
-                }),
-            );
-            const present = values.filter(([, stored]) => stored !== null);
-            const collections = present.map(([key, stored]) => [key, decode(key, stored)]);
-            // Staged values may be left from a stop, with or without their record.
-            unsettled = values.filter(([key]) => keys.includes(key));
-            return Object.fromEntries(collections);
+        /**
+         * The `data` that is really stored, and any `damage` that the user has not yet accepted.
+         * Unless it is `afresh`, a phone is trusted to hold what was last read or written.
+         */
+        read: async ({ today, afresh }) => {
+            if (afresh || tabs.shareStorage) disk.forget();
+            const { texts, brokenCommit } = await transactions.read();
+            const isKnown =
+                stored?.brokenCommit === brokenCommit &&
+                VALUE_KEYS.every((key) => texts[key] === stored.texts[key]);
+            if (!isKnown) {
+                stored = { ...decode(texts, defaults(), today), texts, brokenCommit };
+                if (brokenCommit !== null) {
+                    stored.damage.push({ key: 'commit' });
+                    stored.unreadable.push(brokenCommit);
+                }
+            }
+            return { data: stored.data, damage: stored.damage };
         },
 
-        save: async (before, after) => {
-            const keys = KEYS.filter((key) => after[key] !== before[key]);
-            if (keys.length === 0) return;
-            const values = keys.map((key) => [key, encodeWithinLimit(after[key])]);
-            await settle();
-            try {
-                if (values.length === 1) return await backend.setItem(...values[0]);
-                for (const [key, stored] of values) await backend.setItem(staged(key), stored);
-                await commit(values, false);
-            } catch (error) {
-                // iOS keeps a failed write in its cache and may flush it later, so undo it.
-                unsettled = keys.map((key) => [key, encode(before[key])]);
-                await settleLater();
-                throw error;
-            }
+        /** Takes the data last read as the app's, damage and all, and stores it in today's format. */
+        accept: () => {
+            stored.damage = [];
+            return catchUp();
+        },
+
+        /** Stores `after` in place of the data last read. One that drops a debt only deletes it. */
+        save: async (after) => {
+            const { data: before } = stored;
+            if (KEYS.every((key) => after[key] === before[key])) return;
+            checkRecords(before, after);
+            checkOwners(after);
+            const gone = before.debts.find(({ id }, i) => id !== after.debts[i]?.id);
+            await (gone ? deleteDebt(gone.id, after) : write(after));
         },
 
         erase: async () => {
-            try {
-                await commit(
-                    KEYS.map((key) => [key, null]),
-                    true,
-                );
-            } catch (error) {
-                unsettled ??= [];
-                await settleLater();
-                throw error;
-            }
+            disk.forget();
+            await transactions.erase();
+            stored = null;
         },
     };
 };

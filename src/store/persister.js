@@ -1,62 +1,102 @@
 import { freeze } from '@reduxjs/toolkit';
-import { UnreadableData } from '../services/format';
-import { ValueTooLarge } from '../services/storage';
+import { DiskFailure } from '../services/disk';
+import { ValueTooLarge } from '../services/encoding';
+import { checkRecords, InvalidData, NewerData } from '../services/format';
 import { applyChange } from './applyChange';
 import { isChange } from './changes';
-import { emptyData } from './data';
-import { dataStored, eraseRequested, loadRequested, sessionChanged } from './session';
+import { dataReducer, emptyData } from './data';
+import {
+    damageAccepted,
+    dataStored,
+    eraseRequested,
+    loadRequested,
+    sessionChanged,
+} from './session';
 
 const SAVE_FAILED = "Couldn't save; try again";
 const TOO_LARGE = 'The ledger has reached its limit of 1.9 MB. Shorten or delete some notes first.';
 
+const EXPECTED_ERRORS = [DiskFailure, NewerData, ValueTooLarge];
+
+/** A programming error is always logged. Outside a release it is thrown too, unless it is a refusal. */
+const surface = (error) => {
+    if (EXPECTED_ERRORS.some((kind) => error instanceof kind)) return;
+    console.error(error);
+    if (process.env.NODE_ENV !== 'production' && !(error instanceof InvalidData)) throw error;
+};
+
 /**
- * Subscribes to every change and stores it before the state shows it, one at a time, so that the
- * screens only ever show what a relaunch would.
+ * Subscribes to every change and stores it before the state shows it, one at a time across all
+ * tabs, so that the screens only ever show what a relaunch would.
  */
-export const persister = (storage) => (store) => (next) => {
-    const load = async () => {
-        try {
-            const data = freeze({ ...emptyData(), ...(await storage.load()) }, true);
-            next(dataStored(data));
-            return {};
-        } catch (error) {
-            next(
-                sessionChanged({ status: error instanceof UnreadableData ? error.kind : 'unread' }),
-            );
+export const persister = (storage, tabs) => (store) => (next) => {
+    const session = () => store.getState().session;
+
+    const show = (data) => {
+        const isShown = data === store.getState().data && session().status === 'ready';
+        if (!isShown) next(dataStored(freeze(data, true)));
+    };
+
+    const load = async ({ despiteDamage }) => {
+        const { data, damage } = await storage.read({ today: session().today, afresh: true });
+        if (damage.length > 0 && !despiteDamage) {
+            next(sessionChanged({ status: 'damaged', damage }));
             return { failed: true };
         }
+        await storage.accept();
+        show(data);
+        return {};
+    };
+
+    const loadFailed = (error) => {
+        next(sessionChanged({ status: error instanceof NewerData ? 'newer' : 'unread' }));
+        surface(error);
+        return { failed: true };
     };
 
     const erase = async () => {
         await storage.erase();
-        next(dataStored(emptyData()));
+        show(emptyData());
         return {};
     };
 
     const save = async (action) => {
-        const { data: before, session } = store.getState();
-        if (session.status !== 'ready') return { error: SAVE_FAILED };
-        const { data, unlocked, error } = applyChange(before, action, {
-            today: session.today,
-            now: new Date().toISOString(),
-        });
+        const { status, today } = session();
+        if (status !== 'ready') return { error: SAVE_FAILED };
+        // Another tab may have saved since this one last looked.
+        const { data: before, damage } = await storage.read({ today });
+        if (damage.length > 0) {
+            next(sessionChanged({ status: 'damaged', damage }));
+            return { error: SAVE_FAILED };
+        }
+        show(before);
+        // The engine must not be given a malformed record either.
+        checkRecords(before, dataReducer(before, action));
+        const now = new Date().toISOString();
+        const { data, unlocked, error } = applyChange(before, action, { today, now });
         if (error) return { error };
-        await storage.save(before, data);
-        next(dataStored(data));
+        await storage.save(data);
+        show(data);
         return { unlocked };
     };
 
+    const saveFailed = (error) => {
+        surface(error);
+        return { error: error instanceof ValueTooLarge ? TOO_LARGE : SAVE_FAILED };
+    };
+
     let queue = Promise.resolve();
-    const inTurn = (job) => {
-        queue = queue.then(job).catch((error) => ({
-            error: error instanceof ValueTooLarge ? TOO_LARGE : SAVE_FAILED,
-        }));
-        return queue;
+    const inTurn = (job, onFailure) => {
+        const turn = queue.then(() => tabs.exclusively(job));
+        queue = turn.catch(() => {});
+        return turn.catch(onFailure);
     };
 
     return (action) => {
-        if (loadRequested.match(action)) return inTurn(load);
-        if (eraseRequested.match(action)) return inTurn(erase);
-        return isChange(action) ? inTurn(() => save(action)) : next(action);
+        if (loadRequested.match(action) || damageAccepted.match(action)) {
+            return inTurn(() => load({ despiteDamage: damageAccepted.match(action) }), loadFailed);
+        }
+        if (eraseRequested.match(action)) return inTurn(erase, saveFailed);
+        return isChange(action) ? inTurn(() => save(action), saveFailed) : next(action);
     };
 };

@@ -2,6 +2,8 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 import { localDay } from '../utils/dates';
 
 export const loadRequested = createAction('storage/loadRequested');
+/** Opens what can be read of damaged data, and keeps the rest aside. */
+export const damageAccepted = createAction('storage/damageAccepted');
 export const eraseRequested = createAction('storage/eraseRequested');
 /** The data that storage is known to hold. */
 export const dataStored = createAction('storage/dataStored');
@@ -9,7 +11,13 @@ export const dataStored = createAction('storage/dataStored');
 const slice = createSlice({
     name: 'session',
     // `status` is 'loading', 'ready', or why the data is unusable: 'unread', 'damaged' or 'newer'.
-    initialState: () => ({ status: 'loading', today: localDay(new Date()), reduceMotion: true }),
+    // While it is 'damaged', `damage` lists what could not be read.
+    initialState: () => ({
+        status: 'loading',
+        damage: [],
+        today: localDay(new Date()),
+        reduceMotion: true,
+    }),
     reducers: {
         sessionChanged: (draft, { payload }) => Object.assign(draft, payload),
     },
@@ -21,3 +29,5 @@ const slice = createSlice({
 
 export const { sessionChanged } = slice.actions;
 export const sessionReducer = slice.reducer;
+
+export const selectDamage = ({ session }) => session.damage;

@@ -3,11 +3,10 @@ import { loadRequested, sessionChanged } from '../../src/store/session';
 import { memoryBackend } from './memoryBackend';
 import { TODAY } from './storedData';
 
-/** The real store, launched on a copy of some stored values. */
-export const launchStore = async (values) => {
-    const backend = memoryBackend(values);
-    const store = createStore(backend);
-    store.dispatch(sessionChanged({ today: TODAY }));
+/** The real store, launched on a backend that the test has set up or shares. */
+export const launchOn = async (backend, { today = TODAY, tabs } = {}) => {
+    const store = createStore(backend, tabs);
+    store.dispatch(sessionChanged({ today }));
     await store.dispatch(loadRequested());
     return {
         backend,
@@ -16,3 +15,10 @@ export const launchStore = async (values) => {
         data: () => store.getState().data,
     };
 };
+
+/** The real store, launched on a copy of some stored values. */
+export const launchStore = (values, options) => launchOn(memoryBackend(values), options);
+
+/** The stored values of a format's fixture. */
+export const valuesOf = (fixture) =>
+    Object.fromEntries(Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]));
