@@ -1,11 +1,4 @@
-import {
-    CHANGE_KINDS,
-    isDay,
-    MAX_DUE_DAY,
-    MAX_TERM,
-    RATE_BASES,
-    STRATEGIES,
-} from '../engine';
+import { CHANGE_KINDS, isDay, MAX_DUE_DAY, MAX_TERM, RATE_BASES, STRATEGIES } from '../engine';
 import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
 import {
     absent,
@@ -38,6 +31,7 @@ const payment = shape({
     escrow: optional(cents),
     settles: optional(
         (bills) =>
+            typeof bills === 'object' &&
             bills !== null &&
             Object.entries(bills).every(([key, asked]) => month(key) && centsOrNone(asked)),
     ),

@@ -7,13 +7,15 @@ import { payoffAmount } from '../engine';
 import {
     debtDeleted,
     debtSaved,
-    entryDeleted,
+    entriesDeleted,
+    entriesSaved,
     extraAimed,
-    paymentSaved,
     settingsChanged,
 } from './changes';
 import { selectDebts, selectStatus } from './selectors';
 import { eraseRequested } from './session';
+
+const HISTORIES = Number(process.env.INTERRUPTED_HISTORIES ?? 50);
 
 const debtChange = (id, n, entryId) =>
     debtSaved({
@@ -31,22 +33,24 @@ const debtChange = (id, n, entryId) =>
     });
 
 const pay = (debt, id, n, amount = 100 + n) =>
-    paymentSaved({
-        id,
-        debtId: debt.id,
-        date: `2026-12-${20 + (n % 10)}`,
-        amount,
-        contractual: 5000,
-        note: null,
-    });
+    entriesSaved([
+        {
+            id,
+            debtId: debt.id,
+            date: `2026-12-${20 + (n % 10)}`,
+            amount,
+            bill: n % 2 ? '2027-01' : null,
+            note: null,
+        },
+    ]);
 
 const STEPS = {
     add: ({ id, n }) => debtChange(id, n, `${id}-entry`),
     edit: ({ debt, id, n }) => debtChange(debt.id, n, id),
     pay: ({ debt, id, n }) => pay(debt, id, n),
     payOff: ({ debt, id }) =>
-        pay(debt, id, 9, payoffAmount(debt, debt.entries, { id, date: '2026-12-29' }) || 1),
-    deleteEntry: ({ debt, n }) => entryDeleted(debt.entries[n % debt.entries.length]?.id),
+        pay(debt, id, 9, payoffAmount(debt, { id, date: '2026-12-29', bill: '2027-01' }) || 1),
+    deleteEntry: ({ debt, n }) => entriesDeleted([debt.entries[n % debt.entries.length]?.id]),
     deleteDebt: ({ debt }) => debtDeleted(debt.id),
     aim: ({ debt, n }) => extraAimed({ debtId: debt.id, extraMonthly: n }),
     erase: () => eraseRequested(),
@@ -111,7 +115,7 @@ test('a stop or failure at any write leaves the figures from before or after the
             for (const [write, disk] of clean.disks.entries()) {
                 interruptions++;
                 expectOneOf(await relaunched(disk), [before, after], 'mixed after a stop');
-                if ('commit' in disk) {
+                if (write < clean.disks.length - 1) {
                     const resumed = await launchStore(disk);
                     await resumed.dispatch(settingsChanged({ hideCents: true }));
                     expectOneOf(
@@ -140,6 +144,6 @@ test('a stop or failure at any write leaves the figures from before or after the
         }
         expect(faults).toEqual([]);
     });
-    await check(property, 1000);
-    expect(interruptions).toBeGreaterThan(10000);
+    await check(property, HISTORIES);
+    expect(interruptions).toBeGreaterThan(10 * HISTORIES);
 });

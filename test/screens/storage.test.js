@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import formatOne from '../fixtures/format-1.json';
 import { fill, LOAN_FIELDS } from '../journeys/steps';
 import { diskFailure } from '../support/memoryBackend';
 import { app, control, disk, settle } from '../support/phoneApp';
 import { A_AND_B, LOAN, storedData } from '../support/storedData';
+import { valuesOf } from '../support/stores';
 
 const SAVE_FAILED = "Couldn't save; try again";
 
@@ -101,6 +103,23 @@ test('damaged data is left alone until erasing is confirmed', async () => {
     expect(disk.values).toEqual(values);
     await app.press('Erase everything');
     await app.sees('Got it');
+});
+
+test('what was unreadable is named, and "Continue with the rest" opens the debts', async () => {
+    const values = storedData({ debts: A_AND_B, settings: { hideCents: undefined } });
+    const debts = values.debts.replace('"aprPercent":25', '"aprPercent":"25"');
+    await app.launch(null, { ...values, debts });
+    await app.shows('unreadable', 'The debt “A”', 'The setting that hides cents');
+    await app.press('Continue with the rest');
+    await app.shows('rung', '$500.00');
+    await app.relaunch();
+    await app.shows('rung', '$500.00');
+    expect(Object.values(disk.values)).toContain(debts);
+});
+
+test('data from format 1 opens on the Ladder', async () => {
+    await app.launch(null, valuesOf(formatOne));
+    await app.shows('rung', 'Visa', 'Home');
 });
 
 test('a failed read is not an empty app, and "Try again" opens the data', async () => {

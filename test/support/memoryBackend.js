@@ -21,7 +21,8 @@ export const memoryBackend = (initial = {}) => {
         setItem: (key, value) =>
             write(key, () => {
                 const { values, quota } = backend;
-                const isFull = quota && sizeOf({ ...values, [key]: value }) > Math.max(quota, sizeOf(values));
+                const isFull =
+                    quota && sizeOf({ ...values, [key]: value }) > Math.max(quota, sizeOf(values));
                 if (isFull) throw new Error('Quota exceeded');
                 values[key] = value;
             }),

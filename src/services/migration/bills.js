@@ -49,7 +49,7 @@ export const assignBills = (debt, rows, today) => {
         openFrom(month);
     };
 
-    const assign = ({ entry, balanceBefore }) => {
+    const assign = ({ entry, balanceBefore, balanceAfter }) => {
         const { date, amount } = entry;
         const owed = () => (open.asked ?? askedOf(debt, entry)) - open.paid;
         const isNear = daysBetween(date, dueIn(debt, open.month)) <= NEXT_BILL_DAYS;
@@ -64,8 +64,9 @@ export const assignBills = (debt, rows, today) => {
             open.asked ??= askedOf(debt, entry);
             open.paid += part;
             left -= part;
-            if (open.paid < open.asked) break;
-            (result.settles ??= {})[monthKey(open.month)] = open.asked;
+            // A payoff meets its bill, however little it took.
+            if (open.paid < open.asked && balanceAfter > 0) break;
+            (result.settles ??= {})[monthKey(open.month)] = open.paid;
             openFrom(open.month + 1);
         } while (left > 0 && dueIn(debt, open.month) < date);
         return result;
