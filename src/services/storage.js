@@ -5,11 +5,10 @@ import { encodeCollections, ValueTooLarge } from './encoding';
 import { checkRecords, InvalidData, KEYS, VALUE_KEYS } from './format';
 import { createTransactions } from './transactions';
 
-const checkOwners = ({ debts, payments }) => {
+const checkOwners = (before, { debts, payments }) => {
     const ids = new Set(debts.map(({ id }) => id));
-    if (!payments.every(({ debtId }) => ids.has(debtId))) {
-        throw new InvalidData('An entry has no debt');
-    }
+    const isOwned = (entry, i) => entry === before.payments[i] || ids.has(entry.debtId);
+    if (!payments.every(isOwned)) throw new InvalidData('An entry has no debt');
 };
 
 /**
@@ -86,7 +85,7 @@ export const createStorage = (backend, tabs, defaults) => {
             const { data: before } = stored;
             if (KEYS.every((key) => after[key] === before[key])) return;
             checkRecords(before, after);
-            checkOwners(after);
+            checkOwners(before, after);
             const gone = before.debts.find(({ id }, i) => id !== after.debts[i]?.id);
             await (gone ? deleteDebt(gone.id, after) : write(after));
         },

@@ -6,9 +6,8 @@ import {
     isPayment,
     laterOf,
     monthDueFrom,
-    toRate,
 } from '../../engine';
-import { daysInterest } from '../../engine/interest';
+import { daysInterest, toRate } from '../../engine/interest';
 import { SHAPES } from '../format';
 import { absent, cents, either, flag, listOf, orNull, shape, text } from '../shapes';
 
