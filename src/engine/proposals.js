@@ -9,10 +9,13 @@ const balanceBefore = (debt, month, rate) => {
     const { loan, schedule, startMonth } = projectDebt(debt);
     const nth = month - startMonth + 1;
     // Before any payment, unpaid interest is what the months with no bill have grown it by.
-    if (nth <= 1) return loan.balance + (debt.ledger.lastPaymentOn ? 0 : loan.logged.unpaidInterest);
+    if (nth <= 1)
+        return loan.balance + (debt.ledger.lastPaymentOn ? 0 : loan.logged.unpaidInterest);
     const opening = schedule.balances[nth - 1];
     if (!opening || nth >= schedule.interest.length) return 0;
-    const deferred = loan.changes.some((change) => change.month === nth && change.deferredInterest >= 0);
+    const deferred = loan.changes.some(
+        (change) => change.month === nth && change.deferredInterest >= 0,
+    );
     return deferred ? opening + schedule.interest[nth] - monthInterest(opening, rate) : opening;
 };
 

@@ -82,7 +82,11 @@ export const readPaymentDraft = (typed, context) => {
     const { debt, id, fromList } = context;
     const entry = debt.entries.find((each) => each.id === id);
     const others = entry
-        ? debtOn(debt.saved, debt.entries.filter((each) => each !== entry), debt)
+        ? debtOn(
+              debt.saved,
+              debt.entries.filter((each) => each !== entry),
+              debt,
+          )
         : debt;
     const dateText = typed.date ?? entry?.date ?? debt.today;
     const date = isLikelyDay(dateText) ? dateText : debt.today;
@@ -94,7 +98,8 @@ export const readPaymentDraft = (typed, context) => {
     const oldRow = debt.ledger.rows.find((row) => row.entry === entry);
     const stillPayoff = oldRow?.balanceAfter === 0 && !('fill' in typed || 'interest' in typed);
     const isPayoff = typed.isPayoff ?? stillPayoff;
-    const savedInterest = entry?.statedInterest === undefined ? '' : amountText(entry.statedInterest);
+    const savedInterest =
+        entry?.statedInterest === undefined ? '' : amountText(entry.statedInterest);
     const typedInterest = optional(readExtra)(typed.interest ?? savedInterest).value;
     const payoff = payoffAmount(debt, { id, date, bill, statedInterest: typedInterest });
 
@@ -166,7 +171,9 @@ const dateError = (date, { refused, includedIn, entry, context: { debt } }) => {
     if (includedIn?.opening) {
         return `Already included in the balance as of ${formatDay(includedIn.date)}`;
     }
-    return refused?.earliest && `This can’t be before the start date, ${formatDay(refused.earliest)}`;
+    return (
+        refused?.earliest && `This can’t be before the start date, ${formatDay(refused.earliest)}`
+    );
 };
 
 export const paymentSchema = object({

@@ -78,7 +78,6 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         busy: saving !== null,
         /** Counts up each time that Save is turned down for a field's error. */
         refusals,
-        hasError: (name) => Boolean(touched[name] && errors[name]),
         field: (name) => {
             const error = touched[name] ? errors[name] : undefined;
             const value = reading.texts[name];

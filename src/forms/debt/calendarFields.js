@@ -59,7 +59,10 @@ const pausesFor = (typed, context, { saved, entries }) => {
               .map(({ from, until }) => ({ from, until: earlierOf(until, now) }))
               .filter(({ from, until }) => from < until)
         : saved.pauses;
-    const earliest = nextMonthOf(debtOn({ ...saved, pauses: kept }, entries, context), !context.debt);
+    const earliest = nextMonthOf(
+        debtOn({ ...saved, pauses: kept }, entries, context),
+        !context.debt,
+    );
     const chosen = moved ? monthOf(moved) : earliest;
     const pauses = chosen > earliest && chosen - earliest <= MAX_PAUSE_MONTHS;
     return {
@@ -75,12 +78,14 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
     const { earliest, nextMonth, pauses } = pausesFor(typed, context, { saved, entries });
 
     // The term's last month is fixed, unless it is the payments themselves that are being moved.
-    const datesEdited = saved.dueDay !== debt?.saved.dueDay || saved.startDate !== debt.saved.startDate;
+    const datesEdited =
+        saved.dueDay !== debt?.saved.dueDay || saved.startDate !== debt.saved.startDate;
     const restarts =
         !debt ||
         (nextMonth !== nextMonthOf(debt, false) &&
             ('nextPayment' in typed || (datesEdited && !entries.some(isPayment))));
-    const left = debt && monthsLeft(restarts ? debt : debtOn({ ...saved, pauses }, entries, context));
+    const left =
+        debt && monthsLeft(restarts ? debt : debtOn({ ...saved, pauses }, entries, context));
     const usualTerm = debt ? Math.max(1, left) : typicalTerm;
     const text = typed.term ?? String(usualTerm);
     const termMonths = readTerm(text).value;
@@ -92,7 +97,7 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
         terms: { pauses, ...((restarts || retyped) && newTerm) },
         earliest,
         nextMonth,
-        termChanged: retyped || 'nextPayment' in typed && restarts,
+        termChanged: retyped || ('nextPayment' in typed && restarts),
         termHasRunOut: left === 0 && !retyped,
     };
 };

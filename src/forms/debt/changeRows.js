@@ -21,23 +21,27 @@ const readRow = (typed, row) => {
     const texts = textsOf(typed, row);
     const aprPercent = optional(readApr)(texts.apr).value;
     const payment = optional(readPayment)(texts.payment).value;
-    const date = isLikelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
+    const date =
+        isLikelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
     const paymentIsManual = typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual);
     return {
         ...row,
         texts,
         edited: !was || ['Date', 'Apr', 'Defers', 'BuiltUp'].some((field) => key + field in typed),
-        restatesBuiltUp: texts.defers && (`${key}BuiltUp` in typed || !(was && defersInterest(was))),
+        restatesBuiltUp:
+            texts.defers && (`${key}BuiltUp` in typed || !(was && defersInterest(was))),
         change: date && {
             kind,
             date,
             ...(aprPercent !== undefined && { aprPercent }),
             ...(payment && { payment }),
-            ...(paymentIsManual && { paymentIsManual }),
-            ...(texts.defers && was && defersInterest(was) && {
-                deferredInterest: was.deferredInterest,
-                deferredFrom: was.deferredFrom,
-            }),
+            paymentIsManual,
+            ...(texts.defers &&
+                was &&
+                defersInterest(was) && {
+                    deferredInterest: was.deferredInterest,
+                    deferredFrom: was.deferredFrom,
+                }),
         },
     };
 };

@@ -100,7 +100,9 @@ const FIELDS = object({
     rateDate: rule(rateDateError),
     term: rule((text, reading) => !hasMinimum(reading) && readTerm(text).error),
     // An empty payment that only waits on another field needs no error of its own.
-    payment: rule((text, { payment }) => (payment.paymentIsManual || text) && readPayment(text).error),
+    payment: rule(
+        (text, { payment }) => (payment.paymentIsManual || text) && readPayment(text).error,
+    ),
     nextPayment: rule(nextPaymentError),
     dueDay: readable(readDueDay),
     startDate: rule((day, reading) => pastDayError(day, latestDay(reading))),

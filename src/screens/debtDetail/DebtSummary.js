@@ -1,39 +1,89 @@
 import { ProgressBar } from '../../components/bars';
-import { Icon } from '../../components/Icon';
-import { Card, Lines, Row } from '../../components/layout';
-import { Problem } from '../../components/Problem';
+import { Card, Divider, Lines } from '../../components/layout';
+import { NeverClears } from '../../components/NeverClears';
+import { Note } from '../../components/Note';
+import { OutOfDate } from '../../components/OutOfDate';
 import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
 import { DEBT_TYPES } from '../../constants/catalog';
-import { NEVER_CLEARS } from '../../constants/statements';
-import { neverClears, percentRepaid } from '../../engine';
-import { isActive } from '../../store/standings';
+import {
+    askedByBill,
+    billState,
+    earlierBills,
+    isActive,
+    nextBill,
+    paidOffOn,
+    projectDebt,
+    repaidOf,
+    usualPayment,
+} from '../../engine';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
+import { selectRungs } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
-import { formatApr } from '../../utils/money';
+import { ratePhrase, unpaidPhrase } from '../../utils/termsWording';
+import { payoffLabel } from '../../utils/wording';
+
+const PayoffStat = ({ label, payoff }) => (
+    <Stat label={label} value={payoffLabel(payoff)} tone={payoff.date ? 'gain' : 'cost'} />
+);
+
+const Outlook = ({ debt, money }) => {
+    const payoff = useVisibleSelector(
+        (state) => selectRungs(state).find((rung) => rung.debt.id === debt.id)?.payoff,
+    );
+    const own = projectDebt(debt);
+    const bill = nextBill(debt);
+    const overdue = billState(debt, bill, debt.today) === 'overdue';
+    return (
+        <>
+            <Stats>
+                <Stat
+                    label={debt.saved.minimum ? 'Minimum' : 'Each month'}
+                    value={money.due(usualPayment(debt, bill))}
+                />
+                <Stat
+                    label="Next due"
+                    value={formatDay(bill.due)}
+                    tone={overdue ? 'cost' : 'text'}
+                />
+            </Stats>
+            {(overdue || bill.paid > 0) && (
+                <Note
+                    icon={overdue ? 'alert-circle' : 'contrast-outline'}
+                    tone={overdue ? 'cost' : 'highlight'}
+                >
+                    {`${overdue ? 'Overdue' : 'Part paid'}: ${money.due(askedByBill(debt, bill))} of that bill is left.`}
+                </Note>
+            )}
+            <Divider />
+            <Stats>
+                {payoff && <PayoffStat label="With your plan" payoff={payoff} />}
+                <PayoffStat label="On its own" payoff={own} />
+            </Stats>
+            <NeverClears debt={debt} own={own} payoff={payoff} money={money} standing />
+            {earlierBills(debt).length > 0 && <OutOfDate />}
+        </>
+    );
+};
 
 export const DebtSummary = ({ debt, money }) => {
-    const { label, icon } = DEBT_TYPES.get(debt.type);
-    const percent = percentRepaid(debt);
+    const { label, icon } = DEBT_TYPES.get(debt.saved.type);
+    const { percent, original } = repaidOf([debt]);
+    const unpaid = unpaidPhrase(debt, money);
     return (
         <Card>
-            <Stat hero label="Balance" value={money(debt.balance)} />
             <Lines>
+                <Stat hero label="Balance" value={money(debt.ledger.balance)} />
+                {unpaid && <Caption $tone="cost">{unpaid}</Caption>}
                 <ProgressBar percent={percent} />
-                <Caption>{`${percent}% of ${money(debt.originalBalance)} repaid`}</Caption>
-                <Row>
-                    <Icon name={icon} size={14} />
-                    <Caption>{`${label} · ${formatApr(debt.aprPercent)}`}</Caption>
-                </Row>
+                <Caption>{`${percent}% of ${money(original)} repaid`}</Caption>
+                <Note icon={icon}>{`${label} · ${ratePhrase(debt)}`}</Note>
             </Lines>
             {isActive(debt) ? (
-                <Stats>
-                    <Stat label="Each month" value={money(debt.payment)} />
-                    <Stat label="Next due" value={formatDay(debt.firstDue)} />
-                </Stats>
+                <Outlook debt={debt} money={money} />
             ) : (
-                <Stat label="Paid off" value={formatDay(debt.paidOffAt)} tone="gain" />
+                <Stat label="Paid off" value={formatDay(paidOffOn(debt))} tone="gain" />
             )}
-            {isActive(debt) && neverClears(debt) && <Problem standing>{NEVER_CLEARS}</Problem>}
         </Card>
     );
 };

@@ -1,28 +1,31 @@
-import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { NoOpenDebts } from '../../components/NoOpenDebts';
+import { OfferWarnings } from '../../components/OfferWarnings';
 import { Screen } from '../../components/Screen';
 import { Heading } from '../../components/text';
 import { space } from '../../constants/theme';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import {
-    selectLadder,
     selectMoney,
+    selectOffersAtRisk,
     selectPaidOffDebts,
+    selectRungs,
     selectUnlocks,
 } from '../../store/selectors';
+import { EarlierBills } from './EarlierBills';
 import { LadderSummary } from './LadderSummary';
+import { MonthList } from './MonthList';
 import { Rung } from './Rung';
 
 const LadderScreen = ({ navigation }) => {
-    const { rungs, projection } = useVisibleSelector(selectLadder);
+    const rungs = useVisibleSelector(selectRungs);
     const paidOff = useVisibleSelector(selectPaidOffDebts);
     const unlocks = useVisibleSelector(selectUnlocks);
+    const offers = useVisibleSelector(selectOffersAtRisk);
     const money = useVisibleSelector(selectMoney);
-    const all = useMemo(() => [...rungs, ...paidOff.map((debt) => ({ debt }))], [rungs, paidOff]);
 
     const actions = (
         <>
@@ -42,7 +45,7 @@ const LadderScreen = ({ navigation }) => {
     return (
         <Screen title="Ladder" actions={actions}>
             <FlatList
-                data={all}
+                data={[...rungs, ...paidOff.map((debt) => ({ debt }))]}
                 keyExtractor={({ debt }) => debt.id}
                 renderItem={({ item }) => <Rung {...item} unlocks={unlocks} money={money} />}
                 initialNumToRender={6}
@@ -50,7 +53,10 @@ const LadderScreen = ({ navigation }) => {
                 contentContainerStyle={useListPadding({ overTabs: true })}
                 ListHeaderComponent={
                     <Stack style={{ marginBottom: space.sm }}>
-                        <LadderSummary projection={projection} money={money} />
+                        <LadderSummary money={money} />
+                        <EarlierBills money={money} />
+                        <MonthList money={money} />
+                        <OfferWarnings offers={offers} money={money} />
                         {rungs.length > 0 ? (
                             <Heading>Payoff order</Heading>
                         ) : (

@@ -1,82 +1,134 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { DangerButton } from '../../components/DangerButton';
+import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { showBadgeToast } from '../../components/toasts';
+import { monthKey } from '../../engine';
+import { AmountField } from '../../forms/AmountField';
+import { ChoiceField } from '../../forms/ChoiceField';
 import { DateField } from '../../forms/DateField';
 import { Form } from '../../forms/Form';
+import { Pair } from '../../forms/Pair';
+import { editPaymentDraft, EXTRA, paymentSchema, readPaymentDraft } from '../../forms/paymentDraft';
 import { TextField } from '../../forms/TextField';
-import { showBadgeToast } from '../../components/toasts';
 import { useSavingForm } from '../../forms/useSavingForm';
-import { entryDeleted, paymentSaved } from '../../store/changes';
-import { selectDebt, selectExactMoney, selectToday } from '../../store/selectors';
+import { useOpenedDebt } from '../../hooks/useOpenedDebt';
+import { billsMarked, entriesDeleted } from '../../store/changes';
+import { selectExactMoney, selectMonthList } from '../../store/selectors';
+import { formatDay, formatDayOfYear } from '../../utils/dates';
 import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';
-import {
-    editDraft,
-    firstDraft,
-    includedIn,
-    paymentOf,
-    paymentSchema,
-    replayWith,
-} from './paymentDraft';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/Button';
+import { Wrap } from '../../components/layout';
 import { SplitPreview } from './SplitPreview';
 
+const billOptions = (bills) => [
+    ...bills.map(({ month, due }) => ({
+        value: monthKey(month),
+        label: `${formatDayOfYear(due)} bill`,
+    })),
+    { value: EXTRA, label: 'Extra' },
+];
+
 const LogPaymentScreen = ({ navigation, route: { params } }) => {
-    const today = useSelector(selectToday);
     const money = useSelector(selectExactMoney);
-    // The draft is checked against the ledger as it was opened.
-    const [debt] = useState(useSelector((state) => selectDebt(state, params.debtId)));
-    // Made once, so that a retry or a double tap saves the same payment again, not a second one.
+    const debt = useOpenedDebt(params.debtId);
+    const { rows } = useSelector(selectMonthList);
+    // Made once, so that a retry saves the same payment again, not a second one.
     const [id] = useState(() => params.entryId ?? newId());
-    const context = useMemo(
-        () => ({ debt, id, today, entry: debt.entries.find((entry) => entry.id === id) }),
-        [debt, id, today],
-    );
+    const listed = params.entryId ? null : rows.find((row) => row.debt === debt && row.left > 0);
 
     const form = useSavingForm({
-        context,
-        firstDraft,
-        editDraft,
-        validationSchema: useMemo(() => paymentSchema(context, money), [context, money]),
-        toChange: (draft) => paymentSaved(paymentOf(draft, context)),
+        read: (typed) =>
+            readPaymentDraft(typed, { debt, id, listed, fromList: params.fromList, money }),
+        schema: paymentSchema,
+        edit: editPaymentDraft,
         onSaved: ({ unlocked }) => {
             navigation.goBack();
             showBadgeToast(unlocked);
         },
     });
-    const replay = replayWith(form.values, context);
-    const laterBalance = includedIn(form.values.date, context);
+    const { field, onChange, reading } = form;
+    const { entry, overdue, context } = reading;
 
     return (
         <Sheet
-            title={`${context.entry ? 'Edit' : 'Log'} payment to ${inSentence(debt.name)}`}
+            title={`${entry ? 'Edit' : 'Log'} payment to ${inSentence(debt.saved.name)}`}
             onClose={() => navigation.goBack()}
         >
             <Form form={form}>
-                <TextField
-                    label="Amount"
-                    inputMode="decimal"
-                    replaces={Boolean(form.values.follows)}
-                    {...form.field('amount')}
-                />
-                {replay && !replay.refused && (
-                    <SplitPreview {...replay} laterBalance={laterBalance} money={money} />
+                <Pair wide>
+                    <AmountField
+                        label="Amount"
+                        replaces={Boolean(reading.fill)}
+                        {...field('amount')}
+                    />
+                    <DateField label="Date" latest={debt.today} {...field('date')} />
+                </Pair>
+                <Wrap>
+                    {context.listed && (
+                        <Button
+                            label={`Plan’s ${money(context.listed.left)}`}
+                            onPress={() => onChange('plan', 'fill')}
+                        />
+                    )}
+                    <Button
+                        label="Pay in full"
+                        disabled={Boolean(reading.includedIn)}
+                        onPress={() => onChange('full', 'fill')}
+                    />
+                </Wrap>
+                {reading.mayBePayoff && (
+                    <SwitchRow
+                        label="This is my lender’s payoff"
+                        hint="It clears the debt. The difference counts as interest."
+                        value={reading.texts.isPayoff}
+                        onChange={(value) => onChange(value, 'isPayoff')}
+                    />
                 )}
-                <Button
-                    label="Pay in full"
-                    disabled={Boolean(laterBalance)}
-                    onPress={() => form.onChange('full', 'follows')}
+                <ChoiceField
+                    label="Counts toward"
+                    options={billOptions(reading.bills)}
+                    {...field('bill')}
                 />
-                <DateField label="Date" latest={today} {...form.field('date')} />
-                <TextField label="Note" placeholder="Optional" {...form.field('note')} />
-                {context.entry && (
+                {reading.row && !reading.includedIn?.opening && (
+                    <SplitPreview reading={reading} money={money} />
+                )}
+                <Pair>
+                    <TextField label="Note" placeholder="Optional" {...field('note')} />
+                    <AmountField
+                        label="Stated interest"
+                        placeholder="Optional"
+                        hint="Your lender’s figure"
+                        {...field('interest')}
+                    />
+                </Pair>
+                {overdue && (
+                    <DangerButton
+                        icon="close-circle-outline"
+                        label="Close as missed"
+                        title={`Close the bill of ${formatDay(overdue.due)} as missed?`}
+                        message="It is no longer asked for. Its interest is still owed."
+                        action="Close bill"
+                        onConfirm={() =>
+                            form.save(
+                                billsMarked({
+                                    debtId: debt.id,
+                                    bills: [monthKey(overdue.month)],
+                                    missed: true,
+                                }),
+                            )
+                        }
+                    />
+                )}
+                {entry && (
                     <DangerButton
                         label="Delete payment"
                         title="Delete this payment?"
                         message="The balance and every later split are worked out again without it."
                         action="Delete"
-                        onConfirm={() => form.save(entryDeleted(id))}
+                        onConfirm={() => form.save(entriesDeleted([id]))}
                     />
                 )}
             </Form>

@@ -1,0 +1,97 @@
+import { IconButton } from '../../components/Button';
+import { Card, Fill, Row } from '../../components/layout';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Caption, Strong } from '../../components/text';
+import { AmountField } from '../../forms/AmountField';
+import { DateField } from '../../forms/DateField';
+import { keyOf } from '../../forms/debt/changeRows';
+import { Pair } from '../../forms/Pair';
+import { TextField } from '../../forms/TextField';
+import { changeHeadline, newTermsPhrase } from '../../utils/termsWording';
+
+const WORDS = {
+    offer: { title: 'Offer', date: 'Offer ends', hint: 'Until then, the APR above applies.' },
+    fixedRate: {
+        title: 'Fixed rate',
+        date: 'Fixed rate ends',
+        hint: 'Until then, the APR above applies.',
+    },
+    interestOnly: {
+        title: 'Interest only',
+        date: 'Interest only until',
+        hint: 'Until then, the payment above covers the interest alone.',
+    },
+    change: {
+        title: 'Change of terms',
+        date: 'Changes on',
+        hint: 'The first day of the new terms',
+    },
+};
+
+const Titled = ({ name, onRemove, children }) => (
+    <Row>
+        <Fill>{children}</Fill>
+        <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
+    </Row>
+);
+
+/** A change that has taken effect. It can only be removed: the fields above hold today's terms. */
+export const PastChange = ({ change, onChange, money }) => (
+    <Titled
+        name={changeHeadline(change, true)}
+        onRemove={() => onChange(keyOf(change), 'removeChange')}
+    >
+        <Strong>{changeHeadline(change, true)}</Strong>
+        <Caption>{newTermsPhrase(change, money)}</Caption>
+    </Titled>
+);
+
+export const ChangeCard = ({ row: { key, kind, texts, change }, form }) => {
+    const { field, onChange, reading } = form;
+    const { title, date, hint } = WORDS[kind];
+    const proposed = texts.payment !== '' && !change?.paymentIsManual;
+    return (
+        <Card>
+            <Titled name={title.toLowerCase()} onRemove={() => onChange(key, 'removeChange')}>
+                <Strong>{title}</Strong>
+            </Titled>
+            <DateField label={date} hint={hint} {...field(`${key}Date`)} />
+            <Pair>
+                {kind !== 'interestOnly' && (
+                    <TextField
+                        label="APR after"
+                        inputMode="decimal"
+                        unit="%"
+                        placeholder={kind === 'change' ? 'Same' : undefined}
+                        {...field(`${key}Apr`)}
+                    />
+                )}
+                {!reading.debt.saved.minimum && (
+                    <AmountField
+                        label="Payment after"
+                        placeholder="Same"
+                        hint={proposed ? 'Clears it on time' : undefined}
+                        replaces={proposed}
+                        {...field(`${key}Payment`)}
+                    />
+                )}
+            </Pair>
+            {kind === 'offer' && (
+                <SwitchRow
+                    label="Deferred interest"
+                    hint="“No interest if paid in full”: any balance left is charged for the whole time."
+                    value={texts.defers}
+                    onChange={(value) => onChange(value, `${key}Defers`)}
+                />
+            )}
+            {texts.defers && (
+                <AmountField
+                    label="Interest built up"
+                    placeholder="0"
+                    hint="So far. Your statement may call it deferred interest charges."
+                    {...field(`${key}BuiltUp`)}
+                />
+            )}
+        </Card>
+    );
+};
