@@ -44,6 +44,7 @@ test('with the browser’s storage full, Delete and Erase work', async ({ app, p
     await app.launch({ debts: A_AND_B, payments: storedPayments(4, ['A', 'B']) });
     await app.open('rung', 'A');
     await fillStorage(page);
+    await app.press('Edit');
     await app.press('Delete debt');
     await app.press('Delete');
     await app.relaunch();
@@ -64,7 +65,7 @@ test('format 1 opens when there is no room to migrate it', async ({ app, page })
     }, formatOne);
     await fillStorage(page);
     await page.goto('/');
-    await app.shows('rung', 'Visa', 'Home');
+    await app.shows('rung', 'Visa', 'Home', 'Store card', 'Dentist');
     expect(await dataIn(page, 'debts')).toEqual(formatOne.debts.data);
 });
 

@@ -119,7 +119,7 @@ test('what was unreadable is named, and "Continue with the rest" opens the debts
 
 test('data from format 1 opens on the Ladder', async () => {
     await app.launch(null, valuesOf(formatOne));
-    await app.shows('rung', 'Visa', 'Home');
+    await app.shows('rung', 'Visa', 'Home', 'Store card', 'Dentist');
 });
 
 test('a failed read is not an empty app, and "Try again" opens the data', async () => {
