@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
 
 const NOTHING_TYPED = {};
@@ -35,10 +36,11 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const errors = errorsOf(schema, reading);
 
     const save = async (change) => {
-        setSaving({ reading });
+        setSaving((first) => first ?? { reading });
         const result = await dispatch(change);
         setSaveError(result.error ?? null);
-        setSaving(result.error ? null : { reading, result });
+        // Only the first result counts, so a double tap closes one screen.
+        setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
     const submit = () => {
         const invalid = Object.keys(errors);
@@ -47,15 +49,16 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         return setRefusals(refusals + 1);
     };
 
-    const saved = Boolean(saving?.result);
+    const saved = saving?.result;
     const unsaved = dirty && !saved;
+    useAskBeforeUnload(unsaved);
     usePreventRemove(unsaved, ({ data }) => {
         if (!saving) setHeldBack(data.action);
     });
 
-    const finish = useEffectEvent(() => onSaved(saving.result));
+    const finish = useEffectEvent(onSaved);
     useEffect(() => {
-        if (saved) finish();
+        if (saved) finish(saved);
     }, [saved]);
 
     const onChange = (value, name) => {
