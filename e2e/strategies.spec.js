@@ -67,6 +67,22 @@ for (const width of [320, 390]) {
     });
 }
 
+test('a reload asks while a typed extra is still to be written', async ({ app, page }) => {
+    await page.clock.install();
+    await openStrategies(app, SOFA_AND_VISA);
+    await page.clock.pauseAt(Date.now() + 1e11);
+    await app.type('Monthly extra', '140');
+    await app.shows('Monthly total', '$300.00');
+    const asked = page.waitForEvent('dialog').then((question) => question.dismiss());
+    await page.evaluate(() => location.reload());
+    await asked;
+    await page.clock.resume();
+    await app.shows('month link', '$300.00');
+    await app.relaunch();
+    await app.press('Strategies');
+    await app.holds('Monthly extra', '140');
+});
+
 test('a debt moved by keyboard keeps the focus, and stays in view', async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await openStrategies(app, { debts: household(12, 1), plan: { order: ['debt-0'] } });

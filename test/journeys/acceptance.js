@@ -58,6 +58,7 @@ export const acceptance = {
         await app.shows('Avalanche', 'Nov 2027 10 months Interest $103.03 Cheapest');
         await app.shows('Snowball', 'Nov 2027 10 months Interest $145.09');
         await app.shows('Minimum-only', 'Apr 2029 27 months Interest $330.27');
+        await app.shows('month link', '$175.00');
         await app.relaunch();
         await app.press('Strategies');
         await app.holds('Monthly extra', '100');

@@ -40,6 +40,7 @@ export const strategies = {
         await app.holds('Monthly extra', '20');
         await app.shows('Monthly total', '$95.00');
         await app.shows('Avalanche', '19 months Interest $222.04');
+        await app.shows('month link', '$95.00');
         await app.relaunch();
         await app.press('Strategies');
         await app.holds('Monthly extra', '20');

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAskBeforeUnload } from '../../browser/history';
 import { showErrorToast } from '../../components/toasts';
 import { planChanged } from '../../store/changes';
 
@@ -27,6 +28,8 @@ export const useExtra = (stored) => {
     const [unsaved, setUnsaved] = useState(null);
     const waiting = useRef({});
 
+    // A closing page cannot wait for its turn to write.
+    useAskBeforeUnload(unsaved?.value !== undefined);
     useEffect(() => {
         if (!focused) return undefined;
         const watch = AppState.addEventListener('change', () => writeNow(waiting));
