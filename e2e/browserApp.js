@@ -103,6 +103,7 @@ export const browserApp = (page) => {
             await click(byId('chart'), { position: { x: (width - 2) * share + 1, y: 100 } });
         },
         goOffline: () => page.context().setOffline(true),
+        goOnline: () => page.context().setOffline(false),
         sees: (words) => expect(text(words).first()).toBeVisible(),
         lacks: (words) => expect(text(words)).toHaveCount(0),
         holds: (label, value) => expect(field(label)).toHaveValue(value),

@@ -38,6 +38,16 @@ export const visitEveryScreen = async (app, inspect, data = FAMILY) => {
     await show('debt detail');
     await show('log payment', 'Log payment');
     await show('badge toast', 'Save');
-    await show('editor', 'Edit');
-    await show('milestones', 'Back', 'Back', 'Milestones');
+    await show('update balance', 'Update balance');
+    await show('editor', 'Close', 'Edit');
+    await show('editor with every term', 'More terms', '0% until…', 'Deferred interest', 'Save');
+    await show('milestones', 'Back', 'Discard', 'Back', 'Milestones');
+    await show('month paid', 'Back', 'Mark all paid');
+
+    await app.goOnline();
+    await app.returnOn('2027-04-20');
+    await app.sees('from earlier months are open');
+    await show('after a gap');
+    await app.open('earlier bill', 'Visa');
+    await show('ways out');
 };
