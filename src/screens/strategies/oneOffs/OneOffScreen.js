@@ -19,6 +19,8 @@ import { newId } from '../../../utils/newId';
 import { oneOffTitle, oneOffVerdict } from './oneOffWording';
 
 const SCHEMA = object({ amount: readable(readOneOff) });
+// Or a longer answer would lift the sheet, and the months with it.
+const TWO_LINES = { minHeight: 44 };
 
 const readOver = (before, typed) => {
     const texts = { ...before, amount: extraText(before.amount), ...typed };
@@ -36,7 +38,7 @@ const verdictOn = (oneOff, household, stored, money) => {
 const Preview = ({ oneOff, household, plan, money }) => {
     const { tone, text } = verdictOn(useDeferredValue(oneOff), household, plan, money);
     return (
-        <Strong testID="one-off saving" $tone={tone} {...useLive(text)}>
+        <Strong testID="one-off saving" $tone={tone} style={TWO_LINES} {...useLive(text)}>
             {text}
         </Strong>
     );
