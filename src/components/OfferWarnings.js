@@ -14,6 +14,11 @@ const costOf = ({ deferred, interest }, money) => {
     return deferred > 0 ? `${costs}, of which ${money(deferred)} is deferred.` : `${costs}.`;
 };
 
+const wayOut = ({ bills, payment }, money) => {
+    if (bills === 0) return 'Pay it in full by then to avoid that.';
+    return `${money.due(payment)} ${bills === 1 ? 'on its next bill' : 'a month'} would clear it in time.`;
+};
+
 const OfferWarning = ({ offer, money }) => (
     <Lines accessible testID="offer warning">
         <Row>
@@ -23,11 +28,7 @@ const OfferWarning = ({ offer, money }) => (
         <Caption $tone="text">
             {`Your plan leaves ${money(offer.balance)} on it. ${costOf(offer, money)}`}
         </Caption>
-        <Caption $tone="gain">
-            {offer.payment === null
-                ? 'Pay it in full by then to avoid that.'
-                : `${money.due(offer.payment)} a month would clear it in time.`}
-        </Caption>
+        <Caption $tone="gain">{wayOut(offer, money)}</Caption>
     </Lines>
 );
 

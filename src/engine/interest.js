@@ -4,7 +4,6 @@ import { roundUpToTen } from './sums';
 const PER_MONTH = 12_000_000;
 const HALF_PER_MONTH = PER_MONTH / 2;
 const LARGEST_EXACT_PRODUCT = Number.MAX_SAFE_INTEGER - HALF_PER_MONTH;
-const { floor } = Math;
 
 export const DAYS_PER_MONTH = 30.4375;
 // Sixteenths make that month's length a whole number.
@@ -28,7 +27,8 @@ const divideHalfUp = (dividend, divisor) => Number((2n * dividend + divisor) / (
 /** A month's interest, half a cent up. It avoids BigInt, which is slow on phones. */
 export const monthInterest = (balance, rate) => {
     const product = balance * rate;
-    if (product <= LARGEST_EXACT_PRODUCT) return floor((product + HALF_PER_MONTH) / PER_MONTH);
+    // The quotient fits 31 bits, so `| 0` rounds it down without a call.
+    if (product <= LARGEST_EXACT_PRODUCT) return ((product + HALF_PER_MONTH) / PER_MONTH) | 0;
     // Whole multiples of the divisor earn whole cents, so only the rest needs rounding.
     const rest = balance % PER_MONTH;
     return ((balance - rest) / PER_MONTH) * rate + monthInterest(rest, rate);
@@ -38,7 +38,7 @@ export const monthInterest = (balance, rate) => {
 export const daysInterest = (balance, rateDays) => {
     if (rateDays < 0) return 0 - daysInterest(balance, -rateDays);
     const dividend = balance * rateDays * 16 + PER_SIXTEENTH / 2;
-    if (dividend <= Number.MAX_SAFE_INTEGER) return floor(dividend / PER_SIXTEENTH);
+    if (dividend <= Number.MAX_SAFE_INTEGER) return Math.floor(dividend / PER_SIXTEENTH);
     return divideHalfUp(BigInt(balance) * BigInt(rateDays * 16), BigInt(PER_SIXTEENTH));
 };
 
@@ -54,15 +54,15 @@ export const instalment = ({ balance, aprPercent, termMonths }) => {
 };
 
 /** A falling minimum, ready for `minimumPayment`. A percent a month is twelve times that a year. */
-export const minimumRule = ({ percent, plusInterest, floor: least, roundUp = false }) => ({
+export const minimumRule = ({ percent, plusInterest, floor, roundUp = false }) => ({
     rate: 12 * toRate(percent),
     plusInterest,
-    least,
+    floor,
     roundUp,
 });
 
 export const minimumPayment = (rule, balance, interest) => {
     const share = monthInterest(balance, rule.rate) + (rule.plusInterest ? interest : 0);
-    const payment = share > rule.least ? share : rule.least;
+    const payment = share > rule.floor ? share : rule.floor;
     return rule.roundUp ? roundUpToTen(payment) : payment;
 };

@@ -2,30 +2,53 @@ import { payMonth, startRun } from './monthlyStep';
 
 export const STRATEGIES = ['avalanche', 'snowball', 'minimum'];
 
-const highestRate = (a, b) => b.rate - a.rate || a.opening - b.opening;
-const smallestBalance = (a, b) => a.opening - b.opening || b.rate - a.rate;
+// Each finds the open run that spare money reaches first; a full tie keeps the one entered first.
+// They scan, as most months have one target, and make no call for each run.
 
-/** Compares runs within a month: below zero when `a` is paid down first, zero on a full tie. */
-export const strategyPriority = (strategy) =>
-    strategy === 'snowball' ? smallestBalance : highestRate;
+const highestRate = (runs) => {
+    let best = null;
+    for (let i = 0, count = runs.length, most = -1; i < count; i++) {
+        const run = runs[i];
+        if (run.rate < most || run.balance === 0) continue;
+        if (run.rate > most || run.opening < best.opening) most = (best = run).rate;
+    }
+    return best;
+};
+
+const smallestBalance = (runs) => {
+    let best = null;
+    for (let i = 0, count = runs.length, least = Infinity; i < count; i++) {
+        const run = runs[i];
+        if (run.opening > least || run.balance === 0) continue;
+        if (run.opening < least || run.rate > best.rate) least = (best = run).opening;
+    }
+    return best;
+};
+
+export const targetFinder = (strategy) => (strategy === 'snowball' ? smallestBalance : highestRate);
 
 /** The runs that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
 export const goingFirst = (runs, { strategy, order = [] }) => {
     if (strategy === 'minimum' || order.length === 0) return [];
     const byId = new Map(runs.map((run) => [run.id, run]));
-    return order.map((id) => byId.get(id)).filter(Boolean);
+    return [...new Set(order)].map((id) => byId.get(id)).filter(Boolean);
 };
 
 /** The loans' ids in the order that spare money reaches them in month 1. */
 export const targetOrder = (loans, plan) => {
     const runs = loans.map(startRun);
-    for (const run of runs) payMonth(run, 1);
-    const priority = strategyPriority(plan.strategy);
-    const byStrategy = runs
-        .map((run, index) => ({ run, index }))
-        .sort((a, b) => priority(a.run, b.run) || a.index - b.index)
-        .map(({ run }) => run);
-    return [...new Set([...goingFirst(runs, plan), ...byStrategy])].map(({ id }) => id);
+    for (const run of runs) {
+        payMonth(run, 1);
+        // One that its own payment clears keeps its place.
+        run.balance = 1;
+    }
+    const findTarget = targetFinder(plan.strategy);
+    const first = goingFirst(runs, plan);
+    return runs.map((_, place) => {
+        const target = first[place] ?? findTarget(runs);
+        target.balance = 0;
+        return target.id;
+    });
 };
 
 /** A stored plan with a new extra, and one debt first in its order. */

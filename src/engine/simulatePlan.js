@@ -1,31 +1,33 @@
 import { budgetSteps } from './budget';
 import { MAX_MONTHS, RUNAWAY_BALANCE } from './limits';
 import { outcomeOf, payMonth, payMore, startRun } from './monthlyStep';
-import { goingFirst, strategyPriority } from './order';
+import { goingFirst, targetFinder } from './order';
 import { sumOf } from './sums';
 import { trailMonths, trailOf } from './trail';
 
 // The loops use indexes: phones have no JIT, and iterators cost more there than the arithmetic.
 
-/** A scan, not a sort: most months have one target. A tie keeps the debt entered first. */
-const nextTarget = (first, open, priority) => {
-    for (let i = 0; i < first.length; i++) if (first[i].balance > 0) return first[i];
-    let target = null;
-    for (let i = 0; i < open.length; i++) {
-        const run = open[i];
-        if (run.balance > 0 && (target === null || priority(run, target) < 0)) target = run;
-    }
-    return target;
-};
-
 const isOpen = (run) => run.balance > 0;
-const hasRunAway = (run) => run.balance > RUNAWAY_BALANCE;
+
+/** Drops the cleared runs in place, and gives the largest balance left. */
+const dropCleared = (runs) => {
+    let kept = 0;
+    let largest = 0;
+    for (let i = 0; i < runs.length; i++) {
+        const { balance } = runs[i];
+        if (balance > largest) largest = balance;
+        if (balance > 0) runs[kept++] = runs[i];
+    }
+    runs.length = kept;
+    return largest;
+};
 
 const runMonths = (runs, steps, plan) => {
     const { lastMonth = MAX_MONTHS } = plan;
-    const priority = strategyPriority(plan.strategy);
-    let first = goingFirst(runs, plan);
-    let open = runs.filter(isOpen);
+    const findTarget = targetFinder(plan.strategy);
+    const first = goingFirst(runs, plan);
+    const open = runs.filter(isOpen);
+    let firstOpen = 0;
     let budget = 0;
     let month = 0;
     while (open.length > 0 && month < lastMonth) {
@@ -33,23 +35,21 @@ const runMonths = (runs, steps, plan) => {
         if (month < steps.length) budget += steps[month] ?? 0;
         let spare = budget;
         let needsReview = false;
-        for (let i = 0; i < open.length; i++) {
+        for (let i = 0, count = open.length; i < count; i++) {
             const run = open[i];
             const paid = payMonth(run, month);
+            const { balance } = run;
             if (run.rollsOver) spare -= paid;
-            if (run.balance === 0 || run.balance > RUNAWAY_BALANCE) needsReview = true;
+            if (balance === 0 || balance > RUNAWAY_BALANCE) needsReview = true;
         }
         while (spare > 0) {
-            const target = nextTarget(first, open, priority);
+            while (firstOpen < first.length && first[firstOpen].balance === 0) firstOpen++;
+            const target = firstOpen < first.length ? first[firstOpen] : findTarget(open);
             if (target === null) break;
             spare -= payMore(target, month, spare);
             if (target.balance === 0) needsReview = true;
         }
-        if (needsReview) {
-            open = open.filter(isOpen);
-            first = first.filter(isOpen);
-            if (open.some(hasRunAway)) break;
-        }
+        if (needsReview && dropCleared(open) > RUNAWAY_BALANCE) break;
     }
     return month;
 };

@@ -40,17 +40,17 @@ export const holdingPayment = (debt) => {
     return { ...projectLoan(debt, { startMonth, loan: { ...held, termMonths: 0 } }), payment };
 };
 
-/** The least level payment that clears a debt before a calendar month; null with no bill left. */
+/** The least level `payment` that clears a debt in its `bills` before a calendar month. */
 const paymentToClearBefore = (debt, month) => {
     const { loan, startMonth } = ownLoanOf(debt);
-    if (month <= startMonth) return null;
+    const bills = month - startMonth;
+    if (bills < 1) return { bills: 0, payment: null };
     const level = { ...loan, minimum: undefined, termMonths: 0 };
     level.changes = loan.changes.map(({ payment, ...change }) => change);
     level.logged = { ...loan.logged, ownLeft: {} };
-    const clears = (payment) =>
-        (simulateDebt({ ...level, payment }).months ?? Infinity) <= month - startMonth;
+    const clears = (payment) => (simulateDebt({ ...level, payment }).months ?? Infinity) <= bills;
     const owed = loan.balance + simulateDebt(level).schedule.interest[1];
-    return leastEnough(0, owed, clears);
+    return { bills, payment: leastEnough(0, owed, clears) };
 };
 
 /**
@@ -82,7 +82,7 @@ export const offersAtRisk = ({ debts, loans, startMonth }, { trails, payoffs }) 
                         balance,
                         deferred: deferring ? backInterest(run, deferring, month) : 0,
                         interest: payoffs[i].date && sumOf(trail.interest.slice(month), Number),
-                        payment: paymentToClearBefore(debt, calendarMonth),
+                        ...paymentToClearBefore(debt, calendarMonth),
                     };
                 }),
         )
