@@ -90,11 +90,7 @@ test('payments saved at the same moment in two tabs are all kept', async ({
     }
 });
 
-test('a save waits for another tab’s turn, but not for a frozen tab', async ({
-    app,
-    page,
-    context,
-}) => {
+test('a save waits for another tab’s turn, but not for a frozen tab', async ({ app, context }) => {
     await app.launch({ debts: A_AND_B });
     await app.open('rung', 'A');
     const frozen = await context.newPage();

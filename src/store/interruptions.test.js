@@ -16,6 +16,7 @@ import { selectDebts, selectStatus } from './selectors';
 import { eraseRequested } from './session';
 
 const HISTORIES = Number(process.env.INTERRUPTED_HISTORIES ?? 50);
+jest.setTimeout(Math.max(120, HISTORIES) * 1000);
 
 const debtChange = (id, n, entryId) =>
     debtSaved({

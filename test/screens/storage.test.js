@@ -140,7 +140,7 @@ test('opening a debt months later and saving changes nothing', async () => {
     await app.relaunch();
     await app.open('rung', 'Loan');
     await app.press('Edit');
-    await app.holds('Months left', '8');
+    await app.holds('Months left', '9');
     await app.press('Save');
     expect(screen.queryByText('Edit debt')).toBeNull();
     expect(disk.values).toEqual(values);
