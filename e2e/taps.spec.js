@@ -2,6 +2,7 @@ import { A_AND_B, FAMILY, LOAN, storedPayments } from '../test/support/storedDat
 import { expect, test } from './browserApp';
 
 const PAID_LOAN = { debts: [LOAN], payments: storedPayments(2, ['Loan']) };
+const BEHIND = { debts: [{ ...LOAN, startDate: '2026-10-01', dueDay: 1 }] };
 const DETAIL = [['rung', 'Loan']];
 const SHEET = [...DETAIL, 'Log payment'];
 const ENTRY = [...DETAIL, ['ledger row', 'Principal']];
@@ -12,6 +13,12 @@ const BALANCE = [
     ['rung', 'Home'],
     ['ledger row', 'Opening balance'],
 ];
+const NEW_ONE_OFF = ['Strategies', 'Add a one-off extra'];
+const ONE_OFF = ['Strategies', ['one-off', 'Mar 2027'], 'Delete one-off'];
+const PLANNED = {
+    debts: A_AND_B,
+    plan: { oneOffs: [{ id: 'refund', month: '2027-03', amount: 30000, yearly: false }] },
+};
 
 /**
  * Each row is [name, steps, the words that the last step brings up, data]. The last step is tapped
@@ -31,6 +38,22 @@ const TRIPLE_TAPS = [
     ['Close on the sheet', [...SHEET, 'Close'], 'Schedule'],
     ['the sheet’s scrim', [...SHEET, (app) => app.byId('scrim')], 'Schedule'],
     ['Close on an edited sheet', [...SHEET, { Note: 'Hi' }, 'Close'], 'Discard your changes?'],
+    ['Update balance', [...DETAIL, 'Update balance'], 'Update the balance of'],
+    [
+        'Save on a balance',
+        [...DETAIL, 'Update balance', { 'New balance': '9' }, 'Save'],
+        'Schedule',
+    ],
+    ['a row of the month’s list', [['month row', 'Loan']], 'Log payment to'],
+    ['Close as missed', [['month row', 'Loan'], 'Close as missed'], 'Close bill', BEHIND],
+    [
+        'Close bill',
+        [['month row', 'Loan'], 'Close as missed', 'Close bill'],
+        'Missed Jan 1',
+        BEHIND,
+    ],
+    ['earlier bills', [['earlier bill', 'Loan']], 'What happened with Loan?', BEHIND],
+    ['Log as paid', [['earlier bill', 'Loan'], 'Log as paid'], 'Overdue since Jan 1', BEHIND],
     ['a ledger row', ENTRY, 'Edit payment to'],
     ['Delete payment', [...ENTRY, 'Delete payment'], 'Delete this payment?'],
     ['Delete for a payment', [...ENTRY, 'Delete payment', 'Delete'], 'Schedule'],
@@ -46,6 +69,11 @@ const TRIPLE_TAPS = [
         'Payoff order',
         FAMILY,
     ],
+    ['Add a one-off extra', NEW_ONE_OFF, 'New one-off extra'],
+    ['Save for a one-off', [...NEW_ONE_OFF, { Amount: '50' }, 'Save'], '$50.00 in Feb 2027'],
+    ['Delete one-off', ONE_OFF, 'Delete this one-off?', PLANNED],
+    ['Delete for a one-off', [...ONE_OFF, 'Delete'], 'A tax refund', PLANNED],
+    ['Change the order', ['Strategies', 'Change the order'], 'Back to avalanche', PLANNED],
 ];
 
 const DEVICES = [
@@ -69,7 +97,8 @@ const perform = async (app, step) => {
 
 /** The middle of a target, or its top edge where a sheet covers the middle. */
 const pointOn = async (target) => {
-    await target.scrollIntoViewIfNeeded();
+    // To the centre, since a control at the edge can be in view but under the tab bar.
+    await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width, height } = await target.boundingBox();
     return [x + width / 2, y + (height > 400 ? 4 : height / 2)];
 };

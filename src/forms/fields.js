@@ -68,6 +68,8 @@ export const readDueDay = countReader('Enter the due day', MAX_DUE_DAY, (day) =>
         : null,
 );
 
+export const readOneOff = amountReader({ missing: 'Enter the amount', most: MAX_EXTRA });
+
 const readTypedExtra = amountReader({ most: MAX_EXTRA, allowZero: true });
 export const readExtra = (text) => readTypedExtra(text.trim() || '0');
 

@@ -5,6 +5,8 @@ import LedgerScreen from '../screens/debtDetail/LedgerScreen';
 import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/MilestonesScreen';
+import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
+import OrderScreen from '../screens/strategies/order/OrderScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
 import UpdateBalanceScreen from '../screens/UpdateBalanceScreen';
 import { GuardedStack, Stack } from './Stack';
@@ -26,6 +28,8 @@ export const AppStack = () => (
         <Stack.Screen name="LogPayment" component={LogPaymentScreen} options={SHEET} />
         <Stack.Screen name="UpdateBalance" component={UpdateBalanceScreen} options={SHEET} />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="OneOff" component={OneOffScreen} options={SHEET} />
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -1,47 +1,33 @@
-import { memo, useState } from 'react';
-import { Button } from '../../components/Button';
-import { TextField } from '../../forms/TextField';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { selectExtra } from '../../store/selectors';
+import { startTransition, useState } from 'react';
+import { AmountField } from '../../forms/AmountField';
 import { extraText, readExtra } from '../../forms/fields';
 
-export const ExtraField = memo(function ExtraField({ saveExtra, money, hint }) {
-    const stored = useVisibleSelector(selectExtra);
-    const [text, setText] = useState(() => extraText(stored));
-    const [saveError, setSaveError] = useState();
-    const [writes, setWrites] = useState(0);
-    const { value, error } = readExtra(text);
+/** It alone holds the typed text, so that a key is drawn before the figures that follow from it. */
+export const ExtraField = ({ value, saveError, onChange, money }) => {
+    // `amount` is the last that could be read.
+    const [typed, setTyped] = useState(null);
+    const text = typed?.text ?? extraText(value);
+    const { error } = readExtra(text);
 
-    // The extra can also be set by a goal or on Debt Detail. Typed text is otherwise left alone.
-    const [lastStored, setLastStored] = useState(stored);
-    if (stored !== lastStored) {
-        setLastStored(stored);
-        if (writes === 0 && value !== stored) {
-            setText(extraText(stored));
-            setSaveError(undefined);
-        }
+    // An extra from the slider or another screen replaces the text. Nothing else rewrites it.
+    const [seen, setSeen] = useState(value);
+    if (value !== seen) {
+        setSeen(value);
+        if (value !== typed?.amount && !saveError) setTyped(null);
     }
 
-    const type = async (newText) => {
-        setText(newText);
-        const typed = readExtra(newText);
-        if (typed.error) return;
-        setWrites((count) => count + 1);
-        setSaveError(await saveExtra(typed.value));
-        setWrites((count) => count - 1);
+    const type = (newText) => {
+        const read = readExtra(newText);
+        setTyped({ text: newText, amount: read.value ?? typed?.amount });
+        if (!read.error) startTransition(() => onChange(read.value));
     };
     return (
-        <>
-            <TextField
-                label="Monthly extra"
-                inputMode="decimal"
-                placeholder="0"
-                hint={hint}
-                value={text}
-                error={error ? `${error}. The figures use ${money(stored)}.` : saveError}
-                onChange={type}
-            />
-            {saveError && !error && <Button label="Try again" onPress={() => type(text)} />}
-        </>
+        <AmountField
+            label="Monthly extra"
+            placeholder="0"
+            value={text}
+            error={error ? `${error}. The figures use ${money(value)}.` : saveError}
+            onChange={type}
+        />
     );
-});
+};

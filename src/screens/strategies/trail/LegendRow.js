@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { Figure } from '../../../components/Figure';
-import { Fill, Spread } from '../../../components/layout';
+import { Fill, Row } from '../../../components/layout';
 import { Caption, Strong } from '../../../components/text';
 import { Touchable } from '../../../components/Touchable';
 import { color, radius, space } from '../../../constants/theme';
@@ -23,37 +22,35 @@ const Swatch = styled.View`
     border-radius: ${radius.pill}px;
 `;
 
-const Key = memo(function Key({ number, swatch }) {
-    return (
-        <Swatch style={{ backgroundColor: swatch }}>
-            <Figure size={11} tone="ground">
-                {String(number)}
-            </Figure>
-        </Swatch>
-    );
-});
+const Key = ({ number, swatch }) => (
+    <Swatch style={{ backgroundColor: swatch }}>
+        <Figure size={11} tone="ground">
+            {String(number)}
+        </Figure>
+    </Swatch>
+);
 
 /** One debt of the chart: when it is retired, and how it stands in the chosen month. */
-export const LegendRow = memo(function LegendRow(props) {
-    const { id, name, number, swatch, retirement, receives, owes, alone, onAlone } = props;
+export const LegendRow = (props) => {
+    const { id, name, number, swatch, retirement, receives, boosted, owes, alone, onAlone } = props;
     return (
         <Line
             testID="legend row"
             aria-pressed={alone}
             accessibilityState={{ selected: alone }}
-            accessibilityHint="Shows this debt alone on the chart"
+            accessibilityHint="Shows this debt alone on the chart and in the table"
             style={alone && { backgroundColor: color.raised }}
             onPress={() => onAlone(alone ? null : id)}
         >
             <Key number={number} swatch={swatch} />
             <Fill>
-                <Spread>
+                <Row style={{ justifyContent: 'space-between', alignItems: 'baseline' }}>
                     <Strong>{name}</Strong>
                     <Figure size={14}>{owes}</Figure>
-                </Spread>
-                <Caption $tone="text">{receives}</Caption>
+                </Row>
+                {receives && <Caption $tone={boosted ? 'highlight' : 'text'}>{receives}</Caption>}
                 <Caption>{retirement}</Caption>
             </Fill>
         </Line>
     );
-});
+};
