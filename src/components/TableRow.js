@@ -13,14 +13,14 @@ const Cells = styled.View`
 
 /**
  * A row of `figures` under `columns`, laid out by a `tableShape`. Without figures it is a heading,
- * and names the columns. `tone` colours the note and the first figure, `noteTone` the note alone.
+ * and names the columns. `tone` colours the note.
  */
-export const TableRow = ({ title, note, tone, noteTone, columns, figures, shape, onPress }) => {
+export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }) => {
     const { mode, cells, height, fontScale } = shape;
     const heading = !figures;
 
     const figure = (i) => (
-        <Figure size={13} room={cells[i] - space.xs} tone={i === 0 ? tone : 'text'}>
+        <Figure size={13} room={cells[i] - space.xs}>
             {figures[i]}
         </Figure>
     );
@@ -40,7 +40,7 @@ export const TableRow = ({ title, note, tone, noteTone, columns, figures, shape,
         </Name>
     );
     const remark = note && (
-        <Caption numberOfLines={1} $tone={noteTone ?? tone}>
+        <Caption numberOfLines={1} $tone={tone}>
             {note}
         </Caption>
     );

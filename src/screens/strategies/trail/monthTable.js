@@ -9,7 +9,7 @@ const COLUMNS = ['To pay', 'Still owed'];
 const noteOn = (trail, month, money) => {
     const [event, ...others] = monthEvents(trail, month, money);
     const more = others.length > 0 ? ` · ${others.length} more` : '';
-    if (event) return { note: event.text + more, noteTone: event.tone };
+    if (event) return { note: event.text + more, tone: event.tone };
     const target = trail.shown.find((band) => band.trail.extra[month] > 0);
     if (!target) return {};
     return { note: `${shortName(target.debt)} gets ${money.due(paidIn(target.trail, month))}` };
