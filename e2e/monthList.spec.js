@@ -30,6 +30,7 @@ for (const width of [320, 390]) {
         test('eight quick taps pay eight debts, and no row moves', async ({ app, page }) => {
             await app.launch(EIGHT);
             await expect(ticksOf(page)).toHaveCount(8);
+            await app.settle();
             const places = await placesOf(ticksOf(page));
             for (const place of places) await page.touchscreen.tap(...place);
             await app.shows('Left to pay', '$0.00');
@@ -45,6 +46,8 @@ for (const gapMs of [0, 80, 300]) {
     }) => {
         await page.clock.install();
         await app.launch(EIGHT);
+        await expect(ticksOf(page)).toHaveCount(8);
+        await app.settle();
         const [place] = await placesOf(ticksOf(page));
         await page.clock.pauseAt(Date.now() + 2000);
         for (const expected of [1, 0]) {

@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { color } from '../constants/theme';
-import { Fill, Lines, Row } from './layout';
+import { useTextRoom } from '../hooks/useTextRoom';
+import { Lines } from './layout';
 import { Caption } from './text';
 
 const Track = styled.View`
@@ -27,15 +29,18 @@ export const ProgressBar = ({ percent }) => (
     </Track>
 );
 
+const ABREAST = { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' };
+
 const Part = ({ label, tone, end, children }) => (
-    <Fill style={end && { alignItems: 'flex-end' }}>
+    <View style={end && { alignItems: 'flex-end' }}>
         <Caption $tone={tone}>{label}</Caption>
         <Caption $tone={tone}>{children}</Caption>
-    </Fill>
+    </View>
 );
 
 /** How one payment divides between principal and interest. Its height is the same for any. */
 export const SplitBar = ({ row: { principalPart, interestPart, escrowPart }, money }) => {
+    const { cramped } = useTextRoom();
     const total = principalPart + interestPart;
     const percent = total && Math.round((100 * principalPart) / total);
     const rest = total && 100 - percent;
@@ -46,14 +51,14 @@ export const SplitBar = ({ row: { principalPart, interestPart, escrowPart }, mon
                 <Segment colors={[color.teal, color.gain]} percent={percent} />
                 <Segment colors={[color.highlight, color.cost]} percent={rest} />
             </Track>
-            <Row style={{ alignItems: 'flex-start' }}>
+            <View style={!cramped && ABREAST}>
                 <Part label="Principal" tone={total ? 'gain' : 'muted'}>
                     {total ? `${principal} (${percent}%)` : '–'}
                 </Part>
-                <Part label="Interest" tone={total ? 'cost' : 'muted'} end>
+                <Part label="Interest" tone={total ? 'cost' : 'muted'} end={!cramped}>
                     {total ? `${interest} (${rest}%)` : '–'}
                 </Part>
-            </Row>
+            </View>
         </Lines>
     );
 };

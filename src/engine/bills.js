@@ -2,7 +2,7 @@ import { daysBetween, monthDueAfter, monthDueFrom, monthKey, monthOf } from './c
 import { builtUpInterest } from './deferredInterest';
 import { minimumPayment, minimumRule, monthInterest } from './interest';
 import { sumOf } from './sums';
-import { defersInterest, dueIn, isPaused, paymentIn, rateOn } from './terms';
+import { defersInterest, dueIn, firstMonthUnder, isPaused, paymentIn, rateOn } from './terms';
 
 // Each function takes a debt's `saved` terms and its `ledger`, at any point of the replay.
 
@@ -36,7 +36,7 @@ const paymentAsked = (debt, month) => {
     const { saved, ledger } = debt;
     if (!saved.minimum) return paymentIn(saved, month);
     const endingOffers = saved.changes.filter(
-        (change) => defersInterest(change) && monthDueFrom(change.date, saved.dueDay) === month,
+        (change) => defersInterest(change) && firstMonthUnder(saved, change) === month,
     );
     const interest =
         monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month))) +

@@ -1,11 +1,11 @@
-import { monthDueFrom, monthOf } from './calendar';
+import { monthOf } from './calendar';
 import { monthInterest } from './interest';
-import { rateOn } from './terms';
+import { firstMonthUnder, rateOn } from './terms';
 
 /** An offer's deferred interest, as built up by the months before `until`. */
 export const builtUpInterest = ({ saved, ledger }, change, until) => {
     const rate = rateOn(saved, change.date);
-    const end = Math.min(until, monthDueFrom(change.date, saved.dueDay));
+    const end = Math.min(until, firstMonthUnder(saved, change));
     let interest = change.deferredInterest;
     for (let at = Math.max(monthOf(change.deferredFrom), ledger.firstMonth); at < end; at++) {
         const before = ledger.rows.filter(({ month }) => month < at).pop();

@@ -1,9 +1,17 @@
 import { billIn, earlierBills, firstUnclosedMonth, isOpenBill } from './bills';
-import { daysBetween, monthDueFrom, monthOf } from './calendar';
+import { daysBetween, monthOf } from './calendar';
 import { asPlanned, isPaidOff } from './debt';
 import { builtUpInterest } from './deferredInterest';
 import { DAYS_PER_MONTH, monthInterest } from './interest';
-import { dueIn, lastMonthOfTerm, nominalAprOn, paymentIn, rateOn } from './terms';
+import {
+    dueIn,
+    firstMonthUnder,
+    lastMonthOfTerm,
+    nominalAprOn,
+    paymentIn,
+    planMonthOf,
+    rateOn,
+} from './terms';
 
 // Turns a debt's terms and ledger into the Loan that the simulations take. `start` is the calendar
 // month that is their month 1.
@@ -83,13 +91,12 @@ const termsIn = (debt, month) => ({
 
 const changesFrom = (debt, start, first) => {
     const { saved, ledger } = debt;
-    const monthFor = ({ date }) => monthDueFrom(date, saved.dueDay);
     const months = [
-        ...saved.changes.map(monthFor),
+        ...saved.changes.map((change) => firstMonthUnder(saved, change)),
         ...saved.pauses.flatMap(({ from, until }) => [monthOf(from), monthOf(until)]),
     ];
     const offers = ledger.offersRunning.map((change) => ({
-        month: Math.max(start, monthFor(change)) - start + 1,
+        month: planMonthOf(saved, change, start),
         aprPercent: nominalAprOn(saved, change.date),
         deferredInterest: builtUpInterest(debt, change, first),
     }));

@@ -1,4 +1,4 @@
-import { dayIn, daysBetween, monthKey, monthOf } from './calendar';
+import { dayIn, daysBetween, monthDueFrom, monthKey, monthOf } from './calendar';
 import { nominalApr, toRate } from './interest';
 
 /**
@@ -80,3 +80,10 @@ export const flatFeeOn = ({ type, termMonths, paymentIsManual, payment }, balanc
         : null;
 
 export const defersInterest = (change) => change.deferredInterest !== undefined;
+
+/** The month of the first bill under a change. */
+export const firstMonthUnder = ({ dueDay }, { date }) => monthDueFrom(date, dueDay);
+
+/** The same, counted from 1 in a projection that starts in `startMonth`. */
+export const planMonthOf = (saved, change, startMonth) =>
+    Math.max(1, firstMonthUnder(saved, change) - startMonth + 1);

@@ -1,4 +1,4 @@
-import { addDays, monthDueFrom } from './calendar';
+import { addDays } from './calendar';
 import { changesToCome } from './debt';
 import { instalment, monthInterest, toRate } from './interest';
 import { backInterest, changesOf } from './monthlyStep';
@@ -6,7 +6,7 @@ import { usualPayment } from './payments';
 import { dateOfMonth, ownLoanOf, projectLoan } from './projection';
 import { simulateDebt } from './simulateDebt';
 import { leastEnough, sumOf } from './sums';
-import { defersInterest, nominalAprOn } from './terms';
+import { defersInterest, firstMonthUnder, nominalAprOn, planMonthOf } from './terms';
 import { trailMonths } from './trail';
 
 // The span over which a payment is proposed when the debt has no term left to meet.
@@ -53,37 +53,32 @@ const paymentToClearBefore = (debt, month) => {
     return { bills, payment: leastEnough(0, owed, clears) };
 };
 
+const riskOf = ({ debts, loans, startMonth }, { trails, payoffs }, index, change) => {
+    const [debt, loan, { balances, interest }] = [debts[index], loans[index], trails[index]];
+    const month = planMonthOf(debt.saved, change, startMonth);
+    const balance = balances[month - 1];
+    if (!balance) return [];
+    const deferring = loan.changes.find((each) => each.month === month && defersInterest(each));
+    return {
+        debt,
+        endsOn: addDays(change.date, -1),
+        balance,
+        deferred: deferring ? backInterest({ loan, balances }, deferring, month) : 0,
+        interest: payoffs[index].date && sumOf(interest.slice(month), Number),
+        ...paymentToClearBefore(debt, firstMonthUnder(debt.saved, change)),
+    };
+};
+
 /**
  * The offers that a plan leaves unpaid, soonest first. Each has the offer's last day (`endsOn`), the
  * `balance` left, the `deferred` interest then charged, all the `interest` from then on (null if the
  * plan never clears it), and the monthly `payment` that would clear it in time.
  */
-export const offersAtRisk = ({ debts, loans, startMonth }, { trails, payoffs }) =>
-    debts
-        .flatMap((debt, i) =>
+export const offersAtRisk = (household, projection) =>
+    household.debts
+        .flatMap((debt, index) =>
             changesToCome(debt)
                 .filter(({ kind }) => kind === 'offer')
-                .flatMap((change) => {
-                    const trail = trails[i];
-                    const calendarMonth = monthDueFrom(change.date, debt.saved.dueDay);
-                    const month = Math.max(1, calendarMonth - startMonth + 1);
-                    const balance = trail.balances[month - 1];
-                    if (!balance) return [];
-                    const deferring =
-                        defersInterest(change) &&
-                        loans[i].changes.find(
-                            (each) => each.month === month && defersInterest(each),
-                        );
-                    const run = { loan: loans[i], balances: trail.balances };
-                    return {
-                        debt,
-                        change,
-                        endsOn: addDays(change.date, -1),
-                        balance,
-                        deferred: deferring ? backInterest(run, deferring, month) : 0,
-                        interest: payoffs[i].date && sumOf(trail.interest.slice(month), Number),
-                        ...paymentToClearBefore(debt, calendarMonth),
-                    };
-                }),
+                .flatMap((change) => riskOf(household, projection, index, change)),
         )
         .sort((a, b) => (a.endsOn < b.endsOn ? -1 : 1));

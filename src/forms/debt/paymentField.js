@@ -2,11 +2,11 @@ import equal from 'fast-deep-equal';
 import {
     debtOn,
     earlierBills,
+    firstMonthUnder,
     interestOnlyPayment,
     isPaidOff,
     isPayment,
     minimumOn,
-    monthDueFrom,
     nominalApr,
     paymentToEndOnTerm,
     termsOn,
@@ -101,7 +101,7 @@ export const withProposedPayments = (rows, context, { savedWith, entries, propos
             wanted &&
                 paymentToEndOnTerm(
                     debtOn(saved, entries, context),
-                    monthDueFrom(change.date, saved.dueDay),
+                    firstMonthUnder(saved, change),
                     nominalApr(aprPercent, saved.rateBasis),
                 ),
         );

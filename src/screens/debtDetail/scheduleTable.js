@@ -2,7 +2,7 @@ import {
     changesToCome,
     dateOfMonth,
     isActive,
-    monthDueFrom,
+    planMonthOf,
     projectDebt,
     trailMonths,
     trailRow,
@@ -16,7 +16,7 @@ const COLUMNS = ['Payment', 'Interest', 'Principal', 'Balance'];
 const linesOf = (debt, { schedule, startMonth }) => {
     const changes = new Map(
         changesToCome(debt).map((change) => [
-            Math.max(1, monthDueFrom(change.date, debt.saved.dueDay) - startMonth + 1),
+            planMonthOf(debt.saved, change, startMonth),
             CHANGE_LABELS[change.kind],
         ]),
     );

@@ -4,9 +4,9 @@ import {
     dwarfingDebt,
     freedBy,
     longestTrail,
-    monthDueFrom,
     monthList,
     oneOffsByMonth,
+    planMonthOf,
     sumOf,
     trailMonths,
 } from '../../../engine';
@@ -53,10 +53,7 @@ const viewsOf = (debts, wanted) => {
 const changesOf = (bands, startMonth) =>
     bands.flatMap(({ debt, trail }) =>
         changesToCome(debt)
-            .map((change) => {
-                const first = monthDueFrom(change.date, debt.saved.dueDay);
-                return { debt, change, month: Math.max(1, first - startMonth + 1) };
-            })
+            .map((change) => ({ debt, change, month: planMonthOf(debt.saved, change, startMonth) }))
             .filter(({ month }) => month <= trailMonths(trail)),
     );
 
