@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { keepListsDrawing } from './src/browser/lists';
 import { cacheApp } from './src/browser/offline';
 import { Launching } from './src/components/Launching';
 import { TapShield } from './src/components/tapGuard';
@@ -36,6 +37,7 @@ const App = () => {
         return watchDevice(store);
     }, [store]);
     useEffect(cacheApp, []);
+    useEffect(keepListsDrawing, []);
 
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: color.ground }}>

@@ -112,3 +112,16 @@ test('the Tab key never reaches a hidden screen', async ({ app, page }) => {
         ).toBeUndefined();
     }
 });
+
+test('a table draws its rows in a browser that is never idle', async ({ app, page }) => {
+    await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+    await app.launch(FAMILY);
+    await app.press('Strategies');
+    await app.byId('Debt-free date').hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 500);
+        await expect(page.getByText('Mar 2029', { exact: true }).last()).toBeInViewport({
+            timeout: 400,
+        });
+    }).toPass({ timeout: 15000 });
+});

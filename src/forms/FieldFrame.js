@@ -5,10 +5,11 @@ import { Lines } from '../components/layout';
 import { Problem } from '../components/Problem';
 import { Caption } from '../components/text';
 
+export const INPUT_HEIGHT = 48;
 export const INPUT_PADDING = 12;
 
 export const inputLook = (error, focused) => ({
-    minHeight: 48,
+    minHeight: INPUT_HEIGHT,
     paddingLeft: INPUT_PADDING,
     paddingRight: INPUT_PADDING,
     borderWidth: 1,

@@ -1,9 +1,9 @@
-import { memo, useRef, useState } from 'react';
+import { memo, startTransition, useOptimistic, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Strong } from '../components/text';
 import { color, space } from '../constants/theme';
-import { FieldFrame, INPUT_PADDING, inputLook } from './FieldFrame';
+import { FieldFrame, INPUT_HEIGHT, INPUT_PADDING, inputLook } from './FieldFrame';
 
 // It lies over the input's padding, so a tap on it lands in the input.
 const UnitSlot = styled.View`
@@ -24,6 +24,23 @@ const selectAll = Platform.select({
 // Android paints the selection over the text in exactly this colour. iOS thins it by itself.
 const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
 
+// A browser then lays out the input alone after a key, and not the whole page around it.
+const BOX = Platform.select({ web: { height: INPUT_HEIGHT } });
+const CONTAINED = Platform.select({
+    web: { position: 'absolute', width: '100%', height: INPUT_HEIGHT, contain: 'strict' },
+});
+
+/** Shows a key at once. What follows from it is drawn next, and gives way to the next key. */
+const EchoingInput = ({ value, onType, ...input }) => {
+    const [shown, show] = useOptimistic(value);
+    const type = (text) =>
+        startTransition(() => {
+            show(text);
+            onType(text);
+        });
+    return <TextInput {...input} value={shown} onChangeText={type} />;
+};
+
 /**
  * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
  * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
@@ -37,8 +54,8 @@ export const TextField = memo(function TextField(props) {
     const unitRoom = INPUT_PADDING + unitWidth + space.xs;
     return (
         <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-            <View>
-                <TextInput
+            <View style={BOX}>
+                <EchoingInput
                     ref={input}
                     aria-label={label}
                     aria-invalid={Boolean(error)}
@@ -53,10 +70,11 @@ export const TextField = memo(function TextField(props) {
                     selectionHandleColor={color.accent}
                     style={[
                         inputLook(error, focused),
+                        CONTAINED,
                         unit &&
                             (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
                     ]}
-                    onChangeText={(text) => onChange(text, name)}
+                    onType={(text) => onChange(text, name)}
                     onFocus={() => {
                         setFocused(true);
                         if (replaces) selectAll?.(input.current, rest.value);

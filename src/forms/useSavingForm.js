@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
@@ -35,6 +35,9 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const reading = saving?.reading ?? read(values);
     const errors = errorsOf(schema, reading);
 
+    // Typing is drawn a moment later, and a quick Save must not miss the last key.
+    const latest = useRef(NOTHING_TYPED);
+
     const save = async (change) => {
         setSaving((first) => first ?? { reading });
         const result = await dispatch(change);
@@ -43,8 +46,9 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
     const submit = () => {
-        const invalid = Object.keys(errors);
-        if (invalid.length === 0) return save(reading.change);
+        const current = read(latest.current);
+        const invalid = Object.keys(errorsOf(schema, current));
+        if (invalid.length === 0) return save(current.change);
         setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
         return setRefusals(refusals + 1);
     };
@@ -63,7 +67,8 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
 
     const onChange = (value, name) => {
         setSaveError(null);
-        setValues((typed) => edit(typed, name, value));
+        latest.current = edit(latest.current, name, value);
+        setValues(latest.current);
     };
     // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
     const onType = (value, name, { complete = false } = {}) => {

@@ -1,8 +1,8 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { AmountField } from '../../forms/AmountField';
 import { extraText, readExtra } from '../../forms/fields';
 
-/** It alone holds the typed text, so that a key is drawn before the figures that follow from it. */
+/** Holds the typed text, and passes on each amount that can be read from it. */
 export const ExtraField = ({ value, saveError, onChange, money }) => {
     // `amount` is the last that could be read.
     const [typed, setTyped] = useState(null);
@@ -19,7 +19,7 @@ export const ExtraField = ({ value, saveError, onChange, money }) => {
     const type = (newText) => {
         const read = readExtra(newText);
         setTyped({ text: newText, amount: read.value ?? typed?.amount });
-        if (!read.error) startTransition(() => onChange(read.value));
+        if (!read.error) onChange(read.value);
     };
     return (
         <AmountField

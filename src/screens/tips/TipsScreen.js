@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { Chips } from '../../components/Chips';
 import { Card } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
@@ -28,8 +28,7 @@ const TipLink = memo(function TipLink({ tip }) {
 const TipsScreen = () => {
     const [topic, setTopic] = useState(null);
     const [query, setQuery] = useState('');
-    const settledQuery = useDeferredValue(query);
-    const found = useMemo(() => findTips(topic, settledQuery), [topic, settledQuery]);
+    const found = findTips(topic, query);
     return (
         <Screen title="Tips">
             <Page overTabs>

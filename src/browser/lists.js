@@ -1,0 +1,2 @@
+// A phone's lists draw their rows by themselves.
+export const keepListsDrawing = () => {};
