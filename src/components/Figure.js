@@ -1,12 +1,22 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, Text } from 'react-native';
 import { color, font } from '../constants/theme';
 import { DIRECTION_MARKS } from '../utils/direction';
 
-const Digits = styled.Text`
-    font-family: ${font.bold};
-    font-variant: tabular-nums;
-`;
+// Figures change with every key, so each of their few looks is compiled once.
+const lookOf = weakMapMemoize(
+    (fontSize, size, tone) =>
+        StyleSheet.create({
+            look: {
+                fontFamily: font.bold,
+                fontVariant: ['tabular-nums'],
+                fontSize,
+                lineHeight: size * 1.3,
+                color: color[tone],
+            },
+        }).look,
+);
 
 /** The smallest that a sum should be drawn. A layout with less room for it has to give way. */
 export const LEAST_SIZE = 12;
@@ -20,7 +30,5 @@ export const emsOf = (text) => {
 /** A sum or date in tabular digits. Given its `room`, it shrinks to fit: it is never cut off. */
 export const Figure = memo(function Figure({ children, size = 15, room, tone = 'text' }) {
     const fontSize = room ? Math.min(size, Math.floor((2 * room) / emsOf(children)) / 2) : size;
-    return (
-        <Digits style={{ fontSize, lineHeight: size * 1.3, color: color[tone] }}>{children}</Digits>
-    );
+    return <Text style={lookOf(fontSize, size, tone)}>{children}</Text>;
 });

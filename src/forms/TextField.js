@@ -1,5 +1,5 @@
 import { memo, startTransition, useOptimistic, useRef, useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Strong } from '../components/text';
 import { color, space } from '../constants/theme';
@@ -25,10 +25,15 @@ const selectAll = Platform.select({
 const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
 
 // A browser then lays out the input alone after a key, and not the whole page around it.
-const BOX = Platform.select({ web: { height: INPUT_HEIGHT } });
-const CONTAINED = Platform.select({
-    web: { position: 'absolute', width: '100%', height: INPUT_HEIGHT, contain: 'strict' },
-});
+const { box, contained } = StyleSheet.create(
+    Platform.select({
+        web: {
+            box: { height: INPUT_HEIGHT },
+            contained: { position: 'absolute', width: '100%', height: '100%', contain: 'strict' },
+        },
+        default: {},
+    }),
+);
 
 /** Shows a key at once. What follows from it is drawn next, and gives way to the next key. */
 const EchoingInput = ({ value, onType, ...input }) => {
@@ -54,12 +59,13 @@ export const TextField = memo(function TextField(props) {
     const unitRoom = INPUT_PADDING + unitWidth + space.xs;
     return (
         <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-            <View style={BOX}>
+            <View style={box}>
                 <EchoingInput
                     ref={input}
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     accessibilityHint={error ?? hint}
+                    spellCheck={!rest.inputMode}
                     autoComplete="off"
                     keyboardAppearance="dark"
                     returnKeyType="done"
@@ -70,7 +76,7 @@ export const TextField = memo(function TextField(props) {
                     selectionHandleColor={color.accent}
                     style={[
                         inputLook(error, focused),
-                        CONTAINED,
+                        contained,
                         unit &&
                             (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
                     ]}

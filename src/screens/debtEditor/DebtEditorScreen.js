@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
@@ -28,11 +29,12 @@ const deleteWarning = (debt) =>
         ? 'The debt and all its logged payments are removed, and its freed payment stops rolling over. This can’t be undone.'
         : 'The debt and all its logged payments are removed, and its payment leaves your plan. This can’t be undone.';
 
-const DebtEditorScreen = ({ navigation, route }) => {
+const DebtForm = ({ debtId }) => {
+    const navigation = useNavigation();
     const today = useSelector(selectToday);
     const money = useSelector(selectExactMoney);
     const roundUpTen = useSelector(selectRoundUpTen);
-    const debt = useOpenedDebt(route.params?.debtId);
+    const debt = useOpenedDebt(debtId);
     const [opened] = useState(() => ({
         openedOn: today,
         fresh: { debtId: newId(), entryId: newId(), createdAt: new Date().toISOString() },
@@ -57,26 +59,30 @@ const DebtEditorScreen = ({ navigation, route }) => {
         </Caption>
     );
     return (
-        <Screen title={debt ? 'Edit debt' : 'New debt'} back>
-            <Form form={form} summary={summary}>
-                <TextField label="Name" placeholder="Such as Visa or Car" {...form.field('name')} />
-                <TypePicker value={reading.texts.type} onChange={form.onChange} />
-                <BalanceFields form={form} />
-                <LoanFields form={form} money={money} />
-                {preview && <PayoffPreview reading={reading} preview={preview} money={money} />}
-                <Terms form={form} money={money} />
-                {debt && (
-                    <DangerButton
-                        label="Delete debt"
-                        title={`Delete ${inSentence(debt.saved.name)}?`}
-                        message={deleteWarning(debt)}
-                        action="Delete"
-                        onConfirm={() => form.save(debtDeleted(debt.id))}
-                    />
-                )}
-            </Form>
-        </Screen>
+        <Form form={form} summary={summary}>
+            <TextField label="Name" placeholder="Such as Visa or Car" {...form.field('name')} />
+            <TypePicker value={reading.texts.type} onChange={form.onChange} />
+            <BalanceFields form={form} />
+            <LoanFields form={form} money={money} />
+            {preview && <PayoffPreview reading={reading} preview={preview} money={money} />}
+            <Terms form={form} money={money} />
+            {debt && (
+                <DangerButton
+                    label="Delete debt"
+                    title={`Delete ${inSentence(debt.saved.name)}?`}
+                    message={deleteWarning(debt)}
+                    action="Delete"
+                    onConfirm={() => form.save(debtDeleted(debt.id))}
+                />
+            )}
+        </Form>
     );
 };
+
+const DebtEditorScreen = ({ route: { params } }) => (
+    <Screen title={params?.debtId ? 'Edit debt' : 'New debt'} back>
+        <DebtForm debtId={params?.debtId} />
+    </Screen>
+);
 
 export default DebtEditorScreen;
