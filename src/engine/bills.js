@@ -1,8 +1,8 @@
 import { daysBetween, monthDueAfter, monthDueFrom, monthKey, monthOf } from './calendar';
 import { builtUpInterest } from './deferredInterest';
-import { minimumPayment, minimumRule, monthInterest } from './interest';
+import { minimumPayment, minimumRule } from './interest';
 import { sumOf } from './sums';
-import { defersInterest, dueIn, firstMonthUnder, isPaused, paymentIn, rateOn } from './terms';
+import { defersInterest, dueIn, firstMonthUnder, interestIn, isPaused, paymentIn } from './terms';
 
 // Each function takes a debt's `saved` terms and its `ledger`, at any point of the replay.
 
@@ -32,16 +32,24 @@ export const firstUnclosedMonth = ({ saved, ledger }) =>
         saved.billsFrom ? monthDueFrom(saved.billsFrom, saved.dueDay) : 0,
     );
 
+/** The balance before the payments of a month and of any after it. */
+export const openingBalance = ({ balance, months, lastMonthPaid }, month) => {
+    let opening = balance;
+    for (let at = month; at <= lastMonthPaid; at++) opening += months.get(at)?.principal ?? 0;
+    return opening;
+};
+
 const paymentAsked = (debt, month) => {
     const { saved, ledger } = debt;
     if (!saved.minimum) return paymentIn(saved, month);
     const endingOffers = saved.changes.filter(
         (change) => defersInterest(change) && firstMonthUnder(saved, change) === month,
     );
+    const opening = openingBalance(ledger, month);
     const interest =
-        monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month))) +
+        interestIn(saved, month, opening) +
         sumOf(endingOffers, (change) => builtUpInterest(debt, change, month));
-    return minimumPayment(minimumRule(saved.minimum), ledger.balance, interest);
+    return minimumPayment(minimumRule(saved.minimum), opening, interest);
 };
 
 /** A month's bill, or null where it has none. */
@@ -93,8 +101,11 @@ export const nextBill = (debt, from = 0) => {
     return billIn(debt, month);
 };
 
-/** The open bills from before this month. Until the user settles them, figures are out of date. */
+/** The open bills from before this month. */
 export const earlierBills = (debt) => openBills(debt, monthOf(debt.today) - 1);
+
+/** Until the user says what became of its earlier bills, a debt's figures are out of date. */
+export const isOutOfDate = (debt) => earlierBills(debt).length > 0;
 
 /** The bill that a payment counts toward unless the user says otherwise; null when it is extra. */
 export const defaultBill = (debt, { date, amount }) => {

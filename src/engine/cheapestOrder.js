@@ -1,6 +1,7 @@
 import { changesOf } from './monthlyStep';
 import { targetOrder } from './order';
 import { simulatePlan } from './simulatePlan';
+import { defersInterest } from './terms';
 
 // Simulations times loans, so that the search takes about as long for any household.
 const WORK = 2400;
@@ -29,9 +30,7 @@ const afterOffers = (loan) => ({
 
 /** Deferred interest has the most to gain from a move, then any other change of terms. */
 const promiseOf = (loan) =>
-    changesOf(loan).some((change) => change.deferredInterest !== undefined)
-        ? 2
-        : Math.sign(changesOf(loan).length);
+    changesOf(loan).some(defersInterest) ? 2 : Math.sign(changesOf(loan).length);
 
 /**
  * The search behind `cheapestOrder`. It yields after each simulation, so that a screen can run it

@@ -1,10 +1,9 @@
 import { monthOf } from './calendar';
-import { STRATEGIES } from './order';
+import { goingFirst, STRATEGIES } from './order';
 import { projectPlan } from './projection';
 
 /** The debts that a plan's order puts first, of those still open. */
-export const debtsGoingFirst = ({ debts }, { strategy, order }) =>
-    strategy === 'minimum' ? [] : order.flatMap((id) => debts.filter((debt) => debt.id === id));
+export const debtsGoingFirst = ({ debts }, plan) => goingFirst(debts, plan);
 
 /** The three pure strategies, the cheapest of them, and the plan followed, with its order. */
 export const compareStrategies = (household, plan) => {

@@ -34,6 +34,10 @@ export const paidOffOn = ({ ledger: { rows } }) => rows[rows.length - 1].entry.d
 export const asPlanned = ({ roundUpTen }, payment) =>
     roundUpTen ? roundUpToTen(payment) : payment;
 
+/** What rounding up has put on top of a bill that has had a payment. */
+export const roundedUpBy = (debt, bill) =>
+    bill?.paid > 0 ? asPlanned(debt, bill.payment) - bill.payment : 0;
+
 export const termsToday = ({ saved, today }) => termsOn(saved, today);
 
 export const changesToCome = ({ saved, today }) => saved.changes.filter(({ date }) => date > today);

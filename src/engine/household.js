@@ -1,6 +1,6 @@
-import { billIn, billState, earlierBills } from './bills';
+import { billIn, billState, isOutOfDate } from './bills';
 import { monthOf } from './calendar';
-import { asPlanned, isActive, isPaidOff } from './debt';
+import { asPlanned, isActive, isPaidOff, roundedUpBy } from './debt';
 import { MAX_MONTHS } from './limits';
 import { loanOf } from './loan';
 import { paymentIn } from './terms';
@@ -25,14 +25,13 @@ const takenFromBudget = (debt, month) => {
     const extra = ledger.months.get(month)?.extra ?? 0;
     const bill = billIn(debt, month);
     if (!bill) return extra;
-    const roundedUpBy = bill.paid > 0 ? asPlanned(debt, bill.payment) - bill.payment : 0;
-    if (!saved.rollsOver) return Math.max(0, extra - roundedUpBy);
+    if (!saved.rollsOver) return Math.max(0, extra - roundedUpBy(debt, bill));
     const budgeted = asPlanned(debt, paymentIn(saved, month));
     const state = billState(debt, bill, today);
     if (state === 'closed' || state === 'missed') return budgeted + extra;
     // A payment that was edited after its bill was paid counts from the next one.
     const paidAsBilled = state === 'paid' && !saved.minimum && isActive(debt);
-    return (paidAsBilled ? budgeted - roundedUpBy : bill.paid) + extra;
+    return (paidAsBilled ? budgeted - roundedUpBy(debt, bill) : bill.paid) + extra;
 };
 
 const spentFrom = (debt, start) => {
@@ -59,7 +58,7 @@ export const householdOf = (all, today) => {
         loans: debts.map((debt) => loanOf(debt, startMonth)),
         paidOff: all.filter(isPaidOff).map((debt) => loanOf(debt, startMonth)),
         spent: all.flatMap((debt) => spentFrom(debt, startMonth)),
-        outOfDate: debts.some((debt) => earlierBills(debt).length > 0),
+        outOfDate: debts.some(isOutOfDate),
     };
 };
 

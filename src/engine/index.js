@@ -3,7 +3,9 @@ export {
     billState,
     defaultBill,
     earlierBills,
+    firstUnclosedMonth,
     isOpenBill,
+    isOutOfDate,
     leftOnBill,
     nextBill,
     openBills,
@@ -17,7 +19,7 @@ export { dueThisMonth } from './dueThisMonth';
 export { extraToFinishBy } from './goal';
 export { budgetOf, householdOf, oneOffsByMonth } from './household';
 export { instalment, nominalApr, RATE_BASES } from './interest';
-export { inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
+export { inLedgerOrder, isPayment, openingEntry, replayLedger, withEntry } from './ledger';
 export * from './limits';
 export { firstProjectedMonth } from './loan';
 export { monthList } from './monthList';
@@ -25,11 +27,11 @@ export { aimedAt, STRATEGIES, targetOrder } from './order';
 export * from './ownOrder';
 export * from './payments';
 export * from './planMoney';
-export { dateOfMonth, lastPayoff, projectDebt, projectPlan, savings } from './projection';
+export { dateOfMonth, projectDebt, projectPlan, savings } from './projection';
 export * from './proposals';
 export { simulateDebt } from './simulateDebt';
 export { simulatePlan } from './simulatePlan';
 export { sumOf } from './sums';
 export * from './terms';
-export { longestTrail, monthTotals, paidIn, trailMonths, trailRow } from './trail';
+export { longestTrail, monthTotals, paidIn, receivedIn, trailMonths, trailRow } from './trail';
 export { holdingPayment, offersAtRisk, whyNever } from './warnings';

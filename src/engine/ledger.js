@@ -1,9 +1,8 @@
 import { billIn, firstUnclosedMonth, isMissed, leftOnBill } from './bills';
 import { dayOfMonth, monthDueAfter, monthOf } from './calendar';
 import { builtUpInterest } from './deferredInterest';
-import { monthInterest } from './interest';
 import { splitPayment } from './split';
-import { defersInterest, dueIn, flatFeeOn, isPaused, rateOn } from './terms';
+import { defersInterest, dueIn, flatFeeOn, interestIn, isPaused } from './terms';
 
 /**
  * An entry is a payment, or a statement of the balance on a day (`setBalance`, `opening`).
@@ -30,9 +29,17 @@ import { defersInterest, dueIn, flatFeeOn, isPaused, rateOn } from './terms';
  * @property {number} openFrom No bill before this month is open.
  * @property {Map<number, Bill>} bills Those that have had a payment.
  * @property {Map<number, { extra, principal }>} months What each month's payments held.
+ * @property {number} lastMonthPaid The latest of those months.
+ * @property {string} since The day from which the next payment's interest counts.
+ * @property {boolean} hasFlatFee Whether its only interest is a payday loan's fee.
+ * @property {Map<number, number>} settledAt What each paid bill asked when it was paid.
+ * @property {Set<number>} idleCharged Missed or paused months charged so far, up to `chargedTo`.
+ * @property {Change[]} offersRunning Those whose deferred interest has not fallen due.
  */
 
 export const isPayment = (entry) => entry.amount !== undefined;
+
+export const openingEntry = (entries) => entries.find((entry) => entry.opening);
 
 export const inLedgerOrder = (entries) =>
     entries
@@ -43,7 +50,7 @@ export const inLedgerOrder = (entries) =>
         })
         .map(({ entry }) => entry);
 
-/** The entries with `entry` in place of its earlier self, or at the end when it is new. */
+/** A list with `entry` in place of the one with its id, or at the end when it is new. */
 export const withEntry = (entries, entry) =>
     entries.some(({ id }) => id === entry.id)
         ? entries.map((other) => (other.id === entry.id ? entry : other))
@@ -56,7 +63,7 @@ const chargeUpTo = (debt, day) => {
         const month = ledger.chargedTo;
         if (ledger.bills.has(month) || !(isPaused(saved, month) || isMissed(saved, month)))
             continue;
-        ledger.unpaidInterest += monthInterest(ledger.balance, rateOn(saved, dueIn(saved, month)));
+        ledger.unpaidInterest += interestIn(saved, month, ledger.balance);
         ledger.idleCharged.add(month);
     }
     while (ledger.offersRunning.length > 0 && ledger.offersRunning[0].date <= day) {
@@ -97,6 +104,7 @@ const applyPayment = (debt, entry) => {
         extra: extra + split.extraPart,
         principal: principal + split.principalPart,
     });
+    ledger.lastMonthPaid = Math.max(ledger.lastMonthPaid, month);
     ledger.rows.push({ entry, month, since: ledger.since, balanceAfter: balance, ...split });
     ledger.balance = balance;
     ledger.unpaidInterest = split.unpaidInterest;
@@ -124,6 +132,7 @@ const emptyLedger = (saved, entries, firstDate) => {
         bills: new Map(),
         settledAt,
         months: new Map(),
+        lastMonthPaid: 0,
         chargedTo: firstMonth,
         idleCharged: new Set(),
         offersRunning: saved.changes.filter(defersInterest),
@@ -132,7 +141,7 @@ const emptyLedger = (saved, entries, firstDate) => {
 
 /** Replays a debt's entries from its original balance, then brings the ledger up to `today`. */
 export const replayLedger = (saved, entries, today) => {
-    const opening = entries.find((entry) => entry.opening);
+    const opening = openingEntry(entries);
     const ledger = emptyLedger(saved, entries, opening?.date ?? saved.startDate);
     const debt = { saved, ledger };
     setBalance(debt, saved.originalBalance, saved.startDate, true);

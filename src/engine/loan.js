@@ -1,8 +1,8 @@
-import { billIn, earlierBills, firstUnclosedMonth, isOpenBill } from './bills';
+import { billIn, isOutOfDate, firstUnclosedMonth, isOpenBill, openingBalance } from './bills';
 import { daysBetween, monthOf } from './calendar';
 import { asPlanned, isPaidOff } from './debt';
 import { builtUpInterest } from './deferredInterest';
-import { DAYS_PER_MONTH, monthInterest } from './interest';
+import { DAYS_PER_MONTH } from './interest';
 import {
     dueIn,
     firstMonthUnder,
@@ -10,7 +10,7 @@ import {
     nominalAprOn,
     paymentIn,
     planMonthOf,
-    rateOn,
+    interestIn,
 } from './terms';
 
 // Turns a debt's terms and ledger into the Loan that the simulations take. `start` is the calendar
@@ -33,14 +33,18 @@ export const firstProjectedMonth = (debt, start) => {
 /** What the months with no bill to pay, missed or paused, have added to a balance before `month`. */
 const idleInterest = (debt, month) => {
     const { saved, ledger } = debt;
-    const interestIn = (at, balance) => monthInterest(balance, rateOn(saved, dueIn(saved, at)));
     let grown = ledger.balance;
     for (let at = firstUnclosedMonth(debt); at < month; at++) {
         if (!ledger.bills.has(at) && !isOpenBill(debt, billIn(debt, at))) {
-            grown += interestIn(at, grown);
+            grown += interestIn(saved, at, grown);
         }
     }
-    return grown + interestIn(month, grown) - ledger.balance - interestIn(month, ledger.balance);
+    return (
+        grown +
+        interestIn(saved, month, grown) -
+        ledger.balance -
+        interestIn(saved, month, ledger.balance)
+    );
 };
 
 /** The first projected interest picks up where the ledger's day count stands. */
@@ -56,7 +60,7 @@ const firstInterest = (debt, month) => {
     }
     let days = daysBetween(lastPaymentOn, dueIn(saved, month - 1));
     // Bills left open are taken neither as paid nor as missed.
-    if (earlierBills(debt).length > 0) days = begun ? Math.min(days, 0) : 0;
+    if (isOutOfDate(debt)) days = begun ? Math.min(days, 0) : 0;
     return { unpaidInterest, firstDays: DAYS_PER_MONTH + days };
 };
 
@@ -65,10 +69,8 @@ const loggedOf = (debt, start, first) => {
     const last = Math.max(first, ...ledger.bills.keys(), ...saved.missedBills.map(monthOf));
     const settled = [];
     const ownLeft = {};
-    let opening = ledger.balance;
     for (let month = start; month <= last; month++) {
         const bill = billIn(debt, month);
-        opening += ledger.months.get(month)?.principal ?? 0;
         if (isSettled(debt, month)) settled.push(month - start + 1);
         else if (bill && (month === start || bill.paid > 0)) {
             ownLeft[month - start + 1] = Math.max(0, asPlanned(debt, bill.payment) - bill.paid);
@@ -76,7 +78,7 @@ const loggedOf = (debt, start, first) => {
     }
     return {
         ...firstInterest(debt, first),
-        opening,
+        opening: openingBalance(ledger, start),
         settled,
         ownLeft,
         lastMonth: last - start + 1,

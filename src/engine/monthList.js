@@ -1,12 +1,12 @@
 import { billIn, billState, isOpenBill, nextBill } from './bills';
 import { budgetSteps } from './budget';
 import { laterOf, monthKey, monthOf } from './calendar';
-import { asPlanned, isActive, isPaidOff } from './debt';
+import { isActive, isPaidOff, roundedUpBy } from './debt';
 import { oneOffsByMonth } from './household';
 import { targetOrder } from './order';
 import { payoffAmount } from './payments';
 import { sumOf } from './sums';
-import { paidIn } from './trail';
+import { paidIn, receivedIn } from './trail';
 
 /**
  * One debt's line in the month's list.
@@ -25,7 +25,7 @@ const escrowLeft = (debt, bill) => (isOpenBill(debt, bill) ? bill.escrow - bill.
 
 const plannedRow = (debt, trail, month) => {
     const bill = billIn(debt, month);
-    const spare = trail?.extra[1] ?? 0;
+    const { own, spare } = trail ? receivedIn(trail, 1) : { own: 0, spare: 0 };
     const extraPaid = debt.ledger.months.get(month)?.extra ?? 0;
     // Money sent ahead of the plan's first month is counted in that month.
     const counted = isOpenBill(debt, bill) || month > monthOf(debt.today);
@@ -34,7 +34,7 @@ const plannedRow = (debt, trail, month) => {
         bill,
         paid: (bill ? bill.paid + bill.escrowPaid : 0) + extraPaid,
         extraPaid,
-        own: trail ? paidIn(trail, 1) - spare : 0,
+        own,
         escrow: escrowLeft(debt, bill),
         spare,
         clears: trail?.balances[1] === 0,
@@ -47,14 +47,16 @@ const plannedRow = (debt, trail, month) => {
 
 /** Makes a row that clears its debt ask for the ledger's own payoff. Gives what that leaves over. */
 const fitToLedger = (row) => {
-    const planned = row.own + row.spare;
+    const { spare } = row;
+    const planned = row.own + spare;
     if (isPaidOff(row.debt) || (!row.clears && planned < row.debt.ledger.balance)) return 0;
     const payoff = payoffAmount(row.debt, row.payment) - row.escrow;
     if (!row.clears && planned < payoff) return 0;
     row.clears = true;
     row.own = row.spare > 0 ? Math.min(row.own, payoff) : payoff;
     row.spare = payoff - row.own;
-    return planned - payoff;
+    // A debt that does not roll over pays its own part from outside the budget.
+    return row.debt.saved.rollsOver ? planned - payoff : spare - row.spare;
 };
 
 /** Days of interest move a payoff by a little. The debt next in line makes up the month's total. */
@@ -87,10 +89,7 @@ const nameSpareMoney = (rowsInOrder, sources) => {
     };
     draw(
         sumOf(rowsInOrder, ({ debt, bill, extraPaid }) =>
-            Math.max(
-                0,
-                extraPaid - (bill?.paid ? asPlanned(debt, bill.payment) - bill.payment : 0),
-            ),
+            Math.max(0, extraPaid - roundedUpBy(debt, bill)),
         ),
     );
     for (const row of rowsInOrder) Object.assign(row, draw(row.spare));

@@ -7,6 +7,7 @@ import {
     toRate,
 } from './interest';
 import { RUNAWAY_BALANCE } from './limits';
+import { defersInterest } from './terms';
 
 /**
  * A debt as the simulations take it. Amounts are cents, and months count from 1.
@@ -89,7 +90,7 @@ const makeChanges = (run, month) => {
         run.rate = toRate(change.aprPercent ?? run.rate / 10_000);
         run.payment = change.payment ?? run.payment;
         run.minimum = loan.minimum && run.payment > 0 ? minimumRule(loan.minimum) : null;
-        if (change.deferredInterest !== undefined) run.deferred = [...run.deferred, change];
+        if (defersInterest(change)) run.deferred = [...run.deferred, change];
     }
 };
 

@@ -27,7 +27,7 @@ const smallestBalance = (runs) => {
 
 export const targetFinder = (strategy) => (strategy === 'snowball' ? smallestBalance : highestRate);
 
-/** The runs that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
+/** The runs, or debts, that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
 export const goingFirst = (runs, { strategy, order = [] }) => {
     if (strategy === 'minimum' || order.length === 0) return [];
     const byId = new Map(runs.map((run) => [run.id, run]));
@@ -51,10 +51,13 @@ export const targetOrder = (loans, plan) => {
     });
 };
 
+/** Minimum-only has no order, so giving it one switches to avalanche. */
+export const orderingStrategy = ({ strategy }) => (strategy === 'minimum' ? 'avalanche' : strategy);
+
 /** A stored plan with a new extra, and one debt first in its order. */
 export const aimedAt = (plan, { debtId, extraMonthly }) => ({
     ...plan,
     extraMonthly,
-    strategy: plan.strategy === 'minimum' ? 'avalanche' : plan.strategy,
+    strategy: orderingStrategy(plan),
     order: [debtId, ...plan.order.filter((id) => id !== debtId)],
 });

@@ -1,6 +1,6 @@
 import { changesToCome, termsToday } from './debt';
 import { UNIT } from './limits';
-import { targetOrder } from './order';
+import { orderingStrategy, targetOrder } from './order';
 import { savings } from './projection';
 
 /** An order of open debts, with the paid-off ones of a plan's order back in their places. */
@@ -17,7 +17,7 @@ export const keepingPaidOff = ({ paidOff }, plan, ids) => {
  * first are named, so the strategy still orders the rest, and a move undone leaves it pure.
  */
 export const movedTo = (household, plan, id, place) => {
-    const strategy = plan.strategy === 'minimum' ? 'avalanche' : plan.strategy;
+    const strategy = orderingStrategy(plan);
     const ids = targetOrder(household.loans, plan).filter((other) => other !== id);
     ids.splice(place, 0, id);
     const pure = targetOrder(household.loans, { strategy });

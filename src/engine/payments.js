@@ -1,4 +1,4 @@
-import { billIn, earlierBills, isOpenBill, leftOnBill, nextBill } from './bills';
+import { billIn, earlierBills, isOutOfDate, isOpenBill, leftOnBill, nextBill } from './bills';
 import { monthKey } from './calendar';
 import { asPlanned, debtOn, termsToday } from './debt';
 import { inLedgerOrder, isPayment, replayLedger, withEntry } from './ledger';
@@ -44,8 +44,12 @@ export const payoffAmount = (debt, payment) => {
 
 /** The interest that a lender must have charged for a payment to be its payoff; null if none could. */
 export const interestToPayOff = (debt, payment) => {
-    const principal = payoffAmount(debt, { ...payment, statedInterest: 0 });
-    return principal !== null && payment.amount >= principal ? payment.amount - principal : null;
+    const surplusWith = (statedInterest) =>
+        payment.amount - (payoffAmount(debt, { ...payment, statedInterest }) ?? Infinity);
+    const first = surplusWith(0);
+    // More interest can reach another overdue bill, whose escrow is then part of the payoff.
+    const interest = first >= 0 ? first + surplusWith(first) : -1;
+    return interest >= 0 && surplusWith(interest) === 0 ? interest : null;
 };
 
 /** The balance entry, if any, that already includes a payment with this id and date. */
@@ -100,7 +104,7 @@ export const catchUpPayments = (before, newId) =>
 /** The entries that mark a row of the month's list as paid. */
 export const paymentsForRow = ({ debt, bill, payment, clears }, newId) => {
     // Left on the bill, the extra would be taken for earlier bills that the user has not spoken of.
-    const apart = payment.bill && bill && !clears && earlierBills(debt).length > 0;
+    const apart = payment.bill && bill && !clears && isOutOfDate(debt);
     const amount = apart ? Math.min(payment.amount, leftOnBill(bill)) : payment.amount;
     return logInTurn(debt, (_, part) => ({ id: newId(), ...part }), [
         { ...payment, amount },

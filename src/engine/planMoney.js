@@ -3,7 +3,6 @@ import { asPlanned, comingBill, totalBalance } from './debt';
 import { lastPayoff, projectPlan, savings } from './projection';
 import { sumOf } from './sums';
 import { paymentIn } from './terms';
-import { paidIn } from './trail';
 
 /**
  * A whole month under a strategy, before the extra and any one-off: the open debts' `payments`,
@@ -26,13 +25,6 @@ export const standingMoney = ({ debts, loans, paidOff }, strategy) => {
 
 export const monthlyTotal = ({ payments, freed }, { strategy, extraMonthly }) =>
     payments + freed + (strategy === 'minimum' ? 0 : extraMonthly);
-
-/** What a trail receives in a month, as its `own` payment and the plan's `spare` money. */
-export const receivedIn = (trail, month) => {
-    const total = paidIn(trail, month);
-    const spare = trail.extra[month] ?? 0;
-    return { total, own: total - spare, spare };
-};
 
 /** The payment that a debt hands on to the others once a projection has cleared it. */
 export const freedBy = (debt, { strategy }, { clearedIn, months, startMonth }) => {

@@ -1,29 +1,52 @@
+import { monthOf } from './calendar';
 import { instalment, minimumPayment, minimumRule, monthInterest, toRate } from './interest';
-import { projectDebt } from './projection';
-import { lastMonthOfTerm } from './terms';
+import { ownLoanOf, projectDebt } from './projection';
+import { simulateDebt } from './simulateDebt';
+import { interestIn, lastMonthOfTerm } from './terms';
 
-// The payments that the editor works out for a debt's terms. Each is at least a cent.
+// The payments that are worked out for a debt's terms. Each is at least a cent.
 
-/** What a debt's own payments leave for a month's bill to start from, deferred interest included. */
-const balanceBefore = (debt, month, rate) => {
-    const { loan, schedule, startMonth } = projectDebt(debt);
-    const nth = month - startMonth + 1;
-    // Before any payment, unpaid interest is what the months with no bill have grown it by.
-    if (nth <= 1)
-        return loan.balance + (debt.ledger.lastPaymentOn ? 0 : loan.logged.unpaidInterest);
+// A payment made early leaves less than this share of a month's interest to the next bill.
+const ORDINARY_DRIFT = 0.9;
+
+/**
+ * What a month's bill starts from in a debt's own projection: the balance, and the unpaid, deferred
+ * or missed interest that falls due with it. It is 0 once the debt has cleared.
+ */
+export const owedBefore = (debt, { schedule, startMonth }, month) => {
+    const nth = Math.max(1, month - startMonth + 1);
+    if (nth >= schedule.interest.length) return 0;
     const opening = schedule.balances[nth - 1];
-    if (!opening || nth >= schedule.interest.length) return 0;
-    const deferred = loan.changes.some(
-        (change) => change.month === nth && change.deferredInterest >= 0,
-    );
-    return deferred ? opening + schedule.interest[nth] - monthInterest(opening, rate) : opening;
+    const plain = interestIn(debt.saved, startMonth + nth - 1, opening);
+    const carried = schedule.interest[nth] - plain;
+    const drift = nth === 1 && debt.ledger.lastPaymentOn ? plain * ORDINARY_DRIFT : 0;
+    return carried > drift ? opening + carried : opening;
 };
 
 /** The level payment from a month's bill on that ends a debt on its term; null if none is needed. */
 export const paymentToEndOnTerm = (debt, month, aprPercent) => {
     const termMonths = lastMonthOfTerm(debt.saved) - month + 1;
-    const balance = termMonths > 0 && balanceBefore(debt, month, toRate(aprPercent));
+    const balance = termMonths > 0 && owedBefore(debt, projectDebt(debt), month);
     return balance ? Math.max(1, instalment({ balance, aprPercent, termMonths })) : null;
+};
+
+const leftAtEndOfTerm = (debt) => {
+    const { loan } = ownLoanOf(debt);
+    return (
+        simulateDebt({ ...loan, termMonths: 0 }).schedule.balances[Math.max(0, loan.termMonths)] ??
+        0
+    );
+};
+
+/**
+ * Whether a debt's payment is enough for its term. One that was enough `before` an edit, and has
+ * since drifted by some days of interest, still is unless the edit leaves more to pay.
+ */
+export const isEnoughForTerm = (debt, before) => {
+    const { date } = projectDebt({ ...debt, saved: { ...debt.saved, clearsInTerm: false } });
+    if (date !== null && monthOf(date) <= lastMonthOfTerm(debt.saved)) return true;
+    const wasEnough = Boolean(before?.saved.clearsInTerm) && before.ledger.balance > 0;
+    return wasEnough && leftAtEndOfTerm(debt) <= leftAtEndOfTerm({ ...before, roundUpTen: false });
 };
 
 export const interestOnlyPayment = (balance, aprPercent) =>

@@ -1,7 +1,7 @@
 import { billIn, openBills } from './bills';
 import { daysBetween, monthDueFrom, monthOf } from './calendar';
-import { daysInterest, monthInterest } from './interest';
-import { rateDaysBetween, rateOn } from './terms';
+import { daysInterest } from './interest';
+import { interestIn, rateDaysBetween } from './terms';
 
 /**
  * How a payment divides, on the ledger as it stands. `bills` are those it reaches, as it leaves
@@ -23,7 +23,7 @@ export const splitPayment = (debt, payment) => {
     const left = () => amount - towardBills - escrowPart;
     const pay = (before) => {
         if (computed && saved.byMonth && !before.charged) {
-            interest += monthInterest(balance, rateOn(saved, before.due));
+            interest += interestIn(saved, before.month, balance);
         }
         const escrow = ledger.bills.has(before.month) ? before.escrow : (payment.escrow ?? 0);
         const asked = Math.max(0, before.payment - before.paid);
@@ -39,10 +39,11 @@ export const splitPayment = (debt, payment) => {
 
     const chosen = payment.bill ? billIn(debt, monthOf(payment.bill)) : null;
     if (chosen) pay(chosen);
-    if (chosen && left() > 0) {
+    // By the month, an overdue bill's interest is owed by a payoff that is logged as extra too.
+    if (left() > 0 && (chosen || (saved.byMonth && amount >= balance))) {
         for (const overdue of openBills(debt, monthDueFrom(date, saved.dueDay) - 1)) {
             const reached = left() > 0 && towardBills < balance + interest;
-            if (reached && overdue.month !== chosen.month) pay(overdue);
+            if (reached && overdue.month !== chosen?.month) pay(overdue);
         }
     }
 
@@ -51,7 +52,7 @@ export const splitPayment = (debt, payment) => {
     const interestPart = allPrincipal ? 0 : Math.min(interest, towardDebt);
     return {
         bills,
-        payoff: balance + interest + escrowAsked,
+        payoff: balance && balance + interest + escrowAsked,
         days: byDay ? daysBetween(since, date) : null,
         interestPart,
         principalPart: towardDebt - interestPart,

@@ -1,8 +1,8 @@
 import { dayIn, daysBetween, monthDueFrom, monthKey, monthOf } from './calendar';
-import { nominalApr, toRate } from './interest';
+import { monthInterest, nominalApr, toRate } from './interest';
 
 /**
- * What is saved of a debt. docs/architecture.md describes each field.
+ * What is saved of a debt. docs/storage.md describes each field.
  *
  * @typedef {object} SavedDebt
  * @property {string} id
@@ -87,3 +87,7 @@ export const firstMonthUnder = ({ dueDay }, { date }) => monthDueFrom(date, dueD
 /** The same, counted from 1 in a projection that starts in `startMonth`. */
 export const planMonthOf = (saved, change, startMonth) =>
     Math.max(1, firstMonthUnder(saved, change) - startMonth + 1);
+
+/** A month's interest at the rate in force on its due date. */
+export const interestIn = (saved, month, balance) =>
+    monthInterest(balance, rateOn(saved, dueIn(saved, month)));

@@ -35,3 +35,10 @@ export const monthTotals = (trails, month) => {
     }
     return { paid, balance };
 };
+
+/** What a trail receives in a month, as its `own` payment and the plan's `spare` money. */
+export const receivedIn = (trail, month) => {
+    const total = paidIn(trail, month);
+    const spare = trail.extra[month] ?? 0;
+    return { total, own: total - spare, spare };
+};

@@ -3,6 +3,7 @@ import { changesToCome } from './debt';
 import { instalment, monthInterest, toRate } from './interest';
 import { backInterest, changesOf } from './monthlyStep';
 import { usualPayment } from './payments';
+import { owedBefore } from './proposals';
 import { dateOfMonth, ownLoanOf, projectLoan } from './projection';
 import { simulateDebt } from './simulateDebt';
 import { leastEnough, sumOf } from './sums';
@@ -22,8 +23,7 @@ export const whyNever = (debt, projection) => {
     const month = Math.min(lastChange, trailMonths(schedule));
     const date = dateOfMonth(debt, projection, month);
     const aprPercent = nominalAprOn(debt.saved, date);
-    // After a change, the month's own charge is left in, as it may hold deferred interest.
-    const balance = schedule.balances[month > 1 ? month : 0];
+    const balance = owedBefore(debt, projection, projection.startMonth + month - 1);
     const interest = monthInterest(balance, toRate(aprPercent));
     const termLeft = loan.termMonths - month + 1;
     const months = loan.minimum || termLeft < 12 ? FIVE_YEARS : termLeft;

@@ -3,13 +3,13 @@ import { debtOn, laterOf, monthOf, openBills, withEntry } from '../engine';
 import { entriesSaved } from '../store/changes';
 import { balanceDateError, balanceEntry, usualBalanceDate } from './balanceEntry';
 import { readNewBalance } from './fields';
-import { isLikelyDay, readable, rule } from './rules';
+import { likelyDay, readable, rule } from './rules';
 
 /** "Update balance": the `entry`, the debt `after` it, and the bills that it `closes`. */
 export const readBalanceDraft = (typed, { debt, id }) => {
     const texts = { balance: '', date: usualBalanceDate(debt), ...typed };
     const { value } = readNewBalance(texts.balance);
-    const date = isLikelyDay(texts.date) ? texts.date : debt.today;
+    const date = likelyDay(texts.date, debt.today);
     const entry = balanceEntry(debt, { id, date, setBalance: value ?? debt.ledger.balance });
     const after = debtOn(debt.saved, withEntry(debt.entries, entry), debt);
     return {

@@ -21,7 +21,7 @@ import { entriesSaved } from '../store/changes';
 import { ledgerRefusal, newlyRefused } from '../store/refusals';
 import { formatDay } from '../utils/dates';
 import { amountText, optional, readAmount, readExtra, readNote } from './fields';
-import { isLikelyDay, pastDayError, readable, rule } from './rules';
+import { likelyDay, pastDayError, readable, rule } from './rules';
 
 /**
  * What Log Payment is working on.
@@ -89,7 +89,7 @@ export const readPaymentDraft = (typed, context) => {
           )
         : debt;
     const dateText = typed.date ?? entry?.date ?? debt.today;
-    const date = isLikelyDay(dateText) ? dateText : debt.today;
+    const date = likelyDay(dateText, debt.today);
     const usualFill = entry ? null : fromList ? 'plan' : 'usual';
     const fill = typed.fill === undefined ? usualFill : typed.fill;
     const bill = billFor(typed, context, { entry, others, date, fill });

@@ -112,3 +112,19 @@ describe('with 400 of escrow', () => {
         ]);
     });
 });
+
+test.each(['2027-01', 'extra'])(
+    'by the month, a payoff toward %s owes every overdue month',
+    async (bill) => {
+        const user = await borrower({ debts: [{ ...LOAN, byMonth: true }] }, '2027-04-20');
+        expect(user.payment('Loan', { fill: 'full', bill }).texts.amount).toBe('10400.00');
+    },
+);
+
+test('a lender’s payoff over two bills with escrow states only its interest', async () => {
+    const loan = { ...LOAN, balance: 100000, payment: 101000, escrow: 30000 };
+    const user = await borrower({ debts: [loan] }, '2027-03-10');
+    // 85 days earn 27.93, and each of two overdue bills has 300 of escrow.
+    const { row } = user.payment('Loan', { amount: '1632.93', isPayoff: true });
+    expect([row.interestPart, row.balanceAfter]).toEqual([3293, 0]);
+});

@@ -31,7 +31,10 @@ export const errorsOf = (schema, reading) => {
 };
 
 /** A year outside these is a slip of the finger, and would mean thousands of bills. */
-export const isLikelyDay = (day) => isDay(day) && day >= '1950' && day < '2200';
+const isLikelyDay = (day) => isDay(day) && day >= '1950' && day < '2200';
+
+/** A typed day where it can be used, and otherwise the `usual` one. */
+export const likelyDay = (day, usual) => (isLikelyDay(day) ? day : usual);
 
 export const dayError = (day) => {
     if (!isDay(day)) return 'Choose a date';

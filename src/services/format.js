@@ -78,6 +78,7 @@ export const SHAPES = {
             escrow: centsOrNone,
             minimum: orNull(shape({ percent, plusInterest: flag, floor: cents })),
             rollsOver: flag,
+            rolloverLapsed: optional(flag),
             changes: listOf(change),
             pauses: listOf(shape({ from: month, until: month })),
             missedBills: listOf(month),

@@ -1,5 +1,4 @@
 import { createNextState } from '@reduxjs/toolkit';
-import { DEBT_TYPES } from '../constants/catalog';
 import { isActive, isPaidOff, isPayment } from '../engine';
 import { newUnlocks } from './badges';
 import { debtSaved, entriesSaved } from './changes';
@@ -19,7 +18,7 @@ const touchedBy = (action) => {
 
 /**
  * Rollover ends once every debt is paid. It is ended when debt is next taken on, so that undoing
- * the last payment brings it back. A debt that is used again starts afresh.
+ * the last payment brings it back. A debt that is used again gets back a rollover that ended so.
  */
 const withRolloversRenewed = (savedDebts, before, after, touched) => {
     const wasOpen = (id) => before.some((debt) => debt.id === id && isActive(debt));
@@ -34,8 +33,12 @@ const withRolloversRenewed = (savedDebts, before, after, touched) => {
         for (const debt of before.filter(isPaidOff)) {
             const saved = draft.find(({ id }) => id === debt.id);
             const usedAgain = takenOn.some(({ id }) => id === debt.id);
-            if (usedAgain) saved.rollsOver = DEBT_TYPES.get(saved.type).rollsOver;
-            else if (before.every(isPaidOff)) saved.rollsOver = false;
+            if (usedAgain && saved.rolloverLapsed) {
+                saved.rollsOver = true;
+                delete saved.rolloverLapsed;
+            } else if (!usedAgain && saved.rollsOver && before.every(isPaidOff)) {
+                Object.assign(saved, { rollsOver: false, rolloverLapsed: true });
+            }
         }
     });
 };

@@ -213,3 +213,17 @@ describe('after a gap', () => {
         ]).toEqual([[0, 0, 0], 0]);
     });
 });
+
+test('a payoff that does not roll over leaves nothing to the next debt', async () => {
+    const user = await borrower({ debts: [LOAN], plan: { extraMonthly: 10000, order: ['Loan'] } });
+    await user.editor('Payday', { type: 'payday', originalBalance: '500', dueDay: '28' }).save();
+    expect(user.row('Loan').left).toBe(98849);
+});
+
+test('a falling minimum goes by the balance before that month’s payments', async () => {
+    const user = await borrower();
+    const card = { originalBalance: '5000', apr: '24', formula: 'plusInterest', dueDay: '15' };
+    await user.editor('Card', card).save();
+    await user.payment('Card', { amount: '2000', bill: 'extra' }).save();
+    expect(user.row('Card').left).toBe(15000);
+});

@@ -32,7 +32,9 @@ const debts = collection('debts', [], (on) =>
         .addCase(debtDeleted, (draft, { payload }) => without(draft, ({ id }) => id === payload))
         .addCase(rolloverSet, (draft, { payload }) => {
             const debt = draft.find(({ id }) => id === payload.debtId);
-            if (debt) debt.rollsOver = payload.rollsOver;
+            if (!debt) return;
+            debt.rollsOver = payload.rollsOver;
+            delete debt.rolloverLapsed;
         })
         .addCase(billsMarked, (draft, { payload: { debtId, bills, missed } }) => {
             const debt = draft.find(({ id }) => id === debtId);

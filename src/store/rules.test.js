@@ -37,6 +37,13 @@ test('a card that is used again after every debt was paid rolls over again, alon
     expect(user.debt('B').saved.rollsOver).toBe(true);
 });
 
+test('a rollover that the user switched off stays off when the debt is used again', async () => {
+    const user = await borrower({ debts: [{ ...LOAN, rollsOver: false }] });
+    await payOff(user, 'Loan');
+    await user.balance('Loan', { balance: '12' }).save();
+    expect(user.debt('Loan').saved.rollsOver).toBe(false);
+});
+
 test('rollover ends when its debt is deleted', async () => {
     const user = await borrower({ debts: A_AND_B });
     await payOff(user, 'B');

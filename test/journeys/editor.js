@@ -107,6 +107,16 @@ export const editor = {
         await app.shows('earlier bills');
     },
 
+    'with rounding up on, the preview is rounded and the saved payment is not': async (app) => {
+        await app.launch({ settings: { roundUpTen: true } });
+        await app.press('Add a debt');
+        await fill(app, LOAN_FIELDS);
+        await app.shows('Total interest', '$660.81');
+        await app.press('Save');
+        await editDebt(app, 'Loan');
+        await app.holds('Payment', '888.49');
+    },
+
     'a saved payment follows the instalment only once the terms change': async (app) => {
         await app.launch({ debts: [{ ...LOAN, payment: 90000, paymentIsManual: false }] });
         await editDebt(app, 'Loan');

@@ -1,7 +1,7 @@
 import { debtOn, laterOf, monthDueAfter, withEntry } from '../../engine';
 import { balanceEntry, loneOpening, usualBalanceDate } from '../balanceEntry';
 import { amountText, readBalance, readNewBalance } from '../fields';
-import { isLikelyDay } from '../rules';
+import { likelyDay } from '../rules';
 
 // With more bills than this behind it, an untouched balance may well be today's.
 const LIKELY_BILLS_BEHIND = 3;
@@ -40,7 +40,7 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
 
     const dated = (usual) => {
         const balanceAsOf = typed.balanceAsOf ?? usual;
-        return { balanceAsOf, date: isLikelyDay(balanceAsOf) ? balanceAsOf : usual };
+        return { balanceAsOf, date: likelyDay(balanceAsOf, usual) };
     };
     const opening = loneOpening(logged);
     let when;

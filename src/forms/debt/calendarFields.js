@@ -5,6 +5,7 @@ import {
     debtOn,
     dueIn,
     earlierOf,
+    firstUnclosedMonth,
     isPayment,
     lastDueDate,
     MAX_DUE_DAY,
@@ -16,13 +17,27 @@ import {
     nextBill,
 } from '../../engine';
 import { readDueDay, readTerm } from '../fields';
-import { isLikelyDay } from '../rules';
+import { likelyDay } from '../rules';
 import { statesBalance } from './balanceFields';
 
 /** How far ahead the next payment can be moved. */
 export const MAX_PAUSE_MONTHS = 120;
 
-const likely = (day) => (isLikelyDay(day) ? day : undefined);
+/** A later due day must not bring back a month that the old one had left behind. */
+const billsFromFor = (typed, debt, dueDay) => {
+    if (!debt) return null;
+    const { saved, ledger, entries, today } = debt;
+    const first = firstUnclosedMonth(debt);
+    const reopened = firstUnclosedMonth({
+        saved: { ...saved, dueDay },
+        ledger: { ...ledger, firstMonth: 0 },
+    });
+    const restated = 'startDate' in typed || 'balanceAsOf' in typed;
+    // On a debt that was only just entered, a bill still to come is what the user is asking for.
+    const wanted = entries.every(({ opening }) => opening) && dayIn(reopened, dueDay) >= today;
+    const keepsClosed = dueDay > saved.dueDay && reopened < first && !restated && !wanted;
+    return keepsClosed ? dayIn(first, 1) : saved.billsFrom;
+};
 
 /** The due day and start date. They go by the day the editor opened, so midnight moves neither. */
 export const readDates = (typed, { debt, openedOn }) => {
@@ -31,17 +46,18 @@ export const readDates = (typed, { debt, openedOn }) => {
     const typedDueDay = readDueDay(dueDayText).value;
     const dueDay = typedDueDay ?? usualDueDay;
     const lastDue = lastDueDate(openedOn, dueDay);
-    const usualDate = likely(typed.nextPayment)
+    const usualDate = likelyDay(typed.nextPayment)
         ? earlierOf(lastDue, dayIn(monthOf(typed.nextPayment) - 1, dueDay))
         : lastDue;
-    const asOf = (statesBalance(typed) && likely(typed.balanceAsOf)) || usualDate;
+    const asOf = (statesBalance(typed) && likelyDay(typed.balanceAsOf)) || usualDate;
     const usualStart = debt?.saved.startDate ?? earlierOf(usualDate, asOf);
     return {
         texts: { dueDay: dueDayText, startDate: typed.startDate ?? usualStart },
         readable: typedDueDay !== undefined,
         dueDay,
-        startDate: likely(typed.startDate) ?? usualStart,
+        startDate: likelyDay(typed.startDate, usualStart),
         usualDate,
+        billsFrom: billsFromFor(typed, debt, dueDay),
     };
 };
 
@@ -53,7 +69,7 @@ const nextMonthOf = (debt, isNew) =>
 /** The pauses that move the next payment to the typed month, and the `earliest` it could be. */
 const pausesFor = (typed, context, { saved, entries }) => {
     const now = monthKey(monthDueFrom(context.today, saved.dueDay));
-    const moved = likely(typed.nextPayment);
+    const moved = likelyDay(typed.nextPayment);
     const kept = moved
         ? saved.pauses
               .map(({ from, until }) => ({ from, until: earlierOf(until, now) }))
@@ -89,7 +105,8 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
     const usualTerm = debt ? Math.max(1, left) : typicalTerm;
     const text = typed.term ?? String(usualTerm);
     const termMonths = readTerm(text).value;
-    const retyped = termMonths !== undefined && termMonths !== usualTerm;
+    const retyped =
+        termMonths !== undefined && (termMonths !== usualTerm || (left === 0 && 'term' in typed));
     const newTerm = { termMonths: termMonths ?? usualTerm, termStartsOn: dueIn(saved, nextMonth) };
     return {
         texts: { term: text, nextPayment: typed.nextPayment ?? dueIn(saved, nextMonth) },

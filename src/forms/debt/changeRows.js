@@ -1,7 +1,7 @@
 import { addDays, defersInterest, monthKey } from '../../engine';
 import { namedDayOf } from '../../utils/termsWording';
 import { amountText, optional, rateText, readApr, readExtra, readPayment } from '../fields';
-import { isLikelyDay } from '../rules';
+import { likelyDay } from '../rules';
 
 // A row is a change still to come, or one being added: `{ key, kind, was }`. Its fields are named
 // by its key, as in "new1Date".
@@ -16,14 +16,14 @@ const textsOf = (typed, { key, was }) => ({
     builtUp: typed[`${key}BuiltUp`] ?? (was?.builtUp ? amountText(was.builtUp) : ''),
 });
 
-const readRow = (typed, row) => {
+const readRow = (typed, row, setsPayment) => {
     const { key, kind, was } = row;
-    const texts = textsOf(typed, row);
+    const texts = { ...textsOf(typed, row), ...(!setsPayment && { payment: '' }) };
     const aprPercent = optional(readApr)(texts.apr).value;
     const payment = optional(readPayment)(texts.payment).value;
-    const date =
-        isLikelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
-    const paymentIsManual = typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual);
+    const date = likelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
+    const paymentIsManual =
+        setsPayment && (typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual));
     return {
         ...row,
         texts,
@@ -46,11 +46,14 @@ const readRow = (typed, row) => {
     };
 };
 
-/** `toCome` are the saved changes still ahead, each with the interest `builtUp` by now. */
-export const readChangeRows = (typed, toCome) =>
+/**
+ * `toCome` are the saved changes still ahead, each with the interest `builtUp` by now. Under a
+ * falling `minimum`, none of them sets a payment.
+ */
+export const readChangeRows = (typed, toCome, minimum) =>
     [...toCome.map((was) => ({ key: keyOf(was), kind: was.kind, was })), ...(typed.added ?? [])]
         .filter(({ key }) => !typed.removed?.includes(key))
-        .map((row) => readRow(typed, row));
+        .map((row) => readRow(typed, row, !minimum));
 
 /** Built-up interest, as it was typed, covers the time before the bill of `month`. */
 export const withBuiltUp = (row, month) =>

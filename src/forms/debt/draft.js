@@ -6,25 +6,24 @@ import {
     debtOn,
     defersInterest,
     dueIn,
-    earlierBills,
+    isOutOfDate,
     earlierOf,
     firstProjectedMonth,
     isActive,
+    isEnoughForTerm,
     isPayment,
-    lastMonthOfTerm,
     monthOf,
     PLAIN_TERMS,
-    projectDebt,
 } from '../../engine';
 import { debtSaved } from '../../store/changes';
 import { amountText, rateText, readApr, readBalance, readName } from '../fields';
-import { isLikelyDay } from '../rules';
+import { likelyDay } from '../rules';
 import { readBalanceFields, statesBalance } from './balanceFields';
 import { readDates, readSchedule } from './calendarFields';
 import { inDateOrder, keyOf, readChangeRows, rowTexts, withBuiltUp } from './changeRows';
 import { readPaymentField, withProposedPayments } from './paymentField';
 import { readTermFields } from './termFields';
-import { corrected, rateChangedOn, sourceOf } from './termsInForce';
+import { changedOn, corrected, sourceOf, withPayment } from './termsInForce';
 
 /**
  * What the editor is working on.
@@ -88,11 +87,7 @@ const readRate = (typed, { debt, today }, history) => {
         dated,
         inForceSince: inForce.date,
         history: dated
-            ? rateChangedOn(
-                  history,
-                  isLikelyDay(texts.rateDate) ? texts.rateDate : today,
-                  aprPercent,
-              )
+            ? changedOn(history, likelyDay(texts.rateDate, today), { aprPercent })
             : corrected(history, 'aprPercent', { aprPercent }),
     };
 };
@@ -103,13 +98,12 @@ const savedFrom = ({ base, past }, rows) => ({
 });
 
 /** Only a payment that is enough for its term may fold a few days of interest into its last. */
-const withClearsInTerm = (saved, entries, context) => {
+const withClearsInTerm = (saved, entries, context, allComputed) => {
     const was = context.debt?.saved;
     const draft = debtOn(saved, entries, { today: context.today });
     const untouched = was && equal({ ...saved, name: was.name }, was);
-    if (untouched || !isActive(draft) || earlierBills(draft).length > 0) return saved;
-    const { date } = projectDebt(draft);
-    return { ...saved, clearsInTerm: date !== null && monthOf(date) <= lastMonthOfTerm(saved) };
+    if (untouched || !isActive(draft) || isOutOfDate(draft)) return saved;
+    return { ...saved, clearsInTerm: allComputed || isEnoughForTerm(draft, context.debt) };
 };
 
 /**
@@ -140,10 +134,11 @@ export const readDebtDraft = (typed, context) => {
             originalBalance: originalBalance ?? was.originalBalance,
             dueDay: dates.dueDay,
             startDate: dates.startDate,
+            billsFrom: dates.billsFrom,
         },
     });
 
-    let rows = readChangeRows(typed, debt ? savedChangesToCome(debt) : []);
+    let rows = readChangeRows(typed, debt ? savedChangesToCome(debt) : [], terms.terms.minimum);
     const unscheduled = savedFrom(rate.history, rows);
     const { usualDate } = dates;
     const balance = readBalanceFields(typed, context, {
@@ -155,7 +150,7 @@ export const readDebtDraft = (typed, context) => {
     const schedule = readSchedule(typed, context, { saved: unscheduled, entries, typicalTerm });
     const history = { ...rate.history, base: { ...rate.history.base, ...schedule.terms } };
     const savedWith = (payment, someRows) =>
-        savedFrom(corrected(history, 'payment', payment), someRows);
+        savedFrom(withPayment(history, payment, debt), someRows);
 
     // A new debt is worked out from its first bill, even where that is already past.
     const firstDue = dueIn(history.base, schedule.nextMonth);
@@ -198,7 +193,8 @@ export const readDebtDraft = (typed, context) => {
         );
     }
 
-    const saved = withClearsInTerm(pricedWith(rows), entries, asOf);
+    const allComputed = payment.follows && !rows.some(({ change }) => change?.paymentIsManual);
+    const saved = withClearsInTerm(pricedWith(rows), entries, asOf, allComputed);
     const entry = debt?.entries.includes(balance.entry) ? null : balance.entry;
     return {
         texts: {

@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import {
     debtOn,
-    earlierBills,
+    isOutOfDate,
     firstMonthUnder,
     interestOnlyPayment,
     isPaidOff,
@@ -37,7 +37,7 @@ const isNewLoan = (draft, debt, facts) => {
     if (now.minimum && debt.entries.some(isPayment)) return false;
     // An instalment for a paid-off debt's last cents, or over months that have gone by, is no use.
     if (isPaidOff(debt) && !facts.statesBalance) return false;
-    if (facts.termHasRunOut || earlierBills(draft).length > 0) return false;
+    if (facts.termHasRunOut || isOutOfDate(draft)) return false;
     const interestOnly = (changes) => changes.some(({ kind }) => kind === 'interestOnly');
     return (
         facts.termChanged ||
@@ -74,7 +74,9 @@ export const readPaymentField = (typed, { debt }, draft, facts) => {
         /** How much of a typed mortgage payment may be escrow; null where that is not in doubt. */
         mayHoldEscrow: mayBeEscrow && farAbove ? payment - computed : null,
         newLoan,
-        computed: debt && earlierBills(draft).length > 0 && own !== null ? null : computed,
+        follows,
+        waitsOnOthers: !readable,
+        computed: debt && isOutOfDate(draft) && own !== null ? null : computed,
         payment,
         paymentIsManual: typeof own === 'string' || keepsOwn,
     };

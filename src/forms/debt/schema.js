@@ -1,5 +1,13 @@
 import { lazy, object } from 'yup';
-import { dayOfMonth, dueIn, isActive, laterOf, MAX_DUE_DAY, monthOf } from '../../engine';
+import {
+    dayOfMonth,
+    dueIn,
+    isActive,
+    laterOf,
+    MAX_DUE_DAY,
+    monthOf,
+    openingEntry,
+} from '../../engine';
 import { formatDay } from '../../utils/dates';
 import { balanceDateError } from '../balanceEntry';
 import {
@@ -41,11 +49,16 @@ const rateDateError = (day, reading) => {
     );
 };
 
-const nextPaymentError = (day, { debt, schedule: { earliest } }) => {
+const nextPaymentError = (day, { typed, debt, context, schedule: { earliest } }) => {
     if (!isActive(debt)) return undefined;
     if (dayError(day)) return dayError(day);
     if (dayOfMonth(day) > MAX_DUE_DAY) return `Use day ${MAX_DUE_DAY}, which every month has`;
     if (monthOf(day) - earliest > MAX_PAUSE_MONTHS) return 'This can’t be over 10 years away';
+    const begun = [...(context.debt?.ledger.bills.values() ?? [])].find(
+        ({ month }) => 'nextPayment' in typed && month >= earliest && month < monthOf(day),
+    );
+    if (begun)
+        return `The bill of ${formatDay(begun.due)} has a payment toward it, so it can’t be skipped`;
     return (
         monthOf(day) < earliest &&
         `The first open bill is due ${formatDay(dueIn(debt.saved, earliest))}. Choose that day or later.`
@@ -58,7 +71,7 @@ const rowDateError = (day, { change, was }, { debt }) => {
     if (saved.changes.filter(({ date }) => date === change.date).length > 1) {
         return `Another change takes effect on ${formatDay(change.date)}`;
     }
-    const opening = entries.find((entry) => entry.opening);
+    const opening = openingEntry(entries);
     const first = opening?.date ?? saved.startDate;
     const tooEarly = change.date <= first && change.date !== was?.date;
     const limit = opening ? 'opening balance' : 'start date';
@@ -101,7 +114,8 @@ const FIELDS = object({
     term: rule((text, reading) => !hasMinimum(reading) && readTerm(text).error),
     // An empty payment that only waits on another field needs no error of its own.
     payment: rule(
-        (text, { payment }) => (payment.paymentIsManual || text) && readPayment(text).error,
+        (text, { payment }) =>
+            (payment.paymentIsManual || text || !payment.waitsOnOthers) && readPayment(text).error,
     ),
     nextPayment: rule(nextPaymentError),
     dueDay: readable(readDueDay),

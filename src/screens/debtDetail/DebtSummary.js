@@ -9,7 +9,7 @@ import { DEBT_TYPES } from '../../constants/catalog';
 import {
     askedByBill,
     billState,
-    earlierBills,
+    isOutOfDate,
     isActive,
     nextBill,
     paidOffOn,
@@ -61,7 +61,7 @@ const Outlook = ({ debt, money }) => {
                 <PayoffStat label="On its own" payoff={own} />
             </Stats>
             <NeverClears debt={debt} own={own} payoff={payoff} money={money} standing />
-            {earlierBills(debt).length > 0 && <OutOfDate />}
+            {isOutOfDate(debt) && <OutOfDate />}
         </>
     );
 };

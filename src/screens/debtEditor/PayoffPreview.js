@@ -3,7 +3,7 @@ import { NeverClears } from '../../components/NeverClears';
 import { OutOfDate } from '../../components/OutOfDate';
 import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
-import { earlierBills, paidIn } from '../../engine';
+import { isOutOfDate, paidIn } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 
 export const PayoffPreview = ({ reading: { debt }, preview, money }) => (
@@ -27,6 +27,6 @@ export const PayoffPreview = ({ reading: { debt }, preview, money }) => (
             <Caption>This one payment clears it. The difference is its interest.</Caption>
         )}
         {debt.roundUpTen && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
-        {earlierBills(debt).length > 0 && <OutOfDate />}
+        {isOutOfDate(debt) && <OutOfDate />}
     </Card>
 );

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Card } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { ShortList } from '../../components/ShortList';
 import { Body, Caption, Heading } from '../../components/text';
-import { showBadgeToast, showErrorToast } from '../../components/toasts';
 import { color } from '../../constants/theme';
 import { catchUpPayments, earlierBills, monthKey, sumOf } from '../../engine';
+import { useSave } from '../../hooks/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { billsMarked, entriesSaved } from '../../store/changes';
 import { selectHousehold } from '../../store/selectors';
@@ -25,14 +24,12 @@ const datesOf = (bills) =>
 /** The ways out for one debt's open bills. For several debts at once, the only one is "paid". */
 const WaysOut = ({ debts, money, onClose }) => {
     const navigation = useNavigation();
-    const dispatch = useDispatch();
+    const store = useSave();
     const payments = debts.flatMap((debt) => catchUpPayments(debt, newId));
     const [debt] = debts;
-    const save = async (change) => {
+    const save = (change) => {
         onClose();
-        const { error, unlocked } = await dispatch(change);
-        if (error) showErrorToast(error);
-        else showBadgeToast(unlocked);
+        store(change);
     };
     const missed = () => {
         const bills = earlierBills(debt).map(({ month }) => monthKey(month));

@@ -1,13 +1,12 @@
 import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { showBadgeToast, showErrorToast } from '../../components/toasts';
 import { paymentsForRow } from '../../engine';
+import { useSave } from '../../hooks/useSave';
 import { entriesDeleted, entriesSaved } from '../../store/changes';
 import { newId } from '../../utils/newId';
 
 /** Marks rows of the month's list as paid, and undoes the marks made since it was opened. */
 export const useMarking = () => {
-    const dispatch = useDispatch();
+    const save = useSave();
     const [marked, setMarked] = useState([]);
     // Debts with a write under way: a second tap on one would log it twice.
     const writing = useRef(new Set());
@@ -16,10 +15,8 @@ export const useMarking = () => {
         const free = rows.filter(({ debt }) => !writing.current.has(debt.id));
         if (free.length === 0) return;
         free.forEach(({ debt }) => writing.current.add(debt.id));
-        const { error, unlocked } = await dispatch(changeFor(free));
+        await save(changeFor(free));
         free.forEach(({ debt }) => writing.current.delete(debt.id));
-        if (error) showErrorToast(error);
-        else showBadgeToast(unlocked);
     };
 
     /** The entries of a row's latest mark that are still in its ledger. */

@@ -17,7 +17,7 @@ import { Rollovers } from './Rollovers';
 import { monthTable } from './trail/monthTable';
 import { TableTitle } from './trail/TableTitle';
 import { Trail } from './trail/Trail';
-import { trailOf } from './trail/trailModel';
+import { chartedTrail } from './trail/trailModel';
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
 export const Plan = ({ household }) => {
@@ -33,7 +33,7 @@ export const Plan = ({ household }) => {
     useScrollToTop(list);
 
     const showChart = () => list.current.showPart(chart.current);
-    const trail = trailOf(settled, view);
+    const trail = chartedTrail(settled, view);
     const table = monthTable(trail, money);
     const showInTable = (month) => {
         list.current.showRow(table.rowOf(month));

@@ -8,6 +8,7 @@ import {
     isPayment,
     lastDueDate,
     monthOf,
+    openingEntry,
     PLAIN_TERMS,
     simulateDebt,
 } from '../../engine';
@@ -65,7 +66,7 @@ const migrateDebt = (old, entries, { stoppedRolloverIds = [] }, today) => {
     if (added) rows.push(added);
     const { assigned, billsFrom } = assignBills(debt, rows, today);
 
-    const opening = entries.find((entry) => entry.opening);
+    const opening = openingEntry(entries);
     const hasFlatFee = flatFeeOn(old, opening?.setBalance ?? old.originalBalance) !== null;
     for (const { entry, interestPart, forgiven } of rows.filter((row) => isPayment(row.entry))) {
         if (hasFlatFee || forgiven > 0) assigned.get(entry).statedInterest = interestPart;

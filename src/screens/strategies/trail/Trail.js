@@ -34,7 +34,7 @@ const chartOf = (trail, width, money) => {
     };
 };
 
-/** The chart of a `trailOf`, and its debts in the month under the cursor, which `ref` can move. */
+/** The chart of a `chartedTrail`, and its debts in the month under the cursor, which `ref` can move. */
 export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
     const { views, view, bands } = trail;
     const width = useTextRoom().width - CARD_INSET;

@@ -72,7 +72,7 @@ const lineUpTo = (top, totals, samples, point) => {
     return `M${points.join('')}`;
 };
 
-/** The chart of a `trailOf` in points, with a line for the same debts under minimum-only. */
+/** The chart of a `chartedTrail` in points, with a line for the same debts under minimum-only. */
 export const chartGeometry = (trail, width) => {
     const { shown, trails, onMinimum } = trail;
     const ceiling = monthTotals(trails, 0).balance * RUNAWAY_HEADROOM;

@@ -4,10 +4,10 @@ import { outlookFor } from '../../../../test/support/outlooks';
 import { check, extras, portfolios } from '../../../../test/support/properties';
 import { STUCK } from '../../../../test/support/storedData';
 import { chartGeometry, PLOT } from './chartGeometry';
-import { trailOf } from './trailModel';
+import { chartedTrail } from './trailModel';
 
 const chartOf = (debts, extraMonthly, width) =>
-    chartGeometry(trailOf(outlookFor({ debts, plan: { extraMonthly } }), null), width);
+    chartGeometry(chartedTrail(outlookFor({ debts, plan: { extraMonthly } }), null), width);
 
 const expand = ({ label }) => {
     const [first, last = first] = label.split('–').map(Number);

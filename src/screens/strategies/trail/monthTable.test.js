@@ -1,10 +1,10 @@
 import { outlookFor, plainMoney } from '../../../../test/support/outlooks';
 import { A_AND_B } from '../../../../test/support/storedData';
 import { monthTable } from './monthTable';
-import { trailOf } from './trailModel';
+import { chartedTrail } from './trailModel';
 
 const tableOf = (data, { today, view = null } = {}) => {
-    const table = monthTable(trailOf(outlookFor(data, today), view), plainMoney);
+    const table = monthTable(chartedTrail(outlookFor(data, today), view), plainMoney);
     return { ...table, rows: Array.from({ length: table.rowCount }, (_, i) => table.rowAt(i)) };
 };
 

@@ -50,7 +50,7 @@ const viewsOf = (debts, wanted) => {
 };
 
 /** Each change of terms that a debt lives to see, in the month whose bill it first affects. */
-const changesOf = (bands, startMonth) =>
+const chartedChanges = (bands, startMonth) =>
     bands.flatMap(({ debt, trail }) =>
         changesToCome(debt)
             .map((change) => ({ debt, change, month: planMonthOf(debt.saved, change, startMonth) }))
@@ -58,7 +58,7 @@ const changesOf = (bands, startMonth) =>
     );
 
 /** What the chart and the table show of an outlook, for the debts in the `wanted` view. */
-export const trailOf = (outlook, wanted) => {
+export const chartedTrail = (outlook, wanted) => {
     const { household, plan, active } = outlook;
     const { startMonth } = household;
     const views = viewsOf(household.debts, wanted);
@@ -77,7 +77,7 @@ export const trailOf = (outlook, wanted) => {
         shown,
         trails,
         months: longestTrail(trails),
-        changes: changesOf(shown, startMonth),
+        changes: chartedChanges(shown, startMonth),
         // A one-off belongs to a view in the months that its debts get spare money.
         oneOffs: oneOffsByMonth(household, plan.oneOffs).filter(({ month }) =>
             trails.some(({ extra }) => extra[month] > 0),
