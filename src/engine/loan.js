@@ -82,7 +82,7 @@ const loggedOf = (debt, start, first) => {
         settled,
         ownLeft,
         lastMonth: last - start + 1,
-        endsOnTerm: saved.clearsInTerm && ledger.months.size > 0,
+        endsOnTerm: saved.clearsInTerm && ledger.months.size > 0 && !isOutOfDate(debt),
     };
 };
 

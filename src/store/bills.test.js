@@ -227,3 +227,11 @@ test('a falling minimum goes by the balance before that month’s payments', asy
     await user.payment('Card', { amount: '2000', bill: 'extra' }).save();
     expect(user.row('Card').left).toBe(15000);
 });
+
+test('a bill left open is not folded into the term’s last payment', async () => {
+    const user = await borrower();
+    await user.editor('Loan', { type: 'medical', originalBalance: '328.85', term: '2' }).save();
+    user.goTo('2027-03-30');
+    await user.mark(user.row('Loan'));
+    expect([user.list().leftToPay, earlierBills(user.debt('Loan')).length]).toEqual([0, 1]);
+});
