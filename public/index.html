@@ -21,6 +21,9 @@
             #root {
                 display: flex;
             }
+            body:has(input:focus) [data-pulsing] {
+                animation-play-state: paused;
+            }
             #launch {
                 position: relative;
                 margin: auto;

@@ -1,8 +1,9 @@
-import { memo, startTransition, useOptimistic, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { memo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Strong } from '../components/text';
 import { color, space } from '../constants/theme';
+import { EchoingInput } from './EchoingInput';
 import { FieldFrame, INPUT_HEIGHT, INPUT_PADDING, inputLook } from './FieldFrame';
 
 // It lies over the input's padding, so a tap on it lands in the input.
@@ -29,22 +30,11 @@ const { box, contained } = StyleSheet.create(
     Platform.select({
         web: {
             box: { height: INPUT_HEIGHT },
-            contained: { position: 'absolute', width: '100%', height: '100%', contain: 'strict' },
+            contained: { position: 'absolute', inset: 0, width: '100%', contain: 'strict' },
         },
         default: {},
     }),
 );
-
-/** Shows a key at once. What follows from it is drawn next, and gives way to the next key. */
-const EchoingInput = ({ value, onType, ...input }) => {
-    const [shown, show] = useOptimistic(value);
-    const type = (text) =>
-        startTransition(() => {
-            show(text);
-            onType(text);
-        });
-    return <TextInput {...input} value={shown} onChangeText={type} />;
-};
 
 /**
  * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.

@@ -13,8 +13,8 @@ export const rule = (errorOf) =>
 
 export const readable = (read) => rule((text) => read(text).error);
 
-/** Each field's error in a reading, by name. */
-export const errorsOf = (schema, reading) => {
+/** Each field's error in a reading, by name. With `names`, only those fields are checked. */
+export const errorsOf = (schema, reading, names) => {
     try {
         const options = {
             context: reading,
@@ -22,7 +22,7 @@ export const errorsOf = (schema, reading) => {
             strict: true,
             disableStackTrace: true,
         };
-        schema.validateSync(reading.texts, options);
+        (names ? schema.resolve(options).pick(names) : schema).validateSync(reading.texts, options);
         return {};
     } catch (error) {
         if (error.name !== 'ValidationError') throw error;

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -6,6 +7,15 @@ import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
 
 const NOTHING_TYPED = {};
+
+// The same props give the same object, so a key redraws only the fields that it changes.
+const fieldProps = weakMapMemoize((onChange, onBlur, name, value, error) => ({
+    name,
+    value,
+    error,
+    onChange,
+    onBlur,
+}));
 
 const setField = (typed, name, value) => ({ ...typed, [name]: value });
 
@@ -33,22 +43,25 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         validateOnBlur: false,
     });
     const reading = saving?.reading ?? read(values);
-    const errors = errorsOf(schema, reading);
+    const left = Object.keys(touched).filter((name) => touched[name]);
+    const errors = errorsOf(schema, reading, left);
 
     // Typing is drawn a moment later, and a quick Save must not miss the last key.
     const latest = useRef(NOTHING_TYPED);
 
-    const save = async (change) => {
-        setSaving((first) => first ?? { reading });
+    const store = async (change, shown) => {
+        setSaving((first) => first ?? { reading: shown });
         const result = await dispatch(change);
         setSaveError(result.error ?? null);
         // Only the first result counts, so a double tap closes one screen.
-        setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
+        setSaving((first) =>
+            first?.result ? first : result.error ? null : { reading: shown, result },
+        );
     };
     const submit = () => {
         const current = read(latest.current);
         const invalid = Object.keys(errorsOf(schema, current));
-        if (invalid.length === 0) return save(current.change);
+        if (invalid.length === 0) return store(current.change, current);
         setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
         return setRefusals(refusals + 1);
     };
@@ -80,16 +93,15 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     return {
         reading,
         onChange,
-        save,
+        save: (change) => store(change, reading),
         saveError,
         submit,
         busy: saving !== null,
         /** Counts up each time that Save is turned down for a field's error. */
         refusals,
         field: (name) => {
-            const error = touched[name] ? errors[name] : undefined;
-            const value = reading.texts[name];
-            return { name, value, error, onChange: error ? onChange : onType, onBlur };
+            const error = errors[name];
+            return fieldProps(error ? onChange : onType, onBlur, name, reading.texts[name], error);
         },
         leaving: heldBack && {
             onConfirm: () => navigation.dispatch(heldBack),

@@ -78,15 +78,26 @@ const Minimum = ({ field, falling }) => (
     </>
 );
 
+const Additions = ({ kinds, onAdd, onMore }) => (
+    <Wrap>
+        {CHANGE_KINDS.filter((kind) => kinds.includes(kind)).map((kind) => (
+            <Button key={kind} icon="add" label={ADD_LABELS[kind]} onPress={() => onAdd(kind)} />
+        ))}
+        {onMore && (
+            <Button kind="quiet" icon="options-outline" label="More terms" onPress={onMore} />
+        )}
+    </Wrap>
+);
+
 /** The terms that a type usually has, and any that this debt does. The rest wait to be asked for. */
 export const Terms = ({ form, money }) => {
     const { field, onChange, reading } = form;
     const { texts, typed, rows, past } = reading;
+    const { apr } = texts;
     const [all, setAll] = useState(false);
     const { usualTerms, rollsOver } = DEBT_TYPES.get(texts.type);
     const shows = (term, inUse) => all || inUse || term in typed || usualTerms.includes(term);
     const falling = texts.formula !== 'fixed';
-    const kinds = CHANGE_KINDS.filter((kind) => shows(kind, false));
     return (
         <>
             {shows('rateBasis', QUOTES_COMPOUNDED_RATES || texts.rateBasis !== 'nominal') && (
@@ -119,25 +130,11 @@ export const Terms = ({ form, money }) => {
                 <ChangeCard key={row.key} row={row} form={form} />
             ))}
             {rows.length >= MAX_CHANGES_TO_COME && <Caption>{TOO_MANY_CHANGES}</Caption>}
-            <Wrap>
-                {rows.length < MAX_CHANGES_TO_COME &&
-                    kinds.map((kind) => (
-                        <Button
-                            key={kind}
-                            icon="add"
-                            label={ADD_LABELS[kind]}
-                            onPress={() => onChange({ kind, apr: texts.apr }, 'addChange')}
-                        />
-                    ))}
-                {!all && (
-                    <Button
-                        kind="quiet"
-                        icon="options-outline"
-                        label="More terms"
-                        onPress={() => setAll(true)}
-                    />
-                )}
-            </Wrap>
+            <Additions
+                kinds={rows.length >= MAX_CHANGES_TO_COME ? [] : all ? CHANGE_KINDS : usualTerms}
+                onAdd={(kind) => onChange({ kind, apr }, 'addChange')}
+                onMore={all ? undefined : () => setAll(true)}
+            />
         </>
     );
 };

@@ -11,7 +11,7 @@ import { tradeOff } from './tradeOff';
 import { useExtra } from './useExtra';
 
 /** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
-export const Overview = ({ household, plan, money, children }) => {
+export const Overview = ({ household, plan, stored, money, children }) => {
     const extra = useExtra(plan.extraMonthly);
     const { drop } = extra;
     const outlook = outlookOf(household, { ...plan, extraMonthly: extra.value });
@@ -31,7 +31,7 @@ export const Overview = ({ household, plan, money, children }) => {
             <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
             {household.debts.length > 1 && (
                 <OrderCard
-                    outlook={outlook}
+                    outlook={stored}
                     settled={extra.value === plan.extraMonthly}
                     money={money}
                 />

@@ -63,7 +63,7 @@ export const Plan = ({ household }) => {
                 onRowPress={showOnChart}
             >
                 <Stack>
-                    <Overview household={household} plan={plan} money={money}>
+                    <Overview household={household} plan={plan} stored={settled} money={money}>
                         <OfferWarnings
                             offers={offersAtRisk(settled.household, settled.active)}
                             money={money}
