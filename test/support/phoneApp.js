@@ -8,9 +8,8 @@ import { storedData, TODAY } from './storedData';
 export const disk = AsyncStorage;
 
 export const settle = async () => {
-    // Twice, as a screen closes only once its save has rendered.
-    await act(() => jest.advanceTimersByTimeAsync(50));
-    await act(() => jest.advanceTimersByTimeAsync(700));
+    // In steps, as what follows a save, such as closing or a search, starts once it has rendered.
+    for (const ms of [50, 550, 250]) await act(() => jest.advanceTimersByTimeAsync(ms));
 };
 
 export const setWindow = (window) =>

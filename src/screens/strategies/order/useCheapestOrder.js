@@ -32,5 +32,5 @@ export const useCheapestOrder = (household, { extraMonthly, oneOffs }, settled) 
         return () => clearTimeout(timer);
     }, [wanted, household, extraMonthly, oneOffs]);
 
-    return isCurrent ? last.found : null;
+    return settled && isCurrent ? last.found : null;
 };
