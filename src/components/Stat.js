@@ -12,10 +12,10 @@ export const Stats = styled(Spread)`
 `;
 
 /** Small capitals over a figure, in a card. `hero` makes it the screen's main one. */
-export const Stat = memo(function Stat({ label, value, tone, hero }) {
+export const Stat = memo(function Stat({ label, value, tone, hero, ...rest }) {
     const { room } = useTextRoom();
     return (
-        <View accessible testID={label}>
+        <View accessible testID={label} {...rest}>
             <Eyebrow>{label}</Eyebrow>
             <Figure size={hero ? 36 : 17} room={room - CARD_INSET} tone={tone}>
                 {value}

@@ -1,13 +1,29 @@
-import { startTransition, useOptimistic } from 'react';
-import { TextInput } from 'react-native';
+import { startTransition, useContext, useOptimistic, useRef } from 'react';
+import { Platform, TextInput } from 'react-native';
+import { FieldText } from './fieldText';
 
 /** Shows a key at once. What follows from it is drawn next, and gives way to the next key. */
-export const EchoingInput = ({ value, onType, ...input }) => {
-    const [shown, show] = useOptimistic(value);
+export const EchoingInput = ({ replaces, onType, onFocus, ...props }) => {
+    const input = useRef(null);
+    const [shown, show] = useOptimistic(useContext(FieldText));
     const type = (text) =>
         startTransition(() => {
             show(text);
             onType(text);
         });
-    return <TextInput {...input} value={shown} onChangeText={type} />;
+    const focus = () => {
+        onFocus();
+        // On iOS, selectTextOnFocus works only when the focus comes from JavaScript.
+        if (replaces && Platform.OS === 'ios') input.current.setSelection(0, shown.length);
+    };
+    return (
+        <TextInput
+            {...props}
+            ref={input}
+            value={shown}
+            selectTextOnFocus={replaces}
+            onFocus={focus}
+            onChangeText={type}
+        />
+    );
 };

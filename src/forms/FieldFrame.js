@@ -1,9 +1,10 @@
 import { useContext, useEffect, useRef } from 'react';
 import { color, font, radius } from '../constants/theme';
-import { FieldScroller } from './fieldScroller';
 import { Lines } from '../components/layout';
 import { Problem } from '../components/Problem';
 import { Caption } from '../components/text';
+import { FieldScroller } from './fieldScroller';
+import { SharesLine } from './Pair';
 
 export const INPUT_HEIGHT = 48;
 export const INPUT_PADDING = 12;
@@ -22,14 +23,17 @@ export const inputLook = (error, focused) => ({
     fontSize: 17,
 });
 
+const SHARE = { flex: 1, minWidth: 0 };
+
 /** A field's label and its error or hint. It tells the form where to scroll. */
 export const FieldFrame = ({ label, error, hint, focused, children }) => {
     const frame = useRef(null);
     const form = useContext(FieldScroller);
+    const sharesLine = useContext(SharesLine);
     useEffect(() => (focused ? form?.markFocused(frame.current) : undefined), [focused, form]);
     useEffect(() => (error ? form?.markInvalid(frame.current) : undefined), [error, form]);
     return (
-        <Lines ref={frame} collapsable={false}>
+        <Lines ref={frame} collapsable={false} style={sharesLine && SHARE}>
             <Caption aria-hidden>{label}</Caption>
             {children}
             {error ? <Problem>{error}</Problem> : hint ? <Caption>{hint}</Caption> : null}

@@ -1,18 +1,25 @@
-import { Fill, Row, Stack } from '../components/layout';
+import { createContext } from 'react';
+import { styled } from 'styled-components/native';
+import { Row, Stack } from '../components/layout';
 import { useTextRoom } from '../hooks/useTextRoom';
 
 // What two `wide` fields need: a date, or a balance in the millions.
 const ROOM_FOR_WIDE = 330;
 
+const Abreast = styled(Row)`
+    align-items: flex-start;
+`;
+
+export const SharesLine = createContext(false);
+
 /** Two fields side by side, where they fit. A missing one leaves the line to the other. */
-export const Pair = ({ wide, children: [first, second] }) => {
+export const Pair = ({ wide, children }) => {
     const { room, cramped } = useTextRoom();
     const stacked = cramped || (wide && room < ROOM_FOR_WIDE);
-    const [Line, Place] = stacked ? [Stack, Stack] : [Row, Fill];
+    const Line = stacked ? Stack : Abreast;
     return (
-        <Line style={!stacked && { alignItems: 'flex-start' }}>
-            {first && <Place>{first}</Place>}
-            {second && <Place>{second}</Place>}
-        </Line>
+        <SharesLine value={!stacked}>
+            <Line>{children}</Line>
+        </SharesLine>
     );
 };

@@ -3,10 +3,10 @@ import { styled } from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { ExtraSlider } from '../../components/ExtraSlider';
 import { Figure } from '../../components/Figure';
-import { Card, CARD_INSET, Fill } from '../../components/layout';
+import { Card, CARD_INSET } from '../../components/layout';
 import { Caption } from '../../components/text';
-import { space } from '../../constants/theme';
 import { monthlyTotal, standingMoney, UNIT } from '../../engine';
+import { Pair } from '../../forms/Pair';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { ExtraField } from './ExtraField';
 import { roundStep } from './roundStep';
@@ -26,35 +26,35 @@ const madeUpOf = ({ payments, freed, escrow }, strategy, money) => {
     return escrow > 0 ? `${parts} The total leaves out ${money.due(escrow)} of escrow.` : parts;
 };
 
-const Total = ({ value, room }) => (
-    <View accessible testID="Monthly total" style={{ alignItems: 'flex-end', gap: 14 }}>
-        <Caption>Monthly total</Caption>
-        <Figure size={20} room={room}>
-            {value}
-        </Figure>
-    </View>
-);
+const Total = ({ value }) => {
+    const { room, cramped } = useTextRoom();
+    const share = cramped ? 1 : 0.45;
+    return (
+        <View
+            accessible
+            testID="Monthly total"
+            style={{ width: `${100 * share}%`, alignItems: 'flex-end', gap: 14 }}
+        >
+            <Caption>Monthly total</Caption>
+            <Figure size={20} room={(room - CARD_INSET) * share}>
+                {value}
+            </Figure>
+        </View>
+    );
+};
 
 /** The extra, typed or slid, and the monthly total that it makes. `extra` is a useExtra. */
 export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money }) => {
-    const { room, cramped } = useTextRoom();
     const { value, onSlider, saveError, set, retry } = extra;
     const standing = standingMoney(household, plan.strategy);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
     return (
         <Frame>
-            <View style={{ flexDirection: cramped ? 'column' : 'row', gap: space.sm }}>
-                <Fill style={cramped && { flex: undefined }}>
-                    <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
-                </Fill>
-                <View style={!cramped && { width: '45%' }}>
-                    <Total
-                        value={money.due(monthlyTotal(standing, plan))}
-                        room={(room - CARD_INSET) * (cramped ? 1 : 0.45)}
-                    />
-                </View>
-            </View>
+            <Pair>
+                <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
+                <Total value={money.due(monthlyTotal(standing, plan))} />
+            </Pair>
             {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
             <ExtraSlider
                 value={Math.min(NOTCHES, Math.round(onSlider / notch))}

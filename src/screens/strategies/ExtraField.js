@@ -18,7 +18,7 @@ export const ExtraField = ({ value, saveError, onChange, money }) => {
 
     const type = (newText) => {
         const read = readExtra(newText);
-        setTyped({ text: newText, amount: read.value ?? typed?.amount });
+        setTyped((last) => ({ text: newText, amount: read.value ?? last?.amount }));
         if (!read.error) onChange(read.value);
     };
     return (

@@ -19,7 +19,8 @@ const PILL_ROOM = 148;
 const GAIN_HEIGHT = 48;
 const CORNER = { position: 'absolute', top: space.md - 1, right: space.md };
 
-const Pill = styled.View`
+const Pill = styled(Caption)`
+    flex-shrink: 0;
     padding: ${space.xs}px 12px;
     border: 1px solid ${color.gain};
     border-radius: ${radius.pill}px;
@@ -67,8 +68,8 @@ const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
                 <Caption $tone="cost">{wayOut}</Caption>
             )}
             {sooner && (
-                <Pill accessible testID="sooner">
-                    <Caption $tone="gain" $centred>{`${duration(saved.months)}\nsooner`}</Caption>
+                <Pill testID="sooner" $tone="gain" $centred>
+                    {`${duration(saved.months)}\nsooner`}
                 </Pill>
             )}
         </Row>
@@ -88,9 +89,12 @@ export const Hero = ({ outlook, money }) => {
     const { cramped } = useTextRoom();
     return (
         <Card style={{ gap: space.sm }}>
-            <View {...useLive(`Debt-free date: ${date}`)}>
-                <Stat hero label="Debt-free date" value={date} />
-            </View>
+            <Stat
+                hero
+                label="Debt-free date"
+                value={date}
+                {...useLive(`Debt-free date: ${date}`)}
+            />
             {hasOwnOrder && (
                 <Caption $tone="highlight" style={!cramped && CORNER}>
                     With your own order

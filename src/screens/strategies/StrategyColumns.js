@@ -79,21 +79,23 @@ const Choice = memo(function Choice({ strategy, chosen, room }) {
     );
 });
 
+const Interest = ({ interest, cheapest, room }) => (
+    <>
+        <Caption style={{ marginTop: space.sm }}>Interest</Caption>
+        <Figure room={room} tone={cheapest ? 'gain' : 'text'}>
+            {interest}
+        </Figure>
+    </>
+);
+
 const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, room }) {
     return (
         <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
             <Figure size={16} room={room} tone={months ? 'text' : 'cost'}>
                 {date}
             </Figure>
-            {months && (
-                <>
-                    <Caption>{counted(months, 'month')}</Caption>
-                    <Caption style={{ marginTop: space.sm }}>Interest</Caption>
-                    <Figure room={room} tone={cheapest ? 'gain' : 'text'}>
-                        {interest}
-                    </Figure>
-                </>
-            )}
+            {months && <Caption>{counted(months, 'month')}</Caption>}
+            {months && <Interest {...{ interest, cheapest, room }} />}
             {cheapest && (
                 <Row style={{ gap: space.xs, marginTop: space.xs }}>
                     <Icon name="checkmark-circle" size={14} tone="gain" />
