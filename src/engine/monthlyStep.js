@@ -127,18 +127,24 @@ const eventPayment = (run, month, usual, owed) => {
     return (loan.logged?.endsOnTerm ? left < payment : left * 20 <= payment) ? owed : own;
 };
 
-/** The monthly step: charges interest, takes the loan's own payment and returns that payment. */
-export const payMonth = (run, month) => {
-    const balance = (run.opening = run.balance);
-    const eventful = month >= run.nextEvent;
-    const interest = eventful ? eventInterest(run, month) : monthInterest(balance, run.rate);
-    const owed = balance + interest;
-    let own = run.minimum === null ? run.payment : minimumPayment(run.minimum, balance, interest);
-    if (eventful) own = eventPayment(run, month, own, owed);
-    const paid = own < owed ? own : owed;
-    run.totalInterest += run.interest[month] = interest;
-    run.balances[month] = run.balance = owed - paid;
-    return paid;
+/**
+ * The monthly step: charges interest, takes the loan's own payment and returns that payment. It
+ * repeats `through` a later month, unless the loan clears or runs away first.
+ */
+export const payMonth = (run, month, through = month) => {
+    for (let { balance } = run; ; month++) {
+        run.opening = balance;
+        const eventful = month >= run.nextEvent;
+        const interest = eventful ? eventInterest(run, month) : monthInterest(balance, run.rate);
+        const owed = balance + interest;
+        const { minimum } = run;
+        let own = minimum === null ? run.payment : minimumPayment(minimum, balance, interest);
+        if (eventful) own = eventPayment(run, month, own, owed);
+        const paid = own < owed ? own : owed;
+        run.totalInterest += run.interest[month] = interest;
+        run.balances[month] = run.balance = balance = owed - paid;
+        if (month >= through || balance === 0 || balance > RUNAWAY_BALANCE) return paid;
+    }
 };
 
 /** Adds as much of `amount` to the month's payment as the loan can take, and returns that part. */

@@ -3,7 +3,7 @@ import { MAX_MONTHS, RUNAWAY_BALANCE } from './limits';
 import { outcomeOf, payMonth, payMore, startRun } from './monthlyStep';
 import { goingFirst, targetFinder } from './order';
 import { sumOf } from './sums';
-import { trailMonths, trailOf } from './trail';
+import { longestTrail, trailMonths, trailOf } from './trail';
 
 // The loops use indexes: phones have no JIT, and iterators cost more there than the arithmetic.
 
@@ -22,8 +22,7 @@ const dropCleared = (runs) => {
     return largest;
 };
 
-const runMonths = (runs, steps, plan) => {
-    const { lastMonth = MAX_MONTHS } = plan;
+const runTogether = (runs, steps, plan, lastMonth) => {
     const findTarget = targetFinder(plan.strategy);
     const first = goingFirst(runs, plan);
     const open = runs.filter(isOpen);
@@ -54,16 +53,32 @@ const runMonths = (runs, steps, plan) => {
     return month;
 };
 
+/** Under minimum-only nothing is ever spare, so each loan runs alone. */
+const runApart = (runs, lastMonth) => {
+    for (const run of runs.filter(isOpen)) payMonth(run, 1, lastMonth);
+    const runaways = runs.filter(({ balance }) => balance > RUNAWAY_BALANCE);
+    return Math.min(longestTrail(runs), ...runaways.map(trailMonths));
+};
+
 /**
  * Every loan under one plan: `{ strategy, extra, order, oneOffs }`. `paidOff` are loans that are
  * gone but may still roll over, and `lastMonth` stops the run early.
  */
 export const simulatePlan = (loans, plan) => {
-    const { strategy, extra = 0, oneOffs = [], paidOff = [] } = plan;
+    const { strategy, extra = 0, oneOffs = [], paidOff = [], lastMonth = MAX_MONTHS } = plan;
     const runs = loans.map(startRun);
-    // With no budget nothing is ever spare, so minimum-only needs no loop of its own.
-    const steps = strategy === 'minimum' ? [] : budgetSteps(loans.concat(paidOff), extra, oneOffs);
-    const monthsRun = runMonths(runs, steps, plan);
+    const monthsRun =
+        strategy === 'minimum'
+            ? runApart(runs, lastMonth)
+            : runTogether(
+                  runs,
+                  budgetSteps(loans.concat(paidOff), extra, oneOffs),
+                  plan,
+                  lastMonth,
+              );
+    // One balance that runs away stops them all.
+    if (monthsRun < longestTrail(runs))
+        return simulatePlan(loans, { ...plan, lastMonth: monthsRun });
 
     const outcomes = runs.map(outcomeOf);
     const outcome = ['never', 'slow'].find((worst) => outcomes.includes(worst)) ?? 'cleared';

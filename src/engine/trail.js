@@ -12,7 +12,7 @@ export const trailOf = ({ id, interest, balances, extra }) => ({ id, interest, b
 
 export const trailMonths = (trail) => trail.balances.length - 1;
 
-export const longestTrail = (trails) => Math.max(...trails.map(trailMonths));
+export const longestTrail = (trails) => Math.max(0, ...trails.map(trailMonths));
 
 /** What a trail receives in a month; 0 once it has ended. */
 export const paidIn = ({ interest, balances }, month) =>
