@@ -38,6 +38,8 @@ export const asPlanned = ({ roundUpTen }, payment) =>
 export const roundedUpBy = (debt, bill) =>
     bill?.paid > 0 ? asPlanned(debt, bill.payment) - bill.payment : 0;
 
+export const extraPaidIn = ({ ledger }, month) => ledger.months.get(month)?.extra ?? 0;
+
 export const termsToday = ({ saved, today }) => termsOn(saved, today);
 
 export const changesToCome = ({ saved, today }) => saved.changes.filter(({ date }) => date > today);

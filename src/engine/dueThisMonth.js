@@ -8,8 +8,7 @@ import { ownLoanOf } from './projection';
 export const dueThisMonth = (debt) => {
     const bill = billIn(debt, Math.max(monthOf(debt.today), debt.ledger.firstMonth));
     if (!bill) return 0;
-    const { loan, startMonth } = ownLoanOf(debt);
-    const run = startRun(loan);
-    const owed = payMonth(run, 1) + run.balance + (startMonth === bill.month ? bill.paid : 0);
+    const run = startRun(ownLoanOf(debt).loan);
+    const owed = payMonth(run, 1) + run.balance + bill.paid;
     return Math.min(asPlanned(debt, bill.payment), owed) + bill.escrow;
 };

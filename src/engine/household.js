@@ -1,8 +1,9 @@
 import { billIn, billState, isOutOfDate } from './bills';
 import { monthOf } from './calendar';
-import { asPlanned, isActive, isPaidOff, roundedUpBy } from './debt';
+import { asPlanned, extraPaidIn, isActive, isPaidOff, roundedUpBy } from './debt';
 import { MAX_MONTHS } from './limits';
 import { loanOf } from './loan';
+import { sumOf } from './sums';
 import { paymentIn } from './terms';
 
 /**
@@ -11,6 +12,8 @@ import { paymentIn } from './terms';
  * @typedef {object} Household
  * @property {string} today
  * @property {number} startMonth The calendar month that is month 1 of every projection.
+ * @property {number} oneOffsFrom One-offs before this month are past. In a plan's very first month,
+ *     those since the debts were entered still count.
  * @property {Debt[]} all
  * @property {Debt[]} debts The open ones. `loans`, and a projection's lists, are in their order.
  * @property {Loan[]} loans
@@ -21,8 +24,8 @@ import { paymentIn } from './terms';
 
 /** What a debt's logged payments, or its closed bill, take from a month's budget. */
 const takenFromBudget = (debt, month) => {
-    const { saved, ledger, today } = debt;
-    const extra = ledger.months.get(month)?.extra ?? 0;
+    const { saved, today } = debt;
+    const extra = extraPaidIn(debt, month);
     const bill = billIn(debt, month);
     if (!bill) return extra;
     if (!saved.rollsOver) return Math.max(0, extra - roundedUpBy(debt, bill));
@@ -47,12 +50,14 @@ export const householdOf = (all, today) => {
     const inPlan = all.filter(
         (debt) => isActive(debt) || debt.saved.rollsOver || debt.ledger.months.has(thisMonth),
     );
-    const firstBills = inPlan.map(({ ledger }) => ledger.firstMonth);
-    const startMonth = inPlan.length > 0 ? Math.max(thisMonth, Math.min(...firstBills)) : thisMonth;
+    const firstBill = Math.min(...inPlan.map(({ ledger }) => ledger.firstMonth));
+    const startMonth = inPlan.length > 0 ? Math.max(thisMonth, firstBill) : thisMonth;
+    const entered = inPlan.map(({ saved }) => monthOf(saved.enteredOn));
     const debts = all.filter(isActive);
     return {
         today,
         startMonth,
+        oneOffsFrom: firstBill < thisMonth ? thisMonth : Math.min(thisMonth, ...entered),
         all,
         debts,
         loans: debts.map((debt) => loanOf(debt, startMonth)),
@@ -62,18 +67,27 @@ export const householdOf = (all, today) => {
     };
 };
 
-/** Stored one-offs, `{ month: 'YYYY-MM', amount, yearly }`, as the plan months they fall in. */
-export const oneOffsByMonth = ({ today, startMonth }, oneOffs) =>
-    oneOffs.flatMap(({ month: first, amount, yearly }) => {
+/**
+ * Stored one-offs, `{ month: 'YYYY-MM', amount, yearly }`, as the plan months they fall in. One from
+ * before month 1 joins it, less the extra payments made in the meantime.
+ */
+export const oneOffsByMonth = ({ all, startMonth, oneOffsFrom }, oneOffs) => {
+    let sentAhead = 0;
+    for (let month = oneOffsFrom; month < startMonth; month++) {
+        sentAhead += sumOf(all, (debt) => extraPaidIn(debt, month));
+    }
+    return oneOffs.flatMap(({ month: first, amount, yearly }) => {
         const last = yearly ? startMonth + MAX_MONTHS : monthOf(first);
         const times = [];
         for (let month = monthOf(first); month <= last; month += 12) {
-            if (month >= monthOf(today)) {
-                times.push({ month: Math.max(1, month - startMonth + 1), amount });
-            }
+            if (month < oneOffsFrom) continue;
+            const sent = month < startMonth ? Math.min(sentAhead, amount) : 0;
+            sentAhead -= sent;
+            times.push({ month: Math.max(1, month - startMonth + 1), amount: amount - sent });
         }
-        return times;
+        return times.filter((time) => time.amount > 0);
     });
+};
 
 /** A stored plan's money, as `simulatePlan` and `cheapestOrder` take it. */
 export const budgetOf = (household, { extraMonthly, oneOffs }) => ({

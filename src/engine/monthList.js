@@ -1,7 +1,7 @@
 import { billIn, billState, isOpenBill, nextBill } from './bills';
 import { budgetSteps } from './budget';
 import { laterOf, monthKey, monthOf } from './calendar';
-import { isActive, isPaidOff, roundedUpBy } from './debt';
+import { extraPaidIn, isActive, isPaidOff, roundedUpBy } from './debt';
 import { oneOffsByMonth } from './household';
 import { targetOrder } from './order';
 import { payoffAmount } from './payments';
@@ -26,7 +26,7 @@ const escrowLeft = (debt, bill) => (isOpenBill(debt, bill) ? bill.escrow - bill.
 const plannedRow = (debt, trail, month) => {
     const bill = billIn(debt, month);
     const { own, spare } = trail ? receivedIn(trail, 1) : { own: 0, spare: 0 };
-    const extraPaid = debt.ledger.months.get(month)?.extra ?? 0;
+    const extraPaid = extraPaidIn(debt, month);
     // Money sent ahead of the plan's first month is counted in that month.
     const counted = isOpenBill(debt, bill) || month > monthOf(debt.today);
     return {

@@ -44,8 +44,8 @@ export const dwarfingDebt = (debts) => {
 export const payoffWithout = (debt, { debts }, { payoffs }) =>
     lastPayoff(payoffs.filter((_, i) => debts[i] !== debt));
 
-export const isPastOneOff = ({ month, yearly }, today) =>
-    !yearly && monthOf(month) < monthOf(today);
+export const isPastOneOff = ({ month, yearly }, { oneOffsFrom }) =>
+    !yearly && monthOf(month) < oneOffsFrom;
 
 /**
  * What one of a plan's one-offs does for its projection: the `saved` months and interest, or that

@@ -95,7 +95,7 @@ test('a one-off counts in its month, a yearly one every year, and neither as rol
     const household = homeOf({ ...slow, balance: 100000 });
     const oneOffs = [
         { month: '2026-01', amount: 20000, yearly: true },
-        { month: '2026-12', amount: 50000, yearly: false },
+        { month: '2026-11', amount: 50000, yearly: false },
         { month: '2027-03', amount: 7000, yearly: false },
     ];
     const plan = planOf({ extraMonthly: 500, oneOffs });

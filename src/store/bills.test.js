@@ -127,6 +127,41 @@ test('a plan that starts next month can be ticked off today, once', async () => 
     expect(states(user)).toEqual(['Loan paid 0']);
 });
 
+describe('a one-off in the month before the plan’s first', () => {
+    const withBonus = async () => {
+        const oneOffs = [{ id: 'bonus', month: '2027-01', amount: 100000, yearly: false }];
+        const user = await borrower({ plan: { oneOffs } });
+        await user.editor('Loan', { originalBalance: '10000', apr: '12', term: '12' }).save();
+        return user;
+    };
+
+    test('waits for that first month, and no longer', async () => {
+        const user = await withBonus();
+        expect(states(user)).toEqual(['Loan due 188849']);
+        user.goTo('2027-02-06');
+        expect(states(user)).toEqual(['Loan due 188849']);
+        await user.payMonth();
+        expect(states(user)).toEqual(['Loan due 88849']);
+    });
+
+    test('is not asked for again once it has been sent', async () => {
+        const user = await withBonus();
+        await user.payment('Loan', { amount: '600' }).save();
+        expect(states(user)).toEqual(['Loan due 128849']);
+        await user.payment('Loan', { amount: '600' }).save();
+        user.goTo('2027-02-06');
+        expect(states(user)).toEqual(['Loan due 88849']);
+    });
+});
+
+test('paying the last bill but one leaves what was due this month', async () => {
+    const user = await borrower({
+        debts: [{ id: 'Car', balance: 57000, aprPercent: 6, payment: 45000 }],
+    });
+    await user.mark(user.row('Car'));
+    expect(user.select(selectTotals).due).toBe(45000);
+});
+
 test('no debt is due for more than its last payment', async () => {
     const user = await borrower({
         debts: [{ id: 'Car', balance: 12000, aprPercent: 6, payment: 45000 }],

@@ -53,7 +53,7 @@ export const oneOffs = {
     },
 
     'one that saves nothing says why': async (app) => {
-        const past = { ...REFUND, id: 'past', month: '2026-12' };
+        const past = { ...REFUND, id: 'past', month: '2026-11' };
         await openStrategies(app, withOneOffs([past, { ...REFUND, month: '2027-11' }]));
         await app.shows('one-off', 'Comes after you are debt-free', 'Past, so no longer');
         await app.shows('Avalanche', '$103.03');

@@ -67,6 +67,7 @@ const monthResult = ({ enteredOn, debts, plan: { strategy, extra }, payments, to
             ...PLAIN_TERMS,
             ...debt,
             originalBalance: balance,
+            enteredOn,
             startDate: lastDueDate(enteredOn, debt.dueDay),
             termStartsOn: dayIn(monthDueAfter(enteredOn, debt.dueDay), debt.dueDay),
             clearsInTerm: true,

@@ -28,14 +28,16 @@ const OneOff = ({ oneOff, outlook, money }) => {
 };
 
 /** Soonest first, and the past ones last. */
-const inOrder = (oneOffs, today) =>
+const inOrder = (oneOffs, household) =>
     [...oneOffs].sort(
-        (a, b) => isPastOneOff(a, today) - isPastOneOff(b, today) || a.month.localeCompare(b.month),
+        (a, b) =>
+            isPastOneOff(a, household) - isPastOneOff(b, household) ||
+            a.month.localeCompare(b.month),
     );
 
 export const OneOffs = ({ outlook, money }) => {
     const navigation = useNavigation();
-    const oneOffs = inOrder(outlook.plan.oneOffs, outlook.household.today);
+    const oneOffs = inOrder(outlook.plan.oneOffs, outlook.household);
     return (
         <Card>
             <CardTitle

@@ -14,7 +14,7 @@ export const oneOffTitle = ({ amount, month, yearly }, money) => {
 /** What one of a plan's one-offs saves, or why it saves nothing, as a `text` and its `tone`. */
 export const oneOffVerdict = (oneOff, { household, plan, active }, money) => {
     const idle = (text) => ({ tone: 'muted', text });
-    if (isPastOneOff(oneOff, household.today)) return idle('Past, so no longer in the plan');
+    if (isPastOneOff(oneOff, household)) return idle('Past, so no longer in the plan');
     if (plan.strategy === 'minimum') return idle('Minimum-only ignores it');
     if (!active.date) return idle('The plan still does not finish');
     if (monthOf(oneOff.month) > monthOf(active.date)) return idle('Comes after you are debt-free');
