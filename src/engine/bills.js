@@ -107,6 +107,10 @@ export const earlierBills = (debt) => openBills(debt, monthOf(debt.today) - 1);
 /** Until the user says what became of its earlier bills, a debt's figures are out of date. */
 export const isOutOfDate = (debt) => earlierBills(debt).length > 0;
 
+/** Whether a payment is for a later month's bill: it comes close before it, and covers it. */
+export const paysAhead = ({ date, amount }, due, owed) =>
+    daysBetween(date, due) <= NEXT_BILL_DAYS && amount >= owed;
+
 /** The bill that a payment counts toward unless the user says otherwise; null when it is extra. */
 export const defaultBill = (debt, { date, amount }) => {
     const oldest = nextBill(debt);
@@ -114,6 +118,7 @@ export const defaultBill = (debt, { date, amount }) => {
     // A balance given later closed the bill that this payment was made for.
     const closed = date < debt.ledger.balanceDate && billIn(debt, monthOf(date));
     if (closed && billState(debt, closed, date) === 'closed') return closed;
-    if (!oldest || daysBetween(date, oldest.due) > NEXT_BILL_DAYS) return null;
-    return amount >= Math.min(leftOnBill(oldest), debt.ledger.balance) ? oldest : null;
+    if (!oldest) return null;
+    const owed = Math.min(leftOnBill(oldest), debt.ledger.balance);
+    return paysAhead({ date, amount }, oldest.due, owed) ? oldest : null;
 };

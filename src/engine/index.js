@@ -9,6 +9,7 @@ export {
     leftOnBill,
     nextBill,
     openBills,
+    paysAhead,
 } from './bills';
 export * from './calendar';
 export { cheapestOrder, searchOrders } from './cheapestOrder';

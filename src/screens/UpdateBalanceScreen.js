@@ -5,8 +5,8 @@ import { Caption } from '../components/text';
 import { showBadgeToast } from '../components/toasts';
 import { isPaidOff } from '../engine';
 import { AmountField } from '../forms/AmountField';
+import { BalanceDateField } from '../forms/BalanceDateField';
 import { balanceSchema, readBalanceDraft } from '../forms/balanceDraft';
-import { DateField } from '../forms/DateField';
 import { Form } from '../forms/Form';
 import { useSavingForm } from '../forms/useSavingForm';
 import { useOpenedDebt } from '../hooks/useOpenedDebt';
@@ -47,12 +47,7 @@ const UpdateBalanceScreen = ({ navigation, route }) => {
         >
             <Form form={form}>
                 <AmountField label="New balance" {...form.field('balance')} />
-                <DateField
-                    label="Balance as of"
-                    hint="It includes every payment up to this day."
-                    latest={debt.today}
-                    {...form.field('date')}
-                />
+                <BalanceDateField latest={debt.today} {...form.field('date')} />
                 <Caption testID="balance outcome" $tone="text">
                     {outcomeOf(form.reading, money)}
                 </Caption>

@@ -40,3 +40,6 @@ export const formatDay = dayFormat({ year: 'numeric', month: 'short', day: 'nume
 export const formatDayOfYear = dayFormat({ month: 'short', day: 'numeric' });
 export const formatMonth = dayFormat({ year: 'numeric', month: 'short' });
 export const formatMonthName = dayFormat({ month: 'short' });
+
+/** A month count as "Jan 2027". */
+export const monthName = (month) => formatMonth(dayIn(month, 1));

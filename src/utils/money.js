@@ -1,10 +1,8 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { sumOf, UNIT } from '../engine';
 import { DIRECTION_MARKS, inSentence } from './direction';
 import { LANGUAGE } from './locale';
 
-const UNIT = 100;
-
-const sum = (amounts) => amounts.reduce((a, b) => a + b, 0);
 const unchanged = (cents) => cents;
 const roundedUp = (cents) => Math.ceil(cents / UNIT) * UNIT || 0;
 
@@ -18,7 +16,7 @@ const shareOut = (amounts, roundSum) => {
     const raised = amounts
         .map((_, index) => index)
         .sort((a, b) => lost(b) - lost(a) || a - b)
-        .slice(0, (roundSum(sum(amounts)) - sum(floors)) / UNIT);
+        .slice(0, (roundSum(sumOf(amounts, Number)) - sumOf(floors, Number)) / UNIT);
     return floors.map((cents, index) => (raised.includes(index) ? cents + UNIT : cents));
 };
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import * as projection from '../../src/engine/projection';
-import { app, setWindow, settle } from '../support/phoneApp';
+import { app, disk, setWindow, settle } from '../support/phoneApp';
 import { A_AND_B, LOAN } from '../support/storedData';
 
 test('today moves on at midnight and on a return to the foreground', async () => {
@@ -18,6 +18,18 @@ test('today moves on at midnight and on a return to the foreground', async () =>
     await act(async () => listeners.at(-1)[1]('active'));
     await settle();
     await app.shows('month row', 'Due Mar 6');
+});
+
+test('an editor left open over the due day’s midnight saves no change', async () => {
+    const debt = { ...LOAN, dueDay: 6, termStartsOn: '2027-01-06', paymentIsManual: false };
+    await app.launch({ debts: [debt], settings: { motionEnabled: false } });
+    const values = { ...disk.values };
+    await app.open('rung', 'Loan');
+    await app.press('Edit');
+    await act(() => jest.advanceTimersByTimeAsync(13 * 3600 * 1000));
+    await app.press('Save');
+    await app.shows('month row', 'Overdue since Jan 6');
+    expect(disk.values).toEqual(values);
 });
 
 test('the system’s reduce-motion setting stills everything', async () => {

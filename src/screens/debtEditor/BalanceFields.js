@@ -1,5 +1,5 @@
 import { AmountField } from '../../forms/AmountField';
-import { DateField } from '../../forms/DateField';
+import { BalanceDateField } from '../../forms/BalanceDateField';
 import { Pair } from '../../forms/Pair';
 
 export const BalanceFields = ({ form: { field, reading } }) => (
@@ -13,16 +13,7 @@ export const BalanceFields = ({ form: { field, reading } }) => (
             />
         </Pair>
         {reading.balance.entry && !reading.balance.whenBalanceWas && (
-            <BalanceDate field={field} today={reading.context.today} />
+            <BalanceDateField latest={reading.context.today} {...field('balanceAsOf')} />
         )}
     </>
-);
-
-export const BalanceDate = ({ field, today }) => (
-    <DateField
-        label="Balance as of"
-        hint="It includes every payment up to this day."
-        latest={today}
-        {...field('balanceAsOf')}
-    />
 );

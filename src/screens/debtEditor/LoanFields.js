@@ -1,12 +1,12 @@
 import { DEBT_TYPES } from '../../constants/catalog';
 import { isActive } from '../../engine';
+import { BalanceDateField } from '../../forms/BalanceDateField';
 import { ChoiceField } from '../../forms/ChoiceField';
 import { DateField } from '../../forms/DateField';
 import { Pair } from '../../forms/Pair';
 import { TextField } from '../../forms/TextField';
 import { formatDay } from '../../utils/dates';
 import { counted } from '../../utils/wording';
-import { BalanceDate } from './BalanceFields';
 import { PaymentField, PaymentNotes } from './PaymentField';
 
 const TYPICAL = 'Typical. Use your own.';
@@ -93,7 +93,9 @@ export const LoanFields = ({ form, money }) => {
                     {...field('balanceWas')}
                 />
             )}
-            {balance.whenBalanceWas && balance.entry && <BalanceDate field={field} today={today} />}
+            {balance.whenBalanceWas && balance.entry && (
+                <BalanceDateField latest={today} {...field('balanceAsOf')} />
+            )}
         </>
     );
 };

@@ -5,10 +5,9 @@ import { Note } from '../../components/Note';
 import { ShortList } from '../../components/ShortList';
 import { Stat } from '../../components/Stat';
 import { Caption } from '../../components/text';
-import { dayIn } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMonthList } from '../../store/selectors';
-import { formatDay, formatMonth } from '../../utils/dates';
+import { formatDay, monthName } from '../../utils/dates';
 import { inSentence } from '../../utils/wording';
 import { MonthRow } from './MonthRow';
 import { useMarking } from './useMarking';
@@ -17,9 +16,10 @@ import { useSteady } from './useSteady';
 // Every bill of an ordinary household stays in view.
 const SHOWN_WHOLE = 20;
 
-const finishedLine = ({ rows, next }, monthName, money) => {
+const finishedLine = ({ month, rows, next }, money) => {
+    const name = monthName(month);
     const allPaid = rows.length > 0 && rows.every(({ state }) => state === 'paid');
-    const done = allPaid ? `${monthName} is paid.` : `Nothing is left to pay in ${monthName}.`;
+    const done = allPaid ? `${name} is paid.` : `Nothing is left to pay in ${name}.`;
     return next
         ? `${done} Next: ${money.due(next.amount)} to ${inSentence(next.debt.saved.name)} on ${formatDay(next.due)}.`
         : done;
@@ -39,7 +39,6 @@ export const MonthList = ({ money }) => {
     const undoable = rows.filter(canUndo);
     const steady = useSteady(leftToPay === 0);
     if (rows.length === 0 && !next) return null;
-    const monthName = formatMonth(dayIn(list.month, 1));
     return (
         <Card testID="month list" style={{ gap: 4 }}>
             <Spread style={{ alignItems: 'flex-start', flexWrap: 'nowrap' }}>
@@ -48,7 +47,7 @@ export const MonthList = ({ money }) => {
                     value={money.due(leftToPay)}
                     tone={leftToPay === 0 ? 'gain' : 'text'}
                 />
-                <Caption>{monthName}</Caption>
+                <Caption>{monthName(list.month)}</Caption>
             </Spread>
             <View>
                 <ShortList items={rows} noun="bills" whole={SHOWN_WHOLE}>
@@ -79,7 +78,7 @@ export const MonthList = ({ money }) => {
                     tone="gain"
                     style={{ minHeight: 44 }}
                 >
-                    {finishedLine(list, monthName, money)}
+                    {finishedLine(list, money)}
                 </Note>
             )}
             {leftToPay === 0 && undoable.length > 1 && (

@@ -8,7 +8,7 @@ import { STRATEGY_LABELS } from '../../constants/catalog';
 import { debtsGoingFirst, extraToFinishBy, MAX_MONTHS, monthOf } from '../../engine';
 import { useSave } from '../../hooks/useSave';
 import { strategyChosen } from '../../store/changes';
-import { monthName } from './monthName';
+import { monthName } from '../../utils/dates';
 
 const OPENS_MONTHS_AHEAD = 36;
 

@@ -6,7 +6,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { space } from '../../constants/theme';
 import { monthList } from '../../engine';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { monthName } from './monthName';
+import { monthName } from '../../utils/dates';
 
 /** The way to the month's list, which is on the Ladder. */
 export const LeftToPay = ({ outlook: { household, plan, active }, money }) => {

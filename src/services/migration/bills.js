@@ -1,7 +1,6 @@
 import {
     addDays,
     dayIn,
-    daysBetween,
     dueIn,
     isPayment,
     laterOf,
@@ -9,10 +8,9 @@ import {
     monthDueFrom,
     monthKey,
     monthOf,
+    paysAhead,
 } from '../../engine';
 import { GRACE_DAYS, monthShown } from './formatOne';
-
-const NEXT_BILL_DAYS = 7;
 
 /** What a bill asked when a payment was logged, or today's lower payment if it covers only that. */
 const askedOf = ({ payment }, { amount, contractual = payment }) =>
@@ -52,9 +50,9 @@ export const assignBills = (debt, rows, today) => {
     const assign = ({ entry, balanceBefore, balanceAfter }) => {
         const { date, amount } = entry;
         const owed = () => (open.asked ?? askedOf(debt, entry)) - open.paid;
-        const isNear = daysBetween(date, dueIn(debt, open.month)) <= NEXT_BILL_DAYS;
         const counts =
-            open.month <= monthOf(date) || (isNear && amount >= Math.min(owed(), balanceBefore));
+            open.month <= monthOf(date) ||
+            paysAhead(entry, dueIn(debt, open.month), Math.min(owed(), balanceBefore));
         if (!counts) return { bill: null };
 
         const result = { bill: monthKey(open.month) };

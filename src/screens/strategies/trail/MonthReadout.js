@@ -5,7 +5,7 @@ import { Caption, Strong } from '../../../components/text';
 import { monthTotals } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
 import { useTextRoom } from '../../../hooks/useTextRoom';
-import { monthName } from '../monthName';
+import { monthName } from '../../../utils/dates';
 import { monthEvents } from './monthEvents';
 
 /** The month under the chart's cursor, with a way to step it that needs no drag. */

@@ -1,5 +1,5 @@
 import { monthTotals, paidIn } from '../../../engine';
-import { monthName } from '../monthName';
+import { monthName } from '../../../utils/dates';
 import { shortName } from '../shortName';
 import { monthEvents } from './monthEvents';
 

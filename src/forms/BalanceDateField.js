@@ -1,0 +1,5 @@
+import { DateField } from './DateField';
+
+export const BalanceDateField = (props) => (
+    <DateField label="Balance as of" hint="It includes every payment up to this day." {...props} />
+);
