@@ -15,8 +15,10 @@ export const EchoingInput = ({ replaces, onType, onFocus, style, ...props }) => 
     const keys = useRef(0);
     const [answered, setAnswered] = useState(0);
     useLayoutEffect(() => {
-        if (answered === keys.current && input.current.value !== value) input.current.value = value;
-    }, [answered, value]);
+        if (answered !== keys.current || input.current.value === value) return;
+        input.current.value = value;
+        if (replaces && input.current.isFocused()) input.current.select();
+    }, [answered, value, replaces]);
 
     const type = (text) => {
         keys.current += 1;
