@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ExtraSlider } from '../../components/ExtraSlider';
 import { Card } from '../../components/layout';
 import { Stat, Stats } from '../../components/Stat';
@@ -21,11 +22,11 @@ export const WhatIf = ({ debt, money, onChange }) => {
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
 
     // Unreadable text leaves the figures on its last good value.
-    const type = (text, name) => {
+    const type = useLatestCallback((text, name) => {
         const next = { ...typed, [name]: { text, value: typed[name].value, ...readExtra(text) } };
         setTyped(next);
         onChange({ extra: next.extra.value, lumpSum: next.lumpSum.value });
-    };
+    });
     const field = (name) => ({
         name,
         placeholder: '0',

@@ -47,7 +47,15 @@ const LadderScreen = ({ navigation }) => {
             <FlatList
                 data={[...rungs, ...paidOff.map((debt) => ({ debt }))]}
                 keyExtractor={({ debt }) => debt.id}
-                renderItem={({ item }) => <Rung {...item} unlocks={unlocks} money={money} />}
+                renderItem={({ item: { payoff, ...rung } }) => (
+                    <Rung
+                        {...rung}
+                        outcome={payoff?.outcome}
+                        date={payoff?.date}
+                        unlocks={unlocks}
+                        money={money}
+                    />
+                )}
                 initialNumToRender={6}
                 windowSize={5}
                 contentContainerStyle={useListPadding({ overTabs: true })}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { Card, Spread } from '../../components/layout';
 import { Note } from '../../components/Note';
@@ -10,6 +11,7 @@ import { selectMonthList } from '../../store/selectors';
 import { formatDay, monthName } from '../../utils/dates';
 import { inSentence } from '../../utils/wording';
 import { MonthRow } from './MonthRow';
+import { wordingOf } from './monthRowWording';
 import { useMarking } from './useMarking';
 import { useSteady } from './useSteady';
 
@@ -38,6 +40,9 @@ export const MonthList = ({ money }) => {
     const open = rows.filter(({ left }) => left > 0);
     const undoable = rows.filter(canUndo);
     const steady = useSteady(leftToPay === 0);
+    const rowsOf = (id) => rows.filter(({ debt }) => debt.id === id);
+    const markOne = useLatestCallback((id) => mark(rowsOf(id)));
+    const undoOne = useLatestCallback((id) => undo(rowsOf(id)));
     if (rows.length === 0 && !next) return null;
     return (
         <Card testID="month list" style={{ gap: 4 }}>
@@ -54,10 +59,10 @@ export const MonthList = ({ money }) => {
                     {(row) => (
                         <MonthRow
                             key={row.debt.id}
-                            row={row}
-                            money={money}
-                            onMark={() => mark([row])}
-                            onUndo={canUndo(row) && (() => undo([row]))}
+                            debtId={row.debt.id}
+                            {...wordingOf(row, money)}
+                            onMark={markOne}
+                            onUndo={canUndo(row) && undoOne}
                         />
                     )}
                 </ShortList>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
@@ -7,9 +8,16 @@ import { Note } from '../../components/Note';
 import { Caption, Strong } from '../../components/text';
 import { Touchable } from '../../components/Touchable';
 import { color, radius, size, space } from '../../constants/theme';
-import { detailOf, statusOf } from './monthRowWording';
 import { NeverShrinks } from './NeverShrinks';
 import { useSteady } from './useSteady';
+
+const LOOKS = {
+    due: { icon: 'calendar-outline', tone: 'muted' },
+    partPaid: { icon: 'contrast-outline', tone: 'highlight' },
+    overdue: { icon: 'alert-circle', tone: 'cost' },
+    paid: { icon: 'checkmark-circle', tone: 'gain' },
+    missed: { icon: 'close-circle-outline', tone: 'muted' },
+};
 
 const Line = styled(Row)`
     align-items: flex-start;
@@ -48,12 +56,10 @@ const Action = ({ name, open, onMark, onUndo }) => {
     );
 };
 
-export const MonthRow = ({ row, money, onMark, onUndo }) => {
+/** A line of the month's list, from its `wordingOf`. Only one whose words change is drawn again. */
+export const MonthRow = memo(function MonthRow(props) {
+    const { debtId, name, amount, state, status, detail, open, onMark, onUndo } = props;
     const navigation = useNavigation();
-    const { id: debtId, saved } = row.debt;
-    const open = row.left > 0;
-    const status = statusOf(row);
-    const detail = detailOf(row, money);
     const tone = open ? 'text' : 'muted';
     return (
         <NeverShrinks>
@@ -69,18 +75,19 @@ export const MonthRow = ({ row, money, onMark, onUndo }) => {
                     }
                 >
                     <Spread>
-                        <Strong $tone={tone}>{saved.name}</Strong>
-                        <Figure tone={tone}>
-                            {open ? money.due(row.left) : money.due(row.paid)}
-                        </Figure>
+                        <Strong $tone={tone}>{name}</Strong>
+                        <Figure tone={tone}>{amount}</Figure>
                     </Spread>
-                    <Note icon={status.icon} tone={status.tone}>
-                        {status.text}
-                    </Note>
+                    <Note {...LOOKS[state]}>{status}</Note>
                     {detail && <Caption $tone="highlight">{detail}</Caption>}
                 </Touchable>
-                <Action name={saved.name} open={open} onMark={onMark} onUndo={onUndo} />
+                <Action
+                    name={name}
+                    open={open}
+                    onMark={() => onMark(debtId)}
+                    onUndo={onUndo && (() => onUndo(debtId))}
+                />
             </Line>
         </NeverShrinks>
     );
-};
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ProgressBar } from '../../components/bars';
@@ -72,8 +73,9 @@ const Outlook = ({ debt, payoff, money }) => {
     );
 };
 
-/** One debt on the Ladder. A paid-off debt has no rank or payoff. */
-export const Rung = ({ debt, rank, isTarget, payoff, unlocks, money }) => {
+/** One debt on the Ladder. A paid-off debt has no `rank`, nor a payoff's `outcome` and `date`. */
+export const Rung = memo(function Rung({ debt, rank, isTarget, outcome, date, unlocks, money }) {
+    const payoff = outcome && { outcome, date };
     const navigation = useNavigation();
     const { room } = useTextRoom();
     const look = LOOKS[payoff ? (isTarget ? 'target' : 'waiting') : 'paidOff'];
@@ -145,4 +147,4 @@ export const Rung = ({ debt, rank, isTarget, payoff, unlocks, money }) => {
             </Step>
         </Touchable>
     );
-};
+});

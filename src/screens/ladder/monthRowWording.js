@@ -1,15 +1,7 @@
 import { billState } from '../../engine';
 import { formatDayOfYear } from '../../utils/dates';
 
-const LOOKS = {
-    due: { icon: 'calendar-outline', tone: 'muted' },
-    partPaid: { icon: 'contrast-outline', tone: 'highlight' },
-    overdue: { icon: 'alert-circle', tone: 'cost' },
-    paid: { icon: 'checkmark-circle', tone: 'gain' },
-    missed: { icon: 'close-circle-outline', tone: 'muted' },
-};
-
-const statusText = ({ debt, bill, state, paid }) => {
+const statusOf = ({ debt, bill, state, paid }) => {
     const ofBill = bill && billState(debt, bill, debt.today);
     const due = bill && formatDayOfYear(bill.due);
     if (state === 'paid') return debt.ledger.balance === 0 ? 'Paid off' : 'Paid';
@@ -20,9 +12,6 @@ const statusText = ({ debt, bill, state, paid }) => {
     return ofBill === 'paid' && paid > 0 ? 'Bill paid · extra to send' : 'Extra to send';
 };
 
-/** A row's state in words, with an icon and colour to match. */
-export const statusOf = (row) => ({ ...LOOKS[row.state], text: statusText(row) });
-
 const PARTS = {
     own: 'payment',
     escrow: 'escrow',
@@ -32,7 +21,7 @@ const PARTS = {
 };
 
 /** Where a row's amount comes from, unless it is simply the debt's own payment. */
-export const detailOf = (row, money) => {
+const detailOf = (row, money) => {
     if (row.left === 0) return null;
     if (row.clears) return 'Pays it off, if paid today';
     const parts = Object.keys(PARTS).filter((part) => row[part] > 0);
@@ -41,3 +30,12 @@ export const detailOf = (row, money) => {
     const sofar = row.paid > 0 && `${money(row.paid)} paid so far`;
     return [parts.length > 1 && sum, sofar].filter(Boolean).join(' · ') || null;
 };
+
+export const wordingOf = (row, money) => ({
+    name: row.debt.saved.name,
+    open: row.left > 0,
+    amount: money.due(row.left || row.paid),
+    state: row.state,
+    status: statusOf(row),
+    detail: detailOf(row, money),
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { IconButton } from '../../../components/Button';
@@ -45,9 +45,9 @@ const MoveButton = ({ label, icon, place, to, onMove }) => {
 // In a longer list, a debt can go first in one move.
 const SHORT_LIST = 5;
 
-export const OrderRow = ({ name, detail, place, count, onMove }) => {
+export const OrderRow = memo(function OrderRow({ id, name, detail, place, count, onMove }) {
     const { cramped } = useTextRoom();
-    const moves = { place, onMove };
+    const moves = { place, onMove: (to) => onMove(id, to) };
     return (
         <Line testID="order row">
             <View style={{ minWidth: 30 }}>
@@ -79,4 +79,4 @@ export const OrderRow = ({ name, detail, place, count, onMove }) => {
             />
         </Line>
     );
-};
+});

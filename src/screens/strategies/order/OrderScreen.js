@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Footer';
 import { Screen } from '../../../components/Screen';
@@ -59,16 +60,18 @@ const Order = ({ household }) => {
         await save(planChanged(ordering));
         setUnsaved((latest) => (latest === ordering ? null : latest));
     };
+    const move = useLatestCallback((id, to) => change(movedTo(household, plan, id, to), id));
     const renderItem = ({ item: id, index: place }) => {
         const index = debts.findIndex((debt) => debt.id === id);
         const rate = formatApr(termsToday(debts[index]).aprPercent);
         return (
             <OrderRow
+                id={id}
                 name={inSentence(debts[index].saved.name)}
                 detail={`${rate} · ${payoffPhrase(outlook.active.payoffs[index])}`}
                 place={place}
                 count={ids.length}
-                onMove={(to) => change(movedTo(household, plan, id, to), id)}
+                onMove={move}
             />
         );
     };
