@@ -29,6 +29,5 @@ test('the README’s screenshots', async ({ app, page }) => {
         APR: '12',
         'Months left': '12',
     });
-    await scrollTo('Original balance');
     await save('editor');
 });
