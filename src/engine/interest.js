@@ -1,9 +1,7 @@
 import { roundUpToTen } from './sums';
 
 // A rate is the APR in ten-thousandths of a percent, so it is always a whole number.
-const PER_MONTH = 12_000_000;
-const HALF_PER_MONTH = PER_MONTH / 2;
-const LARGEST_EXACT_PRODUCT = Number.MAX_SAFE_INTEGER - HALF_PER_MONTH;
+export const PER_MONTH = 12_000_000;
 
 export const DAYS_PER_MONTH = 30.4375;
 // Sixteenths make that month's length a whole number.
@@ -24,16 +22,6 @@ export const nominalApr = (quotedPercent, basis) => {
 /** The quotient of two BigInts as a Number. Half a cent rounds up. */
 const divideHalfUp = (dividend, divisor) => Number((2n * dividend + divisor) / (2n * divisor));
 
-/** A month's interest, half a cent up. It avoids BigInt, which is slow on phones. */
-export const monthInterest = (balance, rate) => {
-    const product = balance * rate;
-    // The quotient fits 31 bits, so `| 0` rounds it down without a call.
-    if (product <= LARGEST_EXACT_PRODUCT) return ((product + HALF_PER_MONTH) / PER_MONTH) | 0;
-    // Whole multiples of the divisor earn whole cents, so only the rest needs rounding.
-    const rest = balance % PER_MONTH;
-    return ((balance - rest) / PER_MONTH) * rate + monthInterest(rest, rate);
-};
-
 /** The interest for `rateDays`, the sum of each day's rate, rounded once. */
 export const daysInterest = (balance, rateDays) => {
     if (rateDays < 0) return 0 - daysInterest(balance, -rateDays);
@@ -41,6 +29,8 @@ export const daysInterest = (balance, rateDays) => {
     if (dividend <= Number.MAX_SAFE_INTEGER) return Math.floor(dividend / PER_SIXTEENTH);
     return divideHalfUp(BigInt(balance) * BigInt(rateDays * 16), BigInt(PER_SIXTEENTH));
 };
+
+export const monthInterest = (balance, rate) => daysInterest(balance, rate * DAYS_PER_MONTH);
 
 /** P·r / (1 − (1+r)^−n) as an exact fraction, rounded once. */
 export const instalment = ({ balance, aprPercent, termMonths }) => {

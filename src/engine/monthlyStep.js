@@ -4,6 +4,7 @@ import {
     minimumPayment,
     minimumRule,
     monthInterest,
+    PER_MONTH,
     toRate,
 } from './interest';
 import { RUNAWAY_BALANCE } from './limits';
@@ -40,6 +41,8 @@ const NONE = [];
 // A small whole number, which engines compare faster than Infinity.
 const NO_EVENT = 1e6;
 
+const HALF_CENT = PER_MONTH / 2;
+const { MAX_SAFE_INTEGER } = Number;
 const byMonth = (a, b) => a.month - b.month;
 
 export const changesOf = ({ changes }) => (changes ? [...changes].sort(byMonth) : NONE);
@@ -134,8 +137,10 @@ const eventPayment = (run, month, usual, owed) => {
 export const payMonth = (run, month, through = month) => {
     for (let { balance } = run; ; month++) {
         run.opening = balance;
-        const eventful = month >= run.nextEvent;
-        const interest = eventful ? eventInterest(run, month) : monthInterest(balance, run.rate);
+        // A plain month makes no call, which is slow on phones. Its quotient fits the 31 bits of `| 0`.
+        const dividend = balance * run.rate + HALF_CENT;
+        const eventful = month >= run.nextEvent || dividend > MAX_SAFE_INTEGER;
+        const interest = eventful ? eventInterest(run, month) : (dividend / PER_MONTH) | 0;
         const owed = balance + interest;
         const { minimum } = run;
         let own = minimum === null ? run.payment : minimumPayment(minimum, balance, interest);
