@@ -81,6 +81,16 @@ export const editor = {
         await app.shows('ledger row', 'Principal $436.62 Interest $827.52', 'Dec 1, 2026');
     },
 
+    'a field is not faulted while it is still being typed': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await app.type('Original balance', '0');
+        await app.holds('Current balance', '0');
+        await app.lacks('This must be above 0');
+        await app.leave('Original balance');
+        await app.sees('This must be above 0');
+    },
+
     'leaving a valid balance shows no error from before it was typed': async (app) => {
         await app.launch({});
         await app.press('Add a debt');
