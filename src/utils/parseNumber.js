@@ -12,6 +12,8 @@ const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NEGATIVE = /^[-−–]|[-−–]$|^\(.*\)$/;
 // A dash in place of the cents: 500,- in Germany, 500/- in India, 500:- in Sweden.
 const NO_CENTS = /(\d) ?(?:([.,])[-−–—]{1,2}|[/:][-−–—=])$/;
+// Most keys leave this, which reads the same in every locale and needs no tidying.
+const CLEAN = /^(\d+)(?:[.,](\d\d?))?$/;
 const GROUPED = /^\d+$|^[1-9]\d{0,2}( \d{3})+$|^[1-9]\d?( \d\d)+ \d{3}$/;
 
 const escapeSign = (sign) => sign.replace(/\.$/, '').replace(/[$.]/g, '\\$&');
@@ -62,12 +64,21 @@ const splitAtDecimal = (text, groupingMark) => {
     return [before.replace(/[.,]/g, ' '), after];
 };
 
+// In an amount, "1.000" may have meant a thousand, so even zeros count as decimals.
+const scaledBy = (decimals, whole, fraction = '') =>
+    fraction.length > decimals
+        ? { refused: 'tooPrecise' }
+        : { scaled: Number(whole + fraction.padEnd(decimals, '0')) };
+
 /**
  * Reads a number as people type or paste it. Gives `{ scaled }`, the number times 10^decimals, or
  * `{ refused }`: 'empty', 'negative', 'notNumber', 'unclear' or 'tooPrecise'. A lone mark before
  * three digits groups thousands only if it is `groupingMark`.
  */
 export const parseNumber = (typed, { decimals, sign, groupingMark }) => {
+    const clean = CLEAN.exec(typed);
+    if (clean) return scaledBy(decimals, clean[1], clean[2]);
+
     const plain = Array.from(typed.replace(INVISIBLE, ''), plainCharacter).join('');
     const spaced = plain.replace(/\s+/g, ' ').trim();
     if (spaced === '') return { refused: 'empty' };
@@ -80,7 +91,5 @@ export const parseNumber = (typed, { decimals, sign, groupingMark }) => {
     if (!/\d/.test(text) || !GROUPED.test(whole || '0') || !/^\d*$/.test(fraction)) {
         return { refused: 'notNumber' };
     }
-    // In an amount, "1.000" may have meant a thousand, so even zeros count as decimals.
-    if (fraction.length > decimals) return { refused: 'tooPrecise' };
-    return { scaled: Number(whole.replace(/ /g, '') + fraction.padEnd(decimals, '0')) };
+    return scaledBy(decimals, whole.replace(/ /g, ''), fraction);
 };
