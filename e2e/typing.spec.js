@@ -1,5 +1,5 @@
 import { FAMILY } from '../test/support/storedData';
-import { test } from './browserApp';
+import { expect, test } from './browserApp';
 
 test('keys that come faster than their results are all kept, in their places', async ({
     app,
@@ -31,4 +31,46 @@ test('a field that is filled in just after it is entered is still replaced by ty
     await app.holds('Current balance', '5000');
     await page.keyboard.type('42');
     await app.holds('Current balance', '42');
+});
+
+/** Types, then acts on `next` in the same task, so before the key can have been answered. */
+const typeThen = (text, action, next) =>
+    next.evaluate(
+        (element, [key, method]) => {
+            document.execCommand('insertText', false, key);
+            element[method]();
+        },
+        [text, action],
+    );
+
+test('a tap on Save that overtakes the last key saves that key too', async ({ app }) => {
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.type('Name', 'Loan');
+    await app.type('Original balance', '500');
+    await typeThen('7', 'click', app.control('Save'));
+    await app.shows('rung', '$5,007.00');
+});
+
+test('a field that is left at once is checked with its last key', async ({ app }) => {
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.type('Due day', '4');
+    await typeThen('0', 'focus', app.field('Name'));
+    await app.sees('Use 1 to 28');
+});
+
+test('Enter leaves the field, and keeps the page and its text', async ({ app, page }) => {
+    const leaving = [];
+    page.on('dialog', (dialog) => {
+        leaving.push(dialog.type());
+        dialog.dismiss();
+    });
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.field('Original balance').pressSequentially('5000');
+    await page.keyboard.press('Enter');
+    await expect(app.field('Original balance')).not.toBeFocused();
+    await app.holds('Current balance', '5000');
+    expect(leaving).toEqual([]);
 });

@@ -1,5 +1,6 @@
-import { startTransition, useContext, useLayoutEffect, useRef, useState } from 'react';
+import { useContext, useLayoutEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
+import { hasUnansweredKey, listenToTyping } from '../browser/typing';
 import { FieldText } from './fieldText';
 
 // The browser then lays out the input alone after a key, and not the whole page around it.
@@ -12,33 +13,22 @@ const CONTAINED = { position: 'absolute', inset: 0, width: '100%', contain: 'str
 export const EchoingInput = ({ replaces, onType, onFocus, style, ...props }) => {
     const value = useContext(FieldText);
     const input = useRef(null);
-    const keys = useRef(0);
-    const [answered, setAnswered] = useState(0);
+    useLayoutEffect(() => listenToTyping(input.current, onType), [onType]);
     useLayoutEffect(() => {
-        if (answered !== keys.current || input.current.value === value) return;
+        if (hasUnansweredKey(input.current) || input.current.value === value) return;
         input.current.value = value;
         if (replaces && input.current.isFocused()) input.current.select();
-    }, [answered, value, replaces]);
+    }, [value, replaces]);
 
-    const type = (text) => {
-        keys.current += 1;
-        startTransition(() => {
-            setAnswered(keys.current);
-            onType(text);
-        });
-    };
     const focus = () => {
         onFocus();
         // selectTextOnFocus waits a tick, and so can swallow a first digit.
         if (replaces) input.current.select();
     };
+    // After each key Chrome's autofill reads the input's whole form, or without one the whole page.
     return (
-        <TextInput
-            {...props}
-            ref={input}
-            style={[style, CONTAINED]}
-            onFocus={focus}
-            onChangeText={type}
-        />
+        <form onSubmit={(event) => event.preventDefault()}>
+            <TextInput {...props} ref={input} style={[style, CONTAINED]} onFocus={focus} />
+        </form>
     );
 };

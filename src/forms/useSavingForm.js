@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
 
@@ -44,7 +45,7 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     });
     const reading = saving?.reading ?? read(values);
     const left = Object.keys(touched).filter((name) => touched[name]);
-    const errors = errorsOf(schema, reading, left);
+    const errors = left.length > 0 ? errorsOf(schema, reading, left) : {};
 
     // Typing is drawn a moment later, and a quick Save must not miss the last key.
     const latest = useRef(NOTHING_TYPED);
@@ -84,10 +85,10 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         setValues(latest.current);
     };
     // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
-    const onType = (value, name, { complete = false } = {}) => {
+    const onType = useLatestCallback((value, name, { complete = false } = {}) => {
         onChange(value, name);
-        setFieldTouched(name, complete);
-    };
+        if (complete || touched[name]) setFieldTouched(name, complete);
+    });
     const onBlur = (name) => setFieldTouched(name);
 
     return {
