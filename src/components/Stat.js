@@ -11,13 +11,13 @@ export const Stats = styled(Spread)`
     row-gap: ${space.sm}px;
 `;
 
-/** Small capitals over a figure, in a card. `hero` makes it the screen's main one. */
-export const Stat = memo(function Stat({ label, value, tone, hero, ...rest }) {
+/** Small capitals over a `value` or `slot`, in a card. `hero` makes it the screen's main one. */
+export const Stat = memo(function Stat({ label, value, slot, tone, hero, ...rest }) {
     const { room } = useTextRoom();
     return (
         <View accessible testID={label} {...rest}>
             <Eyebrow>{label}</Eyebrow>
-            <Figure size={hero ? 36 : 17} room={room - CARD_INSET} tone={tone}>
+            <Figure slot={slot} size={hero ? 36 : 17} room={room - CARD_INSET} tone={tone}>
                 {value}
             </Figure>
         </View>

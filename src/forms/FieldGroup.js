@@ -1,5 +1,6 @@
 import { useContext, useRef } from 'react';
 import { Stack } from '../components/layout';
+import { Slot, Slots } from '../components/Slot';
 import { FieldScroller } from './fieldScroller';
 
 /**
@@ -14,8 +15,12 @@ export const FieldGroup = ({ children }) => {
         markFocused: () => scroller.markFocused(group.current),
     };
     return (
-        <Stack ref={group} collapsable={false}>
-            <FieldScroller value={asOne}>{children}</FieldScroller>
-        </Stack>
+        <Slots value={{ children }}>
+            <Stack ref={group} collapsable={false}>
+                <FieldScroller value={asOne}>
+                    <Slot name="children" />
+                </FieldScroller>
+            </Stack>
+        </Slots>
     );
 };

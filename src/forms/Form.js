@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../components/Dialog';
 import { Footer } from '../components/Footer';
 import { Stack } from '../components/layout';
 import { Problem } from '../components/Problem';
+import { Slot, Slots } from '../components/Slot';
 
 const Fields = styled(Stack)`
     padding: ${space.md}px;
@@ -26,21 +27,28 @@ export const Form = ({ form, summary, children }) => {
 
     return (
         <FieldScroller value={scroller}>
-            <ScrollView
-                ref={scrollView}
-                keyboardShouldPersistTaps="handled"
-                scrollEventThrottle={50}
-                onScroll={scroller.onScroll}
-                onLayout={scroller.onLayout}
-            >
-                <Fields ref={content} collapsable={false}>
-                    {children}
-                </Fields>
-            </ScrollView>
-            <Footer>
-                {form.saveError ? <Problem>{form.saveError}</Problem> : summary}
-                <Button kind="primary" label="Save" disabled={form.busy} onPress={form.submit} />
-            </Footer>
+            <Slots value={{ children, summary }}>
+                <ScrollView
+                    ref={scrollView}
+                    keyboardShouldPersistTaps="handled"
+                    scrollEventThrottle={50}
+                    onScroll={scroller.onScroll}
+                    onLayout={scroller.onLayout}
+                >
+                    <Fields ref={content} collapsable={false}>
+                        <Slot name="children" />
+                    </Fields>
+                </ScrollView>
+                <Footer>
+                    {form.saveError ? <Problem>{form.saveError}</Problem> : <Slot name="summary" />}
+                    <Button
+                        kind="primary"
+                        label="Save"
+                        disabled={form.busy}
+                        onPress={form.submit}
+                    />
+                </Footer>
+            </Slots>
             {form.leaving && (
                 <ConfirmDialog
                     title="Discard your changes?"

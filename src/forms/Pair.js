@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import { styled } from 'styled-components/native';
 import { Row, Stack } from '../components/layout';
+import { Slot, Slots } from '../components/Slot';
 import { useTextRoom } from '../hooks/useTextRoom';
 
 // What two `wide` fields need: a date, or a balance in the millions.
@@ -19,7 +20,11 @@ export const Pair = ({ wide, children }) => {
     const Line = stacked ? Stack : Abreast;
     return (
         <SharesLine value={!stacked}>
-            <Line>{children}</Line>
+            <Slots value={{ children }}>
+                <Line>
+                    <Slot name="children" />
+                </Line>
+            </Slots>
         </SharesLine>
     );
 };

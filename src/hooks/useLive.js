@@ -4,11 +4,12 @@ import { AccessibilityInfo, Platform } from 'react-native';
 // Long enough for a drag or a typed number to come to rest.
 const PAUSE_MS = 600;
 
-/** Props for a view whose changes are read out. iOS ignores aria-live, so there `text` is said. */
-export const useLive = (text) => {
+/** Props for a view whose changes are read out. iOS ignores aria-live, so there `words` are said. */
+export const useLive = (words) => {
+    const text = Platform.OS === 'ios' ? words : null;
     const said = useRef(text);
     useEffect(() => {
-        if (Platform.OS !== 'ios' || text === said.current) return undefined;
+        if (text === said.current) return undefined;
         const timer = setTimeout(() => {
             said.current = text;
             AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });

@@ -43,6 +43,7 @@ const formatterFor = lruMemoize(
             due: (cents) => format(due(cents)),
             parts: parts(shown),
             dueParts: parts(due),
+            withoutCents: () => formatterFor(currency, symbol, true),
         });
     },
     { maxSize: 2 },

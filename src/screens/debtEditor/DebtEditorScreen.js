@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/DangerButton';
+import { Readout } from '../../components/Readout';
 import { Screen } from '../../components/Screen';
+import { Slot } from '../../components/Slot';
 import { Caption } from '../../components/text';
 import { showBadgeToast } from '../../components/toasts';
 import { isActive, isPaidOff, projectDebt } from '../../engine';
@@ -54,9 +56,11 @@ const DebtForm = ({ debtId }) => {
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (
-        <Caption $tone={preview ? 'text' : 'muted'} $centred>
-            {summaryOf(reading, preview, money)}
-        </Caption>
+        <Readout slots={{ summary: summaryOf(reading, preview, money) }}>
+            <Caption $tone={preview ? 'text' : 'muted'} $centred>
+                <Slot name="summary" />
+            </Caption>
+        </Readout>
     );
     return (
         <Form form={form} summary={summary}>

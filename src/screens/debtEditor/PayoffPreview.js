@@ -1,32 +1,36 @@
 import { Card } from '../../components/layout';
 import { NeverClears } from '../../components/NeverClears';
 import { OutOfDate } from '../../components/OutOfDate';
+import { Readout } from '../../components/Readout';
 import { Stat, Stats } from '../../components/Stat';
 import { Caption } from '../../components/text';
 import { isOutOfDate, paidIn } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 
+const textsOf = (preview, money) => ({
+    date: payoffLabel(preview),
+    interest: preview.date && money(preview.totalInterest),
+    final: preview.date && money(paidIn(preview.schedule, preview.months)),
+});
+
+const Figures = ({ ends }) => (
+    <Stats>
+        <Stat label="Payoff date" slot="date" tone={ends ? 'gain' : 'cost'} />
+        {ends && <Stat label="Total interest" slot="interest" />}
+        {ends && <Stat label="Final payment" slot="final" />}
+    </Stats>
+);
+
 export const PayoffPreview = ({ reading: { debt }, preview, money }) => (
-    <Card>
-        <Stats>
-            <Stat
-                label="Payoff date"
-                value={payoffLabel(preview)}
-                tone={preview.date ? 'gain' : 'cost'}
-            />
-            {preview.date && <Stat label="Total interest" value={money(preview.totalInterest)} />}
-            {preview.date && (
-                <Stat
-                    label="Final payment"
-                    value={money(paidIn(preview.schedule, preview.months))}
-                />
+    <Readout slots={textsOf(preview, money)}>
+        <Card>
+            <Figures ends={preview.date !== null} />
+            {!preview.date && <NeverClears debt={debt} own={preview} money={money} standing />}
+            {debt.ledger.hasFlatFee && (
+                <Caption>This one payment clears it. The difference is its interest.</Caption>
             )}
-        </Stats>
-        <NeverClears debt={debt} own={preview} money={money} standing />
-        {debt.ledger.hasFlatFee && (
-            <Caption>This one payment clears it. The difference is its interest.</Caption>
-        )}
-        {debt.roundUpTen && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
-        {isOutOfDate(debt) && <OutOfDate />}
-    </Card>
+            {debt.roundUpTen && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
+            {isOutOfDate(debt) && <OutOfDate />}
+        </Card>
+    </Readout>
 );

@@ -7,7 +7,7 @@ export const ExtraField = ({ value, saveError, onChange, money }) => {
     // `amount` is the last that could be read.
     const [typed, setTyped] = useState(null);
     const text = typed?.text ?? extraText(value);
-    const { error } = readExtra(text);
+    const error = typed?.error;
 
     // An extra from the slider or another screen replaces the text. Nothing else rewrites it.
     const [seen, setSeen] = useState(value);
@@ -18,7 +18,11 @@ export const ExtraField = ({ value, saveError, onChange, money }) => {
 
     const type = (newText) => {
         const read = readExtra(newText);
-        setTyped((last) => ({ text: newText, amount: read.value ?? last?.amount }));
+        setTyped((last) => ({
+            text: newText,
+            error: read.error,
+            amount: read.value ?? last?.amount,
+        }));
         if (!read.error) onChange(read.value);
     };
     return (

@@ -3,6 +3,8 @@ import { styled } from 'styled-components/native';
 import { Figure } from '../../components/Figure';
 import { Card, CARD_INSET, Row } from '../../components/layout';
 import { OutOfDate } from '../../components/OutOfDate';
+import { Readout } from '../../components/Readout';
+import { Slot } from '../../components/Slot';
 import { Stat } from '../../components/Stat';
 import { Caption, Eyebrow } from '../../components/text';
 import { color, radius, space } from '../../constants/theme';
@@ -10,8 +12,8 @@ import { dwarfingDebt, payoffWithout, savings } from '../../engine';
 import { useLive } from '../../hooks/useLive';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { duration, payoffLabel } from '../../utils/wording';
+import { legibleMoney } from './legibleMoney';
 import { shortName } from './shortName';
-import { useLegibleMoney } from './useLegibleMoney';
 
 // The widest pill, "49 years 11 months", and the gap before it.
 const PILL_ROOM = 148;
@@ -26,31 +28,15 @@ const Pill = styled(Caption)`
     border-radius: ${radius.pill}px;
 `;
 
-const Interest = ({ label, cents, tone, room, money }) => {
-    const format = useLegibleMoney(money, cents, room);
-    return (
-        <View accessible testID={label}>
-            <Eyebrow>{label}</Eyebrow>
-            <Figure size={24} room={room} tone={tone}>
-                {format(cents)}
-            </Figure>
-        </View>
-    );
-};
+const wayOutOf = ({ plan, hasOwnOrder }) =>
+    plan.strategy === 'minimum'
+        ? 'Raise a payment, or choose another strategy, to finish.'
+        : `Raise the extra or a payment${hasOwnOrder ? ', or change your order,' : ''} to finish.`;
 
-/** What the plan gains on minimum-only, or else what it costs. */
-const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
-    const { room, fontScale, cramped } = useTextRoom();
-    const saved = savings(active, columns.minimum);
-    const sooner = saved?.months > 0;
-    const interest =
-        saved?.interest > 0
-            ? { label: 'Interest saved', cents: saved.interest, tone: 'gain' }
-            : { label: 'Interest in all', cents: active.totalInterest };
-    const wayOut =
-        plan.strategy === 'minimum'
-            ? 'Raise a payment, or choose another strategy, to finish.'
-            : `Raise the extra or a payment${hasOwnOrder ? ', or change your order,' : ''} to finish.`;
+/** What the plan gains on minimum-only, or else what it costs, or the `wayOut` if it never ends. */
+const Gain = ({ wayOut, saves, sooner, room }) => {
+    const { fontScale, cramped } = useTextRoom();
+    const label = saves ? 'Interest saved' : 'Interest in all';
     return (
         <Row
             style={[
@@ -58,57 +44,65 @@ const Gain = ({ outlook: { active, columns, plan, hasOwnOrder }, money }) => {
                 cramped && { flexDirection: 'column', alignItems: 'flex-start' },
             ]}
         >
-            {active.date ? (
-                <Interest
-                    {...interest}
-                    money={money}
-                    room={room - CARD_INSET - (sooner && !cramped ? PILL_ROOM : 0)}
-                />
-            ) : (
+            {wayOut ? (
                 <Caption $tone="cost">{wayOut}</Caption>
+            ) : (
+                <View accessible testID={label}>
+                    <Eyebrow>{label}</Eyebrow>
+                    <Figure slot="interest" size={24} room={room} tone={saves ? 'gain' : 'text'} />
+                </View>
             )}
             {sooner && (
                 <Pill testID="sooner" $tone="gain" $centred>
-                    {`${duration(saved.months)}\nsooner`}
+                    <Slot name="sooner" />
                 </Pill>
             )}
         </Row>
     );
 };
 
-const Others = ({ largest, payoff, wraps }) => (
+const Others = ({ wraps }) => (
     <Caption testID="all but the largest" $tone="text" numberOfLines={wraps ? undefined : 1}>
-        {`All but ${shortName(largest)}: ${payoffLabel(payoff)}`}
+        <Slot name="others" />
     </Caption>
 );
 
 export const Hero = ({ outlook, money }) => {
-    const { household, active, hasOwnOrder } = outlook;
+    const { household, active, columns, hasOwnOrder } = outlook;
+    const { room, cramped } = useTextRoom();
     const largest = dwarfingDebt(household.debts);
-    const date = payoffLabel(active);
-    const { cramped } = useTextRoom();
+    const saved = savings(active, columns.minimum);
+    const saves = saved?.interest > 0;
+    const sooner = saved?.months > 0;
+    const interest = saves ? saved.interest : active.totalInterest;
+    const interestRoom = room - CARD_INSET - (sooner && !cramped ? PILL_ROOM : 0);
+    const texts = {
+        date: payoffLabel(active),
+        others:
+            largest &&
+            `All but ${shortName(largest)}: ${payoffLabel(payoffWithout(largest, household, active))}`,
+        interest: active.date && legibleMoney(money, interest, interestRoom)(interest),
+        sooner: sooner && `${duration(saved.months)}\nsooner`,
+    };
+    const live = useLive(`Debt-free date: ${texts.date}`);
     return (
-        <Card style={{ gap: space.sm }}>
-            <Stat
-                hero
-                label="Debt-free date"
-                value={date}
-                {...useLive(`Debt-free date: ${date}`)}
-            />
-            {hasOwnOrder && (
-                <Caption $tone="highlight" style={!cramped && CORNER}>
-                    With your own order
-                </Caption>
-            )}
-            {largest && (
-                <Others
-                    wraps={cramped}
-                    largest={largest}
-                    payoff={payoffWithout(largest, household, active)}
+        <Readout slots={texts}>
+            <Card style={{ gap: space.sm }}>
+                <Stat hero label="Debt-free date" slot="date" {...live} />
+                {hasOwnOrder && (
+                    <Caption $tone="highlight" style={!cramped && CORNER}>
+                        With your own order
+                    </Caption>
+                )}
+                {largest && <Others wraps={cramped} />}
+                <Gain
+                    wayOut={!active.date && wayOutOf(outlook)}
+                    saves={saves}
+                    sooner={sooner}
+                    room={interestRoom}
                 />
-            )}
-            <Gain outlook={outlook} money={money} />
-            {household.outOfDate && <OutOfDate />}
-        </Card>
+                {household.outOfDate && <OutOfDate />}
+            </Card>
+        </Readout>
     );
 };

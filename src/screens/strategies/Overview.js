@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { Readout } from '../../components/Readout';
+import { Slot } from '../../components/Slot';
 import { Body } from '../../components/text';
 import { FieldGroup } from '../../forms/FieldGroup';
 import { ExtraCard } from './ExtraCard';
@@ -28,7 +30,11 @@ export const Overview = ({ household, plan, stored, money, children }) => {
                 <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
                 <StrategyColumns outlook={outlook} money={money} />
             </FieldGroup>
-            <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
+            <Readout slots={{ tradeOff: tradeOff(outlook, money) }}>
+                <Body testID="trade-off">
+                    <Slot name="tradeOff" />
+                </Body>
+            </Readout>
             {household.debts.length > 1 && (
                 <OrderCard
                     outlook={stored}

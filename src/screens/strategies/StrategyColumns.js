@@ -1,9 +1,10 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
+import { Readout } from '../../components/Readout';
+import { Slot, Slots } from '../../components/Slot';
 import { Caption } from '../../components/text';
 import { Touchable } from '../../components/Touchable';
 import { STRATEGY_LABELS } from '../../constants/catalog';
@@ -13,7 +14,7 @@ import { useSave } from '../../hooks/useSave';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { strategyChosen } from '../../store/changes';
 import { counted, payoffLabel } from '../../utils/wording';
-import { useLegibleMoney } from './useLegibleMoney';
+import { legibleMoney } from './legibleMoney';
 
 const WHAT_IT_DOES = {
     avalanche: 'Highest rate first',
@@ -56,8 +57,7 @@ const Results = styled.View`
     padding-vertical: 10px;
 `;
 
-// Choice and Outcome are made in a loop, where the compiler would draw all six on every key.
-const Choice = memo(function Choice({ strategy, chosen, room }) {
+const Choice = ({ strategy, chosen, room }) => {
     const save = useSave();
     const does = WHAT_IT_DOES[strategy];
     return (
@@ -77,63 +77,74 @@ const Choice = memo(function Choice({ strategy, chosen, room }) {
             </Does>
         </Segment>
     );
-});
+};
 
-const Interest = ({ interest, cheapest, room }) => (
-    <>
-        <Caption style={{ marginTop: space.sm }}>Interest</Caption>
-        <Figure room={room} tone={cheapest ? 'gain' : 'text'}>
-            {interest}
-        </Figure>
-    </>
+const Outcome = ({ name, ends, cheapest, room }) => (
+    <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
+        <Figure slot="date" size={16} room={room} tone={ends ? 'text' : 'cost'} />
+        {ends && (
+            <>
+                <Caption>
+                    <Slot name="months" />
+                </Caption>
+                <Caption style={{ marginTop: space.sm }}>Interest</Caption>
+                <Figure slot="interest" room={room} tone={cheapest ? 'gain' : 'text'} />
+            </>
+        )}
+        {cheapest && (
+            <Row style={{ gap: space.xs, marginTop: space.xs }}>
+                <Icon name="checkmark-circle" size={14} tone="gain" />
+                <Caption $tone="gain">Cheapest</Caption>
+            </Row>
+        )}
+    </Results>
 );
 
-const Outcome = memo(function Outcome({ name, date, months, interest, cheapest, room }) {
-    return (
-        <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
-            <Figure size={16} room={room} tone={months ? 'text' : 'cost'}>
-                {date}
-            </Figure>
-            {months && <Caption>{counted(months, 'month')}</Caption>}
-            {months && <Interest {...{ interest, cheapest, room }} />}
-            {cheapest && (
-                <Row style={{ gap: space.xs, marginTop: space.xs }}>
-                    <Icon name="checkmark-circle" size={14} tone="gain" />
-                    <Caption $tone="gain">Cheapest</Caption>
-                </Row>
-            )}
-        </Results>
-    );
-});
+const Column = ({ strategy, chosen, cheapest, room, date, months, interest }) => (
+    <Slots value={{ date, months, interest }}>
+        <Choice strategy={strategy} chosen={chosen} room={room} />
+        <Outcome
+            name={STRATEGY_LABELS[strategy]}
+            ends={Boolean(months)}
+            cheapest={cheapest}
+            room={room}
+        />
+    </Slots>
+);
 
 /** The three results side by side. Their headings are the segmented choice. */
 export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {
     const { room: whole, cramped } = useTextRoom();
     const room = whole / (cramped ? 1 : 3) - 6;
     const most = Math.max(...STRATEGIES.map((strategy) => columns[strategy].totalInterest));
-    const format = useLegibleMoney(money, most, room);
+    const format = legibleMoney(money, most, room);
+    const columnOf = (strategy) => {
+        const { months, totalInterest } = columns[strategy];
+        return (
+            <Column
+                strategy={strategy}
+                chosen={strategy === plan.strategy}
+                cheapest={cheapest.includes(strategy)}
+                room={room}
+                date={payoffLabel(columns[strategy])}
+                months={months && counted(months, 'month')}
+                interest={months && format(totalInterest)}
+            />
+        );
+    };
     return (
-        <Table role="radiogroup" aria-label="Strategy" style={!cramped && { flexDirection: 'row' }}>
-            {STRATEGIES.map((strategy) => {
-                const result = columns[strategy];
-                return (
+        <Readout slots={Object.fromEntries(STRATEGIES.map((name) => [name, columnOf(name)]))}>
+            <Table
+                role="radiogroup"
+                aria-label="Strategy"
+                style={!cramped && { flexDirection: 'row' }}
+            >
+                {STRATEGIES.map((strategy) => (
                     <View key={strategy} style={!cramped && { flex: 1 }}>
-                        <Choice
-                            strategy={strategy}
-                            chosen={strategy === plan.strategy}
-                            room={room}
-                        />
-                        <Outcome
-                            name={STRATEGY_LABELS[strategy]}
-                            date={payoffLabel(result)}
-                            months={result.months}
-                            interest={result.months && format(result.totalInterest)}
-                            cheapest={cheapest.includes(strategy)}
-                            room={room}
-                        />
+                        <Slot name={strategy} />
                     </View>
-                );
-            })}
-        </Table>
+                ))}
+            </Table>
+        </Readout>
     );
 };

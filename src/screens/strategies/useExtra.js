@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAskBeforeUnload } from '../../browser/history';
@@ -23,21 +23,21 @@ const writeNow = (waiting) => {
 export const useExtra = (stored) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
-    const focused = useIsFocused();
     // `{ value }` until it is written, then any `{ error }` with the value that `failed`.
     const [unsaved, setUnsaved] = useState(null);
     const waiting = useRef({});
 
     // A closing page cannot wait for its turn to write.
     useAskBeforeUnload(unsaved?.value !== undefined);
-    useEffect(() => {
-        if (!focused) return undefined;
-        const watch = AppState.addEventListener('change', () => writeNow(waiting));
-        return () => {
-            watch.remove();
-            writeNow(waiting);
-        };
-    }, [focused]);
+    useFocusEffect(
+        useCallback(() => {
+            const watch = AppState.addEventListener('change', () => writeNow(waiting));
+            return () => {
+                watch.remove();
+                writeNow(waiting);
+            };
+        }, []),
+    );
 
     const set = (value, slid) => {
         const mine = { value, slid };
