@@ -74,3 +74,14 @@ test('Enter leaves the field, and keeps the page and its text', async ({ app, pa
     await app.holds('Current balance', '5000');
     expect(leaving).toEqual([]);
 });
+
+test('a key is not overwritten by a change that comes before its answer', async ({ app, page }) => {
+    await app.launch(FAMILY);
+    await app.press('Strategies');
+    await app.type('Monthly extra', '77');
+    await page.getByRole('slider').evaluate((slider) => {
+        document.execCommand('insertText', false, '7');
+        slider.dispatchEvent(new KeyboardEvent('keydown', { key: 'Home', bubbles: true }));
+    });
+    await app.holds('Monthly extra', '777');
+});
