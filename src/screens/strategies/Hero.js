@@ -87,7 +87,7 @@ export const Hero = ({ outlook, money }) => {
     const live = useLive(`Debt-free date: ${texts.date}`);
     return (
         <Readout slots={texts}>
-            <Card style={{ gap: space.sm }}>
+            <Card style={{ gap: space.sm, position: 'relative' }}>
                 <Stat hero label="Debt-free date" slot="date" {...live} />
                 {hasOwnOrder && (
                     <Caption $tone="highlight" style={!cramped && CORNER}>
