@@ -1,7 +1,8 @@
-import { debtOn, laterOf, monthDueAfter, withEntry } from '../../engine';
+import { laterOf, monthDueAfter, withEntry } from '../../engine';
 import { balanceEntry, loneOpening, usualBalanceDate } from '../balanceEntry';
 import { amountText, readBalance, readNewBalance } from '../fields';
 import { likelyDay } from '../rules';
+import { draftOn } from './draftOn';
 
 // With more bills than this behind it, an untouched balance may well be today's.
 const LIKELY_BILLS_BEHIND = 3;
@@ -19,7 +20,7 @@ export const readCurrentBalance = (text, debt) => (debt ? readNewBalance : readB
 export const readBalanceFields = (typed, context, { saved, originalText, usualDate }) => {
     const { debt, today, fresh } = context;
     const logged = debt?.entries ?? [];
-    const before = debtOn(saved, logged, context);
+    const before = draftOn(saved, logged, context);
     const replays = before.ledger.refused.length <= (debt?.ledger.refused.length ?? 0);
     const onLedger = (replays ? before : debt).ledger.balance;
     const stated = statesBalance(typed)

@@ -2,7 +2,6 @@ import {
     comingBill,
     dayIn,
     dayOfMonth,
-    debtOn,
     dueIn,
     earlierOf,
     firstUnclosedMonth,
@@ -19,6 +18,7 @@ import {
 import { readDueDay, readTerm } from '../fields';
 import { likelyDay } from '../rules';
 import { statesBalance } from './balanceFields';
+import { draftOn } from './draftOn';
 
 /** How far ahead the next payment can be moved. */
 export const MAX_PAUSE_MONTHS = 120;
@@ -76,7 +76,7 @@ const pausesFor = (typed, context, { saved, entries }) => {
               .filter(({ from, until }) => from < until)
         : saved.pauses;
     const earliest = nextMonthOf(
-        debtOn({ ...saved, pauses: kept }, entries, context),
+        draftOn({ ...saved, pauses: kept }, entries, context),
         !context.debt,
     );
     const chosen = moved ? monthOf(moved) : earliest;
@@ -101,7 +101,7 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
         (nextMonth !== nextMonthOf(debt, false) &&
             ('nextPayment' in typed || (datesEdited && !entries.some(isPayment))));
     const left =
-        debt && monthsLeft(restarts ? debt : debtOn({ ...saved, pauses }, entries, context));
+        debt && monthsLeft(restarts ? debt : draftOn({ ...saved, pauses }, entries, context));
     const usualTerm = debt ? Math.max(1, left) : typicalTerm;
     const text = typed.term ?? String(usualTerm);
     const termMonths = readTerm(text).value;

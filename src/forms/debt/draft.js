@@ -3,7 +3,6 @@ import { DEBT_TYPES } from '../../constants/catalog';
 import {
     builtUpInterest,
     changesToCome,
-    debtOn,
     defersInterest,
     dueIn,
     isOutOfDate,
@@ -21,6 +20,7 @@ import { likelyDay } from '../rules';
 import { readBalanceFields, statesBalance } from './balanceFields';
 import { readDates, readSchedule } from './calendarFields';
 import { inDateOrder, keyOf, readChangeRows, rowTexts, withBuiltUp } from './changeRows';
+import { draftOn } from './draftOn';
 import { readPaymentField, withProposedPayments } from './paymentField';
 import { readTermFields } from './termFields';
 import { changedOn, corrected, sourceOf, withPayment } from './termsInForce';
@@ -100,7 +100,7 @@ const savedFrom = ({ base, past }, rows) => ({
 /** Only a payment that is enough for its term may fold a few days of interest into its last. */
 const withClearsInTerm = (saved, entries, context, allComputed) => {
     const was = context.debt?.saved;
-    const draft = debtOn(saved, entries, { today: context.today });
+    const draft = draftOn(saved, entries, { today: context.today });
     const untouched = was && equal({ ...saved, name: was.name }, was);
     if (untouched || !isActive(draft) || isOutOfDate(draft)) return saved;
     return { ...saved, clearsInTerm: allComputed || isEnoughForTerm(draft, context.debt) };
@@ -155,7 +155,11 @@ export const readDebtDraft = (typed, context) => {
     // A new debt is worked out from its first bill, even where that is already past.
     const firstDue = dueIn(history.base, schedule.nextMonth);
     const asOf = { ...context, today: debt ? today : earlierOf(today, firstDue) };
-    const unpriced = debtOn(savedWith(debt ? {} : { paymentIsManual: false }, rows), entries, asOf);
+    const unpriced = draftOn(
+        savedWith(debt ? {} : { paymentIsManual: false }, rows),
+        entries,
+        asOf,
+    );
     const parts = [dates, terms, rate, balance];
     const readable =
         originalBalance !== undefined &&
@@ -214,7 +218,7 @@ export const readDebtDraft = (typed, context) => {
         payment,
         past,
         rows,
-        debt: debtOn(saved, entries, asOf),
+        debt: draftOn(saved, entries, asOf),
         change: debtSaved({ debt: saved, entry, before: debt?.saved }),
     };
 };

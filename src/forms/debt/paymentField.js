@@ -1,6 +1,5 @@
 import equal from 'fast-deep-equal';
 import {
-    debtOn,
     isOutOfDate,
     firstMonthUnder,
     interestOnlyPayment,
@@ -14,6 +13,7 @@ import {
 } from '../../engine';
 import { amountText, readPayment } from '../fields';
 import { withRowPayment } from './changeRows';
+import { draftOn } from './draftOn';
 
 const ESCROW_LIKELY_ABOVE = 1.1;
 
@@ -102,7 +102,7 @@ export const withProposedPayments = (rows, context, { savedWith, entries, propos
         proposed = replace(
             wanted &&
                 paymentToEndOnTerm(
-                    debtOn(saved, entries, context),
+                    draftOn(saved, entries, context),
                     firstMonthUnder(saved, change),
                     nominalApr(aprPercent, saved.rateBasis),
                 ),
