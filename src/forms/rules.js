@@ -15,19 +15,18 @@ export const readable = (read) => rule((text) => read(text).error);
 
 /** Each field's error in a reading, by name. With `names`, only those fields are checked. */
 export const errorsOf = (schema, reading, names) => {
-    try {
-        const options = {
-            context: reading,
-            abortEarly: false,
-            strict: true,
-            disableStackTrace: true,
-        };
-        (names ? schema.resolve(options).pick(names) : schema).validateSync(reading.texts, options);
-        return {};
-    } catch (error) {
-        if (error.name !== 'ValidationError') throw error;
-        return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+    const options = { context: reading, strict: true, disableStackTrace: true };
+    const { fields } = schema.resolve(options);
+    const errors = {};
+    for (const name of names ?? Object.keys(fields)) {
+        try {
+            fields[name]?.validateSync(reading.texts[name], options);
+        } catch (error) {
+            if (error.name !== 'ValidationError') throw error;
+            errors[name] = error.message;
+        }
     }
+    return errors;
 };
 
 /** A year outside these is a slip of the finger, and would mean thousands of bills. */

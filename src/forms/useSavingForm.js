@@ -45,7 +45,7 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     });
     const reading = saving?.reading ?? read(values);
     const left = Object.keys(touched).filter((name) => touched[name]);
-    const errors = left.length > 0 ? errorsOf(schema, reading, left) : {};
+    const errors = errorsOf(schema, reading, left);
 
     // Typing is drawn a moment later, and a quick Save must not miss the last key.
     const latest = useRef(NOTHING_TYPED);
