@@ -1,4 +1,4 @@
-import { FAMILY } from '../test/support/storedData';
+import { FAMILY, LOAN } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
 test('keys that come faster than their results are all kept, in their places', async ({
@@ -50,6 +50,19 @@ test('a tap on Save that overtakes the last key saves that key too', async ({ ap
     await app.type('Original balance', '500');
     await typeThen('7', 'click', app.control('Save'));
     await app.shows('rung', '$5,007.00');
+});
+
+test('an amount that a tap fills into the focused field is replaced by typing', async ({
+    app,
+    page,
+}) => {
+    await app.launch({ debts: [LOAN] });
+    await app.open('month row', 'Loan');
+    await app.field('Amount').focus();
+    await typeThen('5', 'click', app.control('Plan’s $888.49'));
+    await app.holds('Amount', '888.49');
+    await page.keyboard.type('42');
+    await app.holds('Amount', '42');
 });
 
 test('a field that is left at once is checked with its last key', async ({ app }) => {
