@@ -20,6 +20,8 @@ const PILL_ROOM = 148;
 // The height never follows the extra, or the slider below would move under the finger.
 const GAIN_HEIGHT = 48;
 const CORNER = { position: 'absolute', top: space.md - 1, right: space.md };
+// In a browser a Readout's views are static, and the corner needs this one to hold it.
+const FRAME = { gap: space.sm, position: 'relative' };
 
 const Pill = styled(Caption)`
     flex-shrink: 0;
@@ -87,7 +89,7 @@ export const Hero = ({ outlook, money }) => {
     const live = useLive(`Debt-free date: ${texts.date}`);
     return (
         <Readout slots={texts}>
-            <Card style={{ gap: space.sm, position: 'relative' }}>
+            <Card style={FRAME}>
                 <Stat hero label="Debt-free date" slot="date" {...live} />
                 {hasOwnOrder && (
                     <Caption $tone="highlight" style={!cramped && CORNER}>
