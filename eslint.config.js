@@ -8,6 +8,9 @@ const forbidImports = (files, group, message) => ({
     rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+const STORAGE = ['**/services/*', '@react-native-async-storage/*'];
+const ENGINE_LAYERS = ['basics', 'ledger', 'simulation', 'plan', 'advice'];
+
 module.exports = defineConfig([
     { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results'] },
     expo,
@@ -24,11 +27,23 @@ module.exports = defineConfig([
         files: ['src/**', 'App.js'],
         rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
     },
-    forbidImports(['src/engine/**'], ['../*'], 'The engine imports nothing from outside itself.'),
+    ...ENGINE_LAYERS.map((layer, depth) =>
+        forbidImports(
+            [`src/engine/${layer}/**`],
+            ['../../*', ...ENGINE_LAYERS.slice(depth + 1).map((later) => `../${later}/*`)],
+            'The engine imports nothing from outside itself, nor from a later layer.',
+        ),
+    ),
+    forbidImports(['src/screens/**'], STORAGE, 'Screens reach storage through the store.'),
     forbidImports(
-        ['src/screens/**', 'src/components/**'],
-        ['**/services/*', '@react-native-async-storage/*'],
-        'Screens reach storage through the store.',
+        ['src/components/**'],
+        [...STORAGE, '**/forms/**', '**/screens/**'],
+        'Shared parts know nothing of storage, forms or screens.',
+    ),
+    forbidImports(
+        ['src/hooks/**'],
+        ['**/components/**', '**/forms/**', '**/screens/**'],
+        'Hooks lie below the parts that use them.',
     ),
     { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
     {

@@ -2,12 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { space } from '../constants/theme';
-import { createFieldScroller, FieldScroller } from './fieldScroller';
-import { Button } from '../components/Button';
-import { ConfirmDialog } from '../components/Dialog';
-import { Footer } from '../components/Footer';
-import { Stack } from '../components/layout';
-import { Problem } from '../components/Problem';
+import { createFieldScroller, FieldScroller } from '../components/frame/fieldScroller';
+import { Button } from '../components/controls/Button';
+import { ConfirmDialog } from '../components/frame/Dialog';
+import { Footer } from '../components/frame/Footer';
+import { Stack } from '../components/frame/layout';
+import { ErrorLine } from '../components/messages/ErrorLine';
 import { Slot, Slots } from '../components/Slot';
 
 const Fields = styled(Stack)`
@@ -40,7 +40,11 @@ export const Form = ({ form, summary, children }) => {
                     </Fields>
                 </ScrollView>
                 <Footer>
-                    {form.saveError ? <Problem>{form.saveError}</Problem> : <Slot name="summary" />}
+                    {form.saveError ? (
+                        <ErrorLine>{form.saveError}</ErrorLine>
+                    ) : (
+                        <Slot name="summary" />
+                    )}
                     <Button
                         kind="primary"
                         label="Save"

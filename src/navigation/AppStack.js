@@ -1,14 +1,14 @@
-import AboutScreen from '../screens/AboutScreen';
-import CurrencyScreen from '../screens/CurrencyScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import CurrencyScreen from '../screens/settings/CurrencyScreen';
 import DebtDetailScreen from '../screens/debtDetail/DebtDetailScreen';
 import LedgerScreen from '../screens/debtDetail/LedgerScreen';
 import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
-import MilestonesScreen from '../screens/MilestonesScreen';
+import MilestonesScreen from '../screens/milestones/MilestonesScreen';
 import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
 import OrderScreen from '../screens/strategies/order/OrderScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
-import UpdateBalanceScreen from '../screens/UpdateBalanceScreen';
+import UpdateBalanceScreen from '../screens/updateBalance/UpdateBalanceScreen';
 import { GuardedStack, Stack } from './Stack';
 import { Tabs } from './Tabs';
 

@@ -1,10 +1,10 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
-import { Page } from '../components/Screen';
-import { useGuardedLayer } from '../components/tapGuard';
+import { Button } from '../components/controls/Button';
+import { MessageCard } from '../components/messages/MessageCard';
+import { Page } from '../components/frame/Screen';
+import { useGuardedLayer } from '../components/controls/tapGuard';
 import { color, size } from '../constants/theme';
 
 const COLUMN = { flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center' };
@@ -17,7 +17,7 @@ const Crashed = ({ navigation, onRetry }) => {
         <View style={{ flex: 1, backgroundColor: color.ground }}>
             <View role="alert" style={[COLUMN, { paddingTop }]}>
                 <Page overTabs>
-                    <Notice
+                    <MessageCard
                         icon="warning-outline"
                         title="This screen couldn’t be shown"
                         message="Something went wrong in the app. Everything you saved is still on this device."

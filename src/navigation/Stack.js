@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useGuardedLayer } from '../components/tapGuard';
+import { useGuardedLayer } from '../components/controls/tapGuard';
 import { withinBoundary } from './CrashBoundary';
 
 export const Stack = createStackNavigator();

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { Icon } from '../components/display/Icon';
+import { Touchable } from '../components/controls/Touchable';
 import { color, font, radius, size, space } from '../constants/theme';
 
 const Pill = styled.View`

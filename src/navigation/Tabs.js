@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useRef } from 'react';
-import { guardWindow } from '../components/tapGuard';
+import { guardWindow } from '../components/controls/tapGuard';
 import LadderScreen from '../screens/ladder/LadderScreen';
-import SettingsScreen from '../screens/SettingsScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import StrategiesScreen from '../screens/strategies/StrategiesScreen';
 import TipsScreen from '../screens/tips/TipsScreen';
 import { withinBoundary } from './CrashBoundary';

@@ -5,7 +5,7 @@ import { sizeOf } from '../../test/support/memoryBackend';
 import { check } from '../../test/support/properties';
 import { FAMILY, LOAN, storedData, storedPayments } from '../../test/support/storedData';
 import { launchStore, valuesOf } from '../../test/support/stores';
-import { damageLines } from '../screens/damageLines';
+import { damageLines } from '../screens/launch/damageLines';
 import { encode } from '../services/format';
 import { debtDeleted, settingsChanged } from './changes';
 import { selectDebt, selectDebts, selectMonthList, selectStatus } from './selectors';

@@ -17,7 +17,7 @@ test.each([
     const settings = require('../store/firstSettings').firstSettings();
     expect(settings.currencyCode).toBe(currencyCode);
     expect(require('./money').moneyFormatter(settings)(123450)).toEqual(shown);
-    expect(require('../forms/fields').amountText(123450)).toBe(filledIn);
+    expect(require('../forms/readers').amountText(123450)).toBe(filledIn);
     expect(require('./dates').formatDay('2027-01-06')).toContain('2027');
 });
 

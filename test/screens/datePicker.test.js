@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { DateField } from '../../src/forms/DateField';
+import { DateField } from '../../src/forms/fields/DateField';
 import { localDay, localNoon } from '../../src/utils/dates';
 
 // The picker's own JavaScript runs here, over stand-ins for Android's dialog and iOS's wheels.

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
-import * as projection from '../../src/engine/projection';
+import * as projection from '../../src/engine/plan/projection';
 import { app, disk, setWindow, settle } from '../support/phoneApp';
 import { A_AND_B, LOAN } from '../support/storedData';
 

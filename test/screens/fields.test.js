@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, processColor } from 'react-native';
 import { Provider } from 'react-redux';
-import { AmountField } from '../../src/forms/AmountField';
-import { TextField } from '../../src/forms/TextField';
+import { AmountField } from '../../src/forms/fields/AmountField';
+import { TextField } from '../../src/forms/fields/TextField';
 
 const hidden = { includeHiddenElements: true };
 const layUnitOut = (width) =>

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, Text, View } from 'react-native';
-import { TableList } from '../../src/components/TableList';
-import { FieldGroup } from '../../src/forms/FieldGroup';
-import { TextField } from '../../src/forms/TextField';
+import { TableList } from '../../src/components/table/TableList';
+import { FieldGroup } from '../../src/forms/fields/FieldGroup';
+import { TextField } from '../../src/forms/fields/TextField';
 
 const NO_ROWS = { columns: [], rowCount: 0 };
 const { scrollTo } = ScrollView.prototype;

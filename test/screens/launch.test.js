@@ -12,11 +12,14 @@ function mockBreakable(name, Real) {
     };
 }
 
-jest.mock('../../src/screens/AboutScreen', () =>
-    mockBreakable('About', jest.requireActual('../../src/screens/AboutScreen').default),
+jest.mock('../../src/screens/settings/AboutScreen', () =>
+    mockBreakable('About', jest.requireActual('../../src/screens/settings/AboutScreen').default),
 );
-jest.mock('../../src/screens/SettingsScreen', () =>
-    mockBreakable('Settings', jest.requireActual('../../src/screens/SettingsScreen').default),
+jest.mock('../../src/screens/settings/SettingsScreen', () =>
+    mockBreakable(
+        'Settings',
+        jest.requireActual('../../src/screens/settings/SettingsScreen').default,
+    ),
 );
 jest.mock('../../src/navigation/TabBar', () => ({
     TabBar: mockBreakable('TabBar', jest.requireActual('../../src/navigation/TabBar').TabBar),

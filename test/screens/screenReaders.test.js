@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { ExtraSlider } from '../../src/components/ExtraSlider';
+import { ExtraSlider } from '../../src/components/controls/ExtraSlider';
 import { useLive } from '../../src/hooks/useLive';
 import { app, control } from '../support/phoneApp';
 

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { SplitBar } from '../../src/components/bars';
+import { SplitBar } from '../../src/components/display/bars';
 import { moneyFormatter } from '../../src/utils/money';
 
 test('with cents hidden, the split of 50 adds up to 50', () => {

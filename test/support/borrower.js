@@ -1,9 +1,9 @@
 import { dayIn, laterOf, paymentsForRow } from '../../src/engine';
-import { balanceSchema, readBalanceDraft } from '../../src/forms/balanceDraft';
+import { balanceSchema, readBalanceDraft } from '../../src/forms/balance/draft';
 import { readDebtDraft } from '../../src/forms/debt/draft';
 import { editDebtDraft } from '../../src/forms/debt/edits';
 import { debtSchema } from '../../src/forms/debt/schema';
-import { editPaymentDraft, paymentSchema, readPaymentDraft } from '../../src/forms/paymentDraft';
+import { editPaymentDraft, paymentSchema, readPaymentDraft } from '../../src/forms/payment/draft';
 import { errorsOf } from '../../src/forms/rules';
 import { entriesSaved } from '../../src/store/changes';
 import {

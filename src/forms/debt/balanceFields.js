@@ -1,6 +1,6 @@
 import { laterOf, monthDueAfter, withEntry } from '../../engine';
-import { balanceEntry, loneOpening, usualBalanceDate } from '../balanceEntry';
-import { amountText, readBalance, readNewBalance } from '../fields';
+import { balanceEntry, loneOpening, usualBalanceDate } from '../balance/entry';
+import { amountText, readBalance, readNewBalance } from '../readers';
 import { likelyDay } from '../rules';
 import { draftOn } from './draftOn';
 

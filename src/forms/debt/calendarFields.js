@@ -15,7 +15,7 @@ import {
     monthsLeft,
     nextBill,
 } from '../../engine';
-import { readDueDay, readTerm } from '../fields';
+import { readDueDay, readTerm } from '../readers';
 import { likelyDay } from '../rules';
 import { statesBalance } from './balanceFields';
 import { draftOn } from './draftOn';

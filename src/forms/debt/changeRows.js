@@ -1,6 +1,6 @@
 import { addDays, defersInterest, monthKey } from '../../engine';
 import { namedDayOf } from '../../utils/termsWording';
-import { amountText, optional, rateText, readApr, readExtra, readPayment } from '../fields';
+import { amountText, optional, rateText, readApr, readExtra, readPayment } from '../readers';
 import { likelyDay } from '../rules';
 
 // A row is a change still to come, or one being added: `{ key, kind, was }`. Its fields are named

@@ -15,7 +15,7 @@ import {
     PLAIN_TERMS,
 } from '../../engine';
 import { debtSaved } from '../../store/changes';
-import { amountText, rateText, readApr, readBalance, readName } from '../fields';
+import { amountText, rateText, readApr, readBalance, readName } from '../readers';
 import { likelyDay } from '../rules';
 import { readBalanceFields, statesBalance } from './balanceFields';
 import { readDates, readSchedule } from './calendarFields';

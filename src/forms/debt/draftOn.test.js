@@ -1,6 +1,6 @@
 import { borrower } from '../../../test/support/borrower';
 import { LOAN, storedPayments } from '../../../test/support/storedData';
-import * as ledger from '../../engine/ledger';
+import * as ledger from '../../engine/ledger/replay';
 import { errorsOf } from '../rules';
 import { readDebtDraft } from './draft';
 import { debtSchema } from './schema';

@@ -1,5 +1,5 @@
 import { dayIn, dayOfMonth, isDay, MAX_DUE_DAY, monthOf } from '../../engine';
-import { amountText, readApr, readDueDay } from '../fields';
+import { amountText, readApr, readDueDay } from '../readers';
 
 // What one edit does to the typed text, where it touches more than its own field.
 const EDITS = {

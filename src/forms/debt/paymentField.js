@@ -11,7 +11,7 @@ import {
     termsOn,
     termsToday,
 } from '../../engine';
-import { amountText, readPayment } from '../fields';
+import { amountText, readPayment } from '../readers';
 import { withRowPayment } from './changeRows';
 import { draftOn } from './draftOn';
 

@@ -9,7 +9,7 @@ import {
     openingEntry,
 } from '../../engine';
 import { formatDay } from '../../utils/dates';
-import { balanceDateError } from '../balanceEntry';
+import { balanceDateError } from '../balance/entry';
 import {
     optional,
     readApr,
@@ -21,7 +21,7 @@ import {
     readPayment,
     readShare,
     readTerm,
-} from '../fields';
+} from '../readers';
 import { dayError, pastDayError, readable, rule } from '../rules';
 import { readCurrentBalance, statesBalance } from './balanceFields';
 import { MAX_PAUSE_MONTHS } from './calendarFields';

@@ -1,4 +1,4 @@
-import { amountText, extraText, rateText, readExtra, readFloor, readShare } from '../fields';
+import { amountText, extraText, rateText, readExtra, readFloor, readShare } from '../readers';
 
 // The terms that stand apart from every other field: basis, charging, escrow, minimum and rollover.
 

@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
-import { Button } from '../../components/Button';
-import { Caption } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Caption } from '../../components/display/text';
 import { aimedAt, debtsGoingFirst, projectPlan, savings } from '../../engine';
-import { useSave } from '../../hooks/useSave';
+import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { extraAimed } from '../../store/changes';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';

@@ -1,11 +1,11 @@
 import { startTransition, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Footer } from '../../components/Footer';
-import { Stack, Wrap } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { TableList } from '../../components/TableList';
-import { Caption, Heading } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Footer } from '../../components/frame/Footer';
+import { Stack, Wrap } from '../../components/frame/layout';
+import { Screen } from '../../components/frame/Screen';
+import { TableList } from '../../components/table/TableList';
+import { Caption, Heading } from '../../components/display/text';
 import { isActive } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';

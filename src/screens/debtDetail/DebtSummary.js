@@ -1,10 +1,10 @@
-import { ProgressBar } from '../../components/bars';
-import { Card, Divider, Lines } from '../../components/layout';
-import { NeverClears } from '../../components/NeverClears';
-import { Note } from '../../components/Note';
-import { OutOfDate } from '../../components/OutOfDate';
-import { Stat, Stats } from '../../components/Stat';
-import { Caption } from '../../components/text';
+import { ProgressBar } from '../../components/display/bars';
+import { Card, Divider, Lines } from '../../components/frame/layout';
+import { NeverClears } from '../../components/messages/NeverClears';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { OutOfDate } from '../../components/messages/OutOfDate';
+import { Stat, Stats } from '../../components/display/Stat';
+import { Caption } from '../../components/display/text';
 import { DEBT_TYPES } from '../../constants/catalog';
 import {
     askedByBill,
@@ -48,12 +48,12 @@ const Outlook = ({ debt, money }) => {
                 />
             </Stats>
             {(overdue || bill.paid > 0) && (
-                <Note
+                <IconCaption
                     icon={overdue ? 'alert-circle' : 'contrast-outline'}
                     tone={overdue ? 'cost' : 'highlight'}
                 >
                     {`${overdue ? 'Overdue' : 'Part paid'}: ${money.due(askedByBill(debt, bill))} of that bill is left.`}
-                </Note>
+                </IconCaption>
             )}
             <Divider />
             <Stats>
@@ -77,7 +77,7 @@ export const DebtSummary = ({ debt, money }) => {
                 {unpaid && <Caption $tone="cost">{unpaid}</Caption>}
                 <ProgressBar percent={percent} />
                 <Caption>{`${percent}% of ${money(original)} repaid`}</Caption>
-                <Note icon={icon}>{`${label} · ${ratePhrase(debt)}`}</Note>
+                <IconCaption icon={icon}>{`${label} · ${ratePhrase(debt)}`}</IconCaption>
             </Lines>
             {isActive(debt) ? (
                 <Outlook debt={debt} money={money} />

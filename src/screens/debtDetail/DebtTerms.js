@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Card } from '../../components/layout';
-import { Caption, Heading, Strong } from '../../components/text';
+import { Card } from '../../components/frame/layout';
+import { Caption, Heading, Strong } from '../../components/display/text';
 import { holdingPayment, isActive, laterFirstBill, savings, projectDebt } from '../../engine';
 import { formatDay } from '../../utils/dates';
 import { formatCount } from '../../utils/money';

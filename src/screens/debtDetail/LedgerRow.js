@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
-import { ConfirmDialog } from '../../components/Dialog';
-import { Figure } from '../../components/Figure';
-import { Icon } from '../../components/Icon';
-import { Fill, Spread } from '../../components/layout';
-import { Problem } from '../../components/Problem';
-import { Caption, Strong } from '../../components/text';
-import { Touchable } from '../../components/Touchable';
+import { ConfirmDialog } from '../../components/frame/Dialog';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Fill, Spread } from '../../components/frame/layout';
+import { ErrorLine } from '../../components/messages/ErrorLine';
+import { Caption, Strong } from '../../components/display/text';
+import { Touchable } from '../../components/controls/Touchable';
 import { color, space } from '../../constants/theme';
 import { isPayment, monthKey } from '../../engine';
-import { useSave } from '../../hooks/useSave';
+import { useSave } from '../../components/messages/useSave';
 import { billsMarked, entriesDeleted } from '../../store/changes';
 import { formatDay, formatDayOfYear } from '../../utils/dates';
 
@@ -135,7 +135,7 @@ export const LedgerRow = ({ debtId, line: { row, refused, missed }, money }) => 
     const Kind = isPayment(entry) ? PaymentEntry : BalanceEntry;
     return (
         <Kind entry={entry} money={money}>
-            {refused && <Problem standing>{whyLeftOut(refused, money)}</Problem>}
+            {refused && <ErrorLine standing>{whyLeftOut(refused, money)}</ErrorLine>}
             {row && isPayment(entry) && <Split row={row} money={money} />}
         </Kind>
     );

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';

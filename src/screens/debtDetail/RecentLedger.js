@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Caption, Heading } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Caption, Heading } from '../../components/display/text';
 import { formatCount } from '../../utils/money';
 import { ledgerLinesOf } from './ledgerLines';
 import { LedgerRow } from './LedgerRow';

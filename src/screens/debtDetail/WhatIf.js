@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { ExtraSlider } from '../../components/ExtraSlider';
-import { Card } from '../../components/layout';
-import { Stat, Stats } from '../../components/Stat';
-import { Heading } from '../../components/text';
+import { ExtraSlider } from '../../components/controls/ExtraSlider';
+import { Card } from '../../components/frame/layout';
+import { Stat, Stats } from '../../components/display/Stat';
+import { Heading } from '../../components/display/text';
 import { MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } from '../../engine';
-import { AmountField } from '../../forms/AmountField';
-import { FieldGroup } from '../../forms/FieldGroup';
-import { extraText, readExtra } from '../../forms/fields';
-import { Pair } from '../../forms/Pair';
+import { AmountField } from '../../forms/fields/AmountField';
+import { FieldGroup } from '../../forms/fields/FieldGroup';
+import { extraText, readExtra } from '../../forms/readers';
+import { Pair } from '../../forms/fields/Pair';
 import { payoffLabel } from '../../utils/wording';
 import { ApplyExtra } from './ApplyExtra';
 

@@ -1,6 +1,6 @@
-import { AmountField } from '../../forms/AmountField';
-import { BalanceDateField } from '../../forms/BalanceDateField';
-import { Pair } from '../../forms/Pair';
+import { AmountField } from '../../forms/fields/AmountField';
+import { BalanceDateField } from '../../forms/fields/BalanceDateField';
+import { Pair } from '../../forms/fields/Pair';
 
 export const BalanceFields = ({ form: { field, reading } }) => (
     <>

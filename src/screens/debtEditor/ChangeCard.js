@@ -1,12 +1,12 @@
-import { IconButton } from '../../components/Button';
-import { Card, Fill, Row } from '../../components/layout';
-import { SwitchRow } from '../../components/SwitchRow';
-import { Caption, Strong } from '../../components/text';
-import { AmountField } from '../../forms/AmountField';
-import { DateField } from '../../forms/DateField';
+import { IconButton } from '../../components/controls/Button';
+import { Card, Fill, Row } from '../../components/frame/layout';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { Caption, Strong } from '../../components/display/text';
+import { AmountField } from '../../forms/fields/AmountField';
+import { DateField } from '../../forms/fields/DateField';
 import { keyOf } from '../../forms/debt/changeRows';
-import { Pair } from '../../forms/Pair';
-import { TextField } from '../../forms/TextField';
+import { Pair } from '../../forms/fields/Pair';
+import { TextField } from '../../forms/fields/TextField';
 import { changeHeadline, newTermsPhrase } from '../../utils/termsWording';
 
 const WORDS = {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { DangerButton } from '../../components/DangerButton';
+import { DangerButton } from '../../components/controls/DangerButton';
 import { Readout } from '../../components/Readout';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Slot } from '../../components/Slot';
-import { Caption } from '../../components/text';
-import { showBadgeToast } from '../../components/toasts';
+import { Caption } from '../../components/display/text';
+import { showBadgeToast } from '../../components/messages/toasts';
 import { isActive, isPaidOff, projectDebt } from '../../engine';
 import { readDebtDraft } from '../../forms/debt/draft';
 import { editDebtDraft } from '../../forms/debt/edits';
@@ -23,7 +23,7 @@ import { LoanFields } from './LoanFields';
 import { PayoffPreview } from './PayoffPreview';
 import { summaryOf } from './summary';
 import { Terms } from './Terms';
-import { TextField } from '../../forms/TextField';
+import { TextField } from '../../forms/fields/TextField';
 import { TypePicker } from './TypePicker';
 
 const deleteWarning = (debt) =>

@@ -1,10 +1,10 @@
 import { DEBT_TYPES } from '../../constants/catalog';
 import { isActive } from '../../engine';
-import { BalanceDateField } from '../../forms/BalanceDateField';
-import { ChoiceField } from '../../forms/ChoiceField';
-import { DateField } from '../../forms/DateField';
-import { Pair } from '../../forms/Pair';
-import { TextField } from '../../forms/TextField';
+import { BalanceDateField } from '../../forms/fields/BalanceDateField';
+import { ChoiceField } from '../../forms/fields/ChoiceField';
+import { DateField } from '../../forms/fields/DateField';
+import { Pair } from '../../forms/fields/Pair';
+import { TextField } from '../../forms/fields/TextField';
 import { formatDay } from '../../utils/dates';
 import { counted } from '../../utils/wording';
 import { PaymentField, PaymentNotes } from './PaymentField';

@@ -1,10 +1,10 @@
-import { Button } from '../../components/Button';
-import { Card, Spread, Wrap } from '../../components/layout';
-import { Figure } from '../../components/Figure';
-import { Caption } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Card, Spread, Wrap } from '../../components/frame/layout';
+import { Figure } from '../../components/display/Figure';
+import { Caption } from '../../components/display/text';
 import { isActive, nextBill } from '../../engine';
-import { AmountField } from '../../forms/AmountField';
-import { FieldFrame } from '../../forms/FieldFrame';
+import { AmountField } from '../../forms/fields/AmountField';
+import { FieldFrame } from '../../forms/fields/FieldFrame';
 
 export const PaymentField = ({ form: { field, reading }, money }) => {
     const { debt, payment, complete } = reading;

@@ -1,9 +1,9 @@
-import { Card } from '../../components/layout';
-import { NeverClears } from '../../components/NeverClears';
-import { OutOfDate } from '../../components/OutOfDate';
+import { Card } from '../../components/frame/layout';
+import { NeverClears } from '../../components/messages/NeverClears';
+import { OutOfDate } from '../../components/messages/OutOfDate';
 import { Readout } from '../../components/Readout';
-import { Stat, Stats } from '../../components/Stat';
-import { Caption } from '../../components/text';
+import { Stat, Stats } from '../../components/display/Stat';
+import { Caption } from '../../components/display/text';
 import { isOutOfDate, paidIn } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 

@@ -1,9 +1,9 @@
 import { styled } from 'styled-components/native';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/display/Icon';
+import { Touchable } from '../../components/controls/Touchable';
 import { DEBT_TYPES } from '../../constants/catalog';
 import { color, font, radius, space } from '../../constants/theme';
-import { FieldFrame } from '../../forms/FieldFrame';
+import { FieldFrame } from '../../forms/fields/FieldFrame';
 import { useTextRoom } from '../../hooks/useTextRoom';
 
 const Grid = styled.View`

@@ -1,10 +1,10 @@
 import { FlatList } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Stack } from '../../components/layout';
-import { NoOpenDebts } from '../../components/NoOpenDebts';
-import { OfferWarnings } from '../../components/OfferWarnings';
-import { Screen } from '../../components/Screen';
-import { Heading } from '../../components/text';
+import { IconButton } from '../../components/controls/Button';
+import { Stack } from '../../components/frame/layout';
+import { NoOpenDebts } from '../../components/messages/NoOpenDebts';
+import { OfferWarnings } from '../../components/messages/OfferWarnings';
+import { Screen } from '../../components/frame/Screen';
+import { Heading } from '../../components/display/text';
 import { space } from '../../constants/theme';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';

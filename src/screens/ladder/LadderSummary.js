@@ -1,8 +1,8 @@
-import { SplitBar } from '../../components/bars';
-import { Card, Divider, Lines } from '../../components/layout';
-import { OutOfDate } from '../../components/OutOfDate';
-import { Stat, Stats } from '../../components/Stat';
-import { Caption, Eyebrow } from '../../components/text';
+import { SplitBar } from '../../components/display/bars';
+import { Card, Divider, Lines } from '../../components/frame/layout';
+import { OutOfDate } from '../../components/messages/OutOfDate';
+import { Stat, Stats } from '../../components/display/Stat';
+import { Caption, Eyebrow } from '../../components/display/text';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import {
     selectHousehold,

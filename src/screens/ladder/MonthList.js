@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from '../../components/Button';
-import { Card, Spread } from '../../components/layout';
-import { Note } from '../../components/Note';
-import { ShortList } from '../../components/ShortList';
-import { Stat } from '../../components/Stat';
-import { Caption } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Card, Spread } from '../../components/frame/layout';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { ShortList } from '../../components/controls/ShortList';
+import { Stat } from '../../components/display/Stat';
+import { Caption } from '../../components/display/text';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMonthList } from '../../store/selectors';
 import { formatDay, monthName } from '../../utils/dates';
@@ -77,14 +77,14 @@ export const MonthList = ({ money }) => {
                 />
             )}
             {leftToPay === 0 && (
-                <Note
+                <IconCaption
                     testID="month finished"
                     icon="checkmark-circle"
                     tone="gain"
                     style={{ minHeight: 44 }}
                 >
                     {finishedLine(list, money)}
-                </Note>
+                </IconCaption>
             )}
             {leftToPay === 0 && undoable.length > 1 && (
                 <Button

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
-import { Figure } from '../../components/Figure';
-import { Icon } from '../../components/Icon';
-import { Row, Spread } from '../../components/layout';
-import { Note } from '../../components/Note';
-import { Caption, Strong } from '../../components/text';
-import { Touchable } from '../../components/Touchable';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Row, Spread } from '../../components/frame/layout';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { Caption, Strong } from '../../components/display/text';
+import { Touchable } from '../../components/controls/Touchable';
 import { color, radius, size, space } from '../../constants/theme';
 import { NeverShrinks } from './NeverShrinks';
 import { useSteady } from './useSteady';
@@ -78,7 +78,7 @@ export const MonthRow = memo(function MonthRow(props) {
                         <Strong $tone={tone}>{name}</Strong>
                         <Figure tone={tone}>{amount}</Figure>
                     </Spread>
-                    <Note {...LOOKS[state]}>{status}</Note>
+                    <IconCaption {...LOOKS[state]}>{status}</IconCaption>
                     {detail && <Caption $tone="highlight">{detail}</Caption>}
                 </Touchable>
                 <Action

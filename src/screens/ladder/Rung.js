@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { ProgressBar } from '../../components/bars';
-import { Figure } from '../../components/Figure';
-import { Icon } from '../../components/Icon';
-import { Card, CARD_INSET, Row, Spread, Wrap } from '../../components/layout';
-import { NeverClears } from '../../components/NeverClears';
-import { Note } from '../../components/Note';
-import { Problem } from '../../components/Problem';
-import { Caption, Eyebrow, Strong } from '../../components/text';
-import { Touchable } from '../../components/Touchable';
+import { ProgressBar } from '../../components/display/bars';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Card, CARD_INSET, Row, Spread, Wrap } from '../../components/frame/layout';
+import { NeverClears } from '../../components/messages/NeverClears';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { ErrorLine } from '../../components/messages/ErrorLine';
+import { Caption, Eyebrow, Strong } from '../../components/display/text';
+import { Touchable } from '../../components/controls/Touchable';
 import { DEBT_TYPES } from '../../constants/catalog';
 import { color, radius, space } from '../../constants/theme';
 import { changesToCome, laterFirstBill, paidOffOn, projectDebt, repaidOf } from '../../engine';
@@ -50,17 +50,17 @@ const Outlook = ({ debt, payoff, money }) => {
     return (
         <>
             {unpaid && (
-                <Note icon="add-circle-outline" tone="cost">
+                <IconCaption icon="add-circle-outline" tone="cost">
                     {unpaid}
-                </Note>
+                </IconCaption>
             )}
             {firstBill && (
-                <Note icon="pause-circle-outline">{`No bill until ${formatDay(firstBill.due)}`}</Note>
+                <IconCaption icon="pause-circle-outline">{`No bill until ${formatDay(firstBill.due)}`}</IconCaption>
             )}
             {change && (
-                <Note icon="hourglass-outline" tone="highlight">
+                <IconCaption icon="hourglass-outline" tone="highlight">
                     {changeHeadline(change)}
-                </Note>
+                </IconCaption>
             )}
             <NeverClears
                 debt={debt}
@@ -132,7 +132,9 @@ export const Rung = memo(function Rung({ debt, rank, isTarget, outcome, date, un
                 </Spread>
                 {payoff && <Outlook debt={debt} payoff={payoff} money={money} />}
                 {debt.ledger.refused.length > 0 && (
-                    <Problem standing>Part of its ledger is not counted. Tap to mend it.</Problem>
+                    <ErrorLine standing>
+                        Part of its ledger is not counted. Tap to mend it.
+                    </ErrorLine>
                 )}
                 {badges.length > 0 && (
                     <Wrap>

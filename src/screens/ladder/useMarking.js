@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { paymentsForRow } from '../../engine';
-import { useSave } from '../../hooks/useSave';
+import { useSave } from '../../components/messages/useSave';
 import { entriesDeleted, entriesSaved } from '../../store/changes';
 import { newId } from '../../utils/newId';
 

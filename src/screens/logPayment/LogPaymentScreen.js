@@ -1,17 +1,22 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { DangerButton } from '../../components/DangerButton';
-import { Sheet } from '../../components/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
-import { showBadgeToast } from '../../components/toasts';
+import { DangerButton } from '../../components/controls/DangerButton';
+import { Sheet } from '../../components/frame/Sheet';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { showBadgeToast } from '../../components/messages/toasts';
 import { monthKey } from '../../engine';
-import { AmountField } from '../../forms/AmountField';
-import { ChoiceField } from '../../forms/ChoiceField';
-import { DateField } from '../../forms/DateField';
+import { AmountField } from '../../forms/fields/AmountField';
+import { ChoiceField } from '../../forms/fields/ChoiceField';
+import { DateField } from '../../forms/fields/DateField';
 import { Form } from '../../forms/Form';
-import { Pair } from '../../forms/Pair';
-import { editPaymentDraft, EXTRA, paymentSchema, readPaymentDraft } from '../../forms/paymentDraft';
-import { TextField } from '../../forms/TextField';
+import { Pair } from '../../forms/fields/Pair';
+import {
+    editPaymentDraft,
+    EXTRA,
+    paymentSchema,
+    readPaymentDraft,
+} from '../../forms/payment/draft';
+import { TextField } from '../../forms/fields/TextField';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { useOpenedDebt } from '../../hooks/useOpenedDebt';
 import { billsMarked, entriesDeleted } from '../../store/changes';
@@ -19,8 +24,8 @@ import { selectExactMoney, selectMonthList } from '../../store/selectors';
 import { formatDay, formatDayOfYear } from '../../utils/dates';
 import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';
-import { Button } from '../../components/Button';
-import { Wrap } from '../../components/layout';
+import { Button } from '../../components/controls/Button';
+import { Wrap } from '../../components/frame/layout';
 import { SplitPreview } from './SplitPreview';
 
 const billOptions = (bills) => [

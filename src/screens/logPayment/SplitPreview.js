@@ -1,6 +1,6 @@
-import { SplitBar } from '../../components/bars';
-import { Lines } from '../../components/layout';
-import { Caption } from '../../components/text';
+import { SplitBar } from '../../components/display/bars';
+import { Lines } from '../../components/frame/layout';
+import { Caption } from '../../components/display/text';
 import { isPaidOff, leftOnBill } from '../../engine';
 import { formatDay, formatDayOfYear } from '../../utils/dates';
 import { counted } from '../../utils/wording';

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { Spread } from '../../components/layout';
-import { Heading } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Spread } from '../../components/frame/layout';
+import { Heading } from '../../components/display/text';
 import { space } from '../../constants/theme';
 
 /** A card's heading, with its one action. The other props are that button's. */

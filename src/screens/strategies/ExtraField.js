@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { AmountField } from '../../forms/AmountField';
-import { extraText, readExtra } from '../../forms/fields';
+import { AmountField } from '../../forms/fields/AmountField';
+import { extraText, readExtra } from '../../forms/readers';
 
 /** Holds the typed text, and passes on each amount that can be read from it. */
 export const ExtraField = ({ value, saveError, onChange, money }) => {

@@ -1,12 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card, Spread } from '../../components/layout';
-import { MonthPicker } from '../../components/MonthPicker';
-import { Caption, Heading, Strong } from '../../components/text';
+import { Button } from '../../components/controls/Button';
+import { Card, Spread } from '../../components/frame/layout';
+import { MonthPicker } from '../../components/controls/MonthPicker';
+import { Caption, Heading, Strong } from '../../components/display/text';
 import { STRATEGY_LABELS } from '../../constants/catalog';
 import { debtsGoingFirst, extraToFinishBy, MAX_MONTHS, monthOf } from '../../engine';
-import { useSave } from '../../hooks/useSave';
+import { useSave } from '../../components/messages/useSave';
 import { strategyChosen } from '../../store/changes';
 import { monthName } from '../../utils/dates';
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Figure } from '../../components/Figure';
-import { Card, CARD_INSET, Row } from '../../components/layout';
-import { OutOfDate } from '../../components/OutOfDate';
+import { Figure } from '../../components/display/Figure';
+import { Card, CARD_INSET, Row } from '../../components/frame/layout';
+import { OutOfDate } from '../../components/messages/OutOfDate';
 import { Readout } from '../../components/Readout';
 import { Slot } from '../../components/Slot';
-import { Stat } from '../../components/Stat';
-import { Caption, Eyebrow } from '../../components/text';
+import { Stat } from '../../components/display/Stat';
+import { Caption, Eyebrow } from '../../components/display/text';
 import { color, radius, space } from '../../constants/theme';
 import { dwarfingDebt, payoffWithout, savings } from '../../engine';
 import { useLive } from '../../hooks/useLive';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Figure } from '../../components/Figure';
-import { Icon } from '../../components/Icon';
-import { Card } from '../../components/layout';
-import { LinkRow } from '../../components/LinkRow';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Card } from '../../components/frame/layout';
+import { LinkRow } from '../../components/controls/LinkRow';
 import { space } from '../../constants/theme';
 import { monthList } from '../../engine';
 import { useTextRoom } from '../../hooks/useTextRoom';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Readout } from '../../components/Readout';
 import { Slot } from '../../components/Slot';
-import { Body } from '../../components/text';
-import { FieldGroup } from '../../forms/FieldGroup';
+import { Body } from '../../components/display/text';
+import { FieldGroup } from '../../forms/fields/FieldGroup';
 import { ExtraCard } from './ExtraCard';
 import { Goal } from './Goal';
 import { Hero } from './Hero';

@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Stack } from '../../components/layout';
-import { OfferWarnings } from '../../components/OfferWarnings';
-import { Screen } from '../../components/Screen';
-import { TableList } from '../../components/TableList';
+import { Button } from '../../components/controls/Button';
+import { Stack } from '../../components/frame/layout';
+import { OfferWarnings } from '../../components/messages/OfferWarnings';
+import { Screen } from '../../components/frame/Screen';
+import { TableList } from '../../components/table/TableList';
 import { offersAtRisk } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';

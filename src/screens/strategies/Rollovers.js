@@ -1,8 +1,8 @@
-import { Card } from '../../components/layout';
-import { ShortList } from '../../components/ShortList';
-import { SwitchRow } from '../../components/SwitchRow';
-import { Caption, Heading } from '../../components/text';
-import { useSave } from '../../hooks/useSave';
+import { Card } from '../../components/frame/layout';
+import { ShortList } from '../../components/controls/ShortList';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { Caption, Heading } from '../../components/display/text';
+import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { rolloverSet } from '../../store/changes';
 import { selectHousehold } from '../../store/selectors';

@@ -1,5 +1,5 @@
-import { NoOpenDebts } from '../../components/NoOpenDebts';
-import { Page, Screen } from '../../components/Screen';
+import { NoOpenDebts } from '../../components/messages/NoOpenDebts';
+import { Page, Screen } from '../../components/frame/Screen';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectHousehold } from '../../store/selectors';
 import { Plan } from './Plan';

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAskBeforeUnload } from '../../browser/history';
-import { showErrorToast } from '../../components/toasts';
+import { showErrorToast } from '../../components/messages/toasts';
 import { planChanged } from '../../store/changes';
 
 // Longer than the gap between two keys, or two steps of a drag.

@@ -1,6 +1,6 @@
-import { Card } from '../../components/layout';
-import { Page, Screen } from '../../components/Screen';
-import { Body, Eyebrow, Heading } from '../../components/text';
+import { Card } from '../../components/frame/layout';
+import { Page, Screen } from '../../components/frame/Screen';
+import { Body, Eyebrow, Heading } from '../../components/display/text';
 import tips from '../../constants/tips.json';
 
 const TipDetailScreen = ({ route }) => {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { Chips } from '../../components/Chips';
-import { Card } from '../../components/layout';
-import { LinkRow } from '../../components/LinkRow';
-import { Notice } from '../../components/Notice';
-import { Page, Screen } from '../../components/Screen';
-import { TextField } from '../../forms/TextField';
+import { Chips } from '../../components/controls/Chips';
+import { Card } from '../../components/frame/layout';
+import { LinkRow } from '../../components/controls/LinkRow';
+import { MessageCard } from '../../components/messages/MessageCard';
+import { Page, Screen } from '../../components/frame/Screen';
+import { TextField } from '../../forms/fields/TextField';
 import { findTips, TOPICS } from './findTips';
 
 const TOPIC_CHIPS = [
@@ -42,7 +42,7 @@ const TipsScreen = () => {
                 />
                 <Chips label="Topic" options={TOPIC_CHIPS} value={topic} onChange={setTopic} />
                 {found.length === 0 ? (
-                    <Notice
+                    <MessageCard
                         icon="search-outline"
                         title="No tips match"
                         message="Try fewer words, or another topic."

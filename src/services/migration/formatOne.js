@@ -7,7 +7,7 @@ import {
     laterOf,
     monthDueFrom,
 } from '../../engine';
-import { daysInterest, toRate } from '../../engine/interest';
+import { daysInterest, toRate } from '../../engine/basics/interest';
 import { SHAPES } from '../format';
 import { absent, cents, either, flag, listOf, orNull, shape, text } from '../shapes';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Icon } from '../../../components/Icon';
-import { Card, Fill, Row } from '../../../components/layout';
-import { ShortList } from '../../../components/ShortList';
-import { Caption, Strong } from '../../../components/text';
-import { Touchable } from '../../../components/Touchable';
+import { Icon } from '../../../components/display/Icon';
+import { Card, Fill, Row } from '../../../components/frame/layout';
+import { ShortList } from '../../../components/controls/ShortList';
+import { Caption, Strong } from '../../../components/display/text';
+import { Touchable } from '../../../components/controls/Touchable';
 import { isPastOneOff } from '../../../engine';
 import { CardTitle } from '../CardTitle';
 import { oneOffTitle, oneOffVerdict } from './oneOffWording';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Figure } from '../../../components/Figure';
-import { Card, Fill, Lines, Row } from '../../../components/layout';
-import { Body, Caption } from '../../../components/text';
+import { Button } from '../../../components/controls/Button';
+import { Figure } from '../../../components/display/Figure';
+import { Card, Fill, Lines, Row } from '../../../components/frame/layout';
+import { Body, Caption } from '../../../components/display/text';
 import { cheaperOrder, keepingPaidOff, targetOrder } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
-import { useSave } from '../../../hooks/useSave';
+import { useSave } from '../../../components/messages/useSave';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 import { planChanged } from '../../../store/changes';
 import { CardTitle } from '../CardTitle';

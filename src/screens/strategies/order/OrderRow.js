@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { IconButton } from '../../../components/Button';
-import { Figure } from '../../../components/Figure';
-import { Fill, Row } from '../../../components/layout';
-import { Caption, Strong } from '../../../components/text';
+import { IconButton } from '../../../components/controls/Button';
+import { Figure } from '../../../components/display/Figure';
+import { Fill, Row } from '../../../components/frame/layout';
+import { Caption, Strong } from '../../../components/display/text';
 import { color, space } from '../../../constants/theme';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 

@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
-import { Row, Wrap } from '../../../components/layout';
-import { Caption } from '../../../components/text';
+import { Row, Wrap } from '../../../components/frame/layout';
+import { Caption } from '../../../components/display/text';
 import { color, space } from '../../../constants/theme';
 import { MARKS } from './eventMarks';
 

@@ -1,6 +1,6 @@
-import { Lines } from '../../../components/layout';
-import { ShortList } from '../../../components/ShortList';
-import { Caption } from '../../../components/text';
+import { Lines } from '../../../components/frame/layout';
+import { ShortList } from '../../../components/controls/ShortList';
+import { Caption } from '../../../components/display/text';
 import { monthTotals, receivedIn } from '../../../engine';
 import { payoffPhrase } from '../../../utils/wording';
 import { LegendRow } from './LegendRow';

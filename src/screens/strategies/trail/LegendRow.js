@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
-import { Figure } from '../../../components/Figure';
-import { Fill, Spread } from '../../../components/layout';
-import { Caption, Strong } from '../../../components/text';
-import { Touchable } from '../../../components/Touchable';
+import { Figure } from '../../../components/display/Figure';
+import { Fill, Spread } from '../../../components/frame/layout';
+import { Caption, Strong } from '../../../components/display/text';
+import { Touchable } from '../../../components/controls/Touchable';
 import { color, radius, space } from '../../../constants/theme';
 
 const Line = styled(Touchable)`

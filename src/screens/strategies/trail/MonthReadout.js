@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Stat, Stats } from '../../../components/Stat';
-import { Stepper } from '../../../components/Stepper';
-import { Caption, Strong } from '../../../components/text';
+import { Stat, Stats } from '../../../components/display/Stat';
+import { Stepper } from '../../../components/controls/Stepper';
+import { Caption, Strong } from '../../../components/display/text';
 import { monthTotals } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
 import { useTextRoom } from '../../../hooks/useTextRoom';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { OutOfDate } from '../../../components/OutOfDate';
-import { Caption, Heading } from '../../../components/text';
+import { OutOfDate } from '../../../components/messages/OutOfDate';
+import { Caption, Heading } from '../../../components/display/text';
 
 export const TableTitle = ({ trail: { view, hasEscrow, outOfDate } }) => (
     <View testID="table title">

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Chips } from '../../../components/Chips';
-import { Card, CARD_INSET } from '../../../components/layout';
-import { Caption, Heading } from '../../../components/text';
+import { Button } from '../../../components/controls/Button';
+import { Chips } from '../../../components/controls/Chips';
+import { Card, CARD_INSET } from '../../../components/frame/layout';
+import { Caption, Heading } from '../../../components/display/text';
 import { totalBalance } from '../../../engine';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 import { monthName } from '../../../utils/dates';

@@ -1,0 +1,95 @@
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { View, VirtualizedList } from 'react-native';
+import { createFieldScroller, FieldScroller } from '../frame/fieldScroller';
+import { useListPadding } from '../../hooks/useListPadding';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { TableRow } from './TableRow';
+import { tableShape } from './tableShape';
+
+// Until it is measured, the content is taken to fill the screen, so that no row is drawn for it.
+const UNMEASURED = 4000;
+// The end of the content, which may show above a short table's last rows.
+const CONTENT_TAIL = 400;
+
+const countOf = (table) => 1 + table.rowCount;
+const indexOf = (_, index) => index;
+
+/**
+ * A screen's content followed by a long table, of which only the rows near view exist. `table` is
+ * `{ columns, rowCount, rowAt }`, and `rowAt(index)` gives a TableRow's props. `onRowPress` is
+ * given those of a row that has figures.
+ *
+ * The content is item 0, not a list header: while only a header is in view, VirtualizedList finds
+ * no visible item and goes on to draw every row.
+ */
+export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, children }) => {
+    const list = useRef(null);
+    const content = useRef(null);
+    const [contentHeight, setContentHeight] = useState(UNMEASURED);
+    const shape = tableShape(table, useTextRoom());
+    const { height } = shape;
+    const offsetOf = (row) => contentHeight + row * height;
+
+    // iOS does not lift a focused field above the keyboard by itself.
+    const [scroller] = useState(createFieldScroller);
+    useEffect(() => scroller.attach(list.current.getScrollRef(), content.current), [scroller]);
+
+    useImperativeHandle(ref, () => {
+        const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
+        return {
+            scrollToTop: () => scrollTo(0),
+            showRow: (row) => scrollTo(offsetOf(row)),
+            showPart: (view) => view.measureLayout(content.current, (_, top) => scrollTo(top)),
+        };
+    });
+
+    const layoutOf = (_, index) =>
+        index === 0
+            ? { index, offset: 0, length: contentHeight }
+            : { index, offset: offsetOf(index - 1), length: height };
+
+    // A browser reports a hidden screen's height as 0.
+    const measure = ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || UNMEASURED);
+
+    const renderRow = (row) => (
+        <TableRow
+            columns={table.columns}
+            shape={shape}
+            onPress={onRowPress && row.figures && (() => onRowPress(row))}
+            {...row}
+        />
+    );
+    const renderItem = ({ index }) =>
+        index === 0 ? (
+            <View ref={content} onLayout={measure}>
+                <FieldScroller value={scroller}>{children}</FieldScroller>
+            </View>
+        ) : (
+            renderRow(table.rowAt(index - 1))
+        );
+
+    return (
+        <VirtualizedList
+            ref={list}
+            testID="table"
+            data={table}
+            getItemCount={countOf}
+            getItem={indexOf}
+            keyExtractor={String}
+            getItemLayout={layoutOf}
+            renderItem={renderItem}
+            // The first items stay mounted, so the content keeps its state far down the table.
+            initialNumToRender={1}
+            maxToRenderPerBatch={24}
+            windowSize={2}
+            removeClippedSubviews={false}
+            onLayout={scroller.onLayout}
+            onScroll={({ nativeEvent }) => {
+                scroller.onScroll({ nativeEvent });
+                if (nativeEvent.contentOffset.y < contentHeight - CONTENT_TAIL) onContentInView?.();
+            }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={useListPadding({ overTabs })}
+        />
+    );
+};

@@ -1,0 +1,38 @@
+import { B_PAID_OFF, WITH_EXTRA } from '../../../test/journeys/planSteps';
+import { outlookFor } from '../../../test/support/outlooks';
+import { A_AND_B, STUCK } from '../../../test/support/storedData';
+import { freedBy, oneOffEffect, standingMoney } from '..';
+
+const [A, B] = A_AND_B;
+
+test('freed money stands in a plan, but not under minimum-only', () => {
+    const { household } = outlookFor({ ...B_PAID_OFF, debts: [{ ...A, escrow: 900 }, B] });
+    expect(standingMoney(household, 'snowball')).toEqual({
+        payments: 5000,
+        freed: 2500,
+        escrow: 900,
+    });
+    expect(standingMoney(household, 'minimum').freed).toBe(0);
+});
+
+test('a plan keeps paying what a falling minimum has given up', () => {
+    const minimum = { percent: 3, plusInterest: false, floor: 2500 };
+    const { household } = outlookFor({ debts: [{ ...A, minimum }] });
+    expect(standingMoney(household, 'avalanche').payments).toBe(5000);
+    expect(standingMoney(household, 'minimum').payments).toBe(3000);
+});
+
+test.each([
+    ['the last debt', WITH_EXTRA, [5000, 0]],
+    ['minimum-only', { debts: A_AND_B, plan: { strategy: 'minimum' } }, [0, 0]],
+    ['rollover switched off', { ...WITH_EXTRA, debts: [{ ...A, rollsOver: false }, B] }, [0, 0]],
+])('nothing is freed by %s', (_, data, freed) => {
+    const { household, plan, active } = outlookFor(data);
+    expect(household.debts.map((debt) => freedBy(debt, plan, active))).toEqual(freed);
+});
+
+test('a one-off that rescues a plan has no saving to name', () => {
+    const oneOff = { id: 'gift', month: '2027-02', amount: 500000, yearly: false };
+    const { household, plan, active } = outlookFor({ debts: [STUCK], plan: { oneOffs: [oneOff] } });
+    expect(oneOffEffect(household, plan, active, oneOff)).toEqual({ saved: null, finishes: true });
+});

@@ -1,0 +1,66 @@
+import { monthOf } from '../basics/calendar';
+import { budgetOf } from './household';
+import { MAX_MONTHS } from '../basics/limits';
+import { firstProjectedMonth, loanOf } from './loan';
+import { simulateDebt } from '../simulation/simulateDebt';
+import { simulatePlan } from '../simulation/simulatePlan';
+import { dueIn, lastMonthOfTerm } from '../ledger/terms';
+
+// A projection is a simulation with dates: its `startMonth`, and the `date` of its last payment.
+
+/** The due date of a projection's month. */
+export const dateOfMonth = ({ saved }, { startMonth }, month) =>
+    dueIn(saved, startMonth + month - 1);
+
+const dated = (debt, calendar, months) =>
+    months === null ? null : dateOfMonth(debt, calendar, months);
+
+/** A debt's own calendar starts with its next bill, or with what its term's last bill left. */
+export const ownLoanOf = (debt) => {
+    const thisMonth = monthOf(debt.today);
+    const next = firstProjectedMonth(debt, thisMonth);
+    const lastOfTerm = lastMonthOfTerm(debt.saved);
+    const startMonth = lastOfTerm >= thisMonth ? Math.min(next, lastOfTerm) : next;
+    return { startMonth, loan: loanOf(debt, startMonth) };
+};
+
+export const projectLoan = (debt, own, extra, lumpSum) => {
+    const run = simulateDebt(own.loan, extra, lumpSum);
+    return { ...run, ...own, date: dated(debt, own, run.months) };
+};
+
+/** One open debt on its own payment, with any `extra` each month and a `lumpSum` at once. */
+export const projectDebt = (debt, extra, lumpSum) =>
+    projectLoan(debt, ownLoanOf(debt), extra, lumpSum);
+
+/** The latest of some payoffs. One that never comes is the latest of all. */
+export const lastPayoff = (payoffs) =>
+    payoffs.find(({ outcome }) => outcome === 'never') ??
+    payoffs.find(({ date }) => date === null) ??
+    payoffs.reduce((last, payoff) => (payoff.date > last.date ? payoff : last), payoffs[0]);
+
+/**
+ * A household under a stored plan, `{ strategy, extraMonthly, order, oneOffs }`. `payoffs` holds
+ * each open debt's `outcome` and `date`.
+ */
+export const projectPlan = (household, plan) => {
+    const { debts, loans, startMonth } = household;
+    const { strategy, order } = plan;
+    const run = simulatePlan(loans, { ...budgetOf(household, plan), strategy, order });
+    const payoffs = debts.map((debt, i) => {
+        const months = run.clearedIn[debt.id];
+        // A runaway balance cut the run short. The others still clear on their own payments.
+        if (months === null && run.monthsRun < MAX_MONTHS) return projectDebt(debt);
+        return { outcome: run.outcomes[i], date: dated(debt, household, months) };
+    });
+    return { ...run, startMonth, payoffs, date: run.months ? lastPayoff(payoffs).date : null };
+};
+
+/** What a projection saves against another, which may be negative; null unless both finish. */
+export const savings = (projection, baseline) =>
+    projection.date === null || baseline.date === null
+        ? null
+        : {
+              months: monthOf(baseline.date) - monthOf(projection.date),
+              interest: baseline.totalInterest - projection.totalInterest,
+          };

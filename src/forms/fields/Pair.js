@@ -1,0 +1,30 @@
+import { createContext } from 'react';
+import { styled } from 'styled-components/native';
+import { Row, Stack } from '../../components/frame/layout';
+import { Slot, Slots } from '../../components/Slot';
+import { useTextRoom } from '../../hooks/useTextRoom';
+
+// What two `wide` fields need: a date, or a balance in the millions.
+const ROOM_FOR_WIDE = 330;
+
+const Abreast = styled(Row)`
+    align-items: flex-start;
+`;
+
+export const SharesLine = createContext(false);
+
+/** Two fields side by side, where they fit. A missing one leaves the line to the other. */
+export const Pair = ({ wide, children }) => {
+    const { room, cramped } = useTextRoom();
+    const stacked = cramped || (wide && room < ROOM_FOR_WIDE);
+    const Line = stacked ? Stack : Abreast;
+    return (
+        <SharesLine value={!stacked}>
+            <Slots value={{ children }}>
+                <Line>
+                    <Slot name="children" />
+                </Line>
+            </Slots>
+        </SharesLine>
+    );
+};

@@ -1,0 +1,78 @@
+import { memo, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Strong } from '../../components/display/text';
+import { color, space } from '../../constants/theme';
+import { EchoingInput } from './EchoingInput';
+import { FieldFrame, INPUT_HEIGHT, INPUT_PADDING, inputLook } from './FieldFrame';
+import { FieldText } from './fieldText';
+
+// It lies over the input's padding, so a tap on it lands in the input.
+const UnitSlot = styled.View`
+    position: absolute;
+    top: 0px;
+    bottom: 0px;
+    justify-content: center;
+    pointer-events: none;
+`;
+
+// Android paints the selection over the text in exactly this colour. iOS thins it by itself.
+const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
+
+const FramedInput = memo(function FramedInput(props) {
+    const { name, label, error, hint, onChange, onBlur, unit, unitOnLeft, ...rest } = props;
+    const [focused, setFocused] = useState(false);
+    const [unitWidth, setUnitWidth] = useState(0);
+    const unitRoom = INPUT_PADDING + unitWidth + space.xs;
+    return (
+        <FieldFrame label={label} error={error} hint={hint} focused={focused}>
+            <View style={{ minHeight: INPUT_HEIGHT }}>
+                <EchoingInput
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    accessibilityHint={error ?? hint}
+                    spellCheck={!rest.inputMode}
+                    autoComplete="off"
+                    keyboardAppearance="dark"
+                    returnKeyType="done"
+                    placeholderTextColor={color.muted}
+                    selectionColor={SELECTION}
+                    cursorColor={color.accent}
+                    selectionHandleColor={color.accent}
+                    style={[
+                        inputLook(error, focused),
+                        unit &&
+                            (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
+                    ]}
+                    onType={(text) => onChange(text, name)}
+                    onFocus={() => setFocused(true)}
+                    onBlur={() => {
+                        setFocused(false);
+                        onBlur?.(name);
+                    }}
+                    {...rest}
+                />
+                {unit ? (
+                    <UnitSlot
+                        aria-hidden
+                        testID="unit"
+                        style={unitOnLeft ? { left: INPUT_PADDING } : { right: INPUT_PADDING }}
+                        onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
+                    >
+                        <Strong $tone="muted">{unit}</Strong>
+                    </UnitSlot>
+                ) : null}
+            </View>
+        </FieldFrame>
+    );
+});
+
+/**
+ * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
+ * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
+ */
+export const TextField = ({ value, ...props }) => (
+    <FieldText value={value}>
+        <FramedInput {...props} />
+    </FieldText>
+);
