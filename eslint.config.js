@@ -8,6 +8,7 @@ const forbidImports = (files, group, message) => ({
     rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+const LOOKBEHIND = /\(\?<[=!]/;
 const STORAGE = ['**/services/*', '@react-native-async-storage/*'];
 const ENGINE_LAYERS = ['basics', 'ledger', 'simulation', 'plan', 'advice'];
 
@@ -20,6 +21,13 @@ module.exports = defineConfig([
             'no-restricted-properties': [
                 'error',
                 { property: 'toSorted', message: 'Hermes lacks it. Copy, then sort.' },
+            ],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: `Literal[raw=${LOOKBEHIND}], TemplateElement[value.raw=${LOOKBEHIND}]`,
+                    message: 'A lookbehind stops Safari before 16.4 from starting.',
+                },
             ],
         },
     },

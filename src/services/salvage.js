@@ -3,7 +3,7 @@ import { parse } from './format';
 // Takes what is sound from one stored value. What is not comes back as `lost`, a list of
 // `{ text }` for a record, `{ field, text }` for a field, and `{ broken }` for the value's own frame.
 
-const BETWEEN_RECORDS = /(?<=\}),(?=\{)/;
+const BETWEEN_RECORDS = /,(?=\{)/;
 // A debt's own lists, and a note, can hold that pattern too.
 const MOST_PIECES_IN_A_RECORD = 100;
 

@@ -1,0 +1,2 @@
+/** How many cases a seeded test tries: a few by default, and all of them under `FULL=1`. */
+export const seedCount = (quick, full) => (process.env.FULL === '1' ? full : quick);
