@@ -5,10 +5,11 @@ import { encodeCollections, ValueTooLarge } from './encoding';
 import { checkRecords, InvalidData, KEYS, VALUE_KEYS } from './format';
 import { createTransactions } from './transactions';
 
-const checkOwners = (before, { debts, payments }) => {
+const checkOwners = ({ debts, payments }) => {
     const ids = new Set(debts.map(({ id }) => id));
-    const isOwned = (entry, i) => entry === before.payments[i] || ids.has(entry.debtId);
-    if (!payments.every(isOwned)) throw new InvalidData('An entry has no debt');
+    if (ids.size < debts.length) throw new InvalidData('Two debts share an id');
+    if (!payments.every(({ debtId }) => ids.has(debtId)))
+        throw new InvalidData('An entry has no debt');
 };
 
 /**
@@ -45,14 +46,6 @@ export const createStorage = (backend, tabs, defaults) => {
         });
     };
 
-    const deleteDebt = async (id, after) => {
-        await catchUp();
-        await transactions.deleteDebt(id);
-        const { texts } = (await transactions.read().catch(ignoreDiskFailure)) ?? stored;
-        stored = { ...stored, data: after, texts };
-        await catchUp();
-    };
-
     return {
         /**
          * The `data` that is really stored, and any `damage` that the user has not yet accepted.
@@ -80,14 +73,26 @@ export const createStorage = (backend, tabs, defaults) => {
             return catchUp();
         },
 
-        /** Stores `after` in place of the data last read. One that drops a debt only deletes it. */
+        /** Stores `after` in place of the data last read, all or nothing, whatever it changes. */
         save: async (after) => {
             const { data: before } = stored;
             if (KEYS.every((key) => after[key] === before[key])) return;
             checkRecords(before, after);
-            checkOwners(before, after);
-            const gone = before.debts.find(({ id }, i) => id !== after.debts[i]?.id);
-            await (gone ? deleteDebt(gone.id, after) : write(after));
+            checkOwners(after);
+            await write(after);
+        },
+
+        /**
+         * Removes a debt, its entries and its place in the plan's order, and needs no free room.
+         * `after` is the data without them, and must differ in nothing else.
+         */
+        deleteDebt: async (id, after) => {
+            if (!stored.data.debts.some((debt) => debt.id === id)) return;
+            await catchUp();
+            await transactions.deleteDebt(id);
+            const { texts } = (await transactions.read().catch(ignoreDiskFailure)) ?? stored;
+            stored = { ...stored, data: after, texts };
+            await catchUp();
         },
 
         erase: async () => {

@@ -3,7 +3,7 @@ import { DiskFailure } from '../services/disk';
 import { ValueTooLarge } from '../services/encoding';
 import { checkRecords, InvalidData, NewerData } from '../services/format';
 import { applyChange } from './applyChange';
-import { isChange } from './changes';
+import { debtDeleted, isChange } from './changes';
 import { dataReducer, emptyData } from './data';
 import {
     damageAccepted,
@@ -75,7 +75,9 @@ export const persister = (storage, tabs) => (store) => (next) => {
         const now = new Date().toISOString();
         const { data, unlocked, error } = applyChange(before, action, { today, now });
         if (error) return { error };
-        await storage.save(data);
+        await (debtDeleted.match(action)
+            ? storage.deleteDebt(action.payload, data)
+            : storage.save(data));
         show(data);
         return { unlocked };
     };

@@ -1,16 +1,15 @@
 import {
     addDays,
     dayIn,
-    dueIn,
-    isPayment,
+    daysBetween,
     laterOf,
     monthDueAfter,
     monthDueFrom,
     monthKey,
     monthOf,
-    paysAhead,
-} from '../../engine';
-import { GRACE_DAYS, monthShown } from './formatOne';
+} from '../../../engine/basics/calendar';
+import { isPayment } from '../entries';
+import { GRACE_DAYS, monthShown } from './ledger';
 
 /** What a bill asked when a payment was logged, or today's lower payment if it covers only that. */
 const askedOf = ({ payment }, { amount, contractual = payment }) =>
@@ -33,7 +32,7 @@ const firstMonthAskedFor = (debt, rows) => {
 export const assignBills = (debt, rows, today) => {
     const { dueDay, startDate, enteredOn } = debt;
     const firstShown = monthShown(debt, startDate, enteredOn);
-    const firstCredited = addDays(dueIn(debt, firstShown), -GRACE_DAYS);
+    const firstCredited = addDays(dayIn(firstShown, dueDay), -GRACE_DAYS);
     const assigned = new Map();
     let open = { month: monthDueAfter(startDate, dueDay), paid: 0 };
     let billsFrom = null;
@@ -52,7 +51,8 @@ export const assignBills = (debt, rows, today) => {
         const owed = () => (open.asked ?? askedOf(debt, entry)) - open.paid;
         const counts =
             open.month <= monthOf(date) ||
-            paysAhead(entry, dueIn(debt, open.month), Math.min(owed(), balanceBefore));
+            (daysBetween(date, dayIn(open.month, dueDay)) <= 7 &&
+                amount >= Math.min(owed(), balanceBefore));
         if (!counts) return { bill: null };
 
         const result = { bill: monthKey(open.month) };
@@ -66,7 +66,7 @@ export const assignBills = (debt, rows, today) => {
             if (open.paid < open.asked && balanceAfter > 0) break;
             (result.settles ??= {})[monthKey(open.month)] = open.paid;
             openFrom(open.month + 1);
-        } while (left > 0 && dueIn(debt, open.month) < date);
+        } while (left > 0 && dayIn(open.month, dueDay) < date);
         return result;
     };
 
