@@ -1,3 +1,4 @@
+import { LOAN } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
 const FIRST_SIGHT = ['Name', 'Current balance', 'APR', 'Months left', 'Payment', 'Next payment'];
@@ -25,3 +26,19 @@ for (const [locale, basisShown] of [
         });
     });
 }
+
+test('a sheet shows that there is more below, until its end is in view', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launch({ debts: [LOAN] });
+    await app.open('month row', 'Loan');
+    const cue = page.getByTestId('more below');
+    await expect(cue).toBeInViewport();
+    await app.settle();
+    await app.field('Amount').hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(cue).toHaveCount(0);
+    await page.mouse.wheel(0, -2000);
+    await expect(cue).toBeInViewport();
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect(cue).toHaveCount(0);
+});

@@ -21,14 +21,6 @@
             #root {
                 display: flex;
             }
-            body:has(input:focus) [data-pulsing] {
-                animation-play-state: paused;
-            }
-            /* As one layer, a block of results is drawn again without sorting the page's layers. */
-            [data-readout] div {
-                position: static;
-                z-index: auto;
-            }
             #launch {
                 position: relative;
                 margin: auto;

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { space } from '../constants/theme';
 import { createFieldScroller, FieldScroller } from '../components/frame/fieldScroller';
@@ -7,8 +6,8 @@ import { Button } from '../components/controls/Button';
 import { ConfirmDialog } from '../components/frame/Dialog';
 import { Footer } from '../components/frame/Footer';
 import { Stack } from '../components/frame/layout';
+import { ScrollWithCue } from '../components/frame/ScrollWithCue';
 import { ErrorLine } from '../components/messages/ErrorLine';
-import { Slot, Slots } from '../components/Slot';
 
 const Fields = styled(Stack)`
     padding: ${space.md}px;
@@ -27,32 +26,21 @@ export const Form = ({ form, summary, children }) => {
 
     return (
         <FieldScroller value={scroller}>
-            <Slots value={{ children, summary }}>
-                <ScrollView
-                    ref={scrollView}
-                    keyboardShouldPersistTaps="handled"
-                    scrollEventThrottle={50}
-                    onScroll={scroller.onScroll}
-                    onLayout={scroller.onLayout}
-                >
-                    <Fields ref={content} collapsable={false}>
-                        <Slot name="children" />
-                    </Fields>
-                </ScrollView>
-                <Footer>
-                    {form.saveError ? (
-                        <ErrorLine>{form.saveError}</ErrorLine>
-                    ) : (
-                        <Slot name="summary" />
-                    )}
-                    <Button
-                        kind="primary"
-                        label="Save"
-                        disabled={form.busy}
-                        onPress={form.submit}
-                    />
-                </Footer>
-            </Slots>
+            <ScrollWithCue
+                ref={scrollView}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={50}
+                onScroll={scroller.onScroll}
+                onLayout={scroller.onLayout}
+            >
+                <Fields ref={content} collapsable={false}>
+                    {children}
+                </Fields>
+            </ScrollWithCue>
+            <Footer>
+                {form.saveError ? <ErrorLine>{form.saveError}</ErrorLine> : summary}
+                <Button kind="primary" label="Save" disabled={form.busy} onPress={form.submit} />
+            </Footer>
             {form.leaving && (
                 <ConfirmDialog
                     title="Discard your changes?"

@@ -1,22 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import useLatestCallback from 'use-latest-callback';
+import { afterClick } from '../browser/clicks';
 import { useAskBeforeUnload } from '../browser/history';
 import { errorsOf } from './rules';
 
 const NOTHING_TYPED = {};
-
-// The same props give the same object, so a key redraws only the fields that it changes.
-const fieldProps = weakMapMemoize((onChange, onBlur, name, value, error) => ({
-    name,
-    value,
-    error,
-    onChange,
-    onBlur,
-}));
 
 const setField = (typed, name, value) => ({ ...typed, [name]: value });
 
@@ -47,22 +37,16 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const left = Object.keys(touched).filter((name) => touched[name]);
     const errors = errorsOf(schema, reading, left);
 
-    // Typing is drawn a moment later, and a quick Save must not miss the last key.
-    const latest = useRef(NOTHING_TYPED);
-
-    const store = async (change, shown) => {
-        setSaving((first) => first ?? { reading: shown });
+    const save = async (change) => {
+        setSaving((first) => first ?? { reading });
         const result = await dispatch(change);
         setSaveError(result.error ?? null);
         // Only the first result counts, so a double tap closes one screen.
-        setSaving((first) =>
-            first?.result ? first : result.error ? null : { reading: shown, result },
-        );
+        setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
     const submit = () => {
-        const current = read(latest.current);
-        const invalid = Object.keys(errorsOf(schema, current));
-        if (invalid.length === 0) return store(current.change, current);
+        const invalid = Object.keys(errorsOf(schema, reading));
+        if (invalid.length === 0) return save(reading.change);
         setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
         return setRefusals(refusals + 1);
     };
@@ -81,29 +65,32 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
 
     const onChange = (value, name) => {
         setSaveError(null);
-        latest.current = edit(latest.current, name, value);
-        setValues(latest.current);
+        setValues(edit(values, name, value));
     };
     // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
-    const onType = useLatestCallback((value, name, { complete = false } = {}) => {
+    const onType = (value, name, { complete = false } = {}) => {
         onChange(value, name);
-        if (complete || touched[name]) setFieldTouched(name, complete);
-    });
-    const onBlur = (name) => setFieldTouched(name);
+        if (!errors[name]) setFieldTouched(name, complete);
+    };
+    // An error that showed during the click would move its target from under the pointer.
+    const onBlur = (name) => afterClick(() => setFieldTouched(name));
 
     return {
         reading,
         onChange,
-        save: (change) => store(change, reading),
+        save,
         saveError,
         submit,
         busy: saving !== null,
         /** Counts up each time that Save is turned down for a field's error. */
         refusals,
-        field: (name) => {
-            const error = errors[name];
-            return fieldProps(error ? onChange : onType, onBlur, name, reading.texts[name], error);
-        },
+        field: (name) => ({
+            name,
+            value: reading.texts[name],
+            error: errors[name],
+            onChange: onType,
+            onBlur,
+        }),
         leaving: heldBack && {
             onConfirm: () => navigation.dispatch(heldBack),
             onCancel: () => setHeldBack(null),

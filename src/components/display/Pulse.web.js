@@ -10,15 +10,8 @@ const { fading } = StyleSheet.create({
     },
 });
 
-// public/index.html holds these still during typing, when each step would delay a key.
-const PULSING = { pulsing: '' };
-
 export const Pulse = ({ seconds, style, children }) => (
-    <View
-        testID="motion"
-        dataSet={PULSING}
-        style={[style, fading, { animationDuration: `${seconds}s` }]}
-    >
+    <View testID="motion" style={[style, fading, { animationDuration: `${seconds}s` }]}>
         {children}
     </View>
 );

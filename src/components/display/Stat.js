@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { space } from '../../constants/theme';
@@ -11,15 +10,15 @@ export const Stats = styled(Spread)`
     row-gap: ${space.sm}px;
 `;
 
-/** Small capitals over a `value` or `slot`, in a card. `hero` makes it the screen's main one. */
-export const Stat = memo(function Stat({ label, value, slot, tone, hero, ...rest }) {
+/** Small capitals over a `value`, in a card. `hero` makes it the screen's main one. */
+export const Stat = ({ label, value, tone, hero, ...rest }) => {
     const { room } = useTextRoom();
     return (
         <View accessible testID={label} {...rest}>
             <Eyebrow>{label}</Eyebrow>
-            <Figure slot={slot} size={hero ? 36 : 17} room={room - CARD_INSET} tone={tone}>
+            <Figure size={hero ? 36 : 17} room={room - CARD_INSET} tone={tone}>
                 {value}
             </Figure>
         </View>
     );
-});
+};

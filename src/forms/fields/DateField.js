@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { DateInput } from './DateInput';
 import { FieldFrame, inputLook } from './FieldFrame';
 
 /** A calendar day, or '' for none yet. `earliest` and `latest` bound the picker where given. */
-export const DateField = memo(function DateField(props) {
+export const DateField = (props) => {
     const { name, label, value, earliest, latest, error, hint, onChange, onBlur } = props;
     return (
         <FieldFrame label={label} error={error} hint={hint}>
@@ -18,4 +17,4 @@ export const DateField = memo(function DateField(props) {
             />
         </FieldFrame>
     );
-});
+};

@@ -6,11 +6,10 @@ import { Caption } from '../../components/display/text';
 import { FieldScroller } from '../../components/frame/fieldScroller';
 import { SharesLine } from './Pair';
 
-export const INPUT_HEIGHT = 48;
 export const INPUT_PADDING = 12;
 
 export const inputLook = (error, focused) => ({
-    minHeight: INPUT_HEIGHT,
+    minHeight: 48,
     paddingLeft: INPUT_PADDING,
     paddingRight: INPUT_PADDING,
     borderWidth: 1,

@@ -1,6 +1,5 @@
 import { useContext, useRef } from 'react';
 import { Stack } from '../../components/frame/layout';
-import { Slot, Slots } from '../../components/Slot';
 import { FieldScroller } from '../../components/frame/fieldScroller';
 
 /**
@@ -15,12 +14,8 @@ export const FieldGroup = ({ children }) => {
         markFocused: () => scroller.markFocused(group.current),
     };
     return (
-        <Slots value={{ children }}>
-            <Stack ref={group} collapsable={false}>
-                <FieldScroller value={asOne}>
-                    <Slot name="children" />
-                </FieldScroller>
-            </Stack>
-        </Slots>
+        <Stack ref={group} collapsable={false}>
+            <FieldScroller value={asOne}>{children}</FieldScroller>
+        </Stack>
     );
 };

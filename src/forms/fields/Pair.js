@@ -1,7 +1,6 @@
 import { createContext } from 'react';
 import { styled } from 'styled-components/native';
 import { Row, Stack } from '../../components/frame/layout';
-import { Slot, Slots } from '../../components/Slot';
 import { useTextRoom } from '../../hooks/useTextRoom';
 
 // What two `wide` fields need: a date, or a balance in the millions.
@@ -20,11 +19,7 @@ export const Pair = ({ wide, children }) => {
     const Line = stacked ? Stack : Abreast;
     return (
         <SharesLine value={!stacked}>
-            <Slots value={{ children }}>
-                <Line>
-                    <Slot name="children" />
-                </Line>
-            </Slots>
+            <Line>{children}</Line>
         </SharesLine>
     );
 };

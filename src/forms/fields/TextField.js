@@ -1,11 +1,10 @@
-import { memo, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useState } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Strong } from '../../components/display/text';
 import { color, space } from '../../constants/theme';
-import { EchoingInput } from './EchoingInput';
-import { FieldFrame, INPUT_HEIGHT, INPUT_PADDING, inputLook } from './FieldFrame';
-import { FieldText } from './fieldText';
+import { FieldFrame, INPUT_PADDING, inputLook } from './FieldFrame';
+import { useSelectOnFocus } from './useSelectOnFocus';
 
 // It lies over the input's padding, so a tap on it lands in the input.
 const UnitSlot = styled.View`
@@ -19,15 +18,25 @@ const UnitSlot = styled.View`
 // Android paints the selection over the text in exactly this colour. iOS thins it by itself.
 const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
 
-const FramedInput = memo(function FramedInput(props) {
-    const { name, label, error, hint, onChange, onBlur, unit, unitOnLeft, ...rest } = props;
+/**
+ * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
+ * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
+ */
+export const TextField = (props) => {
+    const { name, label, error, hint, onChange, onBlur, unit, unitOnLeft, replaces, ...rest } =
+        props;
     const [focused, setFocused] = useState(false);
     const [unitWidth, setUnitWidth] = useState(0);
+    const selecting = useSelectOnFocus({
+        replaces,
+        text: rest.value,
+        onFocus: () => setFocused(true),
+    });
     const unitRoom = INPUT_PADDING + unitWidth + space.xs;
     return (
         <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-            <View style={{ minHeight: INPUT_HEIGHT }}>
-                <EchoingInput
+            <View>
+                <TextInput
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     accessibilityHint={error ?? hint}
@@ -44,12 +53,12 @@ const FramedInput = memo(function FramedInput(props) {
                         unit &&
                             (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
                     ]}
-                    onType={(text) => onChange(text, name)}
-                    onFocus={() => setFocused(true)}
+                    onChangeText={(text) => onChange(text, name)}
                     onBlur={() => {
                         setFocused(false);
                         onBlur?.(name);
                     }}
+                    {...selecting}
                     {...rest}
                 />
                 {unit ? (
@@ -65,14 +74,4 @@ const FramedInput = memo(function FramedInput(props) {
             </View>
         </FieldFrame>
     );
-});
-
-/**
- * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
- * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
- */
-export const TextField = ({ value, ...props }) => (
-    <FieldText value={value}>
-        <FramedInput {...props} />
-    </FieldText>
-);
+};

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { Card } from '../../components/frame/layout';
 import { Stat, Stats } from '../../components/display/Stat';
@@ -22,11 +21,11 @@ export const WhatIf = ({ debt, money, onChange }) => {
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
 
     // Unreadable text leaves the figures on its last good value.
-    const type = useLatestCallback((text, name) => {
+    const type = (text, name) => {
         const next = { ...typed, [name]: { text, value: typed[name].value, ...readExtra(text) } };
         setTyped(next);
         onChange({ extra: next.extra.value, lumpSum: next.lumpSum.value });
-    });
+    };
     const field = (name) => ({
         name,
         placeholder: '0',

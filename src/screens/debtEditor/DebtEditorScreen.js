@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/controls/DangerButton';
-import { Readout } from '../../components/Readout';
 import { Screen } from '../../components/frame/Screen';
-import { Slot } from '../../components/Slot';
 import { Caption } from '../../components/display/text';
 import { showBadgeToast } from '../../components/messages/toasts';
 import { isActive, isPaidOff, projectDebt } from '../../engine';
@@ -56,11 +54,9 @@ const DebtForm = ({ debtId }) => {
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (
-        <Readout slots={{ summary: summaryOf(reading, preview, money) }}>
-            <Caption $tone={preview ? 'text' : 'muted'} $centred>
-                <Slot name="summary" />
-            </Caption>
-        </Readout>
+        <Caption $tone={preview ? 'text' : 'muted'} $centred>
+            {summaryOf(reading, preview, money)}
+        </Caption>
     );
     return (
         <Form form={form} summary={summary}>

@@ -4,8 +4,6 @@ import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { Figure } from '../../components/display/Figure';
 import { Card, CARD_INSET } from '../../components/frame/layout';
-import { Readout } from '../../components/Readout';
-import { Slot, Slots } from '../../components/Slot';
 import { Caption } from '../../components/display/text';
 import { monthlyTotal, standingMoney, UNIT } from '../../engine';
 import { Pair } from '../../forms/fields/Pair';
@@ -32,12 +30,16 @@ const Total = ({ value }) => {
     const { room, cramped } = useTextRoom();
     const share = cramped ? 1 : 0.45;
     return (
-        <Readout slots={{ value }} width={`${100 * share}%`}>
-            <View accessible testID="Monthly total" style={{ alignItems: 'flex-end', gap: 14 }}>
-                <Caption>Monthly total</Caption>
-                <Figure slot="value" size={20} room={(room - CARD_INSET) * share} />
-            </View>
-        </Readout>
+        <View
+            accessible
+            testID="Monthly total"
+            style={{ width: `${100 * share}%`, alignItems: 'flex-end', gap: 14 }}
+        >
+            <Caption>Monthly total</Caption>
+            <Figure size={20} room={(room - CARD_INSET) * share}>
+                {value}
+            </Figure>
+        </View>
     );
 };
 
@@ -47,25 +49,20 @@ export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money
     const standing = standingMoney(household, plan.strategy);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
-    const amounts = (
-        <Pair>
-            <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
-            <Total value={money.due(monthlyTotal(standing, plan))} />
-        </Pair>
-    );
     return (
-        <Slots value={{ amounts }}>
-            <Frame>
-                <Slot name="amounts" />
-                {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
-                <ExtraSlider
-                    value={Math.min(NOTCHES, Math.round(onSlider / notch))}
-                    most={NOTCHES}
-                    valueText={money(onSlider)}
-                    onChange={(notches) => set(notches * notch, true)}
-                />
-                <Caption>{madeUpOf(standing, plan.strategy, money)}</Caption>
-            </Frame>
-        </Slots>
+        <Frame>
+            <Pair>
+                <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
+                <Total value={money.due(monthlyTotal(standing, plan))} />
+            </Pair>
+            {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
+            <ExtraSlider
+                value={Math.min(NOTCHES, Math.round(onSlider / notch))}
+                most={NOTCHES}
+                valueText={money(onSlider)}
+                onChange={(notches) => set(notches * notch, true)}
+            />
+            <Caption>{madeUpOf(standing, plan.strategy, money)}</Caption>
+        </Frame>
     );
 };

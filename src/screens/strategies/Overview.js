@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { Readout } from '../../components/Readout';
-import { Slot } from '../../components/Slot';
 import { Body } from '../../components/display/text';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
 import { ExtraCard } from './ExtraCard';
@@ -30,11 +28,7 @@ export const Overview = ({ household, plan, stored, money, children }) => {
                 <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
                 <StrategyColumns outlook={outlook} money={money} />
             </FieldGroup>
-            <Readout slots={{ tradeOff: tradeOff(outlook, money) }}>
-                <Body testID="trade-off">
-                    <Slot name="tradeOff" />
-                </Body>
-            </Readout>
+            <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
             {household.debts.length > 1 && (
                 <OrderCard
                     outlook={stored}

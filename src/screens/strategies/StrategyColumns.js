@@ -3,8 +3,6 @@ import { styled } from 'styled-components/native';
 import { Figure } from '../../components/display/Figure';
 import { Icon } from '../../components/display/Icon';
 import { Row } from '../../components/frame/layout';
-import { Readout } from '../../components/Readout';
-import { Slot, Slots } from '../../components/Slot';
 import { Caption } from '../../components/display/text';
 import { Touchable } from '../../components/controls/Touchable';
 import { STRATEGY_LABELS } from '../../constants/catalog';
@@ -79,16 +77,18 @@ const Choice = ({ strategy, chosen, room }) => {
     );
 };
 
-const Outcome = ({ name, ends, cheapest, room }) => (
+const Outcome = ({ name, payoff, cheapest, room, money }) => (
     <Results accessible testID={name} style={cheapest && { backgroundColor: color.raised }}>
-        <Figure slot="date" size={16} room={room} tone={ends ? 'text' : 'cost'} />
-        {ends && (
+        <Figure size={16} room={room} tone={payoff.months ? 'text' : 'cost'}>
+            {payoffLabel(payoff)}
+        </Figure>
+        {payoff.months > 0 && (
             <>
-                <Caption>
-                    <Slot name="months" />
-                </Caption>
+                <Caption>{counted(payoff.months, 'month')}</Caption>
                 <Caption style={{ marginTop: space.sm }}>Interest</Caption>
-                <Figure slot="interest" room={room} tone={cheapest ? 'gain' : 'text'} />
+                <Figure room={room} tone={cheapest ? 'gain' : 'text'}>
+                    {money(payoff.totalInterest)}
+                </Figure>
             </>
         )}
         {cheapest && (
@@ -100,51 +100,26 @@ const Outcome = ({ name, ends, cheapest, room }) => (
     </Results>
 );
 
-const Column = ({ strategy, chosen, cheapest, room, date, months, interest }) => (
-    <Slots value={{ date, months, interest }}>
-        <Choice strategy={strategy} chosen={chosen} room={room} />
-        <Outcome
-            name={STRATEGY_LABELS[strategy]}
-            ends={Boolean(months)}
-            cheapest={cheapest}
-            room={room}
-        />
-    </Slots>
-);
-
 /** The three results side by side. Their headings are the segmented choice. */
 export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {
     const { room: whole, cramped } = useTextRoom();
     const room = whole / (cramped ? 1 : 3) - 6;
     const most = Math.max(...STRATEGIES.map((strategy) => columns[strategy].totalInterest));
     const format = legibleMoney(money, most, room);
-    const columnOf = (strategy) => {
-        const { months, totalInterest } = columns[strategy];
-        return (
-            <Column
-                strategy={strategy}
-                chosen={strategy === plan.strategy}
-                cheapest={cheapest.includes(strategy)}
-                room={room}
-                date={payoffLabel(columns[strategy])}
-                months={months && counted(months, 'month')}
-                interest={months && format(totalInterest)}
-            />
-        );
-    };
     return (
-        <Readout slots={Object.fromEntries(STRATEGIES.map((name) => [name, columnOf(name)]))}>
-            <Table
-                role="radiogroup"
-                aria-label="Strategy"
-                style={!cramped && { flexDirection: 'row' }}
-            >
-                {STRATEGIES.map((strategy) => (
-                    <View key={strategy} style={!cramped && { flex: 1 }}>
-                        <Slot name={strategy} />
-                    </View>
-                ))}
-            </Table>
-        </Readout>
+        <Table role="radiogroup" aria-label="Strategy" style={!cramped && { flexDirection: 'row' }}>
+            {STRATEGIES.map((strategy) => (
+                <View key={strategy} style={!cramped && { flex: 1 }}>
+                    <Choice strategy={strategy} chosen={strategy === plan.strategy} room={room} />
+                    <Outcome
+                        name={STRATEGY_LABELS[strategy]}
+                        payoff={columns[strategy]}
+                        cheapest={cheapest.includes(strategy)}
+                        room={room}
+                        money={format}
+                    />
+                </View>
+            ))}
+        </Table>
     );
 };
