@@ -1,3 +1,4 @@
+const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -24,4 +25,16 @@ test('an Android database that will not open is reported, and is not deleted', (
 
 test('Android is not left to delete a database that it finds corrupt', () => {
     expect(supplier).toMatch(/super\(.*DATABASE_VERSION, \w+ -> \{\}\);/);
+});
+
+test('iOS compiles the patched source, and does not take Expo’s prebuilt copy', () => {
+    const autolinking = require.resolve('expo/bin/autolinking');
+    const resolved = execFileSync(
+        process.execPath,
+        [autolinking, 'resolve', '--platform', 'apple', '--json'],
+        { cwd: path.join(__dirname, '..') },
+    );
+    expect(JSON.parse(resolved).configuration.buildFromSource).toContain(
+        '@react-native-async-storage/async-storage',
+    );
 });
