@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { View } from 'react-native';
 import { useGuardedLayer } from '../components/controls/tapGuard';
 import { withinBoundary } from './CrashBoundary';
 
@@ -12,12 +13,23 @@ const GuardedLayers = ({ state, children }) => {
     return children;
 };
 
-/** A stack whose every screen has the tap guard and a crash boundary. */
+// VoiceOver's escape climbs the native views, so this one must stay a parent.
+const escapable = (screen) => (
+    <View
+        style={{ flex: 1 }}
+        collapsable={false}
+        onAccessibilityEscape={() => screen.navigation.canGoBack() && screen.navigation.goBack()}
+    >
+        {withinBoundary(screen)}
+    </View>
+);
+
+/** A stack whose every screen has the tap guard, a crash boundary and VoiceOver's way back. */
 export const GuardedStack = ({ children }) => (
     <Stack.Navigator
         screenOptions={OPTIONS}
         layout={(props) => <GuardedLayers {...props} />}
-        screenLayout={withinBoundary}
+        screenLayout={escapable}
     >
         {children}
     </Stack.Navigator>

@@ -1,6 +1,8 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useGuardedLayer } from '../../src/components/controls/tapGuard';
 import { DateField } from '../../src/forms/fields/DateField';
 import { localDay, localNoon } from '../../src/utils/dates';
 
@@ -64,6 +66,8 @@ const daysOffered = () => {
 
 const onBlur = jest.fn();
 const Field = ({ first, ...bounds }) => {
+    // As a screen does. It also ends a guard that the test before left up.
+    useGuardedLayer();
     const [value, setValue] = useState(first);
     return (
         <DateField
@@ -100,6 +104,16 @@ test('a chosen day fills the field, and the picker closes for good', async () =>
     expect(onBlur.mock.calls).toEqual([['day']]);
     expect(screen.UNSAFE_queryByType('Wheels')).toBeNull();
     expect(mockDialog.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('the second tap of a double tap on the picker does not reach the form', async () => {
+    await openField({ first: '2027-01-02' });
+    await picker.cancel();
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    fireEvent.press(screen.getByRole('button', { name: 'Day' }));
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+    await press('Day');
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).not.toBeNull();
 });
 
 test('an empty field offers today, stays empty when dismissed, and opens again', async () => {

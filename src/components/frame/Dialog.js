@@ -1,4 +1,5 @@
 import { Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { useClosedByBack } from '../../browser/history';
 import { color, space } from '../../constants/theme';
@@ -18,10 +19,17 @@ const Box = styled(Card)`
 export const Dialog = ({ title, onClose, children }) => {
     useGuardedLayer();
     useClosedByBack(onClose);
+    const { top, bottom } = useSafeAreaInsets();
+    const clearOfBars = { paddingTop: top + space.md, paddingBottom: bottom + space.md };
     return (
         <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-            <ScrollView style={{ backgroundColor: color.scrim }} contentContainerStyle={CENTRED}>
-                <Box>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={{ backgroundColor: color.scrim }}
+                contentContainerStyle={[CENTRED, clearOfBars]}
+            >
+                {/* VoiceOver's escape climbs the native views, so this one must stay a parent. */}
+                <Box collapsable={false} onAccessibilityEscape={onClose}>
                     <Heading>{title}</Heading>
                     {children}
                 </Box>

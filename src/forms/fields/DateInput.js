@@ -8,11 +8,18 @@ import { Dialog } from '../../components/frame/Dialog';
 import { Icon } from '../../components/display/Icon';
 import { Spread } from '../../components/frame/layout';
 import { Strong } from '../../components/display/text';
+import { useGuardedLayer } from '../../components/controls/tapGuard';
 import { Touchable } from '../../components/controls/Touchable';
 
 const within = (day, earliest, latest) => {
     if (earliest && day < earliest) return earliest;
     return latest && day > latest ? latest : day;
+};
+
+/** The picker is a layer over the form, also where Android draws it as a dialog of its own. */
+const GuardedPicker = (props) => {
+    useGuardedLayer();
+    return <DateTimePicker {...props} />;
 };
 
 export const DateInput = ({ label, value, earliest, latest, look, onChange, onDone }) => {
@@ -32,7 +39,7 @@ export const DateInput = ({ label, value, earliest, latest, look, onChange, onDo
     // Android's picker is a dialog of its own, and closes on a choice.
     const ownDialog = Platform.OS === 'android';
     const picker = open && (
-        <DateTimePicker
+        <GuardedPicker
             mode="date"
             display={ownDialog ? 'default' : 'spinner'}
             themeVariant="dark"
