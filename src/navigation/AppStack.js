@@ -3,6 +3,7 @@ import CurrencyScreen from '../screens/settings/CurrencyScreen';
 import DebtDetailScreen from '../screens/debtDetail/DebtDetailScreen';
 import LedgerScreen from '../screens/debtDetail/LedgerScreen';
 import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
+import InstallScreen from '../screens/install/InstallScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/milestones/MilestonesScreen';
 import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
@@ -33,5 +34,6 @@ export const AppStack = () => (
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Install" component={InstallScreen} />
     </GuardedStack>
 );

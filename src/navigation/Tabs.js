@@ -6,6 +6,7 @@ import SettingsScreen from '../screens/settings/SettingsScreen';
 import StrategiesScreen from '../screens/strategies/StrategiesScreen';
 import TipsScreen from '../screens/tips/TipsScreen';
 import { withinBoundary } from './CrashBoundary';
+import { InstallReminder } from './InstallReminder';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -25,23 +26,30 @@ const useTabGuard = () => {
 };
 
 export const Tabs = () => (
-    <Tab.Navigator
-        screenLayout={withinBoundary}
-        screenListeners={useTabGuard()}
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
-    >
-        <Tab.Screen name="Ladder" component={LadderScreen} options={{ icon: 'podium-outline' }} />
-        <Tab.Screen
-            name="Strategies"
-            component={StrategiesScreen}
-            options={{ icon: 'trending-down-outline' }}
-        />
-        <Tab.Screen name="Tips" component={TipsScreen} options={{ icon: 'bulb-outline' }} />
-        <Tab.Screen
-            name="Settings"
-            component={SettingsScreen}
-            options={{ icon: 'options-outline' }}
-        />
-    </Tab.Navigator>
+    <>
+        <InstallReminder />
+        <Tab.Navigator
+            screenLayout={withinBoundary}
+            screenListeners={useTabGuard()}
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} />}
+        >
+            <Tab.Screen
+                name="Ladder"
+                component={LadderScreen}
+                options={{ icon: 'podium-outline' }}
+            />
+            <Tab.Screen
+                name="Strategies"
+                component={StrategiesScreen}
+                options={{ icon: 'trending-down-outline' }}
+            />
+            <Tab.Screen name="Tips" component={TipsScreen} options={{ icon: 'bulb-outline' }} />
+            <Tab.Screen
+                name="Settings"
+                component={SettingsScreen}
+                options={{ icon: 'options-outline' }}
+            />
+        </Tab.Navigator>
+    </>
 );

@@ -51,6 +51,12 @@ test('the mark shows until the data has been read', async () => {
     expect(screen.queryByLabelText('Opening Debt Ladder')).toBeNull();
 });
 
+test('the first launch says where the data lives, and that it has no backup', async () => {
+    await app.launch();
+    await app.sees('On this device alone, with no backup');
+    await app.sees('If you remove the app, erase its data or lose this device');
+});
+
 test('a screen that throws says so, and can be left', async () => {
     await app.launch({});
     const mend = breakDown('About');
