@@ -1,10 +1,5 @@
-const { existsSync } = require('node:fs');
-const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
-
-const chromiumOnPath = process.env.PATH.split(path.delimiter)
-    .map((folder) => path.join(folder, 'chromium'))
-    .find(existsSync);
+const { findProgram } = require('./e2e/browsers/findProgram');
 
 const HOST = `127.0.0.1:${process.env.PORT ?? 4173}`;
 const ADDRESS = `http://${HOST}`;
@@ -24,7 +19,7 @@ module.exports = defineConfig({
         timezoneId: 'America/New_York',
         viewport: { width: 390, height: 844 },
         actionTimeout: 15000,
-        launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath },
+        launchOptions: { executablePath: findProgram('CHROMIUM', 'chromium') },
     },
     webServer: {
         command: `serve dist --listen tcp://${HOST} --no-clipboard --no-request-logging`,
