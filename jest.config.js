@@ -17,12 +17,17 @@ const compiling = ({ transform }) => {
     return { [scripts]: [babel, { ...options, caller }] };
 };
 
+// Every screen test runs as iOS. Android repeats the acceptance checks and what differs there.
+const SCREEN_TESTS = {
+    ios: '!(*.android)',
+    android: '{acceptance,datePicker,dialog,fields,keyboard,screenReaders,*.android}',
+};
+
 const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: compiling(require(`jest-expo/${platform}/jest-preset`)),
-    testMatch: ['<rootDir>/test/screens/*.test.js'],
-    testPathIgnorePatterns: platform === 'android' ? [] : ['.android.test.js'],
+    testMatch: [`<rootDir>/test/screens/${SCREEN_TESTS[platform]}.test.js`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/localeSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
     transformIgnorePatterns: [`node_modules/(?!${transformed.join('|')})`],

@@ -1,3 +1,4 @@
+import { FULL_RUN } from '../test/support/seedCount';
 import { A_AND_B, FAMILY, LOAN, storedPayments } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
@@ -116,11 +117,13 @@ const noteClicks = () => {
 
 test.beforeEach(({ page }) => page.clock.install());
 
-for (const { width, height, gapMs, hasTouch, reducedMotion } of DEVICES) {
+for (const [turn, { width, height, gapMs, hasTouch, reducedMotion }] of DEVICES.entries()) {
+    // The devices take the cases in turn. In the full run each takes them all.
+    const cases = TRIPLE_TAPS.filter((_, index) => FULL_RUN || index % DEVICES.length === turn);
     test.describe(`three taps ${gapMs} ms apart at ${width}x${height} act once`, () => {
         test.use({ viewport: { width, height }, hasTouch, contextOptions: { reducedMotion } });
 
-        for (const [name, steps, words, data = PAID_LOAN] of TRIPLE_TAPS) {
+        for (const [name, steps, words, data = PAID_LOAN] of cases) {
             test(`on ${name}`, async ({ app, page }) => {
                 await app.launch(data);
                 for (const step of steps.slice(0, -1)) await perform(app, step);
