@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect } from '@playwright/test';
-import puppeteer from 'puppeteer-core';
+import { launch } from 'puppeteer-core';
 import { findProgram } from './findProgram';
 
 // Playwright drives only its own builds of Firefox and WebKit, and these are the system's. Each
@@ -11,7 +11,7 @@ import { findProgram } from './findProgram';
 const WINDOW = { width: 500, height: 844 };
 
 const puppeteerEngine = (options) => async () => {
-    const browser = await puppeteer.launch({ ...options, defaultViewport: WINDOW });
+    const browser = await launch({ ...options, defaultViewport: WINDOW });
     const page = await browser.newPage();
     return {
         visit: (address) => page.goto(address),
