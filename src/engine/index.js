@@ -1,45 +1,42 @@
-export {
-    billIn,
-    billState,
-    defaultBill,
-    earlierBills,
-    firstUnclosedMonth,
-    isOpenBill,
-    isOutOfDate,
-    leftOnBill,
-    nextBill,
-    openBills,
-    paysAhead,
-} from './ledger/bills';
+export { impliedRate, instalment } from './basics/annuity';
 export * from './basics/calendar';
-export { cheapestOrder, searchOrders } from './simulation/cheapestOrder';
-export { compareStrategies, debtsGoingFirst, firstPayoffMonth } from './advice/comparison';
-export * from './ledger/debt';
-export { builtUpInterest } from './ledger/deferredInterest';
-export { dueThisMonth } from './plan/dueThisMonth';
-export { extraToFinishBy } from './advice/goal';
-export { budgetOf, householdOf, oneOffsByMonth } from './plan/household';
-export { instalment, nominalApr, RATE_BASES } from './basics/interest';
-export { inLedgerOrder, isPayment, openingEntry, replayLedger, withEntry } from './ledger/replay';
+export { nominalApr, RATE_BASES } from './basics/interest';
 export * from './basics/limits';
-export { firstProjectedMonth } from './plan/loan';
-export { monthList } from './plan/monthList';
-export { aimedAt, STRATEGIES, targetOrder } from './simulation/targetOrder';
-export * from './advice/ownOrder';
+export * from './basics/lists';
+export { roundUpToUnit, sumOf } from './basics/sums';
+
+export { chargesBy, payoffOn } from './ledger/accrual';
+export * from './ledger/bills';
+export * from './ledger/debt';
+export { DAYS_AHEAD, defaultBill } from './ledger/defaultBill';
+export { builtUpInterest } from './ledger/deferredInterest';
+export * from './ledger/entries';
+export { formerBillsFor } from './ledger/formerBills';
+export { budgetedIn } from './ledger/formulas';
 export * from './ledger/payments';
+export { replayLedger } from './ledger/replay';
+export * from './ledger/terms';
+
+export { hasSpareMoney } from './simulation/budget';
+export { cheapestOrder, searchOrders } from './simulation/cheapestOrder';
+export { simulateDebt } from './simulation/simulateDebt';
+export { simulatePlan } from './simulation/simulatePlan';
+export { STRATEGIES, targetOrder } from './simulation/targetOrder';
+export * from './simulation/trail';
+
+export { dueThisMonth } from './plan/dueThisMonth';
+export { followedPlanPayments } from './plan/followedPlan';
+export { householdOf } from './plan/household';
+export { firstProjectedMonth } from './plan/loan';
+export { monthList, paymentsForRow } from './plan/monthList';
 export * from './plan/planMoney';
 export { dateOfMonth, projectDebt, projectPlan, savings } from './plan/projection';
 export * from './plan/proposals';
-export { simulateDebt } from './simulation/simulateDebt';
-export { simulatePlan } from './simulation/simulatePlan';
-export { sumOf } from './basics/sums';
-export * from './ledger/terms';
-export {
-    longestTrail,
-    monthTotals,
-    paidIn,
-    receivedIn,
-    trailMonths,
-    trailRow,
-} from './simulation/trail';
-export { holdingPayment, offersAtRisk, whyNever } from './advice/warnings';
+export * from './plan/savedPlan';
+
+export * from './advice/comparison';
+export * from './advice/goal';
+export * from './advice/offers';
+export * from './advice/ownOrder';
+export * from './advice/progress';
+export * from './advice/warnings';

@@ -11,11 +11,11 @@ const NOTHING_TYPED = {};
 const setField = (typed, name, value) => ({ ...typed, [name]: value });
 
 /**
- * A formik form whose Save is a stored change. It stays open until the change is stored, and asks
+ * A formik form whose Save is a saved action. It stays open until that is stored, and asks
  * before edits are dropped.
  *
  * Its values are only what the user typed. `read(typed)` gives the reading: every field's text in
- * `texts`, the `change` to save, and whatever else the screen shows. So an untouched field follows
+ * `texts`, the `action` to save, and whatever else the screen shows. So an untouched field follows
  * the others, the store and the calendar. `schema` checks the reading, and `edit(typed, name,
  * value)` is for a field whose change touches another.
  */
@@ -37,16 +37,16 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const left = Object.keys(touched).filter((name) => touched[name]);
     const errors = errorsOf(schema, reading, left);
 
-    const save = async (change) => {
+    const save = async (action) => {
         setSaving((first) => first ?? { reading });
-        const result = await dispatch(change);
+        const result = await dispatch(action);
         setSaveError(result.error ?? null);
         // Only the first result counts, so a double tap closes one screen.
         setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
     const submit = () => {
         const invalid = Object.keys(errorsOf(schema, reading));
-        if (invalid.length === 0) return save(reading.change);
+        if (invalid.length === 0) return save(reading.action);
         setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
         return setRefusals(refusals + 1);
     };

@@ -6,14 +6,15 @@ import DebtEditorScreen from '../screens/debtEditor/DebtEditorScreen';
 import InstallScreen from '../screens/install/InstallScreen';
 import LogPaymentScreen from '../screens/logPayment/LogPaymentScreen';
 import MilestonesScreen from '../screens/milestones/MilestonesScreen';
-import OneOffScreen from '../screens/strategies/oneOffs/OneOffScreen';
-import OrderScreen from '../screens/strategies/order/OrderScreen';
 import TipDetailScreen from '../screens/tips/TipDetailScreen';
 import UpdateBalanceScreen from '../screens/updateBalance/UpdateBalanceScreen';
+import { LADDER_ROUTES } from './routes/ladder';
+import { OFFER_ROUTES } from './routes/offer';
+import { PLAN_ROUTES } from './routes/plan';
+import { PROGRESS_ROUTES } from './routes/progress';
+import { SHEET } from './routes/sheet';
 import { GuardedStack, Stack } from './Stack';
 import { Tabs } from './Tabs';
-
-const SHEET = { presentation: 'transparentModal' };
 
 export const AppStack = () => (
     <GuardedStack>
@@ -29,11 +30,12 @@ export const AppStack = () => (
         <Stack.Screen name="LogPayment" component={LogPaymentScreen} options={SHEET} />
         <Stack.Screen name="UpdateBalance" component={UpdateBalanceScreen} options={SHEET} />
         <Stack.Screen name="Milestones" component={MilestonesScreen} />
-        <Stack.Screen name="Order" component={OrderScreen} />
-        <Stack.Screen name="OneOff" component={OneOffScreen} options={SHEET} />
         <Stack.Screen name="TipDetail" component={TipDetailScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Install" component={InstallScreen} />
+        {[...LADDER_ROUTES, ...PLAN_ROUTES, ...OFFER_ROUTES, ...PROGRESS_ROUTES].map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+        ))}
     </GuardedStack>
 );

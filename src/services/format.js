@@ -4,7 +4,6 @@ import {
     absent,
     cents,
     centsOrNone,
-    either,
     flag,
     listOf,
     moment,
@@ -16,39 +15,53 @@ import {
     text,
     whole,
 } from './shapes';
+import { fromOffer } from './fromOfferShape';
+import { startingPlan } from './startingPlanShape';
 
 // The stored format. docs/storage.md describes each field.
 
-export const FORMAT = 2;
+export const FORMAT = 3;
 
-const entry = { id: text, debtId: text, date: isDay };
-const payment = shape({
-    ...entry,
-    amount: cents,
-    bill: orNull(month),
-    note: orNull(text),
-    statedInterest: optional(centsOrNone),
-    escrow: optional(cents),
-    settles: optional(
-        (bills) =>
-            typeof bills === 'object' &&
-            bills !== null &&
-            Object.entries(bills).every(([key, asked]) => month(key) && centsOrNone(asked)),
-    ),
-});
-const balanceEntry = shape({
-    ...entry,
-    setBalance: centsOrNone,
-    opening: flag,
-    amount: absent,
-});
+const oneOf =
+    (...values) =>
+    (value) =>
+        values.includes(value);
+
+const entryOf = (fields) => shape({ id: text, debtId: text, date: isDay, ...fields });
+
+const ENTRIES = new Map(
+    Object.entries({
+        payment: entryOf({
+            amount: cents,
+            note: orNull(text),
+            bill: optional(orNull(month)),
+            alsoBills: optional(listOf(month)),
+            planned: optional(flag),
+            statedInterest: optional(centsOrNone),
+            payoff: optional(oneOf('ours', 'lenders')),
+            automatic: optional(flag),
+            beforeBalance: optional(flag),
+        }),
+        balance: entryOf({
+            setBalance: centsOrNone,
+            opening: flag,
+            leavesOpen: optional(month),
+            extraSent: optional(cents),
+        }),
+        transfer: entryOf({ amount: cents, toDebtId: text, whole: flag }),
+    }),
+);
+
+const entry = (value) => ENTRIES.get(value?.kind)?.(value) ?? false;
 
 const changeFields = shape({
-    kind: (kind) => CHANGE_KINDS.includes(kind),
+    kind: oneOf(...CHANGE_KINDS),
     date: isDay,
     aprPercent: optional(percent),
     payment: optional(cents),
     paymentIsManual: optional(flag),
+    proposed: optional(flag),
+    spending: optional(centsOrNone),
     deferredInterest: optional(centsOrNone),
     deferredFrom: optional(month),
 });
@@ -64,7 +77,7 @@ export const SHAPES = {
             type: (type) => DEBT_TYPES.has(type),
             originalBalance: cents,
             aprPercent: percent,
-            rateBasis: (basis) => RATE_BASES.includes(basis),
+            rateBasis: oneOf(...RATE_BASES),
             termMonths: whole(1, MAX_TERM),
             termStartsOn: isDay,
             payment: cents,
@@ -78,19 +91,44 @@ export const SHAPES = {
             escrow: centsOrNone,
             minimum: orNull(shape({ percent, plusInterest: flag, floor: cents })),
             rollsOver: flag,
-            rolloverLapsed: optional(flag),
+            rolloverLapsed: flag,
+            formulaSince: orNull(isDay),
+            balloon: centsOrNone,
+            spending: centsOrNone,
+            creditLimit: orNull(cents),
+            leftOut: flag,
+            autopayFrom: orNull(month),
+            fromOffer: orNull(fromOffer),
             changes: listOf(change),
             pauses: listOf(shape({ from: month, until: month })),
+            formerBills: listOf(
+                shape({ from: month, until: month, payment: centsOrNone, escrow: centsOrNone }),
+            ),
             missedBills: listOf(month),
             billsFrom: orNull(isDay),
         }),
     ),
-    payments: listOf(either(payment, balanceEntry)),
+    payments: listOf(entry),
     plan: shape({
         extraMonthly: centsOrNone,
-        strategy: (strategy) => STRATEGIES.includes(strategy),
+        strategy: oneOf(...STRATEGIES),
         order: listOf(text),
-        oneOffs: listOf(shape({ id: text, month, amount: cents, yearly: flag })),
+        monthlyTotal: orNull(centsOrNone),
+        budgetChanges: listOf(
+            shape({ id: text, month, holds: oneOf('extra', 'total'), amount: centsOrNone }),
+        ),
+        skips: listOf(month),
+        oneOffs: listOf(
+            shape({
+                id: text,
+                month,
+                amount: cents,
+                yearly: flag,
+                name: orNull(text),
+                sent: listOf(shape({ month, on: month })),
+            }),
+        ),
+        startingPlan: orNull(startingPlan),
     }),
     settings: shape({
         currencyCode: (code) => CURRENCIES.has(code),

@@ -1,9 +1,9 @@
 import { BADGES } from '../constants/catalog';
-import { isPaidOff, isPayment, repaidOf, sumOf } from '../engine';
+import { isPaidOff, isPayment, movedToId, repaidOf, sumOf } from '../engine';
 
 const MEASURES = {
     payments: (debts) => sumOf(debts, ({ entries }) => entries.filter(isPayment).length),
-    debtsRetired: (debts) => debts.filter(isPaidOff).length,
+    debtsRetired: (debts) => debts.filter((debt) => isPaidOff(debt) && !movedToId(debt)).length,
     percentRepaid: (debts) => repaidOf(debts).percent,
 };
 

@@ -1,8 +1,8 @@
 import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN } from '../../test/support/storedData';
 import { catchUpPayments, earlierBills, isPaidOff, nextBill, projectDebt } from '../engine';
-import { billsMarked, entriesSaved } from './changes';
-import { selectHousehold, selectTotals } from './selectors';
+import { billsMarked, entriesSaved } from './actions';
+import { selectHousehold } from './selectors';
 
 // The calendar as a borrower meets it. Unless a test moves it, today is 6 January 2027.
 
@@ -159,14 +159,14 @@ test('paying the last bill but one leaves what was due this month', async () => 
         debts: [{ id: 'Car', balance: 57000, aprPercent: 6, payment: 45000 }],
     });
     await user.mark(user.row('Car'));
-    expect(user.select(selectTotals).due).toBe(45000);
+    expect(user.list().summary.due).toBe(45000);
 });
 
 test('no debt is due for more than its last payment', async () => {
     const user = await borrower({
         debts: [{ id: 'Car', balance: 12000, aprPercent: 6, payment: 45000 }],
     });
-    expect(user.select(selectTotals).due).toBe(12060);
+    expect(user.list().summary.due).toBe(12060);
 });
 
 describe('a mortgage of 300,000 at 6.5%', () => {

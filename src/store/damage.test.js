@@ -7,7 +7,7 @@ import { FAMILY, LOAN, storedData, storedPayments } from '../../test/support/sto
 import { launchStore, valuesOf } from '../../test/support/stores';
 import { damageLines } from '../screens/launch/damageLines';
 import { encode } from '../services/format';
-import { debtDeleted, settingsChanged } from './changes';
+import { debtDeleted, settingsChanged } from './actions';
 import { selectDebt, selectDebts, selectMonthList, selectStatus } from './selectors';
 import { damageAccepted, eraseRequested, selectDamage } from './session';
 

@@ -9,7 +9,7 @@ import {
     paidIn,
     projectDebt,
 } from '../engine';
-import { planChanged } from './changes';
+import { planChanged } from './actions';
 import { selectHousehold, selectPlan, selectProjection } from './selectors';
 
 // Living with a plan: every payment goes through the editor's and the list's own rules and the store.

@@ -11,7 +11,7 @@ import {
     entriesSaved,
     extraAimed,
     settingsChanged,
-} from './changes';
+} from './actions';
 import { selectDebts, selectStatus } from './selectors';
 import { eraseRequested } from './session';
 

@@ -2,8 +2,8 @@ import { freeze } from '@reduxjs/toolkit';
 import { DiskFailure } from '../services/disk';
 import { ValueTooLarge } from '../services/encoding';
 import { checkRecords, InvalidData, NewerData } from '../services/format';
-import { applyChange } from './applyChange';
-import { debtDeleted, isChange } from './changes';
+import { applyAction } from './applyAction';
+import { debtDeleted, isSavedAction, upkeepDue } from './actions';
 import { dataReducer, emptyData } from './data';
 import {
     damageAccepted,
@@ -12,6 +12,7 @@ import {
     loadRequested,
     sessionChanged,
 } from './session';
+import { upkeepOf } from './upkeep';
 
 const SAVE_FAILED = "Couldn't save; try again";
 const TOO_LARGE = 'The ledger has reached its limit of 1.9 MB. Shorten or delete some notes first.';
@@ -26,7 +27,7 @@ const surface = (error) => {
 };
 
 /**
- * Subscribes to every change and stores it before the state shows it, one at a time across all
+ * Subscribes to every saved action and stores it before the state shows it, one at a time across all
  * tabs, so that the screens only ever show what a relaunch would.
  */
 export const persister = (storage, tabs) => (store) => (next) => {
@@ -37,6 +38,25 @@ export const persister = (storage, tabs) => (store) => (next) => {
         if (!isShown) next(dataStored(freeze(data, true)));
     };
 
+    const write = async (before, action) => {
+        // The engine must not be given a malformed record either.
+        checkRecords(before, dataReducer(before, action));
+        const now = new Date().toISOString();
+        const result = applyAction(before, action, { today: session().today, now });
+        if (result.error) return result;
+        await (debtDeleted.match(action)
+            ? storage.deleteDebt(action.payload, result.data)
+            : storage.save(result.data));
+        return result;
+    };
+
+    /** What cannot be stored now stays due, and is tried again with the next action. */
+    const keptUp = async (data) => {
+        const action = upkeepOf(data, session().today);
+        const result = action && (await write(data, action).catch(surface));
+        return result?.data ?? data;
+    };
+
     const load = async ({ despiteDamage }) => {
         const { data, damage } = await storage.read({ today: session().today, afresh: true });
         if (damage.length > 0 && !despiteDamage) {
@@ -44,7 +64,7 @@ export const persister = (storage, tabs) => (store) => (next) => {
             return { failed: true };
         }
         await storage.accept();
-        show(data);
+        show(await keptUp(data));
         return {};
     };
 
@@ -64,21 +84,17 @@ export const persister = (storage, tabs) => (store) => (next) => {
         const { status, today } = session();
         if (status !== 'ready') return { error: SAVE_FAILED };
         // Another tab may have saved since this one last looked.
-        const { data: before, damage } = await storage.read({ today });
+        const { data: stored, damage } = await storage.read({ today });
         if (damage.length > 0) {
             next(sessionChanged({ status: 'damaged', damage }));
             return { error: SAVE_FAILED };
         }
+        const before = await keptUp(stored);
         show(before);
-        // The engine must not be given a malformed record either.
-        checkRecords(before, dataReducer(before, action));
-        const now = new Date().toISOString();
-        const { data, unlocked, error } = applyChange(before, action, { today, now });
+        if (upkeepDue.match(action)) return { unlocked: [] };
+        const { data, unlocked, error } = await write(before, action);
         if (error) return { error };
-        await (debtDeleted.match(action)
-            ? storage.deleteDebt(action.payload, data)
-            : storage.save(data));
-        show(data);
+        show(await keptUp(data));
         return { unlocked };
     };
 
@@ -99,6 +115,11 @@ export const persister = (storage, tabs) => (store) => (next) => {
             return inTurn(() => load({ despiteDamage: damageAccepted.match(action) }), loadFailed);
         }
         if (eraseRequested.match(action)) return inTurn(erase, saveFailed);
-        return isChange(action) ? inTurn(() => save(action), saveFailed) : next(action);
+        if (isSavedAction(action)) return inTurn(() => save(action), saveFailed);
+        const { today } = session();
+        const result = next(action);
+        const isNewDay = session().today !== today && session().status === 'ready';
+        const isDue = isNewDay && upkeepOf(store.getState().data, session().today);
+        return isDue ? store.dispatch(upkeepDue()) : result;
     };
 };

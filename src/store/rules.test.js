@@ -1,7 +1,7 @@
 import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN, storedPayments } from '../../test/support/storedData';
 import { badgesOf } from './badges';
-import { debtDeleted, entriesDeleted, extraAimed, oneOffSaved, strategyChosen } from './changes';
+import { debtDeleted, entriesDeleted, debtPutFirst, oneOffSaved, strategyChosen } from './actions';
 import { selectLastPayment, selectPlan, selectRungs, selectUnlocks } from './selectors';
 
 const payOff = async (user, id) => {
@@ -20,11 +20,11 @@ test('rollover ends when every debt is paid, unless that payment is undone', asy
     const user = await borrower({ debts: A_AND_B });
     await payOff(user, 'B');
     await user.must(entriesDeleted([await payOff(user, 'A')]));
-    expect(nextMonth(user, 'A').rolledOver).toBe(2500);
+    expect(nextMonth(user, 'A').rollover).toBe(2500);
     await payOff(user, 'A');
     await user.editor('New', { originalBalance: '5000', dueDay: '15' }).save();
     user.goTo('2027-03-01');
-    expect(user.row('New').rolledOver).toBe(0);
+    expect(user.row('New').rollover).toBe(0);
 });
 
 test('a card that is used again after every debt was paid rolls over again, alone', async () => {
@@ -56,7 +56,7 @@ test.each([
     ['deleting its debt', debtDeleted('B')],
 ])('an order is cleared by %s', async (_, change) => {
     const user = await borrower({ debts: A_AND_B });
-    await user.must(extraAimed({ debtId: 'B', extraMonthly: 100 }));
+    await user.must(debtPutFirst('B'));
     expect(ladder(user)).toEqual(['B', 'A']);
     await user.must(change);
     expect(user.select(selectPlan).order).toEqual([]);
@@ -104,7 +104,14 @@ test('the last payment is the latest by date, then the last entered', async () =
 });
 
 test('the 50th one-off is kept and the next refused', async () => {
-    const oneOff = (id) => ({ id: String(id), month: '2027-04', amount: 100, yearly: false });
+    const oneOff = (id) => ({
+        id: String(id),
+        month: '2027-04',
+        amount: 100,
+        yearly: false,
+        name: null,
+        sent: [],
+    });
     const user = await borrower({
         plan: { oneOffs: Array.from({ length: 49 }, (_, i) => oneOff(i)) },
     });

@@ -1,15 +1,16 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
-    dueThisMonth,
+    byId,
+    hasSpareMoney,
     householdOf,
     isPaidOff,
     isPayment,
     laterOf,
     monthList,
     offersAtRisk,
+    projectDebt,
     projectPlan,
     repaidOf,
-    sumOf,
     targetOrder,
     totalBalance,
 } from '../engine';
@@ -44,25 +45,26 @@ export const selectProjection = derive([selectHousehold, selectPlan], projectPla
 export const selectMonthList = derive([selectHousehold, selectPlan, selectProjection], monthList);
 export const selectOffersAtRisk = derive([selectHousehold, selectProjection], offersAtRisk);
 
-export const selectTotals = derive([selectHousehold], ({ all, debts }) => ({
+export const selectTotals = derive([selectDebts], (debts) => ({
     balance: totalBalance(debts),
-    due: sumOf(debts, dueThisMonth),
-    repaid: repaidOf(all),
+    repaid: repaidOf(debts),
 }));
 
-/** The open debts in the plan's order, each with its payoff under the plan. */
+/** The open debts in the plan's order, each with its payoff. Those left out come last, unranked. */
 export const selectRungs = derive(
     [selectHousehold, selectPlan, selectProjection],
-    ({ debts, loans }, plan, { payoffs }) =>
-        targetOrder(loans, plan).map((id, place) => {
-            const index = debts.findIndex((debt) => debt.id === id);
-            return {
-                debt: debts[index],
+    ({ debts, loans, leftOut }, plan, { payoffs }) => {
+        const debtsById = byId(debts);
+        return [
+            ...targetOrder(loans, plan).map((id, place) => ({
+                debt: debtsById.get(id),
                 rank: place + 1,
-                isTarget: place === 0 && plan.strategy !== 'minimum',
-                payoff: payoffs[index],
-            };
-        }),
+                isTarget: place === 0 && hasSpareMoney(plan),
+                payoff: payoffs.get(id),
+            })),
+            ...leftOut.map((debt) => ({ debt, isTarget: false, payoff: projectDebt(debt) })),
+        ];
+    },
 );
 
 /** The ledger row of the newest payment on any debt, with that debt's name. */

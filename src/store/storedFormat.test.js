@@ -17,7 +17,7 @@ import {
     entriesSaved,
     planChanged,
     settingsChanged,
-} from './changes';
+} from './actions';
 import { selectDebts, selectMonthList, selectStatus } from './selectors';
 import { damageAccepted, eraseRequested } from './session';
 

@@ -1,7 +1,7 @@
 import { memoryBackend } from '../../test/support/memoryBackend';
 import { A_AND_B, storedData } from '../../test/support/storedData';
 import { launchOn, launchStore } from '../../test/support/stores';
-import { debtDeleted, debtSaved, entriesSaved, settingsChanged } from './changes';
+import { debtDeleted, debtSaved, entriesSaved, settingsChanged } from './actions';
 import { selectStatus } from './selectors';
 
 // e2e/storage.spec.js tries the browser's own lock.

@@ -1,6 +1,6 @@
 import { household } from '../support/households';
-import { A_AND_B, LOAN } from '../support/storedData';
-import { B_PAID_OFF, openStrategies, SOFA_AND_VISA, storedPlan, WITH_EXTRA } from './planSteps';
+import { storedPlan, A_AND_B, LOAN } from '../support/storedData';
+import { B_PAID_OFF, openStrategies, SOFA_AND_VISA, WITH_EXTRA } from './planSteps';
 
 const openOrder = async (app, data) => {
     await openStrategies(app, data);

@@ -31,14 +31,6 @@ export const SOFA_AND_VISA = {
     plan: { extraMonthly: 12000 },
 };
 
-export const storedPlan = (plan) => ({
-    extraMonthly: 0,
-    strategy: 'avalanche',
-    order: [],
-    oneOffs: [],
-    ...plan,
-});
-
 export const openStrategies = async (app, data) => {
     await app.launch(data);
     await app.press('Strategies');

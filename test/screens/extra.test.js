@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { openStrategies, storedPlan, WITH_EXTRA } from '../journeys/planSteps';
+import { openStrategies, WITH_EXTRA } from '../journeys/planSteps';
 import { diskFailure } from '../support/memoryBackend';
 import { app, control, disk, settle } from '../support/phoneApp';
-import { A_AND_B, LOAN } from '../support/storedData';
+import { storedPlan, A_AND_B, LOAN } from '../support/storedData';
 
 // Unlike the driver's steps, these let no time pass.
 const atOnce = (element, ...event) => act(async () => void fireEvent(element, ...event));

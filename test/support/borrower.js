@@ -3,9 +3,10 @@ import { balanceSchema, readBalanceDraft } from '../../src/forms/balance/draft';
 import { readDebtDraft } from '../../src/forms/debt/draft';
 import { editDebtDraft } from '../../src/forms/debt/edits';
 import { debtSchema } from '../../src/forms/debt/schema';
-import { editPaymentDraft, paymentSchema, readPaymentDraft } from '../../src/forms/payment/draft';
+import { editPaymentDraft, readPaymentDraft } from '../../src/forms/payment/draft';
+import { paymentSchema } from '../../src/forms/payment/schema';
 import { errorsOf } from '../../src/forms/rules';
-import { entriesSaved } from '../../src/store/changes';
+import { entriesSaved } from '../../src/store/actions';
 import {
     selectDebt,
     selectExactMoney,
@@ -29,8 +30,8 @@ export const borrower = async (data = {}, today = TODAY) => {
     const debt = (id) => app.select(selectDebt, id);
     const list = () => app.select(selectMonthList);
     const goTo = (day) => app.dispatch(sessionChanged({ today: day }));
-    const must = async (change) => {
-        const result = await app.dispatch(change);
+    const must = async (action) => {
+        const result = await app.dispatch(action);
         if (result.error) throw new Error(result.error);
         return result;
     };
@@ -38,7 +39,7 @@ export const borrower = async (data = {}, today = TODAY) => {
         const errors = errorsOf(schema, reading);
         const save = () => {
             if (Object.keys(errors).length > 0) throw new Error(JSON.stringify(errors));
-            return must(reading.change);
+            return must(reading.action);
         };
         return { ...reading, errors, save };
     };
@@ -59,29 +60,30 @@ export const borrower = async (data = {}, today = TODAY) => {
             debt: debt(debtId),
             id,
             fromList,
-            listed: list().rows.find((row) => row.debt.id === debtId && row.left > 0),
+            listed: list().rows.find((row) => row.debt.id === debtId),
             money: app.select(selectExactMoney),
         };
         return form(readPaymentDraft(typeAll(fields, editPaymentDraft), context), paymentSchema);
     };
     const balance = (id, typed) =>
         form(readBalanceDraft(typed, { debt: debt(id), id: newId() }), balanceSchema);
-    const mark = (row) => must(entriesSaved(paymentsForRow(row, newId)));
+    const mark = (row) => must(entriesSaved(paymentsForRow(row, newId), [row.debt]));
 
     /** Ticks off the month's list, each row on its due day. `afterEach` gets the row as it was. */
     const payMonth = async (afterEach) => {
         const { month } = list();
         for (let row; (row = list().rows.find(({ left }) => left > 0));) {
-            goTo(laterOf(app.select(selectToday), dayIn(month, row.debt.saved.dueDay)));
+            const day = row.dueBy ?? dayIn(month, row.debt.saved.dueDay);
+            await goTo(laterOf(app.select(selectToday), day));
             const seen = list().rows.find((each) => each.debt.id === row.debt.id && each.left > 0);
             if (!seen) continue;
             await mark(seen);
             afterEach?.(seen);
         }
-        goTo(dayIn(month + 1, 1));
+        await goTo(dayIn(month + 1, 1));
     };
 
-    goTo(today);
+    await goTo(today);
     return {
         ...app,
         ...{ newId, debt, list, goTo, must, editor, payment, balance, mark, payMonth },

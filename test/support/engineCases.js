@@ -2,7 +2,9 @@ import {
     cheapestOrder,
     dayOfMonth,
     debtOn,
+    FIRST_PLAN,
     householdOf,
+    impliedRate,
     instalment,
     isPayment,
     lastDueDate,
@@ -20,10 +22,13 @@ import {
     trailMonths,
     trailRow,
 } from '../../src/engine';
+import budgets from '../fixtures/budgets.json';
 import engine from '../fixtures/engine.json';
 import { ledgers } from '../fixtures/ledger.json';
 import { households } from '../fixtures/months.json';
 import terms from '../fixtures/terms.json';
+
+const withKind = (entry) => ({ kind: 'setBalance' in entry ? 'balance' : 'payment', ...entry });
 
 const debtResult = ({ input, extra }) => {
     const { months, totalInterest, schedule } = simulateDebt(input, extra);
@@ -35,20 +40,27 @@ const debtResult = ({ input, extra }) => {
 const planResult = (each) => {
     const run = simulatePlan(each.debts, each.options);
     const paidInFirstMonths = Array.from({ length: Math.min(10, run.monthsRun) }, (_, i) =>
-        run.trails.map((trail) => paidIn(trail, i + 1)),
+        [...run.trails.values()].map((trail) => paidIn(trail, i + 1)),
     );
     const { months, totalInterest, clearedIn } = run;
     return { months, totalInterest, clearedIn, paidInFirstMonths };
 };
 
 const ledgerResult = ({ debt, entries }) => {
-    const saved = { ...PLAIN_TERMS, dueDay: dayOfMonth(debt.startDate), payment: 189620, ...debt };
+    const saved = {
+        ...PLAIN_TERMS,
+        dueDay: dayOfMonth(debt.startDate),
+        payment: 189620,
+        termStartsOn: debt.startDate,
+        termMonths: 360,
+        ...debt,
+    };
     const {
         balance,
         unpaidInterest,
         rows,
         refused: [refused],
-    } = replayLedger(saved, entries);
+    } = replayLedger(saved, entries.map(withKind));
     if (refused) return { refused: { date: refused.entry.date, payoff: refused.payoff } };
     const payments = rows
         .filter(({ entry }) => isPayment(entry))
@@ -72,11 +84,11 @@ const monthResult = ({ enteredOn, debts, plan: { strategy, extra }, payments, to
             termStartsOn: dayIn(monthDueAfter(enteredOn, debt.dueDay), debt.dueDay),
             clearsInTerm: true,
         };
-        const entries = payments.filter(({ debtId }) => debtId === debt.id);
+        const entries = payments.filter(({ debtId }) => debtId === debt.id).map(withKind);
         return debtOn(saved, entries, { today });
     });
     const household = householdOf(all, today);
-    const plan = { strategy, extraMonthly: extra, order: [], oneOffs: [] };
+    const plan = { ...FIRST_PLAN, strategy, extraMonthly: extra };
     const projection = projectPlan(household, plan);
     const { month, rows } = monthList(household, plan, projection);
     const leftOf = ({ id }) => [id, rows.find(({ debt }) => debt.id === id)?.left];
@@ -111,10 +123,13 @@ const group = (kind, cases, resultOf) =>
 
 /** The reference cases, in a form that both Jest and Hermes can run. */
 export const engineCases = [
-    ...group('instalment', engine.instalments, ({ input }) => instalment(input)),
+    ...group('instalment', [...engine.instalments, ...budgets.instalments], ({ input }) =>
+        instalment(input),
+    ),
+    ...group('implied rate', budgets.impliedRates, ({ input }) => impliedRate(input)),
     ...group('quoted rate', terms.quotedRates, rateResult),
-    ...group('debt', [...engine.debts, ...terms.debts], debtResult),
-    ...group('plan', [...engine.plans, ...terms.plans], planResult),
+    ...group('debt', [...engine.debts, ...terms.debts, ...budgets.debts], debtResult),
+    ...group('plan', [...engine.plans, ...terms.plans, ...budgets.plans], planResult),
     ...group('cheapest order', terms.cheapestOrders, orderResult),
     ...group('ledger', ledgers, ledgerResult),
     ...group('month', households, monthResult),

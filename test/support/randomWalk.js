@@ -37,17 +37,17 @@ const checkAll = (user, fault) => {
         if (ledger.refused.length > 0) fault('a stored entry that cannot stand');
         if (ledger.balance === 0 && ledger.unpaidInterest > 0)
             fault('paid off with interest unpaid');
-        const { errors, change } = user.editor(id, {});
-        if (!equal([errors, change.payload.debt, change.payload.entry], [{}, saved, null])) {
+        const { errors, action } = user.editor(id, {});
+        if (!equal([errors, action.payload.debt, action.payload.entry], [{}, saved, null])) {
             fault('an untouched editor is refused, or changes something');
         }
     }
     const amounts = [
         ...debts.flatMap(amountsOf),
-        ...user.select(selectProjection).trails.flatMap(({ balances }) => balances),
+        ...[...user.select(selectProjection).trails.values()].flatMap(({ balances }) => balances),
         ...user
             .list()
-            .rows.flatMap((row) => [row.own, row.escrow, row.extra, row.rolledOver, row.paid]),
+            .rows.flatMap((row) => [row.own, row.escrow, row.extra, row.rollover, row.paid]),
         ...user
             .select(selectOffersAtRisk)
             .flatMap(({ deferred, payment }) => [deferred, payment ?? 0]),

@@ -1,4 +1,4 @@
-import { PLAIN_TERMS } from '../../src/engine';
+import { FIRST_PLAN, PLAIN_TERMS } from '../../src/engine';
 import { encode } from '../../src/services/format';
 
 export const TODAY = '2027-01-06';
@@ -21,8 +21,21 @@ export const storedDebt = ({ id, balance, ...rest }) => ({
     ...rest,
 });
 
+/** A stored entry. Unless it says, its kind goes by whether it sets the balance. */
+export const storedEntry = (entry) =>
+    'setBalance' in entry
+        ? { kind: 'balance', ...entry }
+        : { kind: 'payment', note: null, ...entry };
+
+export const storedPlan = ({ oneOffs = [], ...plan } = {}) => ({
+    ...FIRST_PLAN,
+    ...plan,
+    oneOffs: oneOffs.map((oneOff) => ({ name: null, sent: [], ...oneOff })),
+});
+
 export const storedPayments = (count, debtIds, { amount = 100, note = null } = {}) =>
     Array.from({ length: count }, (_, i) => ({
+        kind: 'payment',
         id: String(i).padStart(36, '0'),
         debtId: debtIds[i % debtIds.length],
         date: `2026-12-${15 + Math.floor((i * 15) / count)}`,
@@ -34,14 +47,8 @@ export const storedPayments = (count, debtIds, { amount = 100, note = null } = {
 /** The keys and values of an app whose notice has been accepted. */
 export const storedData = ({ debts = [], payments = [], plan, settings }) => ({
     debts: encode(debts.map(storedDebt)),
-    payments: encode(payments),
-    plan: encode({
-        extraMonthly: 0,
-        strategy: 'avalanche',
-        order: [],
-        oneOffs: [],
-        ...plan,
-    }),
+    payments: encode(payments.map(storedEntry)),
+    plan: encode(storedPlan(plan)),
     settings: encode({
         currencyCode: 'USD',
         currencySymbol: '$',

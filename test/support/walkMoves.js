@@ -1,7 +1,7 @@
 import { DEBT_TYPES } from '../../src/constants/catalog';
 import * as engine from '../../src/engine';
 import { keyOf } from '../../src/forms/debt/changeRows';
-import * as changes from '../../src/store/changes';
+import * as changes from '../../src/store/actions';
 import { selectDebts, selectRoundUpTen, selectToday } from '../../src/store/selectors';
 
 const text = (cents) => (cents / 100).toFixed(2);
@@ -58,7 +58,7 @@ export const walkMoves = (user, whole, fault) => {
         const form = user.editor(id, fields);
         if (hasErrors(form)) return;
         if (!form.complete) fault('an editor with a figure missing and no error');
-        const saved = await send(form.change);
+        const saved = await send(form.action);
         if (saved && form.debt.ledger.balance !== user.debt(id).ledger.balance) {
             fault('a preview of another balance');
         }
@@ -85,7 +85,7 @@ export const walkMoves = (user, whole, fault) => {
             options,
         );
         if (hasErrors(form)) return;
-        if (!(await send(form.change))) fault('a payment with no errors refused');
+        if (!(await send(form.action))) fault('a payment with no errors refused');
         const inFull = fields.fill === 'full' && !form.includedIn;
         if (inFull && form.row.balanceAfter > 0) fault('"Pay in full" leaves a balance');
     };
@@ -94,9 +94,10 @@ export const walkMoves = (user, whole, fault) => {
         const row = pick(user.list().rows.filter(({ left }) => left > 0));
         if (!row) return;
         const entries = engine.paymentsForRow(row, user.newId);
-        if (engine.sumOf(entries, 'amount') !== row.left) fault('a tick logs another amount');
+        if (engine.sumOf(entries, 'amount') !== engine.sumOf(row.tick, 'amount'))
+            fault('a tick logs another amount');
         if (!(await send(changes.entriesSaved(entries)))) fault('a tick refused');
-        if (row.clears && engine.isActive(user.debt(row.debt.id)))
+        if (row.tick[0].payoff && engine.isActive(user.debt(row.debt.id)))
             fault('a listed payoff does not clear');
     };
 
@@ -124,7 +125,7 @@ export const walkMoves = (user, whole, fault) => {
             debt.id,
             chance(40) ? { balance, date: near(-60, 0) } : { balance },
         );
-        return hasErrors(form) || send(form.change);
+        return hasErrors(form) || send(form.action);
     };
 
     const replan = ({ id }) =>

@@ -1,6 +1,7 @@
 import { monthOf } from '../basics/calendar';
 import { goingFirst, STRATEGIES } from '../simulation/targetOrder';
-import { projectPlan } from '../plan/projection';
+import { totalBalance } from '../ledger/debt';
+import { lastPayoff, projectPlan, savings } from '../plan/projection';
 
 /** The debts that a plan's order puts first, of those still open. */
 export const debtsGoingFirst = ({ debts }, plan) => goingFirst(debts, plan);
@@ -25,4 +26,31 @@ export const compareStrategies = (household, plan) => {
 
 /** The month in which a projection first retires a debt; Infinity when it retires none. */
 export const firstPayoffMonth = ({ payoffs }) =>
-    Math.min(...payoffs.filter(({ date }) => date !== null).map(({ date }) => monthOf(date)));
+    Math.min(
+        ...[...payoffs.values()]
+            .filter(({ date }) => date !== null)
+            .map(({ date }) => monthOf(date)),
+    );
+
+/** The debt that is most of the total, as a mortgage is, if there is one. */
+export const dwarfingDebt = (debts) => {
+    const total = totalBalance(debts);
+    return debts.length > 1 ? debts.find(({ ledger }) => ledger.balance * 2 > total) : undefined;
+};
+
+/** The last payoff of every debt but one. */
+export const payoffWithout = (debt, { payoffs }) =>
+    lastPayoff([...payoffs].filter(([id]) => id !== debt.id).map(([, payoff]) => payoff));
+
+/**
+ * What one of a plan's one-offs does for its projection: the `saved` months and interest, or that
+ * only with it the plan `finishes`.
+ */
+export const oneOffEffect = (household, plan, projection, { id }) => {
+    const oneOffs = plan.oneOffs.filter((other) => other.id !== id);
+    const without = projectPlan(household, { ...plan, oneOffs });
+    return {
+        saved: savings(projection, without),
+        finishes: projection.date !== null && without.date === null,
+    };
+};

@@ -1,5 +1,7 @@
 import { totalBalance } from '../ledger/debt';
-import { budgetOf } from '../plan/household';
+import { byId } from '../basics/lists';
+import { standingMoney } from '../plan/planMoney';
+import { simulatedPlan } from '../plan/savedPlan';
 import { MAX_EXTRA, MAX_MONTHS, UNIT } from '../basics/limits';
 import { simulatePlan } from '../simulation/simulatePlan';
 import { leastEnough } from '../basics/sums';
@@ -15,28 +17,39 @@ const asLivedWith = (loan, { saved, ledger }) => {
 };
 
 /**
- * The extra, in whole units, with which a plan's strategy and one-offs clear every debt by the end
- * of a calendar month. It is 0 when none is needed and null when none is enough.
+ * The least extra or total, whichever a plan holds, with which it clears every debt by the end of a
+ * calendar month: `{ holds, amount, extra }`, or null when none is enough. Its order, one-offs and
+ * later changes stay.
  */
-export const extraToFinishBy = (household, plan, month) => {
-    const { debts, startMonth } = household;
+export const amountToFinishBy = (household, plan, month) => {
+    const { debts, loans, startMonth } = household;
     const lastMonth = Math.min(MAX_MONTHS, month - startMonth + 1);
     if (lastMonth < 1) return null;
-    const options = { ...budgetOf(household, plan), strategy: plan.strategy, lastMonth };
-    const lived = household.loans.map((loan, i) => asLivedWith(loan, debts[i]));
-    const finishes = (loans, units) =>
-        simulatePlan(loans, { ...options, extra: units * UNIT }).months !== null;
-    const meetsGoal = (units) => finishes(lived, units) && finishes(household.loans, units);
-    if (meetsGoal(0)) return 0;
+    const { holds, payments, rollover } = standingMoney(household, plan);
+    const options = { ...simulatedPlan(household, plan), lastMonth };
+    const debtsById = byId(debts);
+    const lived = loans.map((loan) => asLivedWith(loan, debtsById.get(loan.id)));
+    // A total is no less than the payments, and above those it is a whole number of units too.
+    const least = holds === 'total' ? payments : 0;
+    const amountOf = (units) => (units === 0 ? least : (Math.floor(least / UNIT) + units) * UNIT);
+    const meetsGoal = (units) =>
+        [lived, loans].every(
+            (each) => simulatePlan(each, { ...options, [holds]: amountOf(units) }).months !== null,
+        );
+    const answer = (units) => {
+        const amount = amountOf(units);
+        return { holds, amount, extra: least ? Math.max(0, amount - least - rollover) : amount };
+    };
+    if (meetsGoal(0)) return answer(0);
 
     // An even share of the balances is near the answer, which keeps the search short.
-    const most = MAX_EXTRA / UNIT;
+    const most = Math.floor((MAX_EXTRA - least) / UNIT);
     let tooLittle = 0;
     let enough = Math.min(most, Math.ceil(totalBalance(debts) / lastMonth / UNIT));
-    while (!meetsGoal(enough)) {
+    while (enough < 1 || !meetsGoal(enough)) {
         if (enough === most) return null;
         tooLittle = enough;
         enough = Math.min(most, enough * 2);
     }
-    return leastEnough(tooLittle, enough, meetsGoal) * UNIT;
+    return answer(leastEnough(tooLittle, enough, meetsGoal));
 };

@@ -1,8 +1,8 @@
 import { addDays } from '../basics/calendar';
-import { changesToCome } from '../ledger/debt';
-import { instalment, monthInterest, toRate } from '../basics/interest';
-import { backInterest, changesOf } from '../simulation/monthlyStep';
-import { usualPayment } from '../ledger/payments';
+import { changesToCome, usualPayment } from '../ledger/debt';
+import { instalment } from '../basics/annuity';
+import { monthInterest, toRate } from '../basics/interest';
+import { backInterest, changesOf } from '../simulation/events';
 import { owedBefore } from '../plan/proposals';
 import { dateOfMonth, ownLoanOf, projectLoan } from '../plan/projection';
 import { simulateDebt } from '../simulation/simulateDebt';
@@ -35,7 +35,7 @@ export const whyNever = (debt, projection) => {
 export const holdingPayment = (debt) => {
     const { loan, startMonth } = ownLoanOf(debt);
     const payment = usualPayment(debt, null);
-    const hold = (terms) => ({ ...terms, payment: terms.payment && payment });
+    const hold = (terms) => ({ ...terms, payment: terms.payment && payment, own: undefined });
     const held = { ...hold(loan), changes: loan.changes.map(hold), minimum: undefined };
     return { ...projectLoan(debt, { startMonth, loan: { ...held, termMonths: 0 } }), payment };
 };
@@ -45,16 +45,17 @@ const paymentToClearBefore = (debt, month) => {
     const { loan, startMonth } = ownLoanOf(debt);
     const bills = month - startMonth;
     if (bills < 1) return { bills: 0, payment: null };
-    const level = { ...loan, minimum: undefined, termMonths: 0 };
+    const level = { ...loan, minimum: undefined, own: undefined, termMonths: 0 };
     level.changes = loan.changes.map(({ payment, ...change }) => change);
     level.logged = { ...loan.logged, ownLeft: {} };
-    const clears = (payment) => (simulateDebt({ ...level, payment }).months ?? Infinity) <= bills;
-    const owed = loan.balance + simulateDebt(level).schedule.interest[1];
+    const clears = (payment) => simulateDebt({ ...level, payment }, 0, 0, bills).months !== null;
+    const owed = simulateDebt({ ...level, payment: 1 }, 0, 0, 1).schedule.balances[1] + 1;
     return { bills, payment: leastEnough(0, owed, clears) };
 };
 
-const riskOf = ({ debts, loans, startMonth }, { trails, payoffs }, index, change) => {
-    const [debt, loan, { balances, interest }] = [debts[index], loans[index], trails[index]];
+const riskOf = ({ loans, startMonth }, { trails, payoffs }, debt, change) => {
+    const loan = loans.find(({ id }) => id === debt.id);
+    const { balances, interest } = trails.get(debt.id);
     const month = planMonthOf(debt.saved, change, startMonth);
     const balance = balances[month - 1];
     if (!balance) return [];
@@ -64,7 +65,7 @@ const riskOf = ({ debts, loans, startMonth }, { trails, payoffs }, index, change
         endsOn: addDays(change.date, -1),
         balance,
         deferred: deferring ? backInterest({ loan, balances }, deferring, month) : 0,
-        interest: payoffs[index].date && sumOf(interest.slice(month), Number),
+        interest: payoffs.get(debt.id).date && sumOf(interest.slice(month), Number),
         ...paymentToClearBefore(debt, firstMonthUnder(debt.saved, change)),
     };
 };
@@ -76,9 +77,9 @@ const riskOf = ({ debts, loans, startMonth }, { trails, payoffs }, index, change
  */
 export const offersAtRisk = (household, projection) =>
     household.debts
-        .flatMap((debt, index) =>
+        .flatMap((debt) =>
             changesToCome(debt)
                 .filter(({ kind }) => kind === 'offer')
-                .flatMap((change) => riskOf(household, projection, index, change)),
+                .flatMap((change) => riskOf(household, projection, debt, change)),
         )
         .sort((a, b) => (a.endsOn < b.endsOn ? -1 : 1));

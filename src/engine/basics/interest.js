@@ -20,7 +20,8 @@ export const nominalApr = (quotedPercent, basis) => {
 };
 
 /** The quotient of two BigInts as a Number. Half a cent rounds up. */
-const divideHalfUp = (dividend, divisor) => Number((2n * dividend + divisor) / (2n * divisor));
+export const divideHalfUp = (dividend, divisor) =>
+    Number((2n * dividend + divisor) / (2n * divisor));
 
 /** The interest for `rateDays`, the sum of each day's rate, rounded once. */
 export const daysInterest = (balance, rateDays) => {
@@ -31,17 +32,6 @@ export const daysInterest = (balance, rateDays) => {
 };
 
 export const monthInterest = (balance, rate) => daysInterest(balance, rate * DAYS_PER_MONTH);
-
-/** P·r / (1 − (1+r)^−n) as an exact fraction, rounded once. */
-export const instalment = ({ balance, aprPercent, termMonths }) => {
-    const principal = BigInt(balance);
-    const months = BigInt(termMonths);
-    const rate = BigInt(toRate(aprPercent));
-    if (rate === 0n) return divideHalfUp(principal, months);
-    const scale = BigInt(PER_MONTH);
-    const grown = (scale + rate) ** months;
-    return divideHalfUp(principal * rate * grown, scale * (grown - scale ** months));
-};
 
 /** A falling minimum, ready for `minimumPayment`. A percent a month is twelve times that a year. */
 export const minimumRule = ({ percent, plusInterest, floor, roundUp = false }) => ({

@@ -10,3 +10,4 @@ export const MAX_MONTHS = 600;
 export const RUNAWAY_BALANCE = 10_000_000_000 * UNIT;
 export const MAX_CHANGES_TO_COME = 12;
 export const MAX_ONE_OFFS = 50;
+export const MAX_BUDGET_CHANGES = 12;

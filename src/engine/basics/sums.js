@@ -4,6 +4,8 @@ import { UNIT } from './limits';
 export const sumOf = (items, part) =>
     items.reduce((sum, item) => sum + (typeof part === 'string' ? item[part] : part(item)), 0);
 
+export const roundUpToUnit = (cents) => Math.ceil(cents / UNIT) * UNIT;
+
 export const roundUpToTen = (cents) => Math.ceil(cents / (10 * UNIT)) * 10 * UNIT;
 
 /** The least whole number above `tooLittle` that is enough, given one that is. */

@@ -1,8 +1,6 @@
-import { daysBetween, monthDueAfter, monthDueFrom, monthKey, monthOf } from '../basics/calendar';
-import { builtUpInterest } from './deferredInterest';
-import { minimumPayment, minimumRule } from '../basics/interest';
-import { sumOf } from '../basics/sums';
-import { defersInterest, dueIn, firstMonthUnder, interestIn, isPaused, paymentIn } from './terms';
+import { monthDueFrom, monthOf } from '../basics/calendar';
+import { askedIn, openingBalance } from './formulas';
+import { dueIn, formerBillIn, interestIn, isBalloonMonth, isMissed, isPaused } from './terms';
 
 // Each function takes a debt's `saved` terms and its `ledger`, at any point of the replay.
 
@@ -11,63 +9,52 @@ import { defersInterest, dueIn, firstMonthUnder, interestIn, isPaused, paymentIn
  * @property {number} month
  * @property {string} due
  * @property {number} payment What it asks toward the debt.
- * @property {number} paid What it has had of that.
+ * @property {number} [minimum] The exact falling minimum, where `payment` is a safe estimate of it.
+ * @property {number} paid What it has had of `payment`.
  * @property {number} escrow
  * @property {number} escrowPaid
  * @property {boolean} charged Whether a debt charged by the month has borne its interest.
  */
 
-const NEXT_BILL_DAYS = 7;
-
 export const leftOnBill = (bill) =>
     Math.max(0, bill.payment - bill.paid) + bill.escrow - bill.escrowPaid;
 
-export const isMissed = (saved, month) => saved.missedBills.includes(monthKey(month));
+/** The least that meets a bill: all that is left, or nine tenths of an estimate. */
+export const leastToMeet = (bill) =>
+    leftOnBill(bill.minimum ? { ...bill, payment: Math.ceil((bill.payment * 9) / 10) } : bill);
 
 /** The first month whose bill no balance entry has closed. */
 export const firstUnclosedMonth = ({ saved, ledger }) =>
     Math.max(
         ledger.firstMonth,
-        monthDueAfter(ledger.balanceDate, saved.dueDay),
+        ledger.closedBefore,
         saved.billsFrom ? monthDueFrom(saved.billsFrom, saved.dueDay) : 0,
     );
 
-/** The balance before the payments of a month and of any after it. */
-export const openingBalance = ({ balance, months, lastMonthPaid }, month) => {
-    let opening = balance;
-    for (let at = month; at <= lastMonthPaid; at++) opening += months.get(at)?.principal ?? 0;
-    return opening;
+const balloonAsked = ({ saved, ledger }, month) => {
+    const opening = openingBalance(ledger, month);
+    return { payment: opening + ledger.carried + interestIn(saved, month, opening) };
 };
 
-const paymentAsked = (debt, month) => {
+const untouchedBill = (debt, month) => {
     const { saved, ledger } = debt;
-    if (!saved.minimum) return paymentIn(saved, month);
-    const endingOffers = saved.changes.filter(
-        (change) => defersInterest(change) && firstMonthUnder(saved, change) === month,
-    );
-    const opening = openingBalance(ledger, month);
-    const interest =
-        interestIn(saved, month, opening) +
-        sumOf(endingOffers, (change) => builtUpInterest(debt, change, month));
-    return minimumPayment(minimumRule(saved.minimum), opening, interest);
+    const asked = isBalloonMonth(saved, month) ? balloonAsked(debt, month) : askedIn(debt, month);
+    const former = formerBillIn(saved, month);
+    return {
+        month,
+        due: dueIn(saved, month),
+        ...(former?.payment < asked.payment ? { payment: former.payment } : asked),
+        paid: 0,
+        escrow: (former ?? saved).escrow,
+        escrowPaid: 0,
+        charged: month < ledger.chargedBefore && isMissed(saved, month),
+    };
 };
 
 /** A month's bill, or null where it has none. */
 export const billIn = (debt, month) => {
-    const { saved, ledger } = debt;
-    if (month < ledger.firstMonth || isPaused(saved, month)) return null;
-    return (
-        ledger.bills.get(month) ?? {
-            month,
-            due: dueIn(saved, month),
-            // A paid bill stays as it was, whatever is edited later.
-            payment: ledger.settledAt.get(month) ?? paymentAsked(debt, month),
-            paid: 0,
-            escrow: saved.escrow,
-            escrowPaid: 0,
-            charged: ledger.idleCharged.has(month),
-        }
-    );
+    if (month < debt.ledger.firstMonth || isPaused(debt.saved, month)) return null;
+    return debt.ledger.bills.get(month) ?? untouchedBill(debt, month);
 };
 
 /** 'paid', 'closed' by a balance entry, 'missed', or while it is open 'overdue', 'partPaid' or 'due'. */
@@ -105,20 +92,4 @@ export const nextBill = (debt, from = 0) => {
 export const earlierBills = (debt) => openBills(debt, monthOf(debt.today) - 1);
 
 /** Until the user says what became of its earlier bills, a debt's figures are out of date. */
-export const isOutOfDate = (debt) => earlierBills(debt).length > 0;
-
-/** Whether a payment is for a later month's bill: it comes close before it, and covers it. */
-export const paysAhead = ({ date, amount }, due, owed) =>
-    daysBetween(date, due) <= NEXT_BILL_DAYS && amount >= owed;
-
-/** The bill that a payment counts toward unless the user says otherwise; null when it is extra. */
-export const defaultBill = (debt, { date, amount }) => {
-    const oldest = nextBill(debt);
-    if (oldest && oldest.month <= monthOf(date)) return oldest;
-    // A balance given later closed the bill that this payment was made for.
-    const closed = date < debt.ledger.balanceDate && billIn(debt, monthOf(date));
-    if (closed && billState(debt, closed, date) === 'closed') return closed;
-    if (!oldest) return null;
-    const owed = Math.min(leftOnBill(oldest), debt.ledger.balance);
-    return paysAhead({ date, amount }, oldest.due, owed) ? oldest : null;
-};
+export const isOutOfDate = (debt) => nextBill(debt)?.month < monthOf(debt.today);

@@ -8,7 +8,7 @@ export const builtUpInterest = ({ saved, ledger }, change, until) => {
     const end = Math.min(until, firstMonthUnder(saved, change));
     let interest = change.deferredInterest;
     for (let at = Math.max(monthOf(change.deferredFrom), ledger.firstMonth); at < end; at++) {
-        const before = ledger.rows.filter(({ month }) => month < at).pop();
+        const before = ledger.rows.findLast(({ month }) => month < at);
         interest += monthInterest(before ? before.balanceAfter : saved.originalBalance, rate);
     }
     return interest;

@@ -1,63 +1,83 @@
-import { billIn, openBills } from './bills';
-import { daysBetween, monthDueFrom, monthOf } from '../basics/calendar';
-import { daysInterest } from '../basics/interest';
-import { interestIn, rateDaysBetween } from './terms';
+import { daysBetween, monthOf } from '../basics/calendar';
+import { chargesBy, dailyInterestBy, ownPartOf, payoffInterest, unchargedBills } from './accrual';
+import { billIn, leastToMeet } from './bills';
+import { interestIn } from './terms';
+
+const withPayment = (bill, own, escrow) => {
+    const paid = { ...bill, paid: bill.paid + own, escrowPaid: bill.escrowPaid + escrow };
+    const payment = leastToMeet(paid) === 0 ? paid.paid : bill.payment;
+    return { ...paid, payment, charged: true };
+};
+
+const asPayoff = (debt, { amount }, bill, interest) => {
+    const own = bill ? ownPartOf(debt.saved, bill, amount) : 0;
+    const bills = bill ? [withPayment(bill, own, 0)] : [];
+    return { bills, towardBills: own, escrowPart: 0, interest, bearsPayoffInterest: true };
+};
+
+/** Each bill takes its payment and then its escrow. What they leave is extra. */
+const towardBillsOf = (debt, { amount, date, statedInterest }, wanted, owed) => {
+    const { saved, ledger } = debt;
+    const byMonth = saved.byMonth && statedInterest === undefined && !ledger.hasFlatFee;
+    const split = { bills: [], towardBills: 0, escrowPart: 0 };
+    let interest = statedInterest ?? ledger.carried + dailyInterestBy(debt, date);
+    for (const bill of wanted) {
+        const left = amount - split.towardBills - split.escrowPart;
+        if (left === 0) break;
+        if (byMonth && !bill.charged) interest += interestIn(saved, bill.month, ledger.balance);
+        const asked = Math.max(0, bill.payment - bill.paid);
+        const own = Math.min(left, asked, owed + interest - split.towardBills);
+        const escrow = Math.min(left - own, bill.escrow - bill.escrowPaid);
+        split.towardBills += own;
+        split.escrowPart += escrow;
+        if (own + escrow > 0) split.bills.push(withPayment(bill, own, escrow));
+    }
+    return { ...split, interest, allPrincipal: byMonth && split.bills.length === 0 };
+};
+
+const divide = (debt, payment, bill, owed) => {
+    const { amount, date, payoff, statedInterest, alsoBills = [] } = payment;
+    if (payoff === 'lenders') return asPayoff(debt, payment, bill, amount - owed);
+    const atPayoff =
+        payoff || amount >= owed ? (statedInterest ?? payoffInterest(debt, date)) : Infinity;
+    if (payoff || amount === owed + atPayoff) return asPayoff(debt, payment, bill, atPayoff);
+    const others = alsoBills.map((month) => billIn(debt, monthOf(month)));
+    const wanted = [bill, ...others.filter((other) => other?.month !== bill?.month)];
+    const split = towardBillsOf(debt, payment, wanted.filter(Boolean), owed);
+    // By the month, whatever reaches the whole balance owes what a payoff does.
+    const borne = split.allPrincipal ? 0 : Math.min(split.interest, atPayoff);
+    return amount - split.escrowPart >= owed + borne
+        ? { ...split, interest: atPayoff, allPrincipal: false, bearsPayoffInterest: true }
+        : split;
+};
 
 /**
- * How a payment divides, on the ledger as it stands. `bills` are those it reaches, as it leaves
- * them, and `payoff` is the most that it could have been.
+ * How a payment toward a `bill`, or an extra one, divides on the ledger as it stands. `bills` are
+ * those it reaches, as it leaves them, and `charges` join the balance with it. Where it is more
+ * than is owed, `balanceAfter` is negative, and `payoff` is what it should have been.
  */
-export const splitPayment = (debt, payment) => {
+export const splitPayment = (debt, payment, bill) => {
     const { saved, ledger } = debt;
-    const { balance, since } = ledger;
-    const { date, amount, statedInterest } = payment;
-    const computed = statedInterest === undefined && !ledger.hasFlatFee;
-    const byDay = computed && !saved.byMonth;
-    let interest = statedInterest ?? ledger.unpaidInterest;
-    if (byDay) interest += daysInterest(balance, rateDaysBetween(saved, since, date));
-
-    const bills = [];
-    let towardBills = 0;
-    let escrowPart = 0;
-    let escrowAsked = 0;
-    const left = () => amount - towardBills - escrowPart;
-    const pay = (before) => {
-        if (computed && saved.byMonth && !before.charged) {
-            interest += interestIn(saved, before.month, balance);
-        }
-        const escrow = ledger.bills.has(before.month) ? before.escrow : (payment.escrow ?? 0);
-        const asked = Math.max(0, before.payment - before.paid);
-        const own = Math.min(left(), asked, balance + interest - towardBills);
-        towardBills += own;
-        const escrowed = Math.min(left(), escrow - before.escrowPaid);
-        escrowPart += escrowed;
-        escrowAsked += escrow - before.escrowPaid;
-        const paid = before.paid + own;
-        const escrowPaid = before.escrowPaid + escrowed;
-        if (own + escrowed > 0) bills.push({ ...before, paid, escrow, escrowPaid, charged: true });
-    };
-
-    const chosen = payment.bill ? billIn(debt, monthOf(payment.bill)) : null;
-    if (chosen) pay(chosen);
-    // By the month, an overdue bill's interest is owed by a payoff that is logged as extra too.
-    if (left() > 0 && (chosen || (saved.byMonth && amount >= balance))) {
-        for (const overdue of openBills(debt, monthDueFrom(date, saved.dueDay) - 1)) {
-            const reached = left() > 0 && towardBills < balance + interest;
-            if (reached && overdue.month !== chosen?.month) pay(overdue);
-        }
-    }
-
+    const { date, amount } = payment;
+    const charges = chargesBy(debt, date);
+    const owed = ledger.balance + charges;
+    const split = divide(debt, payment, bill, owed);
+    const { interest, escrowPart } = split;
     const towardDebt = amount - escrowPart;
-    const allPrincipal = saved.byMonth && computed && bills.length === 0 && towardDebt < balance;
-    const interestPart = allPrincipal ? 0 : Math.min(interest, towardDebt);
+    const interestPart = split.allPrincipal ? 0 : Math.min(interest, towardDebt);
+    const stated = payment.statedInterest !== undefined || payment.payoff === 'lenders';
     return {
-        bills,
-        payoff: balance && balance + interest + escrowAsked,
-        days: byDay ? daysBetween(since, date) : null,
+        bills: split.bills,
+        alsoCharged: split.bearsPayoffInterest ? unchargedBills(debt, date) : [],
+        payoff: owed + interest,
+        since: ledger.since,
+        days: stated || saved.byMonth || ledger.hasFlatFee ? null : daysBetween(ledger.since, date),
+        charges,
         interestPart,
         principalPart: towardDebt - interestPart,
         escrowPart,
-        extraPart: towardDebt - towardBills,
+        extraPart: towardDebt - split.towardBills,
         unpaidInterest: interest - interestPart,
+        balanceAfter: owed - towardDebt + interestPart,
     };
 };

@@ -1,4 +1,4 @@
-import { dayIn, daysBetween, monthDueFrom, monthKey, monthOf } from '../basics/calendar';
+import { addDays, dayIn, daysBetween, monthDueFrom, monthKey, monthOf } from '../basics/calendar';
 import { monthInterest, nominalApr, toRate } from '../basics/interest';
 
 /**
@@ -10,7 +10,8 @@ import { monthInterest, nominalApr, toRate } from '../basics/interest';
  * @property {number} aprPercent As quoted, before any change.
  * @property {number} payment Before any change, without escrow, and never rounded up.
  * @property {Change[]} changes In date order.
- * @property {{ from: string, until: string }[]} pauses Months with no bill. `until` has one again.
+ * @property {{ from, until }[]} pauses Months with no bill. `until` has one again.
+ * @property {{ from, until, payment, escrow }[]} formerBills What bills asked before an edit.
  *
  * @typedef {object} Change
  * @property {'offer' | 'fixedRate' | 'interestOnly' | 'change'} kind
@@ -18,6 +19,9 @@ import { monthInterest, nominalApr, toRate } from '../basics/interest';
  * @property {number} [aprPercent]
  * @property {number} [payment]
  * @property {boolean} [paymentIsManual]
+ * @property {boolean} [proposed] The payment is only what a plan budgets. The bills ask for the
+ *     instalment on the balance that is really left by then.
+ * @property {number} [spending]
  * @property {number} [deferredInterest] What had built up before the bill of `deferredFrom`.
  * @property {string} [deferredFrom]
  */
@@ -30,22 +34,36 @@ export const PLAIN_TERMS = {
     byMonth: false,
     escrow: 0,
     minimum: null,
+    formulaSince: null,
+    balloon: 0,
+    spending: 0,
+    creditLimit: null,
     rollsOver: true,
+    rolloverLapsed: false,
+    leftOut: false,
+    autopayFrom: null,
+    fromOffer: null,
     changes: [],
     pauses: [],
     missedBills: [],
+    formerBills: [],
     billsFrom: null,
 };
 
-/** The quoted `aprPercent` and the `payment` in force on a day. */
+/**
+ * The quoted `aprPercent`, the saved `payment` and the `spending` in force on a day. `source` is
+ * the change, or the debt itself, that set the payment.
+ */
 export const termsOn = (saved, day) => {
-    let { aprPercent, payment } = saved;
+    let { aprPercent, spending } = saved;
+    let source = saved;
     for (const change of saved.changes) {
         if (change.date > day) break;
         aprPercent = change.aprPercent ?? aprPercent;
-        payment = change.payment ?? payment;
+        spending = change.spending ?? spending;
+        if (change.payment !== undefined) source = change;
     }
-    return { aprPercent, payment };
+    return { aprPercent, payment: source.payment, spending, source };
 };
 
 export const nominalAprOn = (saved, day) =>
@@ -53,25 +71,41 @@ export const nominalAprOn = (saved, day) =>
 
 export const rateOn = (saved, day) => toRate(nominalAprOn(saved, day));
 
-/** The sum of the rates of the days from `from` up to `to`. */
-export const rateDaysBetween = (saved, from, to) => {
+/** The sum of `valueOn(saved, day)` over the days from `from` up to `to`. */
+export const sumOverDays = (saved, from, to, valueOn) => {
     const next = saved.changes.find(({ date }) => date > from && date < to)?.date;
-    const sum = rateOn(saved, from) * daysBetween(from, next ?? to);
-    return next ? sum + rateDaysBetween(saved, next, to) : sum;
+    const sum = valueOn(saved, from) * daysBetween(from, next ?? to);
+    return next ? sum + sumOverDays(saved, next, to, valueOn) : sum;
 };
 
 export const dueIn = (saved, month) => dayIn(month, saved.dueDay);
 
-export const isPaused = ({ pauses }, month) =>
-    pauses.some(({ from, until }) => from <= monthKey(month) && monthKey(month) < until);
-
 /** A month takes the terms in force on its due date. */
-export const paymentIn = (saved, month) =>
-    isPaused(saved, month) ? 0 : termsOn(saved, dueIn(saved, month)).payment;
+export const termsIn = (saved, month) => termsOn(saved, dueIn(saved, month));
+
+const spanning = (spans, month) =>
+    spans.find(({ from, until }) => from <= monthKey(month) && monthKey(month) < until);
+
+export const isPaused = ({ pauses }, month) => spanning(pauses, month) !== undefined;
+
+export const formerBillIn = ({ formerBills }, month) => spanning(formerBills, month);
+
+export const isMissed = (saved, month) => saved.missedBills.includes(monthKey(month));
+
+export const isOnAutopay = ({ autopayFrom }, month) =>
+    autopayFrom !== null && monthKey(month) >= autopayFrom;
+
+/** Whether a month's payment is its interest, which a typed payment is not. */
+export const isInterestOnly = (saved, month) =>
+    saved.changes.some(({ kind, date }) => kind === 'interestOnly' && date > dueIn(saved, month)) &&
+    !termsIn(saved, month).source.paymentIsManual;
 
 /** The term ends in a fixed month, however early or late each payment is logged. */
 export const lastMonthOfTerm = ({ termStartsOn, termMonths }) =>
     monthOf(termStartsOn) + termMonths - 1;
+
+export const isBalloonMonth = (saved, month) =>
+    saved.balloon > 0 && month === lastMonthOfTerm(saved);
 
 /** The fee of a payday loan that one typed payment repays, in place of any rate; else null. */
 export const flatFeeOn = ({ type, termMonths, paymentIsManual, payment }, balance) =>
@@ -87,6 +121,13 @@ export const firstMonthUnder = ({ dueDay }, { date }) => monthDueFrom(date, dueD
 /** The same, counted from 1 in a projection that starts in `startMonth`. */
 export const planMonthOf = (saved, change, startMonth) =>
     Math.max(1, firstMonthUnder(saved, change) - startMonth + 1);
+
+/** The last day of an offer that ends in a month and is still running on `day`; else undefined. */
+export const offerEndIn = (saved, month, day) =>
+    saved.changes
+        .filter(({ kind, date }) => kind === 'offer' && date > day)
+        .map(({ date }) => addDays(date, -1))
+        .find((lastDay) => monthOf(lastDay) === month);
 
 /** A month's interest at the rate in force on its due date. */
 export const interestIn = (saved, month, balance) =>

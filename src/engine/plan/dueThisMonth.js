@@ -1,5 +1,5 @@
-import { billIn } from '../ledger/bills';
 import { monthOf } from '../basics/calendar';
+import { billIn } from '../ledger/bills';
 import { asPlanned } from '../ledger/debt';
 import { payMonth, startRun } from '../simulation/monthlyStep';
 import { ownLoanOf } from './projection';

@@ -1,22 +1,21 @@
-import {
-    billIn,
-    isOutOfDate,
-    firstUnclosedMonth,
-    isOpenBill,
-    openingBalance,
-} from '../ledger/bills';
 import { daysBetween, monthOf } from '../basics/calendar';
-import { asPlanned, isPaidOff } from '../ledger/debt';
-import { builtUpInterest } from '../ledger/deferredInterest';
 import { DAYS_PER_MONTH } from '../basics/interest';
+import { billIn, firstUnclosedMonth, isOpenBill, isOutOfDate } from '../ledger/bills';
+import { asPlanned, closingRow, isPaidOff, rollsOver } from '../ledger/debt';
+import { builtUpInterest } from '../ledger/deferredInterest';
+import { budgetedIn, openingBalance } from '../ledger/formulas';
 import {
+    defersInterest,
     dueIn,
     firstMonthUnder,
+    isInterestOnly,
+    isPaused,
     lastMonthOfTerm,
     nominalAprOn,
-    paymentIn,
+    offerEndIn,
     planMonthOf,
-    interestIn,
+    termsIn,
+    termsOn,
 } from '../ledger/terms';
 
 // Turns a debt's terms and ledger into the Loan that the simulations take. `start` is the calendar
@@ -26,7 +25,8 @@ import {
 const isSettled = (debt, month) => {
     const bill = billIn(debt, month);
     if (bill) return !isOpenBill(debt, bill);
-    return month < firstUnclosedMonth(debt) || debt.ledger.idleCharged.has(month);
+    const { hasFlatFee, chargedBefore } = debt.ledger;
+    return hasFlatFee || month < Math.max(firstUnclosedMonth(debt), chargedBefore);
 };
 
 /** The first month from `start` on whose interest is still to come. */
@@ -36,38 +36,21 @@ export const firstProjectedMonth = (debt, start) => {
     return month;
 };
 
-/** What the months with no bill to pay, missed or paused, have added to a balance before `month`. */
-const idleInterest = (debt, month) => {
-    const { saved, ledger } = debt;
-    let grown = ledger.balance;
-    for (let at = firstUnclosedMonth(debt); at < month; at++) {
-        if (!ledger.bills.has(at) && !isOpenBill(debt, billIn(debt, at))) {
-            grown += interestIn(saved, at, grown);
-        }
-    }
-    return (
-        grown +
-        interestIn(saved, month, grown) -
-        ledger.balance -
-        interestIn(saved, month, ledger.balance)
-    );
+/** The days that the first projected month covers, where a count stands at the day `from`. */
+const firstDaysFrom = (debt, month, from) => {
+    if (!from) return DAYS_PER_MONTH;
+    const days = daysBetween(from, dueIn(debt.saved, month - 1));
+    if (!isOutOfDate(debt)) return DAYS_PER_MONTH + days;
+    // Bills left open are taken neither as paid nor as missed.
+    return DAYS_PER_MONTH + (debt.ledger.bills.has(month) ? Math.min(days, 0) : 0);
 };
 
-/** The first projected interest picks up where the ledger's day count stands. */
-const firstInterest = (debt, month) => {
+const firstInterestDays = (debt, month) => {
     const { saved, ledger } = debt;
-    const { unpaidInterest, lastPaymentOn } = ledger;
-    const begun = ledger.bills.has(month);
-    if (ledger.hasFlatFee || (saved.byMonth && begun)) return { unpaidInterest, firstDays: 0 };
-    if (saved.byMonth) return { unpaidInterest, firstDays: DAYS_PER_MONTH };
-    if (!lastPaymentOn) {
-        const unpaid = unpaidInterest + idleInterest(debt, month);
-        return { unpaidInterest: unpaid, firstDays: DAYS_PER_MONTH };
-    }
-    let days = daysBetween(lastPaymentOn, dueIn(saved, month - 1));
-    // Bills left open are taken neither as paid nor as missed.
-    if (isOutOfDate(debt)) days = begun ? Math.min(days, 0) : 0;
-    return { unpaidInterest, firstDays: DAYS_PER_MONTH + days };
+    const { since, idleUntil, lastPaymentOn } = ledger;
+    if (ledger.hasFlatFee) return 0;
+    if (saved.byMonth) return ledger.bills.has(month) ? 0 : DAYS_PER_MONTH;
+    return firstDaysFrom(debt, month, idleUntil > since ? idleUntil : lastPaymentOn);
 };
 
 const loggedOf = (debt, start, first) => {
@@ -77,13 +60,16 @@ const loggedOf = (debt, start, first) => {
     const ownLeft = {};
     for (let month = start; month <= last; month++) {
         const bill = billIn(debt, month);
-        if (isSettled(debt, month)) settled.push(month - start + 1);
-        else if (bill && (month === start || bill.paid > 0)) {
-            ownLeft[month - start + 1] = Math.max(0, asPlanned(debt, bill.payment) - bill.paid);
+        const nth = month - start + 1;
+        if (isSettled(debt, month)) settled.push(nth);
+        else if (bill && (nth === 1 || bill.paid > 0)) {
+            ownLeft[nth] = Math.max(0, asPlanned(debt, bill.minimum ?? bill.payment) - bill.paid);
         }
     }
     return {
-        ...firstInterest(debt, first),
+        unpaidInterest: ledger.unpaidInterest,
+        firstDays: firstInterestDays(debt, first),
+        chargeDays: firstDaysFrom(debt, first, ledger.lastPaymentOn),
         opening: openingBalance(ledger, start),
         settled,
         ownLeft,
@@ -92,41 +78,98 @@ const loggedOf = (debt, start, first) => {
     };
 };
 
-const termsIn = (debt, month) => ({
+const ownIn = (debt, month) => {
+    const { saved, ledger } = debt;
+    const { source } = termsIn(saved, month);
+    if (isPaused(saved, month)) return undefined;
+    if (isInterestOnly(saved, month)) return 'interest';
+    if (!source.proposed) return undefined;
+    const fixed = ledger.fixedPayments.get(source);
+    return fixed ? asPlanned(debt, fixed) : 'level';
+};
+
+const loanTermsIn = (debt, month) => ({
     aprPercent: nominalAprOn(debt.saved, dueIn(debt.saved, month)),
-    payment: asPlanned(debt, paymentIn(debt.saved, month)),
+    spending: termsIn(debt.saved, month).spending,
+    payment: asPlanned(debt, budgetedIn(debt, month)),
+    own: ownIn(debt, month),
 });
+
+/** A payment that has not changed is left out, so that a proposed one is not worked out twice. */
+const changeIn = (debt, month, start) => {
+    const { payment, own, ...terms } = loanTermsIn(debt, month);
+    const before = loanTermsIn(debt, month - 1);
+    const [source, sourceBefore] = [month, month - 1].map((at) => termsIn(debt.saved, at).source);
+    const stands = source === sourceBefore && payment === before.payment && own === before.own;
+    return { month: month - start + 1, ...terms, ...(!stands && { payment, own }) };
+};
+
+/** What the end of an offer brings besides its rate: deferred interest, and a last chance to avoid it. */
+const offerEnds = (debt, start, first) => {
+    const { saved, ledger, today } = debt;
+    const running = saved.changes.filter(
+        (change) => (change.kind === 'offer' || defersInterest(change)) && change.date > today,
+    );
+    return running.map((change) => {
+        const lastDay = offerEndIn(saved, firstMonthUnder(saved, change), today);
+        return {
+            month: planMonthOf(saved, change, start),
+            aprPercent: nominalAprOn(saved, change.date),
+            ...(lastDay < change.date && { offerApr: nominalAprOn(saved, lastDay) }),
+            ...(ledger.offersRunning.includes(change) && {
+                deferredInterest: builtUpInterest(debt, change, first),
+            }),
+        };
+    });
+};
 
 const changesFrom = (debt, start, first) => {
     const { saved, ledger } = debt;
-    const months = [
+    const months = new Set([
         ...saved.changes.map((change) => firstMonthUnder(saved, change)),
         ...saved.pauses.flatMap(({ from, until }) => [monthOf(from), monthOf(until)]),
+        ...ledger.raises.map(({ from }) => from),
+    ]);
+    return [
+        ...offerEnds(debt, start, first),
+        ...[...months]
+            .filter((month) => month > start)
+            .map((month) => changeIn(debt, month, start)),
     ];
-    const offers = ledger.offersRunning.map((change) => ({
-        month: planMonthOf(saved, change, start),
-        aprPercent: nominalAprOn(saved, change.date),
-        deferredInterest: builtUpInterest(debt, change, first),
-    }));
-    const terms = [...new Set(months)]
-        .filter((month) => month > start)
-        .map((month) => ({ month: month - start + 1, ...termsIn(debt, month) }));
-    return [...offers, ...terms];
 };
 
-/** A paid-off debt's loan has only what its rollover needs. */
-export const loanOf = (debt, start) => {
-    const { id, saved, ledger, roundUpTen } = debt;
-    const first = isPaidOff(debt) ? start : firstProjectedMonth(debt, start);
+const openLoan = (debt, start) => {
+    const { saved, roundUpTen } = debt;
+    const first = firstProjectedMonth(debt, start);
     return {
-        id,
-        balance: ledger.balance,
-        ...termsIn(debt, start),
+        ...loanTermsIn(debt, start),
         termMonths: lastMonthOfTerm(saved) - start + 1,
-        firstMonth: Math.max(1, ledger.firstMonth - start + 1),
         changes: changesFrom(debt, start, first),
-        minimum: saved.minimum ? { ...saved.minimum, roundUp: roundUpTen } : undefined,
-        rollsOver: saved.rollsOver,
-        logged: isPaidOff(debt) ? undefined : loggedOf(debt, start, first),
+        minimum: saved.minimum ?? undefined,
+        balloon: saved.balloon,
+        roundUp: roundUpTen,
+        logged: loggedOf(debt, start, first),
     };
 };
+
+/** It hands on the payment that it had on the day of its payoff. Its later changes are dropped. */
+const paidOffLoan = (debt, start) => {
+    const { saved, today } = debt;
+    const { entry, month } = closingRow(debt);
+    const handedOn = asPlanned(debt, budgetedIn(debt, month, termsOn(saved, entry.date)));
+    const after = { payment: handedOn, spending: termsOn(saved, today).spending };
+    if (month < start) return after;
+    // The month of the payoff keeps its budget, and that payoff took the charges so far.
+    return {
+        payment: asPlanned(debt, budgetedIn(debt, start)),
+        changes: [{ month: month - start + 2, ...after }],
+    };
+};
+
+export const loanOf = (debt, start) => ({
+    id: debt.id,
+    balance: debt.ledger.balance,
+    firstMonth: Math.max(1, debt.ledger.firstMonth - start + 1),
+    rollsOver: rollsOver(debt),
+    ...(isPaidOff(debt) ? paidOffLoan : openLoan)(debt, start),
+});

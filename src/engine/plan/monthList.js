@@ -1,148 +1,125 @@
-import { billIn, billState, isOpenBill, nextBill } from '../ledger/bills';
-import { budgetSteps } from '../simulation/budget';
-import { laterOf, monthKey, monthOf } from '../basics/calendar';
-import { extraPaidIn, isActive, isPaidOff, roundedUpBy } from '../ledger/debt';
-import { oneOffsByMonth } from './household';
-import { targetOrder } from '../simulation/targetOrder';
-import { payoffAmount } from '../ledger/payments';
+import { daysBetween, laterOf, monthKey } from '../basics/calendar';
+import { byId } from '../basics/lists';
 import { sumOf } from '../basics/sums';
-import { paidIn, receivedIn } from '../simulation/trail';
+import { payoffOn } from '../ledger/accrual';
+import { nextBill } from '../ledger/bills';
+import { askedByBill, isActive, isPaidOff, rollsOver } from '../ledger/debt';
+import { DAYS_AHEAD } from '../ledger/defaultBill';
+import { isLastBill, paymentEntry } from '../ledger/payments';
+import { isOnAutopay } from '../ledger/terms';
+import { spareOf } from '../simulation/budget';
+import { targetOrder } from '../simulation/targetOrder';
+import { paidIn, trailMonths } from '../simulation/trail';
+import { loanOf } from './loan';
+import { askPayoff, finishedRow, ownRow } from './monthRow';
+import { monthSummary, nameSpareMoney } from './monthSummary';
+import { firstMonthMoney } from './planMoney';
+import { payoffDrift } from './spent';
 
 /**
- * One debt's line in the month's list.
- *
- * @typedef {object} MonthRow
- * @property {Debt} debt
- * @property {?Bill} bill
- * @property {'due' | 'partPaid' | 'overdue' | 'paid' | 'missed'} state
- * @property {number} paid What the month's payments to it come to.
- * @property {number} left What the plan still asks: own + escrow + extra + oneOff + rolledOver.
- * @property {boolean} clears Whether `left` is its payoff today.
- * @property {{ date, amount, bill }} payment What marking it paid logs.
+ * Sends the month's spare money down the `targets`. Payoffs go by the ledger's days, which a
+ * projection's equal months do not count. `lateCost` is what paying others late has cost so far.
  */
-
-const escrowLeft = (debt, bill) => (isOpenBill(debt, bill) ? bill.escrow - bill.escrowPaid : 0);
-
-const plannedRow = (debt, trail, month) => {
-    const bill = billIn(debt, month);
-    const { own, spare } = trail ? receivedIn(trail, 1) : { own: 0, spare: 0 };
-    const extraPaid = extraPaidIn(debt, month);
-    // Money sent ahead of the plan's first month is counted in that month.
-    const counted = isOpenBill(debt, bill) || month > monthOf(debt.today);
-    return {
-        debt,
-        bill,
-        paid: (bill ? bill.paid + bill.escrowPaid : 0) + extraPaid,
-        extraPaid,
-        own,
-        escrow: escrowLeft(debt, bill),
-        spare,
-        clears: trail?.balances[1] === 0,
-        payment: {
-            date: laterOf(debt.today, debt.ledger.since),
-            bill: counted ? monthKey(month) : null,
-        },
-    };
-};
-
-/** Makes a row that clears its debt ask for the ledger's own payoff. Gives what that leaves over. */
-const fitToLedger = (row) => {
-    const { spare } = row;
-    const planned = row.own + spare;
-    if (isPaidOff(row.debt) || (!row.clears && planned < row.debt.ledger.balance)) return 0;
-    const payoff = payoffAmount(row.debt, row.payment) - row.escrow;
-    if (!row.clears && planned < payoff) return 0;
-    row.clears = true;
-    row.own = row.spare > 0 ? Math.min(row.own, payoff) : payoff;
-    row.spare = payoff - row.own;
-    // A debt that does not roll over pays its own part from outside the budget.
-    return row.debt.saved.rollsOver ? planned - payoff : spare - row.spare;
-};
-
-/** Days of interest move a payoff by a little. The debt next in line makes up the month's total. */
-const fitPayoffs = (rows) => {
-    const over = sumOf(rows, fitToLedger);
-    const next = rows.find((row) => row.spare > 0 && !row.clears);
-    if (!next) return;
-    next.spare = Math.max(0, next.spare + over);
-    fitToLedger(next);
-};
-
-/** Once the plan's extra has gone out, a few cents of drift are not worth another payment. */
-const dropSmallTopUps = (rows, budget) => {
-    if (!rows.some((row) => row.extraPaid > 0 || (row.paid > 0 && isPaidOff(row.debt)))) return;
-    for (const row of rows) {
-        const isTopUp = row.paid > 0 && !row.clears && !isOpenBill(row.debt, row.bill);
-        if (isTopUp && row.spare * 100 < budget) row.spare = 0;
+const shareOut = (targets, money, lateCost) => {
+    const inBudget = ({ debt }) => money.holdsTotal || rollsOver(debt);
+    const ownTaken = sumOf(targets.filter(inBudget), 'own');
+    let spare = spareOf(money, ownTaken) - sumOf(targets, 'spare');
+    // Days of interest on one payoff must not turn another into a remainder.
+    let slack = lateCost + sumOf(targets, (row) => (row.clears ? row.reserved - row.least : 0));
+    for (const row of targets) {
+        if (row.clears || spare <= 0) continue;
+        if (row.own + spare + slack >= row.least) {
+            const { own } = row;
+            askPayoff(row);
+            spare -= row.spare + (inBudget(row) && !money.skipped ? row.own - own : 0);
+            slack += row.reserved - row.least;
+        } else {
+            [row.spare, spare] = [spare, 0];
+        }
     }
 };
 
-/** Spare money is the extra first, then one-offs, and only then rolled over. */
-const nameSpareMoney = (rowsInOrder, sources) => {
-    const left = { ...sources };
-    const draw = (amount) => {
-        const extra = Math.min(amount, left.extra);
-        const oneOff = Math.min(amount - extra, left.oneOff);
-        left.extra -= extra;
-        left.oneOff -= oneOff;
-        return { extra, oneOff, rolledOver: amount - extra - oneOff };
-    };
-    draw(
-        sumOf(rowsInOrder, ({ debt, bill, extraPaid }) =>
-            Math.max(0, extraPaid - roundedUpBy(debt, bill)),
-        ),
-    );
-    for (const row of rowsInOrder) Object.assign(row, draw(row.spare));
+/** Once the plan's extra has gone out, a few cents of drift are not worth another payment. */
+const dropSmallTopUps = (rows, { budget, spent }) => {
+    if (!rows.some((row) => row.extraPaid > 0 || (row.paid > 0 && isPaidOff(row.debt)))) return;
+    for (const row of rows) {
+        const isTopUp = row.paid > 0 && !row.clears && !row.isOpen;
+        if (isTopUp && row.spare * 100 < budget + spent) row.spare = 0;
+    }
 };
-
-const finishedRow = ({ spare, extraPaid, ...row }) => {
-    const { debt, bill, paid } = row;
-    const left = row.own + row.escrow + spare;
-    const ofBill = bill && billState(debt, bill, debt.today);
-    let state = paid > 0 ? 'partPaid' : 'due';
-    if (ofBill === 'overdue') state = ofBill;
-    else if (left === 0) state = ofBill === 'missed' ? ofBill : 'paid';
-    return { ...row, left, state, payment: { ...row.payment, amount: left } };
-};
-
-/** The first bill after the list's month, with what the plan will send to it. */
-const billAfter = ({ debts, startMonth }, { trails }) =>
-    debts
-        .map((debt, i) => {
-            const bill = nextBill(debt, startMonth + 1);
-            const planned = paidIn(trails[i], bill.month - startMonth + 1);
-            return { debt, due: bill.due, amount: planned && planned + escrowLeft(debt, bill) };
-        })
-        .filter(({ amount }) => amount > 0)
-        .reduce((first, next) => (first && first.due <= next.due ? first : next), null);
 
 /**
- * What a plan asks for in its first `month`: `rows` by due day, `leftToPay`, the open debts that are
- * `unbilled` in it, and the `next` bill after it.
+ * An open debt's first bill after the list's month, as `{ debt, bill, due, amount, automatic }`,
+ * with what the plan will send to it. From two weeks before, it has a `tick`.
  */
-export const monthList = (household, plan, projection) => {
-    const { all, debts, loans, paidOff, startMonth: month } = household;
-    const trails = new Map(debts.map((debt, i) => [debt, projection.trails[i]]));
-    const rows = all.map((debt) => plannedRow(debt, trails.get(debt), month));
-    const order = targetOrder(loans, plan);
-    const inOrder = [...rows].sort((a, b) => order.indexOf(a.debt.id) - order.indexOf(b.debt.id));
-    const oneOffs = oneOffsByMonth(household, plan.oneOffs).filter((each) => each.month === 1);
+const billAfter = (row, month, trail) => {
+    const { debt } = row;
+    if (isPaidOff(debt) || row.clears) return null;
+    const bill = nextBill(debt, month + 1);
+    const nth = bill.month - month + 1;
+    const escrow = bill.escrow - bill.escrowPaid;
+    const planned = Math.max(askedByBill(debt, bill) - escrow, trail ? paidIn(trail, nth) : 0);
+    const payoff = payoffOn(debt, debt.today);
+    const cleared = trail?.balances[Math.min(nth, trailMonths(trail))] === 0;
+    const clears = cleared || planned >= payoff || isLastBill(debt, bill, payoff);
+    const automatic = isOnAutopay(debt.saved, bill.month);
+    const isNear = daysBetween(debt.today, bill.due) <= DAYS_AHEAD;
+    const canTick = isNear && !automatic && row.left + row.automatic === 0;
+    const amount = clears ? payoffOn(debt, canTick ? debt.today : bill.due) : planned + escrow;
+    const payment = {
+        date: laterOf(debt.today, debt.ledger.since),
+        bill: monthKey(bill.month),
+        amount,
+        ...(clears && { payoff: 'ours' }),
+    };
+    return { debt, bill, due: bill.due, amount, clears, automatic, tick: canTick ? [payment] : [] };
+};
 
-    fitPayoffs(inOrder);
-    dropSmallTopUps(rows, budgetSteps([...loans, ...paidOff], plan.extraMonthly, oneOffs)[1]);
-    nameSpareMoney(inOrder, { extra: plan.extraMonthly, oneOff: sumOf(oneOffs, 'amount') });
-    const listed = rows
-        .map((row, index) => ({ row: finishedRow(row), index }))
-        .filter(
-            ({ row }) => row.left + row.paid > 0 || (row.state === 'missed' && isActive(row.debt)),
-        )
-        .sort((a, b) => a.row.debt.saved.dueDay - b.row.debt.saved.dueDay || a.index - b.index)
-        .map(({ row }) => row);
+/** The rows of a plan's first month, by due day, and the MonthMoney that they share. */
+export const monthRows = (household, plan) => {
+    const { all, loans, leftOut, startMonth: month } = household;
+    const loansById = byId([...loans, ...leftOut.map((debt) => loanOf(debt, month))]);
+    const own = byId(all, (debt) => ownRow(debt, loansById.get(debt.id), month));
+    for (const row of own.values()) if (row.clearsAlone) askPayoff(row);
+
+    const money = firstMonthMoney(household, plan);
+    const order = targetOrder(loans, plan);
+    const targets = order.map((id) => own.get(id)).filter((row) => !row.endsEarlier);
+    const lateCost = sumOf(all, (debt) => payoffDrift(debt, month).late);
+    shareOut(targets, money, lateCost);
+    dropSmallTopUps([...own.values()], money);
+
+    const rows = [...own.values()]
+        .filter((row) => isActive(row.debt) || row.paid > 0)
+        .map(finishedRow)
+        .sort((a, b) => a.debt.saved.dueDay - b.debt.saved.dueDay);
+    return { rows: nameSpareMoney(rows, order, money), money };
+};
+
+/**
+ * What a plan asks for in its first `month`: a MonthRow for each open debt and each that the month
+ * has paid off, with the bill that comes `next` for it; their `summary`; `leftToPay`; and the
+ * `next` bill of all after the month.
+ */
+export const monthList = (household, plan, { trails }) => {
+    const { startMonth: month } = household;
+    const { rows: listed, money } = monthRows(household, plan);
+    const rows = listed.map((row) => ({
+        ...row,
+        next: billAfter(row, month, trails.get(row.debt.id)),
+    }));
+    const summary = monthSummary(rows, money, month);
     return {
         month,
-        rows: listed,
-        unbilled: debts.filter((debt) => !listed.some((row) => row.debt === debt)),
-        leftToPay: sumOf(listed, 'left'),
-        next: billAfter(household, projection),
+        rows,
+        summary,
+        leftToPay: summary.left,
+        next: rows
+            .flatMap(({ next }) => next ?? [])
+            .reduce((first, next) => (first && first.due <= next.due ? first : next), null),
     };
 };
+
+/** The entries that a tick logs, for a row or for its `next` bill. */
+export const paymentsForRow = ({ debt, tick }, newId) =>
+    tick.map((payment) => paymentEntry(debt, { id: newId(), ...payment }));

@@ -1,61 +1,42 @@
-import { monthOf } from '../basics/calendar';
-import { asPlanned, comingBill, totalBalance } from '../ledger/debt';
-import { lastPayoff, projectPlan, savings } from './projection';
 import { sumOf } from '../basics/sums';
-import { paymentIn } from '../ledger/terms';
+import { asPlanned, comingBill, rollsOver } from '../ledger/debt';
+import { budgetedIn } from '../ledger/formulas';
+import { hasSpareMoney, moneyByMonth } from '../simulation/budget';
+import { heldIn, simulatedPlan } from './savedPlan';
+
+/** The MonthMoney of a plan's first month. */
+export const firstMonthMoney = (household, plan) =>
+    moneyByMonth(household.loans, simulatedPlan(household, plan))[0];
 
 /**
- * A whole month under a strategy, before the extra and any one-off: the open debts' `payments`,
- * what paid-off ones have `freed`, and the `escrow` that is paid besides.
+ * A whole month with no one-off or skip: `payments`, `rollover` and `extra` make the `total`, and
+ * the user `holds` one of the last two. `escrow` is paid besides. Where the payments pass a typed
+ * total, the extra is 0 and the total is `short` by the difference.
  */
-export const standingMoney = ({ debts, loans, paidOff }, strategy) => {
-    const onMinimum = strategy === 'minimum';
-    // A plan keeps paying what a falling minimum gives up. Minimum-only does not.
-    const paymentOf = (loan, debt) =>
-        loan.minimum && (onMinimum || !loan.rollsOver)
-            ? asPlanned(debt, comingBill(debt).payment)
-            : loan.payment;
-    const rolling = onMinimum ? [] : paidOff.filter(({ rollsOver }) => rollsOver);
+export const standingMoney = (household, plan) => {
+    const money = firstMonthMoney(household, plan);
+    const payments = money.payments + money.apart + money.waiting;
     return {
-        payments: sumOf([...loans.keys()], (i) => paymentOf(loans[i], debts[i])),
-        freed: sumOf(rolling, 'payment'),
-        escrow: sumOf(debts, ({ saved }) => saved.escrow),
+        holds: money.holdsTotal ? 'total' : 'extra',
+        payments,
+        rollover: money.rollover,
+        extra: Math.max(0, money.extra),
+        short: Math.max(0, -money.extra),
+        total: payments + money.rollover + money.extra,
+        escrow: sumOf(household.debts, ({ saved }) => saved.escrow),
     };
 };
 
-export const monthlyTotal = ({ payments, freed }, { strategy, extraMonthly }) =>
-    payments + freed + (strategy === 'minimum' ? 0 : extraMonthly);
+/** What the next bills ask with no escrow, which is all that minimum-only pays. */
+export const minimumPayments = ({ debts }) =>
+    sumOf(debts, (debt) => asPlanned(debt, comingBill(debt).payment));
 
 /** The payment that a debt hands on to the others once a projection has cleared it. */
-export const freedBy = (debt, { strategy }, { clearedIn, months, startMonth }) => {
-    const month = clearedIn[debt.id];
-    const handsOn = strategy !== 'minimum' && debt.saved.rollsOver;
-    if (!handsOn || month === null || month === months) return 0;
-    return asPlanned(debt, paymentIn(debt.saved, startMonth + month));
-};
-
-/** The debt that is most of the total, as a mortgage is, if there is one. */
-export const dwarfingDebt = (debts) => {
-    const total = totalBalance(debts);
-    return debts.length > 1 ? debts.find(({ ledger }) => ledger.balance * 2 > total) : undefined;
-};
-
-/** The last payoff of every debt but one. */
-export const payoffWithout = (debt, { debts }, { payoffs }) =>
-    lastPayoff(payoffs.filter((_, i) => debts[i] !== debt));
-
-export const isPastOneOff = ({ month, yearly }, { oneOffsFrom }) =>
-    !yearly && monthOf(month) < oneOffsFrom;
-
-/**
- * What one of a plan's one-offs does for its projection: the `saved` months and interest, or that
- * only with it the plan `finishes`.
- */
-export const oneOffEffect = (household, plan, projection, { id }) => {
-    const oneOffs = plan.oneOffs.filter((other) => other.id !== id);
-    const without = projectPlan(household, { ...plan, oneOffs });
-    return {
-        saved: savings(projection, without),
-        finishes: projection.date !== null && without.date === null,
-    };
+export const freedBy = (debt, plan, { clearedIn, months, startMonth }) => {
+    const nth = clearedIn[debt.id];
+    const handsOn =
+        hasSpareMoney(plan) &&
+        (rollsOver(debt) || heldIn(plan, startMonth + nth).holds === 'total');
+    if (!handsOn || nth === null || nth === months) return 0;
+    return asPlanned(debt, budgetedIn(debt, startMonth + nth));
 };

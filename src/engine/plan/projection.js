@@ -1,5 +1,6 @@
 import { monthOf } from '../basics/calendar';
-import { budgetOf } from './household';
+import { byId } from '../basics/lists';
+import { simulatedPlan } from './savedPlan';
 import { MAX_MONTHS } from '../basics/limits';
 import { firstProjectedMonth, loanOf } from './loan';
 import { simulateDebt } from '../simulation/simulateDebt';
@@ -39,21 +40,18 @@ export const lastPayoff = (payoffs) =>
     payoffs.find(({ date }) => date === null) ??
     payoffs.reduce((last, payoff) => (payoff.date > last.date ? payoff : last), payoffs[0]);
 
-/**
- * A household under a stored plan, `{ strategy, extraMonthly, order, oneOffs }`. `payoffs` holds
- * each open debt's `outcome` and `date`.
- */
+/** A household under a SavedPlan. `payoffs` has each open debt's `outcome` and `date`, by id. */
 export const projectPlan = (household, plan) => {
     const { debts, loans, startMonth } = household;
-    const { strategy, order } = plan;
-    const run = simulatePlan(loans, { ...budgetOf(household, plan), strategy, order });
-    const payoffs = debts.map((debt, i) => {
+    const run = simulatePlan(loans, simulatedPlan(household, plan));
+    const payoffs = byId(debts, (debt) => {
         const months = run.clearedIn[debt.id];
         // A runaway balance cut the run short. The others still clear on their own payments.
         if (months === null && run.monthsRun < MAX_MONTHS) return projectDebt(debt);
-        return { outcome: run.outcomes[i], date: dated(debt, household, months) };
+        return { outcome: run.outcomes.get(debt.id), date: dated(debt, household, months) };
     });
-    return { ...run, startMonth, payoffs, date: run.months ? lastPayoff(payoffs).date : null };
+    const date = run.months ? lastPayoff([...payoffs.values()]).date : null;
+    return { ...run, startMonth, payoffs, date };
 };
 
 /** What a projection saves against another, which may be negative; null unless both finish. */

@@ -1,10 +1,15 @@
 import * as fc from 'fast-check';
 import { check, extras, portfolios, rollingStrategies } from '../../../test/support/properties';
-import { storedDebt, TODAY } from '../../../test/support/storedData';
+import {
+    storedDebt,
+    storedEntry,
+    storedPlan as planOf,
+    TODAY,
+} from '../../../test/support/storedData';
 import {
     compareStrategies,
     debtOn,
-    extraToFinishBy,
+    amountToFinishBy,
     householdOf,
     MAX_EXTRA,
     monthList,
@@ -17,19 +22,14 @@ import {
     sumOf,
 } from '..';
 
-const debtOf = (terms, entries = []) => debtOn(storedDebt(terms), entries, { today: TODAY });
+const debtOf = (terms, entries = []) =>
+    debtOn(storedDebt(terms), entries.map(storedEntry), { today: TODAY });
 const homeOf = (...debts) =>
     householdOf(
         debts.map((debt) => (debt.saved ? debt : debtOf(debt))),
         TODAY,
     );
-const planOf = (plan) => ({
-    strategy: 'avalanche',
-    extraMonthly: 0,
-    order: [],
-    oneOffs: [],
-    ...plan,
-});
+const extraToFinishBy = (...given) => amountToFinishBy(...given)?.amount ?? null;
 
 const slow = { id: 'slow', balance: 1000000, aprPercent: 0, payment: 1000 };
 const runaway = { id: 'runaway', balance: 50000, aprPercent: 390, payment: 1000 };
@@ -49,7 +49,7 @@ test('an unfinished run is slow only while every balance is falling', () => {
 test('a runaway debt does not take the payoff date from its neighbours', () => {
     const { payoffs, monthsRun } = projectPlan(homeOf(runaway, home), minimum);
     expect(monthsRun).toBe(60);
-    expect(payoffs.map(({ date }) => date)).toEqual([null, '2056-12-15']);
+    expect([...payoffs.values()].map(({ date }) => date)).toEqual([null, '2056-12-15']);
 });
 
 test('plan months are calendar months, whenever each debt’s bills begin', () => {
@@ -79,7 +79,7 @@ describe('a paid-off debt’s payment', () => {
         const projection = projectPlan(withFreed(), planOf());
         expect(projection.date).toBe('2027-12-15');
         expect(monthList(withFreed(), planOf(), projection).rows).toMatchObject([
-            { left: 2000, own: 1000, extra: 0, rolledOver: 1000 },
+            { left: 2000, own: 1000, extra: 0, rollover: 1000 },
         ]);
         expect(extraToFinishBy(withFreed(), planOf(), monthOf('2027-06'))).toBe(2000);
     });
@@ -100,10 +100,12 @@ test('a one-off counts in its month, a yearly one every year, and neither as rol
     ];
     const plan = planOf({ extraMonthly: 500, oneOffs });
     const projection = projectPlan(household, plan);
-    const paid = [1, 2, 3, 13, 15].map((month) => monthTotals(projection.trails, month).paid);
+    const paid = [1, 2, 3, 13, 15].map(
+        (month) => monthTotals(projection.trails.values(), month).paid,
+    );
     expect(paid).toEqual([21500, 1500, 8500, 21500, 1500]);
     expect(monthList(household, plan, projection).rows).toMatchObject([
-        { own: 1000, extra: 500, oneOff: 20000, rolledOver: 0 },
+        { own: 1000, extra: 500, oneOff: 20000, rollover: 0 },
     ]);
 });
 
@@ -130,7 +132,7 @@ test('the list’s parts are never negative, take no more than the extra, and ad
         fc.property(portfolios, rollingStrategies, extras, (debts, strategy, extraMonthly) => {
             const [household, plan] = [homeOf(...debts), planOf({ strategy, extraMonthly })];
             const { rows, leftToPay } = monthList(household, plan, projectPlan(household, plan));
-            const parts = rows.flatMap(({ own, extra, rolledOver }) => [own, extra, rolledOver]);
+            const parts = rows.flatMap(({ own, extra, rollover }) => [own, extra, rollover]);
             expect(parts.filter((part) => part < 0)).toEqual([]);
             expect(sumOf(rows, 'extra')).toBeLessThanOrEqual(extraMonthly);
             expect(sumOf(parts, Number)).toBe(leftToPay);

@@ -1,5 +1,6 @@
 import { monthOf } from '../basics/calendar';
-import { instalment, minimumPayment, minimumRule, monthInterest, toRate } from '../basics/interest';
+import { instalment } from '../basics/annuity';
+import { minimumPayment, minimumRule, monthInterest, toRate } from '../basics/interest';
 import { ownLoanOf, projectDebt } from './projection';
 import { simulateDebt } from '../simulation/simulateDebt';
 import { interestIn, lastMonthOfTerm } from '../ledger/terms';
@@ -27,7 +28,8 @@ export const owedBefore = (debt, { schedule, startMonth }, month) => {
 export const paymentToEndOnTerm = (debt, month, aprPercent) => {
     const termMonths = lastMonthOfTerm(debt.saved) - month + 1;
     const balance = termMonths > 0 && owedBefore(debt, projectDebt(debt), month);
-    return balance ? Math.max(1, instalment({ balance, aprPercent, termMonths })) : null;
+    const { balloon } = debt.saved;
+    return balance ? Math.max(1, instalment({ balance, aprPercent, termMonths, balloon })) : null;
 };
 
 const leftAtEndOfTerm = (debt) => {

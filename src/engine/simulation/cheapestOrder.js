@@ -1,4 +1,4 @@
-import { changesOf } from './monthlyStep';
+import { changesOf } from './events';
 import { targetOrder } from './targetOrder';
 import { simulatePlan } from './simulatePlan';
 import { defersInterest } from '../ledger/terms';

@@ -1,27 +1,25 @@
-import {
-    DAYS_PER_MONTH,
-    daysInterest,
-    minimumPayment,
-    minimumRule,
-    monthInterest,
-    PER_MONTH,
-    toRate,
-} from '../basics/interest';
+import { DAYS_PER_MONTH, minimumPayment, PER_MONTH, toRate } from '../basics/interest';
 import { RUNAWAY_BALANCE } from '../basics/limits';
-import { defersInterest } from '../ledger/terms';
+import { changesOf, eventInterest, eventPayment, nextEventAfter, NONE, setPayment } from './events';
 
 /**
- * A debt as the simulations take it. Amounts are cents, and months count from 1.
+ * A debt as the simulations take it. Amounts are cents. In this folder a month counts from 1.
  *
  * @typedef {object} Loan
  * @property {string} id
  * @property {number} balance
  * @property {number} aprPercent Nominal.
- * @property {number} payment
+ * @property {number} payment What a plan budgets for it.
+ * @property {number | 'interest' | 'level'} [own] What its bills ask, where that is not `payment`:
+ *     an amount, the month's interest, or the instalment on what is then left.
  * @property {number} [termMonths] The month in which its term ends.
  * @property {number} [firstMonth] The month of its first bill.
- * @property {{ month, aprPercent?, payment?, deferredInterest? }[]} [changes]
- * @property {{ percent, plusInterest, floor, roundUp? }} [minimum]
+ * @property {number} [balloon]
+ * @property {number} [spending] New charges each month.
+ * @property {object[]} [changes] Each has a `month`, and any of `aprPercent`, `payment` with `own`,
+ *     `spending`, `deferredInterest` and `offerApr`, at which a payoff in that month is charged.
+ * @property {{ percent, plusInterest, floor }} [minimum]
+ * @property {boolean} [roundUp] Whether a payment that is worked out goes up to the next ten.
  * @property {boolean} [rollsOver]
  * @property {Logged} [logged]
  *
@@ -31,103 +29,50 @@ import { defersInterest } from '../ledger/terms';
  * @property {number} opening The balance before month 1's payments, which decides its place.
  * @property {number} unpaidInterest
  * @property {number} firstDays The days that its first interest covers.
+ * @property {number} [chargeDays] The days that its first new charges cover.
  * @property {number[]} settled Months with no further interest or payment of its own.
  * @property {Object<number, number>} ownLeft What a month's bill still asks for.
  * @property {number} lastMonth The last month that any of this concerns.
  * @property {boolean} endsOnTerm Whether its last payment takes any remainder under one payment.
  */
 
-const NONE = [];
-// A small whole number, which engines compare faster than Infinity.
-const NO_EVENT = 1e6;
-
 const HALF_CENT = PER_MONTH / 2;
 const { MAX_SAFE_INTEGER } = Number;
-const byMonth = (a, b) => a.month - b.month;
-
-export const changesOf = ({ changes }) => (changes ? [...changes].sort(byMonth) : NONE);
 
 /** A loan while it is simulated. It is also its trail: index k of each list is month k. */
 export const startRun = (loan) => {
-    const { id, balance, payment, logged, minimum } = loan;
+    const { id, balance, logged } = loan;
     const run = {
         id,
         loan,
         rate: toRate(loan.aprPercent),
-        payment,
-        minimum: minimum && payment > 0 ? minimumRule(minimum) : null,
+        payment: 0,
+        minimum: null,
+        levels: false,
+        spending: loan.spending ?? 0,
         rollsOver: loan.rollsOver !== false,
         opening: balance,
         balance,
+        earning: Infinity,
         totalInterest: 0,
         changes: changesOf(loan),
         changesMade: 0,
         unpaid: logged ? logged.unpaidInterest : 0,
         firstDays: logged ? logged.firstDays : DAYS_PER_MONTH,
+        chargeDays: logged?.chargeDays ?? DAYS_PER_MONTH,
         deferred: NONE,
+        // The part of this month's interest that a payoff avoids, by meeting an offer.
+        waiver: 0,
         nextEvent: 0,
         interest: [0],
+        own: [0],
+        spare: [],
+        charges: [],
         balances: [balance],
-        extra: [],
     };
+    setPayment(run, loan);
     run.nextEvent = nextEventAfter(run, 0);
     return run;
-};
-
-/** The next month that is not a plain one. Until then, terms cost a loan one comparison a month. */
-const nextEventAfter = ({ loan, changes, changesMade, deferred }, month) => {
-    const { firstMonth = 1, termMonths = 0, logged } = loan;
-    if (month + 1 < firstMonth || deferred.length > 0) return month + 1;
-    if (logged && month < logged.lastMonth) return month + 1;
-    const change = changesMade < changes.length ? changes[changesMade].month : NO_EVENT;
-    return termMonths > month && termMonths < change ? termMonths : change;
-};
-
-const isIdle = ({ firstMonth = 1, logged }, month) =>
-    month < firstMonth || (logged !== undefined && logged.settled.includes(month));
-
-const makeChanges = (run, month) => {
-    const { changes, loan } = run;
-    while (run.changesMade < changes.length && changes[run.changesMade].month <= month) {
-        const change = changes[run.changesMade++];
-        run.rate = toRate(change.aprPercent ?? run.rate / 10_000);
-        run.payment = change.payment ?? run.payment;
-        run.minimum = loan.minimum && run.payment > 0 ? minimumRule(loan.minimum) : null;
-        if (defersInterest(change)) run.deferred = [...run.deferred, change];
-    }
-};
-
-/** What an offer charges in `month` for the time before it, on a run that has reached that month. */
-export const backInterest = ({ loan, balances }, { aprPercent, deferredInterest }, month) => {
-    const rate = toRate(aprPercent ?? loan.aprPercent);
-    let interest = deferredInterest;
-    for (let earlier = 1; earlier < month; earlier++) {
-        if (!isIdle(loan, earlier)) interest += monthInterest(balances[earlier - 1], rate);
-    }
-    return interest;
-};
-
-const eventInterest = (run, month) => {
-    const { loan, balance } = run;
-    makeChanges(run, month);
-    if (month === 1 && loan.logged) run.opening = loan.logged.opening;
-    if (isIdle(loan, month)) return 0;
-    let interest = Math.max(0, run.unpaid + daysInterest(balance, run.rate * run.firstDays));
-    for (const change of run.deferred) interest += backInterest(run, change, month);
-    run.unpaid = 0;
-    run.firstDays = DAYS_PER_MONTH;
-    run.deferred = NONE;
-    return interest;
-};
-
-const eventPayment = (run, month, usual, owed) => {
-    const { loan, payment } = run;
-    run.nextEvent = nextEventAfter(run, month);
-    const own = isIdle(loan, month) ? 0 : (loan.logged?.ownLeft[month] ?? usual);
-    if (month !== loan.termMonths || loan.minimum || month < loan.firstMonth) return own;
-    // Lenders fold a small remainder into the term's last payment.
-    const left = owed - own;
-    return (loan.logged?.endsOnTerm ? left < payment : left * 20 <= payment) ? owed : own;
 };
 
 /**
@@ -137,33 +82,46 @@ const eventPayment = (run, month, usual, owed) => {
 export const payMonth = (run, month, through = month) => {
     for (let { balance } = run; ; month++) {
         run.opening = balance;
-        // A plain month makes no call, which is slow on phones. Its quotient fits the 31 bits of `| 0`.
         const dividend = balance * run.rate + HALF_CENT;
-        const eventful = month >= run.nextEvent || dividend > MAX_SAFE_INTEGER;
-        const interest = eventful ? eventInterest(run, month) : (dividend / PER_MONTH) | 0;
-        const owed = balance + interest;
-        const { minimum } = run;
-        let own = minimum === null ? run.payment : minimumPayment(minimum, balance, interest);
-        if (eventful) own = eventPayment(run, month, own, owed);
-        const paid = own < owed ? own : owed;
+        let interest, own;
+        if (month < run.nextEvent && dividend <= MAX_SAFE_INTEGER) {
+            // A plain month makes no call, which is slow on phones. Its quotient fits `| 0`.
+            interest = (dividend / PER_MONTH) | 0;
+            const { minimum } = run;
+            own = minimum === null ? run.payment : minimumPayment(minimum, balance, interest);
+        } else {
+            interest = eventInterest(run, month);
+            balance += run.charges[month] ?? 0;
+            own = eventPayment(run, month, balance + interest);
+            if (own >= balance + interest - run.waiver) interest -= run.waiver;
+        }
+        balance += interest;
+        if (own > balance) own = balance;
         run.totalInterest += run.interest[month] = interest;
-        run.balances[month] = run.balance = balance = owed - paid;
-        if (month >= through || balance === 0 || balance > RUNAWAY_BALANCE) return paid;
+        run.own[month] = own;
+        run.balances[month] = run.balance = balance -= own;
+        if (month >= through || balance === 0 || balance > RUNAWAY_BALANCE) return own;
     }
 };
 
+/** What a payoff adds to the month's interest: any still unpaid, less what an offer waives. */
+const interestOnPayoff = (run) => run.unpaid - run.waiver;
+
+/** What would clear a loan in the month that it has reached, beyond its own payment. */
+export const leftToClear = (run) => run.balance && run.balance + interestOnPayoff(run);
+
 /** Adds as much of `amount` to the month's payment as the loan can take, and returns that part. */
 export const payMore = (run, month, amount) => {
-    // A payoff ahead of the next bill takes the unpaid interest with it.
-    if (amount >= run.balance && run.unpaid > 0) {
-        run.interest[month] += run.unpaid;
-        run.totalInterest += run.unpaid;
-        run.balance += run.unpaid;
-        run.unpaid = 0;
+    if (amount >= run.balance - run.waiver) {
+        const interest = interestOnPayoff(run);
+        run.interest[month] += interest;
+        run.totalInterest += interest;
+        run.balance += interest;
+        run.unpaid = run.waiver = 0;
     }
     const taken = amount < run.balance ? amount : run.balance;
     run.balances[month] = run.balance -= taken;
-    return (run.extra[month] = taken);
+    return (run.spare[month] = taken);
 };
 
 /** 'cleared', 'slow' (still falling when the run stopped) or 'never'. */

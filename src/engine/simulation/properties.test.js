@@ -26,6 +26,11 @@ const exactInterest = (balance, aprPercent) => {
     return Number((BigInt(balance) * rate + 6_000_000n) / 12_000_000n);
 };
 
+const planOf = (debts, plan) => {
+    const run = simulatePlan(debts, plan);
+    return { ...run, trails: [...run.trails.values()] };
+};
+
 const rowsOf = (trail) =>
     Array.from({ length: trailMonths(trail) }, (_, i) => trailRow(trail, i + 1));
 
@@ -50,7 +55,7 @@ test('any plan gives the balances of a plain big-integer statement of the rules'
     });
     check(
         fc.property(anyPortfolios, plans, (debts, plan) => {
-            const { trails } = simulatePlan(debts, plan);
+            const { trails } = planOf(debts, plan);
             expect(trails.map((trail) => trail.balances.slice(1))).toEqual(
                 referenceBalances(debts, plan),
             );
@@ -65,7 +70,7 @@ test('a finished plan’s payments equal its principal plus its interest', () =>
             fc.constantFrom(...STRATEGIES),
             extras,
             (debts, strategy, extra) => {
-                const { trails, totalInterest } = simulatePlan(debts, { strategy, extra });
+                const { trails, totalInterest } = planOf(debts, { strategy, extra });
                 fc.pre(totalInterest !== null);
                 expect(sumOf(trails.flatMap(rowsOf), 'payment')).toBe(
                     sumOf(debts, 'balance') + totalInterest,
@@ -78,7 +83,7 @@ test('a finished plan’s payments equal its principal plus its interest', () =>
 test('a plan spends its whole budget until its last month, and overruns only as a term ends', () => {
     check(
         fc.property(portfolios, rollingStrategies, extras, (debts, strategy, extra) => {
-            const { trails, monthsRun } = simulatePlan(debts, { strategy, extra });
+            const { trails, monthsRun } = planOf(debts, { strategy, extra });
             const budget = sumOf(debts, 'payment') + extra;
             const wrongMonths = [];
             for (let month = 1; month < monthsRun; month++) {
@@ -99,7 +104,7 @@ test('replanning from month k, with the freed payments added, gives the rest of 
             extras,
             fc.nat(),
             (debts, strategy, extra, pick) => {
-                const whole = simulatePlan(debts, { strategy, extra });
+                const whole = planOf(debts, { strategy, extra });
                 fc.pre(whole.months > 1);
                 const k = 1 + (pick % (whole.months - 1));
                 const later = debts.map((debt, i) => ({
@@ -110,7 +115,7 @@ test('replanning from month k, with the freed payments added, gives the rest of 
                 }));
                 const open = later.filter(({ balance }) => balance > 0);
                 const freed = sumOf(debts, 'payment') - sumOf(open, 'payment');
-                const { trails } = simulatePlan(open, { strategy, extra: extra + freed });
+                const { trails } = planOf(open, { strategy, extra: extra + freed });
                 expect(trails.map(rowsOf)).toEqual(open.map(({ rest }) => rest));
             },
         ),
@@ -122,7 +127,7 @@ test('a debt alone and a plan of that one debt agree, where its payment stays in
         fc.property(anyPortfolios, extras, ([loan], extra) => {
             // A plan goes on paying what a falling minimum gives up.
             const debt = { ...loan, rollsOver: !loan.minimum };
-            const plan = simulatePlan([debt], { strategy: 'snowball', extra });
+            const plan = planOf([debt], { strategy: 'snowball', extra });
             const { schedule, months, totalInterest } = simulateDebt(debt, extra);
             fc.pre(debt.termMonths !== months);
             expect([schedule, months, totalInterest]).toEqual([

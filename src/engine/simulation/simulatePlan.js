@@ -1,45 +1,68 @@
-import { budgetSteps } from './budget';
 import { MAX_MONTHS, RUNAWAY_BALANCE } from '../basics/limits';
+import { byId } from '../basics/lists';
+import { sumOf } from '../basics/sums';
+import { hasSpareMoney, moneyByMonth, shortfallOf, spareOf } from './budget';
 import { outcomeOf, payMonth, payMore, startRun } from './monthlyStep';
 import { goingFirst, targetFinder } from './targetOrder';
-import { sumOf } from '../basics/sums';
 import { longestTrail, trailMonths, trailOf } from './trail';
 
 // The loops use indexes: phones have no JIT, and iterators cost more there than the arithmetic.
 
 const isOpen = (run) => run.balance > 0;
 
-/** Drops the cleared runs in place, and gives the largest balance left. */
-const dropCleared = (runs) => {
+const spendingIn = ({ loan, changes }, month) =>
+    changes.reduce(
+        (spending, change) => (change.month <= month ? (change.spending ?? spending) : spending),
+        loan.spending ?? 0,
+    );
+
+const isInUse = (run) => run.spending > 0 || run.changes.some(({ spending }) => spending > 0);
+
+/** Drops the cleared runs in place, noting the cards still `inUse`. Gives the largest balance left. */
+const dropCleared = (runs, inUse) => {
     let kept = 0;
     let largest = 0;
     for (let i = 0; i < runs.length; i++) {
         const { balance } = runs[i];
         if (balance > largest) largest = balance;
         if (balance > 0) runs[kept++] = runs[i];
+        else if (isInUse(runs[i])) inUse.push(runs[i]);
     }
     runs.length = kept;
     return largest;
 };
 
-const runTogether = (runs, steps, plan, lastMonth) => {
+const runTogether = (runs, monies, plan, lastMonth) => {
     const findTarget = targetFinder(plan.strategy);
     const first = goingFirst(runs, plan);
     const open = runs.filter(isOpen);
+    const inUse = [];
     let firstOpen = 0;
-    let budget = 0;
+    let nextMoney = 0;
+    let money, holdsTotal;
+    let shortfall = null;
     let month = 0;
     while (open.length > 0 && month < lastMonth) {
         month++;
-        if (month < steps.length) budget += steps[month] ?? 0;
-        let spare = budget;
+        if (nextMoney < monies.length && monies[nextMoney].month === month) {
+            money = monies[nextMoney++];
+            holdsTotal = money.holdsTotal;
+        }
+        let taken = 0;
         let needsReview = false;
         for (let i = 0, count = open.length; i < count; i++) {
             const run = open[i];
             const paid = payMonth(run, month);
             const { balance } = run;
-            if (run.rollsOver) spare -= paid;
+            if (holdsTotal || run.rollsOver) taken += paid;
             if (balance === 0 || balance > RUNAWAY_BALANCE) needsReview = true;
+        }
+        for (let i = 0; i < inUse.length; i++) {
+            if (holdsTotal || inUse[i].rollsOver) taken += spendingIn(inUse[i], month);
+        }
+        let spare = spareOf(money, taken);
+        if (holdsTotal && shortfall === null && shortfallOf(money, taken) > 0) {
+            shortfall = { month, amount: shortfallOf(money, taken) };
         }
         while (spare > 0) {
             while (firstOpen < first.length && first[firstOpen].balance === 0) firstOpen++;
@@ -48,50 +71,49 @@ const runTogether = (runs, steps, plan, lastMonth) => {
             spare -= payMore(target, month, spare);
             if (target.balance === 0) needsReview = true;
         }
-        if (needsReview && dropCleared(open) > RUNAWAY_BALANCE) break;
+        if (needsReview && dropCleared(open, inUse) > RUNAWAY_BALANCE) break;
     }
-    return month;
+    return { monthsRun: month, shortfall };
 };
 
-/** Under minimum-only nothing is ever spare, so each loan runs alone. */
+/** With no spare money, each loan runs alone. */
 const runApart = (runs, lastMonth) => {
     for (const run of runs.filter(isOpen)) payMonth(run, 1, lastMonth);
     const runaways = runs.filter(({ balance }) => balance > RUNAWAY_BALANCE);
-    return Math.min(longestTrail(runs), ...runaways.map(trailMonths));
+    const monthsRun = Math.min(longestTrail(runs), ...runaways.map(trailMonths));
+    return { monthsRun, shortfall: null };
 };
 
 /**
- * Every loan under one plan: `{ strategy, extra, order, oneOffs }`. `paidOff` are loans that are
- * gone but may still roll over, and `lastMonth` stops the run early.
+ * Every loan under one plan: `{ strategy, extra or total, order, oneOffs, budgetChanges, skips }`.
+ * `paidOff` are loans that are gone but may still roll over, `spent` is what logged payments have
+ * taken from each month, and `lastMonth` stops the run early.
+ *
+ * `trails` and `outcomes` are Maps by id. `shortfall` is the first `month` in which the bills pass
+ * a typed total, with the `amount`.
  */
 export const simulatePlan = (loans, plan) => {
-    const { strategy, extra = 0, oneOffs = [], paidOff = [], lastMonth = MAX_MONTHS } = plan;
+    const { lastMonth = MAX_MONTHS } = plan;
     const runs = loans.map(startRun);
-    const monthsRun =
-        strategy === 'minimum'
-            ? runApart(runs, lastMonth)
-            : runTogether(
-                  runs,
-                  budgetSteps(loans.concat(paidOff), extra, oneOffs),
-                  plan,
-                  lastMonth,
-              );
+    const { monthsRun, shortfall } = hasSpareMoney(plan)
+        ? runTogether(runs, moneyByMonth(loans, plan), plan, lastMonth)
+        : runApart(runs, lastMonth);
     // One balance that runs away stops them all.
     if (monthsRun < longestTrail(runs))
         return simulatePlan(loans, { ...plan, lastMonth: monthsRun });
 
-    const outcomes = runs.map(outcomeOf);
-    const outcome = ['never', 'slow'].find((worst) => outcomes.includes(worst)) ?? 'cleared';
-    const cleared = outcome === 'cleared';
+    const open = runs.filter(isOpen).map(outcomeOf);
+    const cleared = open.length === 0;
     return {
-        outcome,
+        outcome: open.includes('never') ? 'never' : (open[0] ?? 'cleared'),
         months: cleared ? monthsRun : null,
         totalInterest: cleared ? sumOf(runs, 'totalInterest') : null,
         clearedIn: Object.fromEntries(
             runs.map((run) => [run.id, isOpen(run) ? null : trailMonths(run)]),
         ),
         monthsRun,
-        outcomes,
-        trails: runs.map(trailOf),
+        shortfall,
+        outcomes: byId(runs, outcomeOf),
+        trails: byId(runs, trailOf),
     };
 };

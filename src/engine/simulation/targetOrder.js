@@ -1,3 +1,5 @@
+import { byId } from '../basics/lists';
+import { hasSpareMoney } from './budget';
 import { payMonth, startRun } from './monthlyStep';
 
 export const STRATEGIES = ['avalanche', 'snowball', 'minimum'];
@@ -28,10 +30,11 @@ const smallestBalance = (runs) => {
 export const targetFinder = (strategy) => (strategy === 'snowball' ? smallestBalance : highestRate);
 
 /** The runs, or debts, that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
-export const goingFirst = (runs, { strategy, order = [] }) => {
-    if (strategy === 'minimum' || order.length === 0) return [];
-    const byId = new Map(runs.map((run) => [run.id, run]));
-    return [...new Set(order)].map((id) => byId.get(id)).filter(Boolean);
+export const goingFirst = (runs, plan) => {
+    const { order = [] } = plan;
+    if (!hasSpareMoney(plan) || order.length === 0) return [];
+    const named = byId(runs);
+    return [...new Set(order)].map((id) => named.get(id)).filter(Boolean);
 };
 
 /** The loans' ids in the order that spare money reaches them in month 1. */
@@ -52,12 +55,4 @@ export const targetOrder = (loans, plan) => {
 };
 
 /** Minimum-only has no order, so giving it one switches to avalanche. */
-export const orderingStrategy = ({ strategy }) => (strategy === 'minimum' ? 'avalanche' : strategy);
-
-/** A stored plan with a new extra, and one debt first in its order. */
-export const aimedAt = (plan, { debtId, extraMonthly }) => ({
-    ...plan,
-    extraMonthly,
-    strategy: orderingStrategy(plan),
-    order: [debtId, ...plan.order.filter((id) => id !== debtId)],
-});
+export const orderingStrategy = (plan) => (hasSpareMoney(plan) ? plan.strategy : 'avalanche');

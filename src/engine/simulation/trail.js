@@ -4,24 +4,38 @@
  * @typedef {object} Trail
  * @property {string} id
  * @property {number[]} interest
+ * @property {number[]} own Its own payments.
+ * @property {number[]} spare What it got beyond those. Other months are holes.
+ * @property {number[]} charges A card's new charges. Other months are holes.
  * @property {number[]} balances
- * @property {number[]} extra What it got beyond its own payment. Other months are holes.
  */
 
-export const trailOf = ({ id, interest, balances, extra }) => ({ id, interest, balances, extra });
+export const trailOf = ({ id, interest, own, spare, charges, balances }) => ({
+    id,
+    interest,
+    own,
+    spare,
+    charges,
+    balances,
+});
 
 export const trailMonths = (trail) => trail.balances.length - 1;
 
 export const longestTrail = (trails) => Math.max(0, ...trails.map(trailMonths));
 
+/** What a trail receives in a month, as its `own` payment and the plan's `spare` money. */
+export const receivedIn = (trail, month) => {
+    const [own = 0, spare = 0] = [trail.own[month], trail.spare[month]];
+    return { total: own + spare, own, spare };
+};
+
 /** What a trail receives in a month; 0 once it has ended. */
-export const paidIn = ({ interest, balances }, month) =>
-    month < balances.length ? balances[month - 1] + interest[month] - balances[month] : 0;
+export const paidIn = (trail, month) => (trail.own[month] ?? 0) + (trail.spare[month] ?? 0);
 
 export const trailRow = (trail, month) => ({
     payment: paidIn(trail, month),
     interest: trail.interest[month],
-    principal: trail.balances[month - 1] - trail.balances[month],
+    principal: paidIn(trail, month) - trail.interest[month],
     balance: trail.balances[month],
 });
 
@@ -30,15 +44,8 @@ export const monthTotals = (trails, month) => {
     let paid = 0;
     let balance = 0;
     for (const trail of trails) {
-        if (month > 0) paid += paidIn(trail, month);
+        paid += paidIn(trail, month);
         balance += trail.balances[month] ?? 0;
     }
     return { paid, balance };
-};
-
-/** What a trail receives in a month, as its `own` payment and the plan's `spare` money. */
-export const receivedIn = (trail, month) => {
-    const total = paidIn(trail, month);
-    const spare = trail.extra[month] ?? 0;
-    return { total, own: total - spare, spare };
 };

@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { debtOn, laterOf, monthOf, openBills, withEntry } from '../../engine';
-import { entriesSaved } from '../../store/changes';
+import { debtOn, laterOf, monthOf, openBills, withItem } from '../../engine';
+import { entriesSaved } from '../../store/actions';
 import { balanceDateError, balanceEntry, usualBalanceDate } from './entry';
 import { readNewBalance } from '../readers';
 import { likelyDay, readable, rule } from '../rules';
@@ -11,7 +11,7 @@ export const readBalanceDraft = (typed, { debt, id }) => {
     const { value } = readNewBalance(texts.balance);
     const date = likelyDay(texts.date, debt.today);
     const entry = balanceEntry(debt, { id, date, setBalance: value ?? debt.ledger.balance });
-    const after = debtOn(debt.saved, withEntry(debt.entries, entry), debt);
+    const after = debtOn(debt.saved, withItem(debt.entries, entry), debt);
     return {
         texts,
         debt,
@@ -19,7 +19,7 @@ export const readBalanceDraft = (typed, { debt, id }) => {
         after,
         complete: value !== undefined && date === texts.date && date <= debt.today,
         closes: openBills(debt, monthOf(date)).filter(({ due }) => due <= date),
-        change: entriesSaved([entry]),
+        action: entriesSaved([entry]),
     };
 };
 

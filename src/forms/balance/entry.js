@@ -17,6 +17,7 @@ export const balanceEntry = ({ saved, entries }, { id, date, setBalance }) => {
     const opening = loneOpening(entries);
     const corrects = date <= opening?.date && setBalance > 0 && setBalance <= saved.originalBalance;
     return {
+        kind: 'balance',
         id: corrects ? opening.id : id,
         debtId: saved.id,
         date,

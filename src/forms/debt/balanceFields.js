@@ -1,4 +1,4 @@
-import { laterOf, monthDueAfter, withEntry } from '../../engine';
+import { laterOf, monthDueAfter, withItem } from '../../engine';
 import { balanceEntry, loneOpening, usualBalanceDate } from '../balance/entry';
 import { amountText, readBalance, readNewBalance } from '../readers';
 import { likelyDay } from '../rules';
@@ -49,6 +49,7 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
     if (opens) {
         when = dated(laterOf(startDate, usualDate));
         entry = {
+            kind: 'balance',
             id: fresh.entryId,
             debtId: saved.id,
             date: when.date,
@@ -73,6 +74,6 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
         aboveOriginal: balance > originalBalance && (!debt || entry?.opening),
         whenBalanceWas,
         entry,
-        entries: entry ? withEntry(logged, entry) : logged,
+        entries: entry ? withItem(logged, entry) : logged,
     };
 };

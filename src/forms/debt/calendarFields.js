@@ -30,7 +30,7 @@ const billsFromFor = (typed, debt, dueDay) => {
     const first = firstUnclosedMonth(debt);
     const reopened = firstUnclosedMonth({
         saved: { ...saved, dueDay },
-        ledger: { ...ledger, firstMonth: 0 },
+        ledger: { firstMonth: 0, closedBefore: monthDueAfter(ledger.balanceDate, dueDay) },
     });
     const restated = 'startDate' in typed || 'balanceAsOf' in typed;
     // On a debt that was only just entered, a bill still to come is what the user is asking for.

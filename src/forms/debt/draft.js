@@ -8,13 +8,14 @@ import {
     isOutOfDate,
     earlierOf,
     firstProjectedMonth,
+    formerBillsFor,
     isActive,
     isEnoughForTerm,
     isPayment,
     monthOf,
     PLAIN_TERMS,
 } from '../../engine';
-import { debtSaved } from '../../store/changes';
+import { debtSaved } from '../../store/actions';
 import { amountText, rateText, readApr, readBalance, readName } from '../readers';
 import { likelyDay } from '../rules';
 import { readBalanceFields, statesBalance } from './balanceFields';
@@ -23,7 +24,7 @@ import { inDateOrder, keyOf, readChangeRows, rowTexts, withBuiltUp } from './cha
 import { draftOn } from './draftOn';
 import { readPaymentField, withProposedPayments } from './paymentField';
 import { readTermFields } from './termFields';
-import { changedOn, corrected, sourceOf, withPayment } from './termsInForce';
+import { changedOn, corrected, sourceOf } from './termsInForce';
 
 /**
  * What the editor is working on.
@@ -97,6 +98,13 @@ const savedFrom = ({ base, past }, rows) => ({
     changes: inDateOrder([...past, ...rows.map(({ change }) => change)]),
 });
 
+const withFormerBills = (saved, entries, context) => {
+    const { debt } = context;
+    if (!debt || equal({ ...saved, name: debt.saved.name }, debt.saved)) return saved;
+    const after = draftOn({ ...saved, formerBills: [] }, entries, context);
+    return { ...saved, formerBills: formerBillsFor(debt, after) };
+};
+
 /** Only a payment that is enough for its term may fold a few days of interest into its last. */
 const withClearsInTerm = (saved, entries, context, allComputed) => {
     const was = context.debt?.saved;
@@ -108,7 +116,7 @@ const withClearsInTerm = (saved, entries, context, allComputed) => {
 
 /**
  * The editor's reading of what was typed: each field's text, the `debt` as it would be saved, and
- * the `change` that saves it. Where a figure is missing or mistyped, it is not `complete`.
+ * the `action` that saves it. Where a figure is missing or mistyped, it is not `complete`.
  */
 export const readDebtDraft = (typed, context) => {
     const { debt, today } = context;
@@ -150,7 +158,7 @@ export const readDebtDraft = (typed, context) => {
     const schedule = readSchedule(typed, context, { saved: unscheduled, entries, typicalTerm });
     const history = { ...rate.history, base: { ...rate.history.base, ...schedule.terms } };
     const savedWith = (payment, someRows) =>
-        savedFrom(withPayment(history, payment, debt), someRows);
+        savedFrom(corrected(history, 'payment', payment), someRows);
 
     // A new debt is worked out from its first bill, even where that is already past.
     const firstDue = dueIn(history.base, schedule.nextMonth);
@@ -198,7 +206,12 @@ export const readDebtDraft = (typed, context) => {
     }
 
     const allComputed = payment.follows && !rows.some(({ change }) => change?.paymentIsManual);
-    const saved = withClearsInTerm(pricedWith(rows), entries, asOf, allComputed);
+    const saved = withClearsInTerm(
+        withFormerBills(pricedWith(rows), entries, context),
+        entries,
+        asOf,
+        allComputed,
+    );
     const entry = debt?.entries.includes(balance.entry) ? null : balance.entry;
     return {
         texts: {
@@ -219,6 +232,6 @@ export const readDebtDraft = (typed, context) => {
         past,
         rows,
         debt: draftOn(saved, entries, asOf),
-        change: debtSaved({ debt: saved, entry, before: debt?.saved }),
+        action: debtSaved({ debt: saved, entry, before: debt?.saved }),
     };
 };

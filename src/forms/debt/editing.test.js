@@ -1,6 +1,6 @@
 import { borrower } from '../../../test/support/borrower';
 import { catchUpPayments, earlierBills, nextBill, projectDebt, whyNever } from '../../engine';
-import { billsMarked } from '../../store/changes';
+import { billsMarked } from '../../store/actions';
 
 // Editing a debt that has been lived with. It is entered on 6 January 2027.
 

@@ -4,7 +4,7 @@ import { Caption } from '../../components/display/text';
 import { aimedAt, debtsGoingFirst, projectPlan, savings } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { extraAimed } from '../../store/changes';
+import { amountSet, debtPutFirst, together } from '../../store/actions';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';
 import { duration, payoffLabel } from '../../utils/wording';
 
@@ -34,7 +34,7 @@ const Effect = ({ debtId, extra, money }) => {
     const household = useVisibleSelector(selectHousehold);
     const plan = useVisibleSelector(selectPlan);
     const current = useVisibleSelector(selectProjection);
-    const applied = projectPlan(household, aimedAt(plan, { debtId, extraMonthly: extra }));
+    const applied = projectPlan(household, aimedAt({ ...plan, extraMonthly: extra }, debtId));
     const { tone, text } = effectOf(applied, current, money);
     const replaces =
         plan.extraMonthly > 0 && plan.extraMonthly !== extra
@@ -51,7 +51,9 @@ const Effect = ({ debtId, extra, money }) => {
 export const ApplyExtra = ({ debt, extra, money }) => {
     const save = useSave();
     const plan = useVisibleSelector(selectPlan);
-    const [first] = debtsGoingFirst(useVisibleSelector(selectHousehold), plan);
+    const household = useVisibleSelector(selectHousehold);
+    const [first] = debtsGoingFirst(household, plan);
+    const held = { holds: 'extra', amount: extra, month: household.startMonth };
     // The whole plan is the slowest figure here, so it follows the others.
     const shown = useDeferredValue(extra);
     if (first?.id === debt.id && plan.extraMonthly === extra && extra > 0) {
@@ -67,7 +69,7 @@ export const ApplyExtra = ({ debt, extra, money }) => {
             <Button
                 label="Apply as my extra"
                 disabled={extra === 0}
-                onPress={() => save(extraAimed({ debtId: debt.id, extraMonthly: extra }))}
+                onPress={() => save(together([amountSet(held), debtPutFirst(debt.id)]))}
             />
         </>
     );

@@ -11,7 +11,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { color, space } from '../../constants/theme';
 import { isPayment, monthKey } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
-import { billsMarked, entriesDeleted } from '../../store/changes';
+import { billsMarked, entriesDeleted } from '../../store/actions';
 import { formatDay, formatDayOfYear } from '../../utils/dates';
 
 const Line = styled(Touchable)`

@@ -12,7 +12,7 @@ import { debtSchema } from '../../forms/debt/schema';
 import { Form } from '../../forms/Form';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { useOpenedDebt } from '../../hooks/useOpenedDebt';
-import { debtDeleted } from '../../store/changes';
+import { debtDeleted } from '../../store/actions';
 import { selectExactMoney, selectRoundUpTen, selectToday } from '../../store/selectors';
 import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';

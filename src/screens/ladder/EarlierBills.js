@@ -10,7 +10,7 @@ import { color } from '../../constants/theme';
 import { catchUpPayments, earlierBills, monthKey, sumOf } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { billsMarked, entriesSaved } from '../../store/changes';
+import { billsMarked, entriesSaved } from '../../store/actions';
 import { selectHousehold } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
 import { newId } from '../../utils/newId';

@@ -7,6 +7,7 @@ import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import {
     selectHousehold,
     selectLastPayment,
+    selectMonthList,
     selectProjection,
     selectTotals,
 } from '../../store/selectors';
@@ -32,7 +33,8 @@ const LastPayment = ({ last, money }) => (
 );
 
 export const LadderSummary = ({ money }) => {
-    const { balance, due, repaid } = useVisibleSelector(selectTotals);
+    const { balance, repaid } = useVisibleSelector(selectTotals);
+    const { due } = useVisibleSelector(selectMonthList).summary;
     const { all, outOfDate } = useVisibleSelector(selectHousehold);
     const projection = useVisibleSelector(selectProjection);
     const last = useVisibleSelector(selectLastPayment);

@@ -18,7 +18,10 @@ import { useSteady } from './useSteady';
 // Every bill of an ordinary household stays in view.
 const SHOWN_WHOLE = 20;
 
-const finishedLine = ({ month, rows, next }, money) => {
+const isListed = ({ state }) => !['unbilled', 'closed', 'automatic'].includes(state);
+
+const finishedLine = ({ month, rows: all, next }, money) => {
+    const rows = all.filter(isListed);
     const name = monthName(month);
     const allPaid = rows.length > 0 && rows.every(({ state }) => state === 'paid');
     const done = allPaid ? `${name} is paid.` : `Nothing is left to pay in ${name}.`;
@@ -36,7 +39,9 @@ const unbilledLine = (debts) => {
 export const MonthList = ({ money }) => {
     const list = useVisibleSelector(selectMonthList);
     const { canUndo, mark, undo } = useMarking();
-    const { rows, unbilled, leftToPay, next } = list;
+    const { leftToPay, next } = list;
+    const rows = list.rows.filter(isListed);
+    const unbilled = list.rows.filter((row) => !isListed(row)).map(({ debt }) => debt);
     const open = rows.filter(({ left }) => left > 0);
     const undoable = rows.filter(canUndo);
     const steady = useSteady(leftToPay === 0);

@@ -17,7 +17,7 @@ const PARTS = {
     escrow: 'escrow',
     extra: 'extra',
     oneOff: 'one-off',
-    rolledOver: 'rolled over',
+    rollover: 'rolled over',
 };
 
 /** Where a row's amount comes from, unless it is simply the debt's own payment. */

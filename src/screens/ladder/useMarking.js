@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { paymentsForRow } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
-import { entriesDeleted, entriesSaved } from '../../store/changes';
+import { entriesDeleted, entriesSaved } from '../../store/actions';
 import { newId } from '../../utils/newId';
 
 /** Marks rows of the month's list as paid, and undoes the marks made since it was opened. */

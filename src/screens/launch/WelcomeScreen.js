@@ -8,7 +8,7 @@ import { Page, Screen } from '../../components/frame/Screen';
 import { MessageCard } from '../../components/messages/MessageCard';
 import { useSave } from '../../components/messages/useSave';
 import { NO_BACKUP, NOT_ADVICE, STAYS_ON_DEVICE } from '../../constants/statements';
-import { settingsChanged } from '../../store/changes';
+import { settingsChanged } from '../../store/actions';
 import { InstallGuide } from '../install/InstallGuide';
 
 const InstallFirst = ({ place, onSkip }) => {

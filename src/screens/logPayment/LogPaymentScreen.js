@@ -10,16 +10,12 @@ import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { DateField } from '../../forms/fields/DateField';
 import { Form } from '../../forms/Form';
 import { Pair } from '../../forms/fields/Pair';
-import {
-    editPaymentDraft,
-    EXTRA,
-    paymentSchema,
-    readPaymentDraft,
-} from '../../forms/payment/draft';
+import { editPaymentDraft, EXTRA, readPaymentDraft } from '../../forms/payment/draft';
+import { paymentSchema } from '../../forms/payment/schema';
 import { TextField } from '../../forms/fields/TextField';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { useOpenedDebt } from '../../hooks/useOpenedDebt';
-import { billsMarked, entriesDeleted } from '../../store/changes';
+import { billsMarked, entriesDeleted } from '../../store/actions';
 import { selectExactMoney, selectMonthList } from '../../store/selectors';
 import { formatDay, formatDayOfYear } from '../../utils/dates';
 import { newId } from '../../utils/newId';

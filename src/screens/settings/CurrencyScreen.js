@@ -5,7 +5,7 @@ import { Page, Screen } from '../../components/frame/Screen';
 import { Caption } from '../../components/display/text';
 import { CURRENCIES } from '../../constants/catalog';
 import { useSave } from '../../components/messages/useSave';
-import { settingsChanged } from '../../store/changes';
+import { settingsChanged } from '../../store/actions';
 import { selectSettings } from '../../store/selectors';
 import { currencyChange, currencyLabel, currencySettings } from '../../utils/currency';
 

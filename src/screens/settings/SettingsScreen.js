@@ -5,7 +5,7 @@ import { Page, Screen } from '../../components/frame/Screen';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { settingsChanged } from '../../store/changes';
+import { settingsChanged } from '../../store/actions';
 import { selectSettings } from '../../store/selectors';
 import { currencyLabel } from '../../utils/currency';
 

@@ -5,7 +5,7 @@ import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { Figure } from '../../components/display/Figure';
 import { Card, CARD_INSET } from '../../components/frame/layout';
 import { Caption } from '../../components/display/text';
-import { monthlyTotal, standingMoney, UNIT } from '../../engine';
+import { hasSpareMoney, minimumPayments, standingMoney, UNIT } from '../../engine';
 import { Pair } from '../../forms/fields/Pair';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { ExtraField } from './ExtraField';
@@ -18,7 +18,7 @@ const Frame = styled(Card)`
     padding-vertical: 12px;
 `;
 
-const madeUpOf = ({ payments, freed, escrow }, strategy, money) => {
+const madeUpOf = ({ payments, rollover: freed, escrow }, strategy, money) => {
     const parts =
         strategy === 'minimum'
             ? 'Minimum-only ignores the extra.'
@@ -46,14 +46,18 @@ const Total = ({ value }) => {
 /** The extra, typed or slid, and the monthly total that it makes. `extra` is a useExtra. */
 export const ExtraCard = ({ extra, fieldKey, outlook: { household, plan }, money }) => {
     const { value, onSlider, saveError, set, retry } = extra;
-    const standing = standingMoney(household, plan.strategy);
+    const standing = standingMoney(household, plan);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
     return (
         <Frame>
             <Pair>
                 <ExtraField key={fieldKey} {...{ value, saveError, money }} onChange={set} />
-                <Total value={money.due(monthlyTotal(standing, plan))} />
+                <Total
+                    value={money.due(
+                        hasSpareMoney(plan) ? standing.total : minimumPayments(household),
+                    )}
+                />
             </Pair>
             {saveError && <Button kind="quiet" label="Try again" onPress={retry} />}
             <ExtraSlider

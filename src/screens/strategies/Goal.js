@@ -5,22 +5,28 @@ import { Card, Spread } from '../../components/frame/layout';
 import { MonthPicker } from '../../components/controls/MonthPicker';
 import { Caption, Heading, Strong } from '../../components/display/text';
 import { STRATEGY_LABELS } from '../../constants/catalog';
-import { debtsGoingFirst, extraToFinishBy, MAX_MONTHS, monthOf } from '../../engine';
+import { amountToFinishBy, debtsGoingFirst, MAX_MONTHS, monthOf } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
-import { strategyChosen } from '../../store/changes';
+import { amountSet, strategyChosen, together } from '../../store/actions';
 import { monthName } from '../../utils/dates';
 
 const OPENS_MONTHS_AHEAD = 36;
 
-const Answer = ({ household, oneOffs, strategy, month, extraInUse, money, onUse }) => {
+const Answer = ({ household, plan, strategy, month, extraInUse, money, onUse }) => {
     const save = useSave();
-    const needed = extraToFinishBy(household, { strategy, oneOffs }, month);
+    const found = amountToFinishBy(household, { ...plan, strategy, order: [] }, month);
+    const needed = found && found.extra;
     const inUse = extraInUse === needed;
     const label = STRATEGY_LABELS[strategy];
     const answer = { 0: 'No extra needed', null: 'No extra is enough' }[needed];
     const use = () => {
         onUse();
-        save(strategyChosen(strategy, { extraMonthly: needed }));
+        save(
+            together([
+                strategyChosen(strategy),
+                amountSet({ ...found, month: household.startMonth }),
+            ]),
+        );
     };
     return (
         <Spread testID={`${label} goal`}>
@@ -71,7 +77,7 @@ export const Goal = ({ household, plan, money, onUse }) => {
                     <Answer
                         key={strategy}
                         {...{ household, strategy, money, onUse }}
-                        oneOffs={plan.oneOffs}
+                        plan={plan}
                         month={solvedMonth}
                         extraInUse={pure && plan.strategy === strategy && plan.extraMonthly}
                     />

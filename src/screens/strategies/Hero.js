@@ -87,7 +87,7 @@ export const Hero = ({ outlook, money }) => {
                     $tone="text"
                     numberOfLines={cramped ? undefined : 1}
                 >
-                    {`All but ${shortName(largest)}: ${payoffLabel(payoffWithout(largest, household, active))}`}
+                    {`All but ${shortName(largest)}: ${payoffLabel(payoffWithout(largest, active))}`}
                 </Caption>
             )}
             <Gain outlook={outlook} money={money} />

@@ -4,7 +4,7 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Caption, Heading } from '../../components/display/text';
 import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { rolloverSet } from '../../store/changes';
+import { rolloverSet } from '../../store/actions';
 import { selectHousehold } from '../../store/selectors';
 import { inSentence } from '../../utils/wording';
 

@@ -10,7 +10,7 @@ import { color, font, radius, space } from '../../constants/theme';
 import { STRATEGIES } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { strategyChosen } from '../../store/changes';
+import { strategyChosen } from '../../store/actions';
 import { counted, payoffLabel } from '../../utils/wording';
 import { legibleMoney } from './legibleMoney';
 

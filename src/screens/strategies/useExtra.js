@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAskBeforeUnload } from '../../browser/history';
 import { showErrorToast } from '../../components/messages/toasts';
-import { planChanged } from '../../store/changes';
+import { planChanged } from '../../store/actions';
 
 // Longer than the gap between two keys, or two steps of a drag.
 const SETTLE_MS = 500;

@@ -22,7 +22,7 @@ import {
     entriesDeleted,
     entriesSaved,
     settingsChanged,
-} from '../../store/changes';
+} from '../../store/actions';
 import { selectDebts, selectStatus } from '../../store/selectors';
 
 const FIXTURE = valuesOf(formatOne);

@@ -6,14 +6,14 @@ import { MonthPicker } from '../../../components/controls/MonthPicker';
 import { Sheet } from '../../../components/frame/Sheet';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { Strong } from '../../../components/display/text';
-import { MAX_MONTHS, monthKey, monthOf, projectPlan, withEntry } from '../../../engine';
+import { MAX_MONTHS, monthKey, monthOf, projectPlan, withItem } from '../../../engine';
 import { AmountField } from '../../../forms/fields/AmountField';
 import { extraText, readOneOff } from '../../../forms/readers';
 import { Form } from '../../../forms/Form';
 import { readable } from '../../../forms/rules';
 import { useSavingForm } from '../../../forms/useSavingForm';
 import { useLive } from '../../../hooks/useLive';
-import { oneOffDeleted, oneOffSaved } from '../../../store/changes';
+import { oneOffDeleted, oneOffSaved } from '../../../store/actions';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
 import { newId } from '../../../utils/newId';
 import { oneOffTitle, oneOffVerdict } from './oneOffWording';
@@ -25,13 +25,13 @@ const TWO_LINES = { minHeight: 44 };
 const readOver = (before, typed) => {
     const texts = { ...before, amount: extraText(before.amount), ...typed };
     const oneOff = { ...texts, amount: readOneOff(texts.amount).value };
-    return { texts, oneOff, change: oneOffSaved(oneOff) };
+    return { texts, oneOff, action: oneOffSaved(oneOff) };
 };
 
 const verdictOn = (oneOff, household, stored, money) => {
     if (!oneOff.amount || household.debts.length === 0)
         return { tone: 'muted', text: 'Enter an amount to see what it saves' };
-    const plan = { ...stored, oneOffs: withEntry(stored.oneOffs, oneOff) };
+    const plan = { ...stored, oneOffs: withItem(stored.oneOffs, oneOff) };
     return oneOffVerdict(oneOff, { household, plan, active: projectPlan(household, plan) }, money);
 };
 
@@ -56,6 +56,8 @@ const OneOffScreen = ({ navigation, route }) => {
                 month: monthKey(thisMonth + 1),
                 amount: 0,
                 yearly: false,
+                name: null,
+                sent: [],
             },
     );
     const isNew = before.amount === 0;

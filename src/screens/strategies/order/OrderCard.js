@@ -8,7 +8,7 @@ import { cheaperOrder, keepingPaidOff, targetOrder } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
 import { useSave } from '../../../components/messages/useSave';
 import { useTextRoom } from '../../../hooks/useTextRoom';
-import { planChanged } from '../../../store/changes';
+import { planChanged } from '../../../store/actions';
 import { CardTitle } from '../CardTitle';
 import { shortName } from '../shortName';
 import { cheaperWording, orderVerdict } from './orderWording';

@@ -10,7 +10,7 @@ import { space } from '../../../constants/theme';
 import { keepingPaidOff, movedTo, targetOrder, termsToday } from '../../../engine';
 import { useLive } from '../../../hooks/useLive';
 import { useSave } from '../../../components/messages/useSave';
-import { planChanged } from '../../../store/changes';
+import { planChanged } from '../../../store/actions';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
 import { formatApr } from '../../../utils/money';
 import { inSentence, payoffLabel, payoffPhrase } from '../../../utils/wording';
@@ -68,7 +68,7 @@ const Order = ({ household }) => {
             <OrderRow
                 id={id}
                 name={inSentence(debts[index].saved.name)}
-                detail={`${rate} · ${payoffPhrase(outlook.active.payoffs[index])}`}
+                detail={`${rate} · ${payoffPhrase(outlook.active.payoffs.get(id))}`}
                 place={place}
                 count={ids.length}
                 onMove={move}

@@ -10,7 +10,7 @@ const noteOn = (trail, month, money) => {
     const [event, ...others] = monthEvents(trail, month, money);
     const more = others.length > 0 ? ` · ${others.length} more` : '';
     if (event) return { note: event.text + more, tone: event.tone };
-    const target = trail.shown.find((band) => band.trail.extra[month] > 0);
+    const target = trail.shown.find((band) => band.trail.spare[month] > 0);
     if (!target || trail.shown.length === 1) return {};
     return { note: `${shortName(target.debt)} gets ${money.due(paidIn(target.trail, month))}` };
 };

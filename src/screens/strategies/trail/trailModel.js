@@ -20,9 +20,9 @@ const bandsOf = ({ household, plan, active, columns }) =>
     household.debts
         .map((debt, index) => ({
             debt,
-            trail: active.trails[index],
-            minimumTrail: columns.minimum.trails[index],
-            payoff: active.payoffs[index],
+            trail: active.trails.get(debt.id),
+            minimumTrail: columns.minimum.trails.get(debt.id),
+            payoff: active.payoffs.get(debt.id),
             clearedIn: active.clearedIn[debt.id],
             frees: freedBy(debt, plan, active),
             // By the order entered, so that a debt keeps its colour under every strategy.
@@ -80,7 +80,7 @@ export const chartedTrail = (outlook, wanted) => {
         changes: chartedChanges(shown, startMonth),
         // A one-off belongs to a view in the months that its debts get spare money.
         oneOffs: oneOffsByMonth(household, plan.oneOffs).filter(({ month }) =>
-            trails.some(({ extra }) => extra[month] > 0),
+            trails.some(({ spare }) => spare[month] > 0),
         ),
         alreadyPaid: sumOf(listed, 'paid'),
         hasEscrow: shown.some(({ debt }) => debt.saved.escrow > 0),

@@ -1,0 +1,154 @@
+import { laterOf, monthKey, monthOf } from '../basics/calendar';
+import { sumOf } from '../basics/sums';
+import { ownPartOf, payoffDayIn, payoffOn } from '../ledger/accrual';
+import { billIn, billState, earlierBills, isOpenBill } from '../ledger/bills';
+import { askedByBill, extraPaidIn, isActive } from '../ledger/debt';
+import { isLastBill, onTimeDay } from '../ledger/payments';
+import { isOnAutopay, offerEndIn } from '../ledger/terms';
+import { leftToClear, payMonth, startRun } from '../simulation/monthlyStep';
+
+/**
+ * One debt's line in the month's list.
+ *
+ * @typedef {object} MonthRow
+ * @property {Debt} debt
+ * @property {?Bill} bill The month's own.
+ * @property {Bill[]} earlier The open ones from earlier months.
+ * @property {string} state 'overdue', 'due', 'partPaid' or 'paid'; or, with nothing asked,
+ *     'automatic', 'missed', 'closed' by a balance, or 'unbilled'.
+ * @property {number} paid What the month's payments to it come to.
+ * @property {number} own What is left of its own payment. With `escrow`, that is its bill.
+ * @property {number} escrow
+ * @property {number} spare What the plan sends beyond that, as `extra`, `oneOff` and `rollover`.
+ * @property {number} overdue What the earlier bills ask.
+ * @property {number} automatic What autopay is still to take of its bill.
+ * @property {number} left What the user is asked for: own + escrow + spare + overdue − automatic.
+ * @property {boolean} clears Whether the month pays it off. It then asks for today's payoff.
+ * @property {number} setAside What the plan keeps for that payoff's interest until `dueBy`.
+ * @property {string} dueBy Its due day, or for a payoff the last day of an offer.
+ * @property {object[]} tick The payments that marking it paid logs.
+ */
+
+/** A row before any spare money has reached it, with what a payoff would take. */
+export const ownRow = (debt, loan, month) => {
+    const { saved, today } = debt;
+    const bill = billIn(debt, month);
+    const isOpen = isOpenBill(debt, bill);
+    const extraPaid = extraPaidIn(debt, month);
+    const escrow = isOpen ? bill.escrow - bill.escrowPaid : 0;
+    const earlier = earlierBills(debt);
+    const dueBy = payoffDayIn(saved, month, today);
+    const row = {
+        debt,
+        month,
+        bill,
+        isOpen,
+        earlier,
+        dueBy,
+        extraPaid,
+        paid: (bill ? bill.paid + bill.escrowPaid : 0) + extraPaid,
+        own: isOpen ? askedByBill(debt, bill) - escrow : 0,
+        escrow,
+        spare: 0,
+        clears: false,
+    };
+    if (!isActive(debt)) return row;
+
+    const payoff = payoffOn(debt, today);
+    const [oldest] = earlier;
+    if (oldest && isLastBill(debt, oldest, payoffOn(debt, oldest.due))) {
+        // That payoff is an earlier month's money, and takes none of this one's.
+        return { ...row, own: 0, escrow: 0, clears: true, endsEarlier: true, payoff };
+    }
+    const run = startRun(loan);
+    const projected = payMonth(run, 1) + leftToClear(run);
+    const onDueDay = payoffOn(debt, dueBy);
+    const least = Math.min(projected, onDueDay);
+    return {
+        ...row,
+        payoff,
+        reserved: Math.max(payoff, onDueDay),
+        least,
+        clearsAlone: run.balance === 0 || row.own >= least,
+    };
+};
+
+/** Makes a row ask for its payoff, as of the later of today and its due day. */
+export const askPayoff = (row) => {
+    const { debt, bill, isOpen, reserved } = row;
+    const ofBill = isOpen ? ownPartOf(debt.saved, bill, reserved) : 0;
+    row.own = Math.max(ofBill, Math.min(row.own, reserved));
+    Object.assign(row, { clears: true, escrow: 0, spare: reserved - row.own });
+};
+
+const isAutomatic = ({ debt, bill, isOpen, clears, dueBy }) =>
+    isOpen &&
+    isOnAutopay(debt.saved, bill.month) &&
+    bill.due > debt.today &&
+    !(clears && dueBy < bill.due);
+
+const stateOf = ({ debt, bill, earlier, paid, automatic }, left) => {
+    const ofBill = bill && billState(debt, bill, debt.today);
+    if (ofBill === 'overdue' || earlier.length > 0) return 'overdue';
+    if (left > 0) return paid > 0 ? 'partPaid' : 'due';
+    if (automatic > 0) return 'automatic';
+    if (ofBill === 'paid' || (paid > 0 && ofBill !== 'missed')) return 'paid';
+    return ofBill ?? 'unbilled';
+};
+
+/** A tick pays the oldest open bill on its due day if that is past, and a payoff today. */
+const tickOf = (row, left) => {
+    const { debt, month, bill, isOpen, earlier, clears, spare, automatic } = row;
+    const [oldest] = earlier;
+    const today = laterOf(debt.today, debt.ledger.since);
+    const toward = (paid) => ({ date: today, bill: monthKey(paid.month) });
+    const onTime = (paid) => ({ ...toward(paid), date: onTimeDay(debt, paid) });
+    // Money sent ahead of the plan's first month is counted in that month.
+    const isAhead = month > monthOf(debt.today) && automatic === 0;
+    const asExtra = { date: today, bill: isAhead ? monthKey(month) : null };
+
+    if (row.endsEarlier) return [{ ...toward(oldest), amount: left, payoff: 'ours' }];
+    if (oldest) {
+        const amount = askedByBill(debt, oldest);
+        return [
+            { ...onTime(oldest), amount },
+            { ...asExtra, amount: clears ? 0 : Math.min(spare, left - amount) },
+        ];
+    }
+    const payoff = clears && automatic === 0 && { payoff: 'ours' };
+    if (!isOpen || automatic > 0) return [{ ...asExtra, amount: left, ...payoff }];
+    const isLate = bill.due < debt.today && !clears;
+    return [{ ...(isLate ? onTime : toward)(bill), amount: left, ...payoff }];
+};
+
+/** What the earlier bills ask. However many there are, that is never more than is owed. */
+const overdueOf = ({ debt, earlier, clears, endsEarlier, payoff, own, spare }) => {
+    if (endsEarlier) return payoff;
+    if (clears || earlier.length === 0) return 0;
+    const escrow = sumOf(earlier, (bill) => bill.escrow - bill.escrowPaid);
+    const asked = sumOf(earlier, (bill) => askedByBill(debt, bill));
+    return Math.min(asked, Math.max(0, payoff - own - spare) + escrow);
+};
+
+/** A row once the month's spare money has been shared out. */
+export const finishedRow = (shared) => {
+    const { debt, month, bill, earlier, clears, paid, extraPaid, escrow } = shared;
+    const onAutopay = isAutomatic(shared);
+    // Autopay finishes a payoff on the due day, so nothing is saved by sending the rest early.
+    const setAside =
+        clears && !shared.endsEarlier && !onAutopay ? shared.reserved - shared.payoff : 0;
+    const spare = Math.max(0, shared.spare - setAside);
+    const own = shared.own + shared.spare - spare - setAside;
+    const automatic = onAutopay ? own + escrow : 0;
+    const overdue = overdueOf(shared);
+    const left = own + escrow + spare + overdue - automatic;
+    const row = { ...shared, spare, automatic };
+    const offerEnd = clears && !shared.isOpen && offerEndIn(debt.saved, month, debt.today);
+    return {
+        ...{ debt, bill, earlier, clears, paid, extraPaid, escrow, own, spare },
+        ...{ overdue, automatic, left, setAside },
+        dueBy: clears ? offerEnd || shared.dueBy : bill?.due,
+        state: stateOf(row, left),
+        tick: tickOf(row, left).filter(({ amount }) => amount > 0),
+    };
+};

@@ -1,0 +1,4 @@
+import { isDay } from '../engine';
+import { shape } from './shapes';
+
+export const startingPlan = shape({ on: isDay });
