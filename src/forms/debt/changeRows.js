@@ -1,6 +1,14 @@
 import { addDays, defersInterest, monthKey } from '../../engine';
 import { namedDayOf } from '../../utils/termsWording';
-import { amountText, optional, rateText, readApr, readExtra, readPayment } from '../readers';
+import {
+    amountText,
+    extraText,
+    optional,
+    rateText,
+    readApr,
+    readExtra,
+    readPayment,
+} from '../readers';
 import { likelyDay } from '../rules';
 
 // A row is a change still to come, or one being added: `{ key, kind, was }`. Its fields are named
@@ -11,7 +19,10 @@ export const keyOf = (change) => `on${change.date.replace(/-/g, '')}`;
 const textsOf = (typed, { key, was }) => ({
     date: typed[`${key}Date`] ?? (was ? namedDayOf(was) : ''),
     apr: typed[`${key}Apr`] ?? (was?.aprPercent === undefined ? '' : rateText(was.aprPercent)),
-    payment: typed[`${key}Payment`] ?? (was?.payment ? amountText(was.payment) : ''),
+    payment: typed[`${key}Payment`] ?? (was?.payment ? amountText(was.asked) : ''),
+    spending:
+        typed[`${key}Spending`] ??
+        (was?.spending === undefined ? '' : extraText(was.spending) || '0'),
     defers: typed[`${key}Defers`] ?? Boolean(was && defersInterest(was)),
     builtUp: typed[`${key}BuiltUp`] ?? (was?.builtUp ? amountText(was.builtUp) : ''),
 });
@@ -20,7 +31,9 @@ const readRow = (typed, row, setsPayment) => {
     const { key, kind, was } = row;
     const texts = { ...textsOf(typed, row), ...(!setsPayment && { payment: '' }) };
     const aprPercent = optional(readApr)(texts.apr).value;
-    const payment = optional(readPayment)(texts.payment).value;
+    const keepsPayment = setsPayment && typed[`${key}Payment`] === undefined;
+    const payment = keepsPayment ? was?.payment : optional(readPayment)(texts.payment).value;
+    const spending = optional(readExtra)(texts.spending).value;
     const date = likelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
     const paymentIsManual =
         setsPayment && (typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual));
@@ -35,6 +48,8 @@ const readRow = (typed, row, setsPayment) => {
             date,
             ...(aprPercent !== undefined && { aprPercent }),
             ...(payment && { payment }),
+            ...(keepsPayment && was?.proposed && { proposed: true }),
+            ...(spending !== undefined && { spending }),
             paymentIsManual,
             ...(texts.defers &&
                 was &&
@@ -47,8 +62,8 @@ const readRow = (typed, row, setsPayment) => {
 };
 
 /**
- * `toCome` are the saved changes still ahead, each with the interest `builtUp` by now. Under a
- * falling `minimum`, none of them sets a payment.
+ * `toCome` are the saved changes still ahead, each with the interest `builtUp` by now and
+ * the payment that will be `asked`. Under a falling `minimum`, none of them sets a payment.
  */
 export const readChangeRows = (typed, toCome, minimum) =>
     [...toCome.map((was) => ({ key: keyOf(was), kind: was.kind, was })), ...(typed.added ?? [])]
@@ -69,11 +84,11 @@ export const withBuiltUp = (row, month) =>
         : row;
 
 export const withRowPayment = (row, proposed) => {
-    const { payment, ...change } = row.change;
+    const { payment, proposed: wasProposed, ...change } = row.change;
     return {
         ...row,
         texts: { ...row.texts, payment: proposed ? amountText(proposed) : '' },
-        change: proposed ? { ...change, payment: proposed } : change,
+        change: proposed ? { ...change, payment: proposed, proposed: true } : change,
     };
 };
 
@@ -86,6 +101,7 @@ export const rowTexts = (rows) =>
             [`${key}Date`, texts.date],
             [`${key}Apr`, texts.apr],
             [`${key}Payment`, texts.payment],
+            [`${key}Spending`, texts.spending],
             [`${key}Defers`, texts.defers],
             [`${key}BuiltUp`, texts.builtUp],
         ]),

@@ -14,9 +14,18 @@ import {
     isPayment,
     monthOf,
     PLAIN_TERMS,
+    termsToday,
 } from '../../engine';
 import { debtSaved } from '../../store/actions';
-import { amountText, rateText, readApr, readBalance, readName } from '../readers';
+import {
+    amountText,
+    extraText,
+    rateText,
+    readApr,
+    readBalance,
+    readExtra,
+    readName,
+} from '../readers';
 import { likelyDay } from '../rules';
 import { readBalanceFields, statesBalance } from './balanceFields';
 import { readDates, readSchedule } from './calendarFields';
@@ -24,7 +33,7 @@ import { inDateOrder, keyOf, readChangeRows, rowTexts, withBuiltUp } from './cha
 import { draftOn } from './draftOn';
 import { readPaymentField, withProposedPayments } from './paymentField';
 import { readTermFields } from './termFields';
-import { changedOn, corrected, sourceOf } from './termsInForce';
+import { changedOn, corrected, sourceOf, withPayment } from './termsInForce';
 
 /**
  * What the editor is working on.
@@ -65,6 +74,7 @@ const typicalDebt = (type, { fresh, today }) => {
 const savedChangesToCome = (debt) =>
     changesToCome(debt).map((change) => ({
         ...change,
+        asked: termsToday({ ...debt, today: change.date }).payment,
         builtUp:
             defersInterest(change) &&
             isActive(debt) &&
@@ -92,6 +102,34 @@ const readRate = (typed, { debt, today }, history) => {
             : corrected(history, 'aprPercent', { aprPercent }),
     };
 };
+
+/** New charges that logged payments have already met stay as they were. */
+const readSpending = (typed, { debt, today }, history) => {
+    const inForce = sourceOf(history, 'spending').spending;
+    const text = typed.spending ?? extraText(inForce);
+    const { value } = readExtra(text);
+    const spending = value ?? inForce;
+    const dated = spending !== inForce && Boolean(debt?.entries.some(isPayment));
+    return {
+        texts: { spending: text },
+        readable: value !== undefined,
+        history: dated
+            ? changedOn(history, today, { spending })
+            : corrected(history, 'spending', { spending }),
+    };
+};
+
+/** Balances from before a formula was chosen must not raise its budget. */
+const withFormulaSince = (saved, { debt, today }) => {
+    const isChosen =
+        debt &&
+        ((saved.minimum && !equal(saved.minimum, debt.saved.minimum)) ||
+            interestOnlyPeriods(saved) > interestOnlyPeriods(debt.saved));
+    return isChosen ? { ...saved, formulaSince: today } : saved;
+};
+
+const interestOnlyPeriods = ({ changes }) =>
+    changes.filter(({ kind }) => kind === 'interestOnly').length;
 
 const savedFrom = ({ base, past }, rows) => ({
     ...base,
@@ -128,7 +166,7 @@ export const readDebtDraft = (typed, context) => {
     const { isCard, termMonths: typicalTerm } = DEBT_TYPES.get(type);
 
     const dates = readDates(typed, context);
-    const terms = readTermFields(typed, was);
+    const terms = readTermFields(typed, was, { today, dueDay: dates.dueDay });
     const past = was.changes.filter(
         (change) => change.date <= today && !typed.removed?.includes(keyOf(change)),
     );
@@ -146,8 +184,10 @@ export const readDebtDraft = (typed, context) => {
         },
     });
 
+    const spending = readSpending(typed, context, rate.history);
+
     let rows = readChangeRows(typed, debt ? savedChangesToCome(debt) : [], terms.terms.minimum);
-    const unscheduled = savedFrom(rate.history, rows);
+    const unscheduled = savedFrom(spending.history, rows);
     const { usualDate } = dates;
     const balance = readBalanceFields(typed, context, {
         saved: unscheduled,
@@ -156,19 +196,22 @@ export const readDebtDraft = (typed, context) => {
     });
     const { entries } = balance;
     const schedule = readSchedule(typed, context, { saved: unscheduled, entries, typicalTerm });
-    const history = { ...rate.history, base: { ...rate.history.base, ...schedule.terms } };
+    const history = { ...spending.history, base: { ...spending.history.base, ...schedule.terms } };
     const savedWith = (payment, someRows) =>
-        savedFrom(corrected(history, 'payment', payment), someRows);
+        withFormulaSince(
+            savedFrom(payment ? withPayment(history, payment) : history, someRows),
+            context,
+        );
 
     // A new debt is worked out from its first bill, even where that is already past.
     const firstDue = dueIn(history.base, schedule.nextMonth);
     const asOf = { ...context, today: debt ? today : earlierOf(today, firstDue) };
     const unpriced = draftOn(
-        savedWith(debt ? {} : { paymentIsManual: false }, rows),
+        savedWith(debt ? null : { paymentIsManual: false }, rows),
         entries,
         asOf,
     );
-    const parts = [dates, terms, rate, balance];
+    const parts = [dates, terms, rate, spending, balance];
     const readable =
         originalBalance !== undefined &&
         parts.every((part) => part.readable) &&
@@ -184,7 +227,10 @@ export const readDebtDraft = (typed, context) => {
     const complete = readable && payment.payment !== undefined;
     const { paymentIsManual } = payment;
     const pricedWith = (someRows) =>
-        savedWith(complete ? { payment: payment.payment, paymentIsManual } : {}, someRows);
+        savedWith(
+            complete && !payment.isKept ? { payment: payment.payment, paymentIsManual } : null,
+            someRows,
+        );
 
     const open = isActive(unpriced);
     const builtUpTo = open
@@ -198,8 +244,8 @@ export const readDebtDraft = (typed, context) => {
             {
                 savedWith: pricedWith,
                 entries,
-                // A card's own payment has no term to meet.
-                proposes: !terms.terms.minimum && !(isCard && paymentIsManual),
+                // A card's payment has no term to meet.
+                proposes: !terms.terms.minimum && !isCard,
                 newLoan: payment.newLoan,
             },
         );

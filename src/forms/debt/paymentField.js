@@ -6,6 +6,8 @@ import {
     isPaidOff,
     isPayment,
     minimumOn,
+    comingBill,
+    isInterestOnly,
     nominalApr,
     paymentToEndOnTerm,
     termsOn,
@@ -29,6 +31,12 @@ const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
     return paymentToEndOnTerm(draft, nextMonth, nominal);
 };
 
+/** The saved payment in force, or what its formula has come to. */
+const paymentInForce = (debt) => {
+    const bill = comingBill(debt);
+    return bill && isInterestOnly(debt.saved, bill.month) ? bill.payment : termsToday(debt).payment;
+};
+
 /** Whether a saved debt's loan is another one now, so that a computed payment must follow. */
 const isNewLoan = (draft, debt, facts) => {
     const [now, was] = [draft.saved, debt.saved];
@@ -44,6 +52,7 @@ const isNewLoan = (draft, debt, facts) => {
         draft.ledger.balance !== debt.ledger.balance ||
         facts.aprPercent !== termsToday(debt).aprPercent ||
         now.rateBasis !== was.rateBasis ||
+        now.balloon !== was.balloon ||
         interestOnly(facts.rows) !==
             interestOnly(was.changes.filter(({ date }) => date > debt.today))
     );
@@ -64,7 +73,7 @@ export const readPaymentField = (typed, { debt }, draft, facts) => {
 
     const usual = follows
         ? (computed ?? (isPaidOff(draft) ? source.payment : null))
-        : source.payment;
+        : paymentInForce(draft);
     const text = own ?? (usual ? amountText(usual) : '');
     const payment = readPayment(text).value;
     const mayBeEscrow = draft.saved.type === 'mortgage' && !draft.saved.escrow && !typed.noEscrow;
@@ -75,6 +84,7 @@ export const readPaymentField = (typed, { debt }, draft, facts) => {
         mayHoldEscrow: mayBeEscrow && farAbove ? payment - computed : null,
         newLoan,
         follows,
+        isKept: own === undefined && !follows,
         waitsOnOthers: !readable,
         computed: debt && isOutOfDate(draft) && own !== null ? null : computed,
         payment,

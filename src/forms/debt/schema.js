@@ -81,7 +81,7 @@ const rowDateError = (day, { change, was }, { debt }) => {
 const rowRules = (row) => {
     const { key, kind, texts } = row;
     const needsRate = kind === 'offer' || kind === 'fixedRate';
-    const isEmpty = !texts.apr.trim() && !texts.payment.trim();
+    const isEmpty = ![texts.apr, texts.payment, texts.spending].some((text) => text.trim());
     return {
         [`${key}Date`]: rule((day, reading) => rowDateError(day, row, reading)),
         [`${key}Apr`]: rule((text) =>
@@ -95,6 +95,7 @@ const rowRules = (row) => {
                     ? readPayment
                     : optional(readPayment))(text).error,
         ),
+        [`${key}Spending`]: readable(readExtra),
         [`${key}BuiltUp`]: rule((text) => texts.defers && readExtra(text).error),
     };
 };
@@ -121,6 +122,9 @@ const FIELDS = object({
     dueDay: readable(readDueDay),
     startDate: rule((day, reading) => pastDayError(day, latestDay(reading))),
     escrow: readable(readExtra),
+    balloon: rule((text, reading) => !hasMinimum(reading) && readExtra(text).error),
+    spending: readable(readExtra),
+    creditLimit: readable(optional(readBalance)),
     share: rule((text, reading) => hasMinimum(reading) && readShare(text).error),
     floor: rule((text, reading) => hasMinimum(reading) && readFloor(text).error),
 });

@@ -1,6 +1,16 @@
-import { amountText, extraText, rateText, readExtra, readFloor, readShare } from '../readers';
+import { monthDueFrom, monthKey } from '../../engine';
+import {
+    extraText,
+    amountText,
+    optional,
+    rateText,
+    readBalance,
+    readExtra,
+    readFloor,
+    readShare,
+} from '../readers';
 
-// The terms that stand apart from every other field: basis, charging, escrow, minimum and rollover.
+// The terms that stand apart from every other field.
 
 /** The usual formulas for a falling minimum, by the value of their choice. */
 const FORMULAS = {
@@ -14,7 +24,7 @@ const formulaOf = (minimum) => {
 };
 
 /** `was` is the saved debt, or the plain terms of its type. */
-export const readTermFields = (typed, was) => {
+export const readTermFields = (typed, was, { today, dueDay }) => {
     const formula = typed.formula ?? formulaOf(was.minimum);
     const usual = formula === formulaOf(was.minimum) ? was.minimum : FORMULAS[formula];
     const texts = {
@@ -22,6 +32,10 @@ export const readTermFields = (typed, was) => {
         byMonth: typed.byMonth ?? was.byMonth,
         rollsOver: typed.rollsOver ?? was.rollsOver,
         escrow: typed.escrow ?? (was.escrow ? amountText(was.escrow) : ''),
+        balloon: typed.balloon ?? extraText(was.balloon),
+        creditLimit: typed.creditLimit ?? extraText(was.creditLimit ?? 0),
+        autopay: typed.autopay ?? was.autopayFrom !== null,
+        leftOut: typed.leftOut ?? was.leftOut,
         formula,
         share: usual && (typed.share ?? rateText(usual.percent)),
         floor: usual && (typed.floor ?? extraText(usual.floor)),
@@ -29,9 +43,12 @@ export const readTermFields = (typed, was) => {
     const percent = usual && readShare(texts.share).value;
     const floor = usual && readFloor(texts.floor).value;
     const escrow = readExtra(texts.escrow).value;
+    // A falling minimum has no term for a balloon to end.
+    const balloon = usual ? 0 : readExtra(texts.balloon).value;
     return {
         texts,
-        readable: escrow !== undefined && (!usual || Boolean(percent && floor)),
+        readable:
+            escrow !== undefined && balloon !== undefined && (!usual || Boolean(percent && floor)),
         terms: {
             rateBasis: texts.rateBasis,
             byMonth: texts.byMonth,
@@ -39,7 +56,13 @@ export const readTermFields = (typed, was) => {
             minimum: usual
                 ? { ...usual, percent: percent ?? usual.percent, floor: floor ?? usual.floor }
                 : null,
+            balloon: balloon ?? 0,
+            creditLimit: optional(readBalance)(texts.creditLimit).value ?? null,
             rollsOver: texts.rollsOver,
+            leftOut: texts.leftOut,
+            autopayFrom: texts.autopay
+                ? (was.autopayFrom ?? monthKey(monthDueFrom(today, dueDay)))
+                : null,
         },
     };
 };

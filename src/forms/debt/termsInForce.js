@@ -13,6 +13,14 @@ export const corrected = (history, field, values) => {
     return { base: amend(history.base), past: history.past.map(amend) };
 };
 
+/** The payment in force as a plain figure, which no longer follows the ledger. */
+export const withPayment = (history, values) => {
+    const { base, past } = corrected(history, 'payment', values);
+    const source = sourceOf({ base, past }, 'payment');
+    const { proposed, ...plain } = source;
+    return { base, past: past.map((change) => (change === source ? plain : change)) };
+};
+
 /** Records that terms changed on a day, leaving the time before it as it was. */
 export const changedOn = ({ base, past }, date, values) => {
     const sameDay = past.find((change) => change.date === date);

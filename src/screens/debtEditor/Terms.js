@@ -95,7 +95,7 @@ export const Terms = ({ form, money }) => {
     const { texts, typed, rows, past } = reading;
     const { apr } = texts;
     const [all, setAll] = useState(false);
-    const { usualTerms, rollsOver } = DEBT_TYPES.get(texts.type);
+    const { usualTerms, rollsOver, isCard } = DEBT_TYPES.get(texts.type);
     const shows = (term, inUse) => all || inUse || term in typed || usualTerms.includes(term);
     const falling = texts.formula !== 'fixed';
     return (
@@ -114,6 +114,33 @@ export const Terms = ({ form, money }) => {
             )}
             {shows('byMonth', texts.byMonth) && (
                 <ChoiceField label="Interest is charged" options={CHARGING} {...field('byMonth')} />
+            )}
+            {(usualTerms.includes('spending') || texts.spending !== '') && (
+                <AmountField label="New charges a month" placeholder="0" {...field('spending')} />
+            )}
+            {!falling && shows('balloon', texts.balloon !== '') && (
+                <AmountField label="Balloon" placeholder="None" {...field('balloon')} />
+            )}
+            {isCard && shows('creditLimit', texts.creditLimit !== '') && (
+                <AmountField
+                    label="Credit limit"
+                    placeholder="Optional"
+                    {...field('creditLimit')}
+                />
+            )}
+            <SwitchRow
+                label="Autopay"
+                hint="Each bill is logged for you on its due day."
+                value={texts.autopay}
+                onChange={(value) => onChange(value, 'autopay')}
+            />
+            {shows('leftOut', texts.leftOut) && (
+                <SwitchRow
+                    label="Leave out of the plan"
+                    hint="It gets only its own payment, and is no part of your debt-free date."
+                    value={texts.leftOut}
+                    onChange={(value) => onChange(value, 'leftOut')}
+                />
             )}
             {shows('rollsOver', texts.rollsOver !== rollsOver) && (
                 <SwitchRow
