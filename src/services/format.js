@@ -38,6 +38,7 @@ const ENTRIES = new Map(
             alsoBills: optional(listOf(month)),
             planned: optional(flag),
             statedInterest: optional(centsOrNone),
+            statedEscrow: optional(centsOrNone),
             payoff: optional(oneOf('ours', 'lenders')),
             automatic: optional(flag),
             beforeBalance: optional(flag),

@@ -9,6 +9,7 @@
  * @property {string[]} [alsoBills] Other bills that the user said it covers.
  * @property {boolean} [planned] It was the plan's amount for a bill still ahead.
  * @property {number} [statedInterest] The lender's, in place of the computed and unpaid interest.
+ * @property {number} [statedEscrow] The part that was escrow, where the bills no longer say.
  * @property {'ours' | 'lenders'} [payoff] Whose payoff it was. A lender's always closes the debt.
  * @property {boolean} [automatic]
  * @property {boolean} [beforeBalance] Whether a balance given for the same day includes it.

@@ -1,6 +1,5 @@
 import { monthDueAfter } from '../basics/calendar';
 import { dailyInterestBy } from './accrual';
-import { firstUnclosedMonth } from './bills';
 import { builtUpInterest } from './deferredInterest';
 import { fixProposal } from './formulas';
 import { dueIn, firstMonthUnder, interestIn, isMissed, isPaused } from './terms';
@@ -43,7 +42,7 @@ export const passTimeTo = (debt, day) => {
         if (!paused) fixProposal(debt, month);
         const idle = paused || (isMissed(saved, month) && !ledger.bills.has(month));
         const earns = ledger.balance > 0 && !ledger.hasFlatFee;
-        if (idle && earns && month >= firstUnclosedMonth(debt)) passIdleMonth(debt, month);
+        if (idle && earns && month >= ledger.closedBefore) passIdleMonth(debt, month);
     }
     endOffers(debt, day);
 };

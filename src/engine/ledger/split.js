@@ -16,7 +16,7 @@ const asPayoff = (debt, { amount }, bill, interest) => {
 };
 
 /** Each bill takes its payment and then its escrow. What they leave is extra. */
-const towardBillsOf = (debt, { amount, date, statedInterest }, wanted, owed) => {
+const towardBillsOf = (debt, { amount, date, statedInterest, statedEscrow }, wanted, owed) => {
     const { saved, ledger } = debt;
     const byMonth = saved.byMonth && statedInterest === undefined && !ledger.hasFlatFee;
     const split = { bills: [], towardBills: 0, escrowPart: 0 };
@@ -26,8 +26,10 @@ const towardBillsOf = (debt, { amount, date, statedInterest }, wanted, owed) => 
         if (left === 0) break;
         if (byMonth && !bill.charged) interest += interestIn(saved, bill.month, ledger.balance);
         const asked = Math.max(0, bill.payment - bill.paid);
-        const own = Math.min(left, asked, owed + interest - split.towardBills);
-        const escrow = Math.min(left - own, bill.escrow - bill.escrowPaid);
+        const room = Math.min(amount - (statedEscrow ?? split.escrowPart), owed + interest);
+        const own = Math.min(asked, room - split.towardBills);
+        const forEscrow = statedEscrow === undefined ? left - own : statedEscrow - split.escrowPart;
+        const escrow = Math.min(forEscrow, bill.escrow - bill.escrowPaid);
         split.towardBills += own;
         split.escrowPart += escrow;
         if (own + escrow > 0) split.bills.push(withPayment(bill, own, escrow));
@@ -36,11 +38,21 @@ const towardBillsOf = (debt, { amount, date, statedInterest }, wanted, owed) => 
 };
 
 const divide = (debt, payment, bill, owed) => {
-    const { amount, date, payoff, statedInterest, alsoBills = [] } = payment;
-    if (payoff === 'lenders') return asPayoff(debt, payment, bill, amount - owed);
+    const {
+        amount,
+        date,
+        payoff,
+        statedInterest,
+        statedEscrow: escrowPart = 0,
+        alsoBills = [],
+    } = payment;
+    if (payoff === 'lenders') {
+        return { ...asPayoff(debt, payment, bill, amount - escrowPart - owed), escrowPart };
+    }
     const atPayoff =
         payoff || amount >= owed ? (statedInterest ?? payoffInterest(debt, date)) : Infinity;
-    if (payoff || amount === owed + atPayoff) return asPayoff(debt, payment, bill, atPayoff);
+    const isExact = amount === owed + atPayoff && escrowPart === 0;
+    if (payoff || isExact) return asPayoff(debt, payment, bill, atPayoff);
     const others = alsoBills.map((month) => billIn(debt, monthOf(month)));
     const wanted = [bill, ...others.filter((other) => other?.month !== bill?.month)];
     const split = towardBillsOf(debt, payment, wanted.filter(Boolean), owed);
