@@ -1,6 +1,6 @@
 import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN } from '../../test/support/storedData';
-import { catchUpPayments, earlierBills, isPaidOff, nextBill, projectDebt } from '../engine';
+import { catchUpPayments, isPaidOff, nextBill, projectDebt } from '../engine';
 import { billsMarked, entriesSaved } from './actions';
 import { selectHousehold } from './selectors';
 
@@ -19,7 +19,7 @@ const MORTGAGE = {
 
 test('December’s payment logged in January leaves January due', async () => {
     const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-11-15' }] });
-    await user.payment('Loan').save();
+    await user.payment('Loan', { date: '2026-12-17' }).save();
     expect([nextDue(user), ...states(user)]).toEqual(['2027-01-15', 'Loan due 88849']);
 });
 
@@ -33,7 +33,10 @@ test('a lump sum after January is paid leaves February due', async () => {
 
 test.each([
     ['7 days ahead and in full', '2027-01-25', '888.49', '2027-02'],
-    ['8 days ahead', '2027-01-24', '888.49', 'extra'],
+    ['7 days ahead and more', '2027-01-25', '1000', '2027-02'],
+    ['8 days ahead and more', '2027-01-24', '1000', 'extra'],
+    ['14 days ahead and its own amount', '2027-01-18', '888.49', '2027-02'],
+    ['15 days ahead', '2027-01-17', '888.49', 'extra'],
     ['a cent short', '2027-01-30', '888.48', 'extra'],
 ])(
     'next month’s bill is the default only when near and covered: %s',
@@ -66,18 +69,19 @@ test('a bill is due, part paid, overdue and at last paid', async () => {
     ]);
 });
 
-test('what is above a bill pays the overdue ones first, and never one that is not yet due', async () => {
+test('what is above a bill is extra, unless the user says that it covers the others', async () => {
     const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-10-15' }] });
-    const { row } = user.payment('Loan', { amount: '3000' });
-    expect([row.bills.map(({ due }) => due), row.extraPart]).toEqual([
-        ['2026-11-15', '2026-12-15'],
-        122302,
-    ]);
+    const reached = (coversOthers) => {
+        const { row } = user.payment('Loan', { amount: '2000', coversOthers });
+        return [row.bills.map(({ due }) => due), row.extraPart];
+    };
+    expect(reached(false)).toEqual([['2027-01-15'], 111151]);
+    expect(reached(true)).toEqual([['2027-01-15', '2026-11-15'], 22302]);
 });
 
 test('paid bills stay paid, and the month asks no more, when the payment is raised', async () => {
     const user = await borrower({ debts: [{ ...LOAN, startDate: '2026-11-15' }] }, '2027-01-20');
-    await user.payment('Loan', { amount: '1776.98' }).save();
+    await user.payment('Loan', { amount: '1776.98', coversOthers: true }).save();
     await user.editor('Loan', { payment: '950' }).save();
     expect([nextDue(user), ...states(user)]).toEqual(['2027-02-15', 'Loan paid 0']);
 });
@@ -91,14 +95,14 @@ test('the extra is still to send after the target’s own payment, however small
 describe('a payoff that the list asks for', () => {
     const household = { debts: A_AND_B, plan: { strategy: 'snowball', extraMonthly: 60000 } };
 
-    test('is exact, clears its debt, and leaves the month’s total standing', async () => {
+    test('is exact, clears its debt, and leaves the other rows standing', async () => {
         const user = await borrower(household);
-        // B's 500.00 has earned 22 days at 5%.
-        expect(states(user)).toEqual(['A due 17349', 'B due 50151']);
+        // B's 500.00 has earned 22 days at 5%, and the plan sets 31 days aside for its due day.
+        expect(states(user)).toEqual(['A due 17288', 'B due 50151']);
         await user.mark(user.row('B'));
         expect([isPaidOff(user.debt('B')), ...states(user)]).toEqual([
             true,
-            'A due 17349',
+            'A due 17288',
             'B paid 0',
         ]);
     });
@@ -235,17 +239,21 @@ describe('after a gap', () => {
             await user.must(billsMarked({ debtId: 'Loan', bills, missed: true }));
             expect(isStale(user)).toBe(false);
             const first = projectDebt(user.debt('Loan')).schedule.interest[1];
-            expect(first).toBe(byMonth ? 40000 : 40604);
+            // By the day, the 90 days to 15 March earn 295.69. April's month comes on top.
+            const owed = byMonth ? 30000 : 29569;
+            expect([user.debt('Loan').ledger.unpaidInterest, first]).toEqual([owed, owed + 10000]);
         },
     );
 
-    test('ticking this month says nothing about them', async () => {
+    test('a tick pays the oldest on its due day, and this month’s extra today', async () => {
         const user = await away({ extraMonthly: 100000 });
+        expect(user.list().leftToPay).toBe(4 * 88849 + 100000);
         await user.mark(user.row('Loan'));
-        expect([
-            earlierBills(user.debt('Loan')).map(({ paid }) => paid),
-            user.list().leftToPay,
-        ]).toEqual([[0, 0, 0], 0]);
+        expect(user.debt('Loan').entries).toMatchObject([
+            { date: '2027-01-15', amount: 88849, bill: '2027-01' },
+            { date: '2027-04-06', amount: 100000, bill: null },
+        ]);
+        expect(user.list().leftToPay).toBe(3 * 88849);
     });
 });
 
@@ -260,13 +268,12 @@ test('a falling minimum goes by the balance before that month’s payments', asy
     const card = { originalBalance: '5000', apr: '24', formula: 'plusInterest', dueDay: '15' };
     await user.editor('Card', card).save();
     await user.payment('Card', { amount: '2000', bill: 'extra' }).save();
-    expect(user.row('Card').left).toBe(15000);
+    expect(user.row('Card').bill.minimum).toBe(15000);
 });
 
 test('a bill left open is not folded into the term’s last payment', async () => {
     const user = await borrower();
     await user.editor('Loan', { type: 'medical', originalBalance: '328.85', term: '2' }).save();
     user.goTo('2027-03-30');
-    await user.mark(user.row('Loan'));
-    expect([user.list().leftToPay, earlierBills(user.debt('Loan')).length]).toEqual([0, 1]);
+    expect(user.row('Loan')).toMatchObject({ own: 16443, overdue: 16442, clears: false });
 });

@@ -1,7 +1,15 @@
 import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN, storedPayments } from '../../test/support/storedData';
+import { rollsOver } from '../engine';
 import { badgesOf } from './badges';
-import { debtDeleted, entriesDeleted, debtPutFirst, oneOffSaved, strategyChosen } from './actions';
+import {
+    budgetChangeSaved,
+    debtDeleted,
+    entriesDeleted,
+    debtPutFirst,
+    oneOffSaved,
+    strategyChosen,
+} from './actions';
 import { selectLastPayment, selectPlan, selectRungs, selectUnlocks } from './selectors';
 
 const payOff = async (user, id) => {
@@ -32,9 +40,9 @@ test('a card that is used again after every debt was paid rolls over again, alon
     await payOff(user, 'A');
     await payOff(user, 'B');
     await user.balance('A', { balance: '300' }).save();
-    expect(user.data().debts.map(({ rollsOver }) => rollsOver)).toEqual([true, false]);
+    expect(['A', 'B'].map(user.debt).map(rollsOver)).toEqual([true, false]);
     await user.balance('B', { balance: '300' }).save();
-    expect(user.debt('B').saved.rollsOver).toBe(true);
+    expect(rollsOver(user.debt('B'))).toBe(true);
 });
 
 test('a rollover that the user switched off stays off when the debt is used again', async () => {
@@ -48,7 +56,7 @@ test('rollover ends when its debt is deleted', async () => {
     const user = await borrower({ debts: A_AND_B });
     await payOff(user, 'B');
     await user.must(debtDeleted('B'));
-    expect(nextMonth(user, 'A').left).toBe(5000);
+    expect(nextMonth(user, 'A')).toMatchObject({ own: 5000, spare: 0 });
 });
 
 test.each([
@@ -127,4 +135,45 @@ test('an edit made on a debt that has since changed, or gone, is refused', async
     await user.must(debtDeleted('Loan'));
     for (const form of [rename, payment])
         await expect(form.save()).rejects.toThrow('has been deleted');
+});
+
+test('a new debt leaves the rollover of a paid-off one as it is', async () => {
+    const user = await borrower({ debts: A_AND_B });
+    await payOff(user, 'B');
+    await user.editor('New', { originalBalance: '5000', apr: '1', dueDay: '15' }).save();
+    expect(nextMonth(user, 'A').rollover).toBe(2500);
+});
+
+test('an extra paid to a debt that does not roll over comes out of the month’s extra', async () => {
+    const [A, B] = A_AND_B;
+    const debts = [A, { ...B, rollsOver: false }];
+    const user = await borrower({ debts, plan: { extraMonthly: 10000 } });
+    await user.payment('B', { amount: '60', bill: 'extra' }).save();
+    expect(user.row('A').spare).toBe(4000);
+});
+
+test.each([
+    ['978.61', 0],
+    ['978.60', 989],
+])('after %s of a planned 988.49, the top-up asked for is %i', async (amount, left) => {
+    const user = await borrower({ debts: [LOAN], plan: { extraMonthly: 10000 } });
+    await user.payment('Loan', { amount }).save();
+    expect(user.row('Loan').left).toBe(left);
+});
+
+test('data that is over a limit takes an action that does not make it worse', async () => {
+    const oneOff = (id) => ({ id: String(id), month: '2027-04', amount: 100, yearly: false });
+    const oneOffs = Array.from({ length: 52 }, (_, i) => oneOff(i));
+    const user = await borrower({ plan: { oneOffs } });
+    const [first] = user.select(selectPlan).oneOffs;
+    await user.must(oneOffSaved({ ...first, amount: 200 }));
+    const { error } = await user.dispatch(oneOffSaved({ ...first, id: 'more' }));
+    expect(error).toContain('50 one-off extras');
+});
+
+test('the 12th change of the extra is kept and the next refused', async () => {
+    const user = await borrower({ debts: [LOAN] });
+    const change = (i) => ({ id: `c${i}`, month: `${2028 + i}-01`, holds: 'extra', amount: i });
+    for (let i = 0; i < 12; i++) await user.must(budgetChangeSaved(change(i)));
+    expect((await user.dispatch(budgetChangeSaved(change(12)))).error).toContain('12 changes');
 });

@@ -38,11 +38,14 @@ const change = fc.record({
     month: fc.integer({ min: 1, max: 30 }),
     aprPercent: fc.integer({ min: 0, max: 35 }),
     share: optional(fc.constantFrom(0, 0.8, 1.5)),
+    spending: optional(fc.nat(20_000)),
     deferredInterest: optional(fc.nat(50_000)),
 });
 
 const lenderTerms = fc.record({
     firstMonth: optional(fc.integer({ min: 1, max: 3 })),
+    balloon: optional(fc.constant(1)),
+    spending: optional(fc.nat(20_000)),
     rollsOver: optional(fc.boolean()),
     changes: optional(fc.uniqueArray(change, { maxLength: 3, selector: ({ month }) => month })),
     minimum: optional(
@@ -76,6 +79,27 @@ export const oneOffLists = fc.array(
     fc.record({ month: fc.integer({ min: 1, max: 24 }), amount: fc.nat(900_000) }),
     { maxLength: 3 },
 );
+
+const held = fc.oneof(
+    fc.record({ extra: fc.nat(500_000) }),
+    fc.record({ total: fc.nat(2_000_000) }),
+);
+
+/** An extra or a total, with its changes by date and its skipped months. */
+export const budgets = fc
+    .tuple(
+        held,
+        fc.uniqueArray(fc.tuple(fc.integer({ min: 1, max: 24 }), held), {
+            maxLength: 2,
+            selector: ([month]) => month,
+        }),
+        fc.uniqueArray(fc.integer({ min: 1, max: 24 }), { maxLength: 2 }),
+    )
+    .map(([first, changes, skips]) => ({
+        ...first,
+        budgetChanges: changes.map(([month, amount]) => ({ month, ...amount })),
+        skips,
+    }));
 
 export const extras = fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 500_000 }));
 export const rollingStrategies = fc.constantFrom('avalanche', 'snowball');

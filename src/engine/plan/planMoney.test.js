@@ -1,25 +1,29 @@
 import { B_PAID_OFF, WITH_EXTRA } from '../../../test/journeys/planSteps';
 import { outlookFor } from '../../../test/support/outlooks';
 import { A_AND_B, STUCK } from '../../../test/support/storedData';
-import { freedBy, oneOffEffect, standingMoney } from '..';
+import { freedBy, minimumPayments, oneOffEffect, standingMoney } from '..';
 
 const [A, B] = A_AND_B;
 
-test('freed money stands in a plan, but not under minimum-only', () => {
-    const { household } = outlookFor({ ...B_PAID_OFF, debts: [{ ...A, escrow: 900 }, B] });
-    expect(standingMoney(household, 'snowball')).toEqual({
+test('a paid-off debt’s payment stands in a plan, but not under minimum-only', () => {
+    const { household, plan } = outlookFor({ ...B_PAID_OFF, debts: [{ ...A, escrow: 900 }, B] });
+    expect(standingMoney(household, plan)).toEqual({
+        holds: 'extra',
         payments: 5000,
-        freed: 2500,
+        rollover: 2500,
+        extra: 0,
+        short: 0,
+        total: 7500,
         escrow: 900,
     });
-    expect(standingMoney(household, 'minimum').freed).toBe(0);
+    expect(minimumPayments(household)).toBe(5000);
 });
 
 test('a plan keeps paying what a falling minimum has given up', () => {
     const minimum = { percent: 3, plusInterest: false, floor: 2500 };
-    const { household } = outlookFor({ debts: [{ ...A, minimum }] });
-    expect(standingMoney(household, 'avalanche').payments).toBe(5000);
-    expect(standingMoney(household, 'minimum').payments).toBe(3000);
+    const { household, plan } = outlookFor({ debts: [{ ...A, minimum, byMonth: true }] });
+    expect(standingMoney(household, plan).payments).toBe(5000);
+    expect(minimumPayments(household)).toBe(3000);
 });
 
 test.each([

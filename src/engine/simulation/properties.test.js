@@ -3,6 +3,7 @@ import { referenceBalances } from '../../../test/support/plainReference';
 import {
     anyPortfolios,
     balances,
+    budgets,
     check,
     extras,
     oneOffLists,
@@ -11,6 +12,8 @@ import {
     rollingStrategies,
 } from '../../../test/support/properties';
 import {
+    impliedRate,
+    instalment,
     monthTotals,
     paidIn,
     simulateDebt,
@@ -49,12 +52,12 @@ test('interest matches big-integer arithmetic, up to a runaway balance', () => {
 test('any plan gives the balances of a plain big-integer statement of the rules', () => {
     const plans = fc.record({
         strategy: fc.constantFrom(...STRATEGIES),
-        extra: extras,
         oneOffs: oneOffLists,
         order: fc.shuffledSubarray(['d0', 'd1', 'd2', 'gone']),
     });
     check(
-        fc.property(anyPortfolios, plans, (debts, plan) => {
+        fc.property(anyPortfolios, plans, budgets, (debts, ordering, budget) => {
+            const plan = { ...ordering, ...budget };
             const { trails } = planOf(debts, plan);
             expect(trails.map((trail) => trail.balances.slice(1))).toEqual(
                 referenceBalances(debts, plan),
@@ -63,7 +66,7 @@ test('any plan gives the balances of a plain big-integer statement of the rules'
     );
 });
 
-test('a finished plan’s payments equal its principal plus its interest', () => {
+test('a finished plan’s payments equal its principal, its interest and its new charges', () => {
     check(
         fc.property(
             anyPortfolios,
@@ -73,7 +76,12 @@ test('a finished plan’s payments equal its principal plus its interest', () =>
                 const { trails, totalInterest } = planOf(debts, { strategy, extra });
                 fc.pre(totalInterest !== null);
                 expect(sumOf(trails.flatMap(rowsOf), 'payment')).toBe(
-                    sumOf(debts, 'balance') + totalInterest,
+                    sumOf(debts, 'balance') +
+                        totalInterest +
+                        sumOf(
+                            trails.flatMap(({ charges }) => charges),
+                            Number,
+                        ),
                 );
             },
         ),
@@ -152,4 +160,26 @@ test.each([
         months,
         months === 1 ? balance : 10_000,
     ]);
+});
+
+test('the instalment matches the exact fraction, and implies its own rate', () => {
+    const terms = fc.record({
+        balance: balances,
+        aprPercent: rates.filter((rate) => rate > 0),
+        termMonths: fc.integer({ min: 1, max: 480 }),
+    });
+    check(
+        fc.property(terms, ({ balance, aprPercent, termMonths }) => {
+            const [scale, rate] = [12_000_000n, BigInt(Math.round(aprPercent * 10_000))];
+            const [grown, level] = [scale + rate, scale].map((base) => base ** BigInt(termMonths));
+            const [over, under] = [BigInt(balance) * rate * grown, scale * (grown - level)];
+            const payment = instalment({ balance, aprPercent, termMonths });
+            expect(payment).toBe(Number((2n * over + under) / (2n * under)));
+
+            const impliedBy = (paid) => impliedRate({ balance, termMonths, payment: paid });
+            expect(impliedBy(payment - 1) ?? 0).toBeLessThanOrEqual(aprPercent);
+            expect(impliedBy(payment + 1) ?? 999).toBeGreaterThanOrEqual(aprPercent);
+        }),
+        2000,
+    );
 });
