@@ -40,3 +40,4 @@ export * from './advice/offers';
 export * from './advice/ownOrder';
 export * from './advice/progress';
 export * from './advice/warnings';
+export * from './advice/waysOut';

@@ -1,10 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { sumOf, UNIT } from '../engine';
+import { roundUpToUnit, sumOf, UNIT } from '../engine';
 import { DIRECTION_MARKS, inSentence } from './direction';
 import { LANGUAGE } from './locale';
 
 const unchanged = (cents) => cents;
-const roundedUp = (cents) => Math.ceil(cents / UNIT) * UNIT || 0;
+const roundedUp = (cents) => roundUpToUnit(cents) || 0;
 
 // Half up, which the phones' own formatters do not do. Something owed never reads as nothing.
 const rounded = (cents) => (Math.round(cents / UNIT) || Number(cents > 0)) * UNIT;
@@ -41,6 +41,7 @@ const formatterFor = lruMemoize(
             (hideCents ? shareOut(amounts, roundSum) : amounts).map(format);
         return Object.assign((cents) => format(shown(cents)), {
             due: (cents) => format(due(cents)),
+            difference: (cents, other) => shown(cents) - shown(other),
             parts: parts(shown),
             dueParts: parts(due),
             withoutCents: () => formatterFor(currency, symbol, true),
@@ -52,7 +53,8 @@ const formatterFor = lruMemoize(
 /**
  * A function from cents to text. The same settings always give the same function. With cents
  * hidden, `money.due` rounds an amount to pay up, and `money.parts` and `money.dueParts` round a
- * list so that it adds up to what `money` or `money.due` shows for its sum.
+ * list so that it adds up to what `money` or `money.due` shows for its sum. `money.difference` gives
+ * the cents between two amounts as they are shown.
  */
 export const moneyFormatter = ({ currencyCode, currencySymbol }, hideCents = false) =>
     formatterFor(currencyCode, currencySymbol, hideCents);

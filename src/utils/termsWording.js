@@ -38,13 +38,27 @@ export const newTermsPhrase = (change, money) =>
         .filter(Boolean)
         .join(', ');
 
-/** The spec's warning, with what would work. `why` is the engine's `whyNever`. */
+/** The spec's warning, with its cause and what would work. `why` is the engine's `whyNever`. */
 export const neverClearsWarning = (why, money, planClears) => {
     const own = 'This payment never clears the balance';
     const when = why.from ? `From ${formatDay(why.from)}, a` : 'A';
+    const cause =
+        why.cause === 'charges'
+            ? `month adds ${money(why.charges)} of new charges and ${money(why.interest)} of interest`
+            : `month’s interest is ${money(why.interest)}`;
     return [
-        planClears ? `${own}; only your plan’s spare money does.` : `${own}.`,
-        `${when} month’s interest is ${money(why.interest)}, and`,
+        planClears ? `${own}; only your plan does.` : `${own}.`,
+        `${when} ${cause}, and`,
         `${money.due(why.payment)} a month would clear it in ${duration(why.months)}.`,
     ].join(' ');
 };
+
+/** What a plan has left of a balloon, in one line. `balloon` is the engine's `balloonOf`. */
+export const balloonPhrase = ({ date, left }, money) =>
+    left > 0
+        ? `Balloon on ${formatDay(date)}: ${money.due(left)} to pay then`
+        : `Cleared before its balloon on ${formatDay(date)}`;
+
+/** One of the engine's `offersAtRisk`, in one line. */
+export const offerRiskPhrase = ({ endsOn, balance }, money) =>
+    `Offer ends ${formatDay(endsOn)} with ${money(balance)} unpaid`;

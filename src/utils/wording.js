@@ -1,3 +1,4 @@
+import { savings } from '../engine';
 import { formatMonth } from './dates';
 
 export { inSentence } from './direction';
@@ -23,3 +24,14 @@ export const payoffPhrase = (payoff) =>
         slow: 'Takes over 50 years',
         never: 'Never clears',
     })[payoff.outcome];
+
+/** The engine's `savings`, for a screen that shows both totals of interest beside it. */
+export const shownSavings = (projection, baseline, money) => {
+    const saved = savings(projection, baseline);
+    return (
+        saved && {
+            ...saved,
+            interest: money.difference(baseline.totalInterest, projection.totalInterest),
+        }
+    );
+};

@@ -48,9 +48,7 @@ const checkAll = (user, fault) => {
         ...user
             .list()
             .rows.flatMap((row) => [row.own, row.escrow, row.extra, row.rollover, row.paid]),
-        ...user
-            .select(selectOffersAtRisk)
-            .flatMap(({ deferred, payment }) => [deferred, payment ?? 0]),
+        ...user.select(selectOffersAtRisk).flatMap(({ deferred, balance }) => [deferred, balance]),
     ];
     if (!amounts.every((cents) => Number.isInteger(cents) && cents >= 0))
         fault('an amount that is not cents');

@@ -14,12 +14,8 @@ const costOf = ({ deferred, interest }, money) => {
     return deferred > 0 ? `${costs}, of which ${money(deferred)} is deferred.` : `${costs}.`;
 };
 
-const wayOut = ({ bills, payment }, money) => {
-    if (bills === 0) return 'Pay it in full by then to avoid that.';
-    return `${money.due(payment)} ${bills === 1 ? 'on its next bill' : 'a month'} would clear it in time.`;
-};
-
-const OfferWarning = ({ offer, money }) => (
+/** What one of the engine's `offersAtRisk` will cost, above any advice on it. */
+export const OfferWarning = ({ offer, money, children }) => (
     <Lines accessible testID="offer warning">
         <Row>
             <Icon name="hourglass-outline" size={18} tone="cost" />
@@ -28,7 +24,7 @@ const OfferWarning = ({ offer, money }) => (
         <Caption $tone="text">
             {`Your plan leaves ${money(offer.balance)} on it. ${costOf(offer, money)}`}
         </Caption>
-        <Caption $tone="gain">{wayOut(offer, money)}</Caption>
+        {children}
     </Lines>
 );
 

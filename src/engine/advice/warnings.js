@@ -1,21 +1,36 @@
-import { addDays } from '../basics/calendar';
-import { changesToCome, usualPayment } from '../ledger/debt';
 import { instalment } from '../basics/annuity';
+import { addDays } from '../basics/calendar';
 import { monthInterest, toRate } from '../basics/interest';
-import { backInterest, changesOf } from '../simulation/events';
-import { owedBefore } from '../plan/proposals';
-import { dateOfMonth, ownLoanOf, projectLoan } from '../plan/projection';
-import { simulateDebt } from '../simulation/simulateDebt';
 import { leastEnough, sumOf } from '../basics/sums';
-import { defersInterest, firstMonthUnder, nominalAprOn, planMonthOf } from '../ledger/terms';
+import { changesToCome, isActive } from '../ledger/debt';
+import {
+    defersInterest,
+    dueIn,
+    lastMonthOfTerm,
+    nominalAprOn,
+    planMonthOf,
+    termsOn,
+} from '../ledger/terms';
+import { dateOfMonth, projectDebt } from '../plan/projection';
+import { owedBefore } from '../plan/proposals';
+import { backInterest, changesOf } from '../simulation/events';
+import { simulateDebt } from '../simulation/simulateDebt';
 import { trailMonths } from '../simulation/trail';
 
 // The span over which a payment is proposed when the debt has no term left to meet.
 const FIVE_YEARS = 60;
 
+/** The instalment and new charges, with any cents that rounding would leave for another month. */
+const paymentToClearIn = (loan, months) => {
+    const clears = (payment) => simulateDebt({ ...loan, payment }, 0, 0, months).months !== null;
+    const level = instalment({ ...loan, termMonths: months }) + loan.spending;
+    return clears(level) ? level : leastEnough(level, 2 * level + 1, clears);
+};
+
 /**
- * Why a debt's own projection never ends: a month's `interest`, and the `payment` that would clear
- * it in `months`. `from` is the date of the terms at fault, if they are still to come.
+ * Why a debt's own projection never ends. The `cause` is a month's 'interest', or that and its new
+ * 'charges'. `payment` would clear it in `months`. `from` is the date of the terms at fault, if
+ * they are still to come.
  */
 export const whyNever = (debt, projection) => {
     const { loan, schedule } = projection;
@@ -23,63 +38,82 @@ export const whyNever = (debt, projection) => {
     const month = Math.min(lastChange, trailMonths(schedule));
     const date = dateOfMonth(debt, projection, month);
     const aprPercent = nominalAprOn(debt.saved, date);
+    const { spending } = termsOn(debt.saved, date);
+    const earlierCharges = Math.max(0, (schedule.charges[month] ?? 0) - spending);
     const balance = owedBefore(debt, projection, projection.startMonth + month - 1);
-    const interest = monthInterest(balance, toRate(aprPercent));
     const termLeft = loan.termMonths - month + 1;
     const months = loan.minimum || termLeft < 12 ? FIVE_YEARS : termLeft;
-    const payment = Math.max(interest + 1, instalment({ balance, aprPercent, termMonths: months }));
-    return { interest, payment, months, from: month > 1 ? date : null };
-};
-
-/** A debt's own projection with its falling minimum held at the next bill's `payment`. */
-export const holdingPayment = (debt) => {
-    const { loan, startMonth } = ownLoanOf(debt);
-    const payment = usualPayment(debt, null);
-    const hold = (terms) => ({ ...terms, payment: terms.payment && payment, own: undefined });
-    const held = { ...hold(loan), changes: loan.changes.map(hold), minimum: undefined };
-    return { ...projectLoan(debt, { startMonth, loan: { ...held, termMonths: 0 } }), payment };
-};
-
-/** The least level `payment` that clears a debt in its `bills` before a calendar month. */
-const paymentToClearBefore = (debt, month) => {
-    const { loan, startMonth } = ownLoanOf(debt);
-    const bills = month - startMonth;
-    if (bills < 1) return { bills: 0, payment: null };
-    const level = { ...loan, minimum: undefined, own: undefined, termMonths: 0 };
-    level.changes = loan.changes.map(({ payment, ...change }) => change);
-    level.logged = { ...loan.logged, ownLeft: {} };
-    const clears = (payment) => simulateDebt({ ...level, payment }, 0, 0, bills).months !== null;
-    const owed = simulateDebt({ ...level, payment: 1 }, 0, 0, 1).schedule.balances[1] + 1;
-    return { bills, payment: leastEnough(0, owed, clears) };
-};
-
-const riskOf = ({ loans, startMonth }, { trails, payoffs }, debt, change) => {
-    const loan = loans.find(({ id }) => id === debt.id);
-    const { balances, interest } = trails.get(debt.id);
-    const month = planMonthOf(debt.saved, change, startMonth);
-    const balance = balances[month - 1];
-    if (!balance) return [];
-    const deferring = loan.changes.find((each) => each.month === month && defersInterest(each));
-    return {
-        debt,
-        endsOn: addDays(change.date, -1),
-        balance,
-        deferred: deferring ? backInterest({ loan, balances }, deferring, month) : 0,
-        interest: payoffs.get(debt.id).date && sumOf(interest.slice(month), Number),
-        ...paymentToClearBefore(debt, firstMonthUnder(debt.saved, change)),
+    const toClear = {
+        balance: balance + earlierCharges,
+        aprPercent,
+        spending,
+        termMonths: months === termLeft ? months : 0,
     };
+    return {
+        cause: spending > 0 ? 'charges' : 'interest',
+        interest: monthInterest(balance, toRate(aprPercent)),
+        charges: spending,
+        payment: paymentToClearIn(toClear, months),
+        months,
+        from: month > 1 ? date : null,
+    };
+};
+
+/** A debt's months in a projection. Where a plan leaves it out or stops short, they are its own. */
+const courseIn = (debt, projection) => {
+    const trail = projection.schedule ?? projection.trails.get(debt.id);
+    const isWhole = trail && !projection.payoffs?.get(debt.id).schedule;
+    if (isWhole) return { trail, startMonth: projection.startMonth };
+    const { schedule, startMonth, loan } = projectDebt(debt);
+    return { trail: schedule, startMonth, loan };
+};
+
+/**
+ * A balloon still to come, or null: its `date`, its `amount` in the contract, and what a plan's
+ * projection, or the debt's own, has `left` to pay then. That is 0 where it clears the debt sooner.
+ */
+export const balloonOf = (debt, projection) => {
+    const { saved } = debt;
+    if (!saved.balloon || !isActive(debt)) return null;
+    const { trail, startMonth } = courseIn(debt, projection);
+    const month = lastMonthOfTerm(saved);
+    if (month < startMonth) return null;
+    const left = trail.own[month - startMonth + 1] ?? 0;
+    return { date: dueIn(saved, month), amount: saved.balloon, left };
+};
+
+const loanIn = ({ loans }, debt) => loans.find(({ id }) => id === debt.id);
+
+/** The offers of one open debt that a plan leaves unpaid. See `offersAtRisk`. */
+export const offersAtRiskOn = (debt, household, projection) => {
+    const offers = changesToCome(debt).filter(({ kind }) => kind === 'offer');
+    if (offers.length === 0) return [];
+    const { trail, startMonth, loan = loanIn(household, debt) } = courseIn(debt, projection);
+    const { balances, interest } = trail;
+    return offers.flatMap((change) => {
+        const month = planMonthOf(debt.saved, change, startMonth);
+        const ending = loan.changes.filter((each) => each.month === month);
+        // A payoff in the month that an offer ends is made by its last day.
+        const inTime = ending.some(({ offerApr }) => offerApr !== undefined) ? month : month - 1;
+        if (!balances[inTime]) return [];
+        const deferring = ending.find(defersInterest);
+        return {
+            debt,
+            endsOn: addDays(change.date, -1),
+            lastMonth: startMonth + inTime - 1,
+            balance: balances[month - 1],
+            deferred: deferring ? backInterest({ loan, balances }, deferring, month) : 0,
+            interest: balances.at(-1) === 0 ? sumOf(interest.slice(month), Number) : null,
+        };
+    });
 };
 
 /**
  * The offers that a plan leaves unpaid, soonest first. Each has the offer's last day (`endsOn`), the
- * `balance` left, the `deferred` interest then charged, all the `interest` from then on (null if the
- * plan never clears it), and the monthly `payment` that would clear it in time.
+ * `lastMonth` whose money can meet it, the `balance` left, the `deferred` interest then charged, and
+ * all the `interest` from then on, which is null if the plan never clears it.
  */
 export const offersAtRisk = (household, projection) =>
-    household.debts
-        .flatMap((debt) =>
-            changesToCome(debt)
-                .filter(({ kind }) => kind === 'offer')
-                .flatMap((change) => riskOf(household, projection, debt, change)),
-        )
-        .sort((a, b) => (a.endsOn < b.endsOn ? -1 : 1));
+    [...household.debts, ...household.leftOut]
+        .flatMap((debt) => offersAtRiskOn(debt, household, projection))
+        .sort((a, b) => a.endsOn.localeCompare(b.endsOn));

@@ -1,0 +1,81 @@
+import { MAX_MONTHS } from '../basics/limits';
+import { leastEnough } from '../basics/sums';
+import { usualPayment } from '../ledger/debt';
+import { loanOf } from '../plan/loan';
+import { ownLoanOf, projectLoan } from '../plan/projection';
+import { simulatedPlan } from '../plan/savedPlan';
+import { hasSpareMoney } from '../simulation/budget';
+import { simulateDebt } from '../simulation/simulateDebt';
+import { simulatePlan } from '../simulation/simulatePlan';
+import { monthTotals } from '../simulation/trail';
+
+// What the user could do about a debt's terms. Each runs simulations, so ask only for those shown.
+
+/** A debt's own projection with its falling minimum held at the next bill's `payment`. */
+export const holdingPayment = (debt) => {
+    const { loan, startMonth } = ownLoanOf(debt);
+    const payment = usualPayment(debt, null);
+    const hold = (terms) => ({ ...terms, payment: terms.payment && payment, own: undefined });
+    const held = { ...hold(loan), changes: loan.changes.map(hold), minimum: undefined };
+    return { ...projectLoan(debt, { startMonth, loan: { ...held, termMonths: 0 } }), payment };
+};
+
+/** A loan whose bills all ask for `own`. What a plan budgets for it stays the same. */
+const paying = (loan, own) => ({
+    ...loan,
+    own,
+    minimum: undefined,
+    termMonths: 0,
+    changes: loan.changes.map((change) => ({ ...change, own })),
+    logged: { ...loan.logged, ownLeft: {} },
+});
+
+/** The least level `payment` that clears a loan in some months, and how many `bills` it takes. */
+const levelToClearIn = (loan, months) => {
+    const run = (payment) => simulateDebt(paying(loan, payment), 0, 0, months);
+    const least = run(1).schedule;
+    const bills = least.own.filter(Boolean).length;
+    if (bills === 0) return { bills, payment: null };
+    const enough = Math.max(...least.balances) + 1;
+    return { bills, payment: leastEnough(0, enough, (payment) => run(payment).months !== null) };
+};
+
+/** What a plan saves once a loan is paid its way, where the plan gets the same money each month. */
+const atSameTotal = (household, plan, changed, months) => {
+    const saved = simulatedPlan(household, plan);
+    // Minimum-only could not spend the same money, so it is compared as avalanche with no extra.
+    const options = hasSpareMoney(plan) ? saved : { strategy: 'avalanche', spent: saved.spent };
+    const loans = household.loans.map((loan) => (loan.id === changed.id ? changed : loan));
+    const taken = simulatePlan(loans, options);
+    const followed = simulatePlan(household.loans, { ...options, lastMonth: months });
+    const paid = ({ trails }, month) => monthTotals(trails.values(), month).paid;
+    const beyond = Array.from({ length: months }, (_, index) => ({
+        month: index + 1,
+        amount: Math.max(0, paid(taken, index + 1) - paid(followed, index + 1)),
+    }));
+    const oneOffs = [...(options.oneOffs ?? []), ...beyond];
+    const stayed = simulatePlan(household.loans, { ...options, oneOffs });
+    const finishes = taken.months !== null;
+    const saves =
+        finishes && stayed.months !== null ? stayed.totalInterest - taken.totalInterest : null;
+    return {
+        costsLess: finishes && (saves === null || saves > 0),
+        saves,
+        beyondPlan: Math.max(...beyond.map(({ amount }) => amount)),
+    };
+};
+
+/**
+ * How to meet one of `offersAtRisk`: a `payment` on each of its `bills`, null where none is left.
+ * The plan then `costsLess` or not at the same monthly total, and `saves` that much where both
+ * finish. `beyondPlan` is the most that a month would need above what the plan pays.
+ */
+export const wayToMeetOffer = (household, plan, { debt, lastMonth }) => {
+    const { startMonth } = household;
+    const months = Math.min(MAX_MONTHS, lastMonth - startMonth + 1);
+    const loan = loanOf(debt, startMonth);
+    const way = levelToClearIn(loan, months);
+    if (way.payment === null) return way;
+    if (debt.saved.leftOut) return { ...way, costsLess: true, saves: null, beyondPlan: 0 };
+    return { ...way, ...atSameTotal(household, plan, paying(loan, way.payment), months) };
+};
