@@ -1,5 +1,6 @@
 import {
     cheapestOrder,
+    compareOffer,
     dayOfMonth,
     debtOn,
     FIRST_PLAN,
@@ -26,6 +27,7 @@ import budgets from '../fixtures/budgets.json';
 import engine from '../fixtures/engine.json';
 import { ledgers } from '../fixtures/ledger.json';
 import { households } from '../fixtures/months.json';
+import { offers } from '../fixtures/offers.json';
 import terms from '../fixtures/terms.json';
 
 const withKind = (entry) => ({ kind: 'setBalance' in entry ? 'balance' : 'payment', ...entry });
@@ -131,6 +133,7 @@ export const engineCases = [
     ...group('debt', [...engine.debts, ...terms.debts, ...budgets.debts], debtResult),
     ...group('plan', [...engine.plans, ...terms.plans, ...budgets.plans], planResult),
     ...group('cheapest order', terms.cheapestOrders, orderResult),
+    ...group('offer', offers, ({ debts, offer, plan }) => compareOffer(debts, offer, plan)),
     ...group('ledger', ledgers, ledgerResult),
     ...group('month', households, monthResult),
 ];

@@ -1,1 +1,2 @@
-export {};
+export * from './offerOnLoans';
+export * from './offerRules';

@@ -41,9 +41,9 @@ export const lastPayoff = (payoffs) =>
     payoffs.reduce((last, payoff) => (payoff.date > last.date ? payoff : last), payoffs[0]);
 
 /** A household under a SavedPlan. `payoffs` has each open debt's `outcome` and `date`, by id. */
-export const projectPlan = (household, plan) => {
+export const projectPlan = (household, plan, leastOutlays) => {
     const { debts, loans, startMonth } = household;
-    const run = simulatePlan(loans, simulatedPlan(household, plan));
+    const run = simulatePlan(loans, { ...simulatedPlan(household, plan), leastOutlays });
     const payoffs = byId(debts, (debt) => {
         const months = run.clearedIn[debt.id];
         // A runaway balance cut the run short. The others still clear on their own payments.

@@ -13,6 +13,7 @@ import { changesOf } from './events';
  * @property {number} extra Below 0 where the payments pass a typed total.
  * @property {number} oneOff
  * @property {number} charges New charges on cards that are already paid off.
+ * @property {number} chargesApart Those that the budget does not pay.
  * @property {number} spent What logged payments have taken, `spentExtra` of it beyond their bills.
  * @property {number} spentExtra
  * @property {boolean} skipped Only own payments and one-offs are paid.
@@ -85,6 +86,7 @@ const partsUnderExtra = (sums, { extra = 0 }) => ({
     rollover: sums.rollover,
     extra,
     charges: sums.charges,
+    chargesApart: sums.chargesApart,
     spent: sums.spentOfBudget,
 });
 
@@ -98,6 +100,7 @@ const partsUnderTotal = (sums, { total }) => {
         rollover,
         extra: beyond - rollover,
         charges: sums.charges + sums.chargesApart,
+        chargesApart: 0,
         spent: sums.spentOfTotal,
     };
 };

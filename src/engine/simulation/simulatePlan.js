@@ -32,11 +32,20 @@ const dropCleared = (runs, inUse) => {
     return largest;
 };
 
+/** All that a month must pay: own payments, and the new charges on cards that are paid off. */
+const billsOf = (month, money, open, inUse) =>
+    sumOf(open, ({ own }) => own[month]) +
+    sumOf(inUse, (run) => spendingIn(run, month)) +
+    money.charges +
+    money.chargesApart;
+
 const runTogether = (runs, monies, plan, lastMonth) => {
     const findTarget = targetFinder(plan.strategy);
     const first = goingFirst(runs, plan);
     const open = runs.filter(isOpen);
     const inUse = [];
+    const { leastOutlays } = plan;
+    const outlays = [];
     let firstOpen = 0;
     let nextMoney = 0;
     let money, holdsTotal;
@@ -64,6 +73,13 @@ const runTogether = (runs, monies, plan, lastMonth) => {
         if (holdsTotal && shortfall === null && shortfallOf(money, taken) > 0) {
             shortfall = { month, amount: shortfallOf(money, taken) };
         }
+        if (leastOutlays !== undefined) {
+            const bills = billsOf(month, money, open, inUse);
+            const planned = bills + Math.max(0, spare);
+            const raise = Math.max(0, (leastOutlays[month] ?? 0) - planned);
+            outlays[month] = { bills, spare, planned, raise };
+            spare = planned + raise - bills;
+        }
         while (spare > 0) {
             while (firstOpen < first.length && first[firstOpen].balance === 0) firstOpen++;
             const target = firstOpen < first.length ? first[firstOpen] : findTarget(open);
@@ -73,7 +89,7 @@ const runTogether = (runs, monies, plan, lastMonth) => {
         }
         if (needsReview && dropCleared(open, inUse) > RUNAWAY_BALANCE) break;
     }
-    return { monthsRun: month, shortfall };
+    return { monthsRun: month, shortfall, outlays };
 };
 
 /** With no spare money, each loan runs alone. */
@@ -91,11 +107,15 @@ const runApart = (runs, lastMonth) => {
  *
  * `trails` and `outcomes` are Maps by id. `shortfall` is the first `month` in which the bills pass
  * a typed total, with the `amount`.
+ *
+ * Given `leastOutlays`, a list by month, no month has less than that to spend. `outlays` then has
+ * each month's `bills`, its `spare` money (below 0 where it is overspent), what it had `planned` in
+ * all, and the `raise` that it got.
  */
 export const simulatePlan = (loans, plan) => {
     const { lastMonth = MAX_MONTHS } = plan;
     const runs = loans.map(startRun);
-    const { monthsRun, shortfall } = hasSpareMoney(plan)
+    const { monthsRun, shortfall, outlays } = hasSpareMoney(plan)
         ? runTogether(runs, moneyByMonth(loans, plan), plan, lastMonth)
         : runApart(runs, lastMonth);
     // One balance that runs away stops them all.
@@ -113,6 +133,7 @@ export const simulatePlan = (loans, plan) => {
         ),
         monthsRun,
         shortfall,
+        outlays,
         outcomes: byId(runs, outcomeOf),
         trails: byId(runs, trailOf),
     };
