@@ -2,6 +2,10 @@ import { formatCount } from '../../utils/money';
 
 const FIELDS = {
     extraMonthly: 'The monthly extra',
+    monthlyTotal: 'The monthly total',
+    budgetChanges: 'One or more changes to the extra or total',
+    skips: 'One or more skipped months',
+    startingPlan: 'The starting plan that progress is measured against',
     strategy: 'The chosen strategy',
     order: 'Which debts go first',
     oneOffs: 'One or more one-off extras',

@@ -1,11 +1,16 @@
 import { FORMAT_1 } from './format1/shapes';
 import { toFormat2 } from './format1/toFormat2';
+import { FORMAT_2 } from './format2/shapes';
+import { toFormat3 } from './format2/toFormat3';
 
 // Nothing outside this folder knows an old format. Each one's shapes and rules are frozen here, so
 // that a change to today's cannot alter what it means.
 
 /** `toNext(collections, today)` gives the collections that differ in the following format. */
-const CHAIN = [{ format: 1, shapes: FORMAT_1, toNext: toFormat2 }];
+const CHAIN = [
+    { format: 1, shapes: FORMAT_1, toNext: toFormat2 },
+    { format: 2, shapes: FORMAT_2, toNext: toFormat3 },
+];
 
 export const OLD_SHAPES = new Map(CHAIN.map(({ format, shapes }) => [format, shapes]));
 

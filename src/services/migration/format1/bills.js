@@ -15,9 +15,24 @@ import { GRACE_DAYS, monthShown } from './ledger';
 const askedOf = ({ payment }, { amount, contractual = payment }) =>
     amount < contractual && amount >= payment ? payment : contractual;
 
+const isFull = (debt, entry) => entry.amount >= askedOf(debt, entry);
+
+const isJustAhead = ({ dueDay }, date, month) =>
+    daysBetween(date, dayIn(month, dueDay)) <= GRACE_DAYS;
+
+/** By month, the last of the payments that made format 1 take a coming bill as met. */
+const paymentsAhead = (debt, rows) =>
+    new Map(
+        rows
+            .map(({ entry }) => [monthDueFrom(entry.date, debt.dueDay), entry])
+            .filter(
+                ([month, entry]) => isFull(debt, entry) && isJustAhead(debt, entry.date, month),
+            ),
+    );
+
 /** The first month whose bill, if it is past and unpaid, format 1 is known to have asked for. */
 const firstMonthAskedFor = (debt, rows) => {
-    const full = rows.findLast(({ entry }) => entry.amount >= askedOf(debt, entry));
+    const full = rows.findLast(({ entry }) => isFull(debt, entry));
     const metOn = laterOf(debt.startDate, full?.entry.date ?? debt.startDate);
     // Changing the due day restarted the term at the first bill on the new one.
     return Math.max(monthShown(debt, metOn, debt.enteredOn), monthOf(debt.termStartsOn));
@@ -26,13 +41,14 @@ const firstMonthAskedFor = (debt, rows) => {
 /**
  * The `bill` and `settles` of each payment, and the debt's `billsFrom`.
  *
- * This is `defaultBill` in one pass, since a replay for each of 5,000 payments would take minutes.
- * Bills are paid oldest first, so only the oldest open one has to be followed.
+ * Bills are paid oldest first, so only the oldest open one has to be followed. A bill that format 1
+ * took as met gets its payment even so, and older ones are then closed.
  */
 export const assignBills = (debt, rows, today) => {
     const { dueDay, startDate, enteredOn } = debt;
     const firstShown = monthShown(debt, startDate, enteredOn);
     const firstCredited = addDays(dayIn(firstShown, dueDay), -GRACE_DAYS);
+    const ahead = paymentsAhead(debt, rows);
     const assigned = new Map();
     let open = { month: monthDueAfter(startDate, dueDay), paid: 0 };
     let billsFrom = null;
@@ -51,8 +67,7 @@ export const assignBills = (debt, rows, today) => {
         const owed = () => (open.asked ?? askedOf(debt, entry)) - open.paid;
         const counts =
             open.month <= monthOf(date) ||
-            (daysBetween(date, dayIn(open.month, dueDay)) <= 7 &&
-                amount >= Math.min(owed(), balanceBefore));
+            (isJustAhead(debt, date, open.month) && amount >= Math.min(owed(), balanceBefore));
         if (!counts) return { bill: null };
 
         const result = { bill: monthKey(open.month) };
@@ -75,6 +90,8 @@ export const assignBills = (debt, rows, today) => {
         if (isPayment(row.entry)) {
             // A bill that was never shown takes only a payment made around its own due day.
             closeBefore(date < firstCredited ? monthDueAfter(date, dueDay) - 1 : firstShown);
+            const coming = monthDueFrom(date, dueDay);
+            if (ahead.get(coming) === row.entry) closeBefore(coming);
             assigned.set(row.entry, assign(row));
         } else {
             openFrom(monthDueAfter(date, dueDay));
