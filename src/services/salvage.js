@@ -3,32 +3,42 @@ import { parse } from './format';
 // Takes what is sound from one stored value. What is not comes back as `lost`, a list of
 // `{ text }` for a record, `{ field, text }` for a field, and `{ broken }` for the value's own frame.
 
-const BETWEEN_RECORDS = /,(?=\{)/;
-// A debt's own lists, and a note, can hold that pattern too.
+// A debt can hold any number of spans, and a span is never a record.
+const BETWEEN_RECORDS = /,(?=\{(?!"from":))/;
+const BETWEEN_FIELDS = /,(?=")/;
+const FIELD_END = /(,|\}\})$/;
+// A record's own lists, and its text, can hold those patterns too.
 const MOST_PIECES_IN_A_RECORD = 100;
 
-/** The records that can be cut out of a list that is no longer JSON. The rest stays as text. */
-const recordsIn = (text) => {
-    const pieces = text
-        .slice(text.indexOf('[') + 1)
-        .replace(/\]\}?$/, '')
-        .split(BETWEEN_RECORDS);
-    const records = [];
+/** What `read` makes of each run of pieces that is whole. The rest stay as text. */
+const wholeRuns = (pieces, read, mostPieces) => {
+    const runs = [];
     for (let from = 0; from < pieces.length; from++) {
-        const last = Math.min(pieces.length, from + MOST_PIECES_IN_A_RECORD) - 1;
+        const last = Math.min(pieces.length, from + mostPieces) - 1;
         let to = from;
-        let record = parse(pieces[from]);
-        while (!record && to < last) record = parse(pieces.slice(from, ++to + 1).join());
-        records.push(record ?? pieces[from]);
-        if (record) from = to;
+        let run = read(pieces[from]);
+        while (!run && to < last) run = read(pieces.slice(from, ++to + 1).join());
+        runs.push(run ?? pieces[from]);
+        if (run) from = to;
     }
-    return records;
+    return runs;
 };
 
-const FIELD = /"(\w+)":("(?:[^"\\]|\\.)*"|\[[^\]]*\]|[\w.]+)(?=[,}])/g;
+/** The records that can be cut out of a list that is no longer JSON. */
+const recordsIn = (text) => {
+    const list = text.slice(text.indexOf('[') + 1).replace(/\]\}?$/, '');
+    return wholeRuns(list.split(BETWEEN_RECORDS), parse, MOST_PIECES_IN_A_RECORD);
+};
 
-const fieldsIn = (text) =>
-    Object.fromEntries([...text.matchAll(FIELD)].map(([, name, json]) => [name, parse(json)]));
+/** The same for an object's fields. Of two with one name, the later is from inside another. */
+const fieldsIn = (text) => {
+    const pieces = text.slice(text.indexOf('{', 1) + 1).split(BETWEEN_FIELDS);
+    // A number may be cut short, so the last field counts only if something follows it.
+    const last = pieces.pop();
+    if (FIELD_END.test(last)) pieces.push(last.replace(FIELD_END, ''));
+    const fields = wholeRuns(pieces, (field) => parse(`{${field}}`), Infinity);
+    return Object.assign({}, ...fields.filter((field) => typeof field === 'object').reverse());
+};
 
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
 

@@ -1,21 +1,23 @@
 import * as fc from 'fast-check';
 import { diskFailure } from '../../test/support/memoryBackend';
 import { check } from '../../test/support/properties';
+import { seedCount } from '../../test/support/seedCount';
 import { storedDebt } from '../../test/support/storedData';
 import { launchStore } from '../../test/support/stores';
-import { payoffAmount } from '../engine';
+import { payoffOn } from '../engine';
 import {
     debtDeleted,
     debtSaved,
     entriesDeleted,
     entriesSaved,
-    extraAimed,
+    debtPutFirst,
     settingsChanged,
+    together,
 } from './actions';
 import { selectDebts, selectStatus } from './selectors';
 import { eraseRequested } from './session';
 
-const HISTORIES = Number(process.env.INTERRUPTED_HISTORIES ?? 50);
+const HISTORIES = seedCount(20, 1000);
 jest.setTimeout(Math.max(120, HISTORIES) * 1000);
 
 const debtChange = (id, n, entryId) =>
@@ -24,6 +26,7 @@ const debtChange = (id, n, entryId) =>
         entry:
             n % 3
                 ? {
+                      kind: 'balance',
                       id: entryId,
                       debtId: id,
                       date: '2026-12-20',
@@ -36,6 +39,7 @@ const debtChange = (id, n, entryId) =>
 const pay = (debt, id, n, amount = 100 + n) =>
     entriesSaved([
         {
+            kind: 'payment',
             id,
             debtId: debt.id,
             date: `2026-12-${20 + (n % 10)}`,
@@ -49,11 +53,12 @@ const STEPS = {
     add: ({ id, n }) => debtChange(id, n, `${id}-entry`),
     edit: ({ debt, id, n }) => debtChange(debt.id, n, id),
     pay: ({ debt, id, n }) => pay(debt, id, n),
-    payOff: ({ debt, id }) =>
-        pay(debt, id, 9, payoffAmount(debt, { id, date: '2026-12-29', bill: '2027-01' }) || 1),
+    payOff: ({ debt, id }) => pay(debt, id, 9, payoffOn(debt, '2026-12-29') || 1),
     deleteEntry: ({ debt, n }) => entriesDeleted([debt.entries[n % debt.entries.length]?.id]),
     deleteDebt: ({ debt }) => debtDeleted(debt.id),
-    aim: ({ debt, n }) => extraAimed({ debtId: debt.id, extraMonthly: n }),
+    aim: ({ debt, n }) => debtPutFirst(debt.id),
+    replace: ({ debt, id, n }) =>
+        together([debtChange(id, n, `${id}-entry`), debtDeleted(debt.id), debtPutFirst(id)]),
     erase: () => eraseRequested(),
 };
 

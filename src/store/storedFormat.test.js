@@ -1,4 +1,4 @@
-import formatTwo from '../../test/fixtures/format-2.json';
+import formatThree from '../../test/fixtures/format-3.json';
 import { household } from '../../test/support/households';
 import { diskFailure, sizeOf } from '../../test/support/memoryBackend';
 import {
@@ -17,6 +17,7 @@ import {
     entriesSaved,
     planChanged,
     settingsChanged,
+    together,
 } from './actions';
 import { selectDebts, selectMonthList, selectStatus } from './selectors';
 import { damageAccepted, eraseRequested } from './session';
@@ -24,6 +25,7 @@ import { damageAccepted, eraseRequested } from './session';
 const SAVE_FAILED = { error: "Couldn't save; try again" };
 
 const payment = {
+    kind: 'payment',
     id: 'new',
     debtId: 'Loan',
     date: '2027-01-02',
@@ -35,20 +37,21 @@ const pay = (fields) => entriesSaved([{ ...payment, ...fields }]);
 
 afterEach(() => jest.restoreAllMocks());
 
-test('format 2 opens whole, and is not rewritten', async () => {
-    const app = await launchStore(valuesOf(formatTwo));
-    for (const [key, { data }] of Object.entries(formatTwo)) expect(app.data()[key]).toEqual(data);
+test('format 3 opens whole, and is not rewritten', async () => {
+    const app = await launchStore(valuesOf(formatThree));
+    for (const [key, { data }] of Object.entries(formatThree))
+        expect(app.data()[key]).toEqual(data);
     expect(app.select(selectDebts).map(({ ledger }) => ledger.balance)).toEqual([
-        14948586, 115000, 950000, 0, 1800000,
+        14896915, 105000, 750000, 0, 1800000, 206000,
     ]);
     expect(app.select(selectMonthList).leftToPay).toBeGreaterThan(0);
-    expect(app.backend.values).toEqual(valuesOf(formatTwo));
+    expect(app.backend.values).toEqual(valuesOf(formatThree));
 });
 
 test.each(['settings', 'commit'])('a newer format in %s is never overwritten', async (key) => {
     const values = {
         ...storedData({ debts: [LOAN] }),
-        [key]: '{"format":3,"data":{}}',
+        [key]: '{"format":4,"data":{}}',
         'another app': 'its own',
     };
     const app = await launchStore(values);
@@ -68,6 +71,30 @@ test('a value that cannot be read can still be erased', async () => {
         key === 'payments' && key in app.backend.values && diskFailure();
     expect(await app.dispatch(eraseRequested())).toEqual({});
     expect(app.backend.values).toEqual({});
+});
+
+test('several debts, an entry and the plan are stored together, or not at all', async () => {
+    const app = await launchStore(storedData(FAMILY));
+    const before = app.data();
+    const disks = [];
+    app.backend.afterWrite = () => disks.push({ ...app.backend.values });
+    await app.dispatch(
+        together([
+            debtSaved({ debt: storedDebt(LOAN) }),
+            pay(),
+            debtDeleted('Visa'),
+            planChanged({ order: ['Loan'] }),
+        ]),
+    );
+    expect(app.data()).toMatchObject({
+        debts: ['Home', 'Car', 'Store card', 'Family loan', 'Loan'].map((id) => ({ id })),
+        payments: [{ id: 'opening' }, { id: 'new' }],
+        plan: { order: ['Loan'] },
+    });
+    for (const disk of disks) {
+        expect([before, app.data()]).toContainEqual((await launchStore(disk)).data());
+    }
+    expect((await launchStore(app.backend.values)).data()).toEqual(app.data());
 });
 
 describe('a programming error', () => {

@@ -17,7 +17,9 @@ const twoTabs = async () => {
 };
 
 const pay = (id, debtId) =>
-    entriesSaved([{ id, debtId, date: '2027-01-02', amount: 100, bill: null, note: null }]);
+    entriesSaved([
+        { kind: 'payment', id, debtId, date: '2027-01-02', amount: 100, bill: null, note: null },
+    ]);
 
 const edit = (tab, fields) => {
     const [before] = tab.data().debts;

@@ -8,7 +8,7 @@ const FIELDS = {
     startingPlan: 'The starting plan that progress is measured against',
     strategy: 'The chosen strategy',
     order: 'Which debts go first',
-    oneOffs: 'One or more one-off extras',
+    oneOffs: 'One or more one-offs',
     currencyCode: 'The currency',
     currencySymbol: 'The currency symbol',
     hideCents: 'The setting that hides cents',

@@ -11,8 +11,8 @@ import {
 } from '../../../test/support/oldData';
 import { launchOn, launchStore, valuesOf } from '../../../test/support/stores';
 import { addDays } from '../../engine';
-import { debtDeleted, entriesDeleted, entriesSaved, settingsChanged } from '../../store/changes';
-import { selectStatus } from '../../store/selectors';
+import { debtDeleted, entriesDeleted, entriesSaved, settingsChanged } from '../../store/actions';
+import { selectDebts, selectStatus } from '../../store/selectors';
 import { FORMAT } from '../format';
 
 const formatsIn = (values) => new Set(Object.values(values).map((text) => JSON.parse(text).format));
@@ -43,12 +43,17 @@ describe.each([
     });
 
     test.each(Object.keys(fixture))(
-        '%s, saved by an old tab after the migration, migrates again',
+        '%s, saved by an old tab since, migrates again',
         async (key) => {
-            const { backend, data } = await launchStore(FIXTURE);
-            expect((await launchStore({ ...backend.values, [key]: FIXTURE[key] })).data()).toEqual(
-                data(),
-            );
+            const figures = ({ select, data }) => [
+                select(selectDebts).map(({ ledger }) => ledger.balance),
+                data().payments,
+                data().plan,
+            ];
+            const app = await launchStore(FIXTURE);
+            const mixed = await launchStore({ ...app.backend.values, [key]: FIXTURE[key] });
+            expect(figures(mixed)).toEqual(figures(app));
+            expect(formatsIn(mixed.backend.values)).toEqual(new Set([FORMAT]));
         },
     );
 

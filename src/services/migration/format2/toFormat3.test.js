@@ -8,7 +8,7 @@ import {
 import { TODAY } from '../../../../test/support/storedData';
 import { launchStore, valuesOf } from '../../../../test/support/stores';
 import { isPayment, nextBill } from '../../../engine';
-import { entriesDeleted } from '../../../store/changes';
+import { entriesDeleted } from '../../../store/actions';
 import { selectDebts } from '../../../store/selectors';
 
 const valuesFor = (terms, entries = []) => oldValues(2, formatTwoDebt(terms), entries);
