@@ -42,21 +42,6 @@ describe.each([
         expect((await launchStore(backend.values, { today: '2028-01-01' })).data()).toEqual(data());
     });
 
-    test.each(Object.keys(fixture))(
-        '%s, saved by an old tab since, migrates again',
-        async (key) => {
-            const figures = ({ select, data }) => [
-                select(selectDebts).map(({ ledger }) => ledger.balance),
-                data().payments,
-                data().plan,
-            ];
-            const app = await launchStore(FIXTURE);
-            const mixed = await launchStore({ ...app.backend.values, [key]: FIXTURE[key] });
-            expect(figures(mixed)).toEqual(figures(app));
-            expect(formatsIn(mixed.backend.values)).toEqual(new Set([FORMAT]));
-        },
-    );
-
     describe.each([
         ['at rest', FIXTURE],
         ['left with a save staged', { ...FIXTURE, 'debts.next': inFormat(format, []) }],
@@ -162,3 +147,20 @@ describe.each([
         expect(largest).toBeLessThanOrEqual(1_900_000);
     });
 });
+
+// Later releases read storage again before each save, and stop at a newer format.
+test.each(Object.keys(formatOne))(
+    '%s, saved by a format 1 tab since, migrates again',
+    async (key) => {
+        const figures = ({ select, data }) => [
+            select(selectDebts).map(({ ledger }) => ledger.balance),
+            data().payments,
+            data().plan,
+        ];
+        const values = valuesOf(formatOne);
+        const app = await launchStore(values);
+        const mixed = await launchStore({ ...app.backend.values, [key]: values[key] });
+        expect(figures(mixed)).toEqual(figures(app));
+        expect(formatsIn(mixed.backend.values)).toEqual(new Set([FORMAT]));
+    },
+);
