@@ -56,7 +56,7 @@ const STEPS = {
     payOff: ({ debt, id }) => pay(debt, id, 9, payoffOn(debt, '2026-12-29') || 1),
     deleteEntry: ({ debt, n }) => entriesDeleted([debt.entries[n % debt.entries.length]?.id]),
     deleteDebt: ({ debt }) => debtDeleted(debt.id),
-    aim: ({ debt, n }) => debtPutFirst(debt.id),
+    aim: ({ debt }) => debtPutFirst(debt.id),
     replace: ({ debt, id, n }) =>
         together([debtChange(id, n, `${id}-entry`), debtDeleted(debt.id), debtPutFirst(id)]),
     erase: () => eraseRequested(),
