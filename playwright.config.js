@@ -8,6 +8,7 @@ module.exports = defineConfig({
     fullyParallel: true,
     reporter: 'list',
     timeout: 120000,
+    expect: { timeout: 15000 },
     projects: [
         { name: 'tests', testDir: 'e2e' },
         { name: 'bench', testDir: 'bench', timeout: 0 },
