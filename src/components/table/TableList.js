@@ -3,6 +3,7 @@ import { View, VirtualizedList } from 'react-native';
 import { createFieldScroller, FieldScroller } from '../frame/fieldScroller';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { PINNED_HEIGHT, PinnedColumns } from './PinnedColumns';
 import { TableRow } from './TableRow';
 import { tableShape } from './tableShape';
 
@@ -17,7 +18,8 @@ const indexOf = (_, index) => index;
 /**
  * A screen's content followed by a long table, of which only the rows near view exist. `table` is
  * `{ columns, rowCount, rowAt }`, and `rowAt(index)` gives a TableRow's props. `onRowPress` is
- * given those of a row that has figures.
+ * given those of a row that has figures. A table whose rows have `notes` says how much room they
+ * need, with `notesByRow` for some rows and the `longestOtherNote`.
  *
  * The content is item 0, not a list header: while only a header is in view, VirtualizedList finds
  * no visible item and goes on to draw every row.
@@ -27,8 +29,11 @@ export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, c
     const content = useRef(null);
     const [contentHeight, setContentHeight] = useState(UNMEASURED);
     const shape = tableShape(table, useTextRoom());
-    const { height } = shape;
-    const offsetOf = (row) => contentHeight + row * height;
+    const offsetOf = (row) => contentHeight + shape.topOf(row);
+    const heightOf = (row) => shape.topOf(row + 1) - shape.topOf(row);
+    // Stacked figures have their own labels.
+    const pinnedHeight = shape.mode === 'stacked' ? 0 : PINNED_HEIGHT * shape.fontScale;
+    const [pastHeading, setPastHeading] = useState(false);
 
     // iOS does not lift a focused field above the keyboard by itself.
     const [scroller] = useState(createFieldScroller);
@@ -38,7 +43,7 @@ export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, c
         const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
         return {
             scrollToTop: () => scrollTo(0),
-            showRow: (row) => scrollTo(offsetOf(row)),
+            showRow: (row) => scrollTo(offsetOf(row) - pinnedHeight),
             showPart: (view) => view.measureLayout(content.current, (_, top) => scrollTo(top)),
         };
     });
@@ -46,15 +51,16 @@ export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, c
     const layoutOf = (_, index) =>
         index === 0
             ? { index, offset: 0, length: contentHeight }
-            : { index, offset: offsetOf(index - 1), length: height };
+            : { index, offset: offsetOf(index - 1), length: heightOf(index - 1) };
 
     // A browser reports a hidden screen's height as 0.
     const measure = ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || UNMEASURED);
 
-    const renderRow = (row) => (
+    const renderRow = (row, height) => (
         <TableRow
             columns={table.columns}
             shape={shape}
+            height={height}
             onPress={onRowPress && row.figures && (() => onRowPress(row))}
             {...row}
         />
@@ -65,31 +71,38 @@ export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, c
                 <FieldScroller value={scroller}>{children}</FieldScroller>
             </View>
         ) : (
-            renderRow(table.rowAt(index - 1))
+            renderRow(table.rowAt(index - 1), heightOf(index - 1))
         );
 
     return (
-        <VirtualizedList
-            ref={list}
-            testID="table"
-            data={table}
-            getItemCount={countOf}
-            getItem={indexOf}
-            keyExtractor={String}
-            getItemLayout={layoutOf}
-            renderItem={renderItem}
-            // The first items stay mounted, so the content keeps its state far down the table.
-            initialNumToRender={1}
-            maxToRenderPerBatch={24}
-            windowSize={2}
-            removeClippedSubviews={false}
-            onLayout={scroller.onLayout}
-            onScroll={({ nativeEvent }) => {
-                scroller.onScroll({ nativeEvent });
-                if (nativeEvent.contentOffset.y < contentHeight - CONTENT_TAIL) onContentInView?.();
-            }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={useListPadding({ overTabs })}
-        />
+        <View style={{ flex: 1 }}>
+            <VirtualizedList
+                ref={list}
+                testID="table"
+                data={table}
+                getItemCount={countOf}
+                getItem={indexOf}
+                keyExtractor={String}
+                getItemLayout={layoutOf}
+                renderItem={renderItem}
+                // The first items stay mounted, so the content keeps its state far down the table.
+                initialNumToRender={1}
+                maxToRenderPerBatch={24}
+                windowSize={2}
+                removeClippedSubviews={false}
+                onLayout={scroller.onLayout}
+                onScroll={({ nativeEvent }) => {
+                    scroller.onScroll({ nativeEvent });
+                    const { y } = nativeEvent.contentOffset;
+                    setPastHeading(y > contentHeight);
+                    if (y < contentHeight - CONTENT_TAIL) onContentInView?.();
+                }}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={useListPadding({ overTabs })}
+            />
+            {pastHeading && pinnedHeight > 0 && table.rowCount > 0 && (
+                <PinnedColumns columns={table.columns} shape={shape} />
+            )}
+        </View>
     );
 };

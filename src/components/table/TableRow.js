@@ -11,12 +11,22 @@ const Cells = styled.View`
     align-items: center;
 `;
 
+/** One cell for each of the `columns`. Without `figure`, each has its column's name. */
+export const ColumnCells = ({ columns, shape: { cells, fontScale }, figure }) =>
+    columns.map((column, i) => (
+        <View key={column} style={{ width: cells[i] * fontScale, alignItems: 'flex-end' }}>
+            {figure ? figure(i) : <Caption>{column}</Caption>}
+        </View>
+    ));
+
 /**
  * A row of `figures` under `columns`, laid out by a `tableShape`. Without figures it is a heading,
- * and names the columns. `tone` colours the note.
+ * and names the columns. It has one short `note`, or `notes` that each have a `text` and `tone`.
  */
-export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }) => {
-    const { mode, cells, height, fontScale } = shape;
+export const TableRow = (props) => {
+    const { title, note, tone, columns, figures, shape, height, onPress } = props;
+    const { mode, cells, noteLines } = shape;
+    const notes = props.notes ?? (note ? [{ text: note, tone }] : []);
     const heading = !figures;
 
     const figure = (i) => (
@@ -24,11 +34,7 @@ export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }
             {figures[i]}
         </Figure>
     );
-    const inColumns = columns.map((column, i) => (
-        <View key={column} style={{ width: cells[i] * fontScale, alignItems: 'flex-end' }}>
-            {heading ? <Caption>{column}</Caption> : figure(i)}
-        </View>
-    ));
+    const inColumns = <ColumnCells columns={columns} shape={shape} figure={!heading && figure} />;
     const Name = heading ? Strong : Caption;
     const name = (
         <Name
@@ -39,20 +45,24 @@ export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }
             {title}
         </Name>
     );
-    const remark = note && (
-        <Caption numberOfLines={1} $tone={tone}>
-            {note}
+    const remarks = notes.map(({ text, tone: itsTone }, i) => (
+        <Caption key={i} numberOfLines={note ? 1 : noteLines(text)} $tone={itsTone}>
+            {text}
         </Caption>
-    );
+    ));
 
-    const spoken = [title, note, ...(figures ?? []).map((text, i) => `${columns[i]} ${text}`)];
+    const spoken = [
+        title,
+        ...notes.map(({ text }) => text),
+        ...(figures ?? []).map((text, i) => `${columns[i]} ${text}`),
+    ];
     const Frame = onPress ? Touchable : View;
     return (
         <Frame
             accessible
             testID="table row"
             role={onPress ? 'button' : 'group'}
-            aria-label={spoken.filter(Boolean).join(', ')}
+            aria-label={spoken.join(', ')}
             onPress={onPress}
             style={{
                 height,
@@ -67,14 +77,14 @@ export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }
                         <Fill>{name}</Fill>
                         {inColumns}
                     </Cells>
-                    {remark}
+                    {remarks}
                 </>
             )}
             {mode === 'below' && (
                 <>
                     <Row>
                         {name}
-                        {remark}
+                        <Fill>{remarks}</Fill>
                     </Row>
                     <Cells style={{ marginTop: 2 }}>{inColumns}</Cells>
                 </>
@@ -82,7 +92,7 @@ export const TableRow = ({ title, note, tone, columns, figures, shape, onPress }
             {mode === 'stacked' && (
                 <>
                     {name}
-                    {remark}
+                    {remarks}
                     {figures?.map((_, i) => (
                         <Spread key={columns[i]}>
                             <Caption>{columns[i]}</Caption>

@@ -1,6 +1,7 @@
 import { space } from '../../constants/theme';
 import { sumOf } from '../../engine';
 import { emsOf, LEAST_SIZE } from '../display/Figure';
+import { linesOf, NOTE_LINE } from './noteLines';
 
 const ROOMY_CELL = 104;
 const LEAST_TITLE = 76;
@@ -21,22 +22,38 @@ const needsOf = ({ columns, rowCount, rowAt }) => {
 
 /**
  * Where a table's figures go: in columns 'beside' the title or on a line 'below' it, or, where
- * those would be too small to read, 'stacked' with a label each. `cells` are their widths. One
- * known `height` lets a list jump to any row.
+ * those would be too small to read, 'stacked' with a label each. `cells` are their widths, and
+ * `height` is that of a row with one line of notes.
  */
-export const tableShape = (table, { room, fontScale, cramped }) => {
+const layoutOf = (table, { room, cramped }) => {
     const needs = needsOf(table);
     const needed = sumOf(needs, Number);
-    const shape = (mode, cells, height) => ({ mode, cells, fontScale, height: height * fontScale });
     const sharing = (width) => needs.map((need) => need + (width - needed) / needs.length);
     if (cramped || needed > room) {
-        return shape(
-            'stacked',
-            needs.map(() => room * 0.6),
-            52 + 20 * needs.length,
-        );
+        const cells = needs.map(() => room * 0.6);
+        return { mode: 'stacked', cells, height: 52 + 20 * needs.length };
     }
-    if (needed + LEAST_TITLE > room) return shape('below', sharing(room), 54);
+    if (needed + LEAST_TITLE > room) return { mode: 'below', cells: sharing(room), height: 54 };
     const roomy = Math.max(needed, ROOMY_CELL * needs.length);
-    return shape('beside', sharing(Math.min(room - LEAST_TITLE, roomy)), 50);
+    return { mode: 'beside', cells: sharing(Math.min(room - LEAST_TITLE, roomy)), height: 50 };
+};
+
+/** A table's layout, and the `topOf` each row. Knowing that without drawing lets a list jump. */
+export const tableShape = (table, textRoom) => {
+    const { notesByRow = [], longestOtherNote = '' } = table;
+    const { room, fontScale } = textRoom;
+    const { mode, cells, height } = layoutOf(table, textRoom);
+    const noteRoom = mode === 'below' ? room - LEAST_TITLE : room;
+    const noteLines = (text) => linesOf(text, noteRoom);
+    const usualLines = noteLines(longestOtherNote);
+    const usual = height + (usualLines - 1) * NOTE_LINE;
+    const uneven = [...notesByRow]
+        .map(([row, notes]) => ({
+            row,
+            more: (sumOf(notes, ({ text }) => noteLines(text)) - usualLines) * NOTE_LINE,
+        }))
+        .filter(({ more }) => more !== 0);
+    const topOf = (index) =>
+        fontScale * (index * usual + sumOf(uneven, ({ row, more }) => (row < index ? more : 0)));
+    return { mode, cells, fontScale, noteLines, topOf };
 };

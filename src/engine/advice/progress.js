@@ -1,1 +1,1 @@
-export {};
+export { receiptsIn } from '../plan/receipts';

@@ -1,13 +1,16 @@
 import { View } from 'react-native';
-import { OutOfDate } from '../../../components/messages/OutOfDate';
 import { Caption, Heading } from '../../../components/display/text';
+import { OutOfDate } from '../../../components/messages/OutOfDate';
 
-export const TableTitle = ({ trail: { view, hasEscrow, outOfDate } }) => (
+const scopeOf = ({ view, leftOut }) =>
+    view.value === null && leftOut.length > 0 ? 'The debts in the plan' : view.label;
+
+export const TableTitle = ({ trail }) => (
     <View testID="table title">
         <Heading>Month by month</Heading>
         <Caption>
-            {`${view.label}${hasEscrow ? ', leaving out escrow' : ''}. Tap a month to see what each debt gets.`}
+            {`${scopeOf(trail)}${trail.hasEscrow ? ', leaving out escrow' : ''}. Tap a month to see what each debt gets.`}
         </Caption>
-        {outOfDate && <OutOfDate />}
+        {trail.outOfDate && <OutOfDate />}
     </View>
 );

@@ -1,20 +1,21 @@
 const DISC = 20;
 const GAP = 3;
-// Wide enough for the longest label, "99–100".
-const SLOT = 56;
+// Wide enough for the longest label, "100 debts".
+const SLOT = 72;
 
-const markerOf = (first, last, x) => {
-    const single = first === last;
-    const label = single ? `${first.number}` : `${first.number}–${last.number}`;
-    const width = single ? DISC : 10 + 7 * label.length;
-    return { label, width, at: x(last.clearedIn), color: single ? first.color : null };
+const markerOf = (bands, x) => {
+    const last = bands.at(-1);
+    const single = bands.length === 1;
+    const label = single ? `${last.number}` : `${bands.length} debts`;
+    const width = single ? DISC : 8 + 7 * label.length;
+    return { label, width, at: x(last.clearedIn), color: single ? last.color : null };
 };
 
 /** Each marker moves aside just enough to clear its neighbour and the chart's edge. */
 const spreadOut = (retired, x, chartWidth) => {
     let taken = 0;
     return retired.map((band, i) => {
-        const marker = markerOf(band, band, x);
+        const marker = markerOf([band], x);
         const roomForRest = chartWidth + GAP - (retired.length - i) * (DISC + GAP);
         const left = Math.min(Math.max(marker.at - DISC / 2, taken), roomForRest);
         taken = left + DISC + GAP;
@@ -22,7 +23,7 @@ const spreadOut = (retired, x, chartWidth) => {
     });
 };
 
-/** The width is cut into slots, and the debts retired within one share a marker, such as "3–5". */
+/** The width is cut into slots, and the debts retired within one share a marker. */
 const grouped = (retired, x, chartWidth) => {
     const slot = chartWidth / Math.floor(chartWidth / SLOT);
     const slotOf = (band) => band && Math.floor(x(band.clearedIn) / slot);
@@ -30,7 +31,7 @@ const grouped = (retired, x, chartWidth) => {
     let first = 0;
     retired.forEach((band, i) => {
         if (slotOf(retired[i + 1]) === slotOf(band)) return;
-        const marker = markerOf(retired[first], band, x);
+        const marker = markerOf(retired.slice(first, i + 1), x);
         markers.push({ ...marker, left: (slotOf(band) + 0.5) * slot - marker.width / 2 });
         first = i + 1;
     });
@@ -38,7 +39,7 @@ const grouped = (retired, x, chartWidth) => {
 };
 
 /** Numbered markers for the retired debts. Each stands at `left` and points to its month, `at`. */
-export const markersOf = (bands, months, x, chartWidth) => {
+export const markersOf = (bands, { months, x, width: chartWidth }) => {
     const retired = bands.filter(({ clearedIn }) => clearedIn !== null && clearedIn <= months);
     const allFit = retired.length * (DISC + GAP) <= chartWidth;
     return (allFit ? spreadOut : grouped)(retired, x, chartWidth);
