@@ -7,14 +7,15 @@ export const PINNED_HEIGHT = 26;
 const Bar = styled.View`
     position: absolute;
     top: 0px;
-    left: ${space.md}px;
-    right: ${space.md}px;
+    left: 0px;
+    right: 0px;
+    padding-horizontal: ${space.md}px;
     flex-direction: row;
     align-items: center;
     justify-content: flex-end;
     border-bottom-width: 1px;
     border-bottom-color: ${color.outline};
-    background-color: ${color.ground};
+    background-color: ${color.raised};
 `;
 
 /** The columns' names, over a table whose own heading has scrolled away. Each row speaks its own. */

@@ -35,7 +35,7 @@ export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
     const { picture, summary } = chartOf(trail, width, money);
     const month = Math.min(picked, trail.months);
     return (
-        <Card style={{ gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm }}>
+        <Card style={{ gap: 6, paddingTop: space.xs, paddingBottom: space.sm }}>
             <Spread>
                 <Heading>Balance trail</Heading>
                 <Button
