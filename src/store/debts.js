@@ -7,12 +7,12 @@ const replayed = new WeakMap();
 const debtFor = (saved, entries, asOf) => {
     const known = replayed.get(saved);
     const isCurrent =
-        known?.today === asOf.today &&
-        known.roundUpTen === asOf.roundUpTen &&
+        known?.debt.today === asOf.today &&
+        known.debt.roundUpTen === asOf.roundUpTen &&
         known.entries.length === entries.length &&
         known.entries.every((entry, i) => entry === entries[i]);
-    if (!isCurrent) replayed.set(saved, debtOn(saved, entries, asOf));
-    return replayed.get(saved);
+    if (!isCurrent) replayed.set(saved, { entries, debt: debtOn(saved, entries, asOf) });
+    return replayed.get(saved).debt;
 };
 
 const replayAll = lruMemoize(

@@ -6,7 +6,7 @@ import { debtSchema } from '../../src/forms/debt/schema';
 import { editPaymentDraft, readPaymentDraft } from '../../src/forms/payment/draft';
 import { paymentSchema } from '../../src/forms/payment/schema';
 import { errorsOf } from '../../src/forms/rules';
-import { entriesSaved } from '../../src/store/actions';
+import { entriesSaved, planChanged } from '../../src/store/actions';
 import {
     selectDebt,
     selectExactMoney,
@@ -90,4 +90,12 @@ export const borrower = async (data = {}, today = TODAY) => {
         row: (id) => list().rows.find((row) => row.debt.id === id),
         debtFree: () => app.select(selectProjection).date?.slice(0, 7),
     };
+};
+
+/** A borrower who has typed in a household from `everyTerm`, with any `more` fields on each debt. */
+export const borrowerWith = async ({ today, debts, plan }, more = {}) => {
+    const user = await borrower({}, today);
+    for (const [id, fields] of debts) await user.editor(id, { ...fields, ...more }).save();
+    await user.must(planChanged(plan));
+    return user;
 };

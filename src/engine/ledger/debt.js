@@ -1,7 +1,8 @@
 import { lastDueDate, laterOf, monthDueAfter, monthOf } from '../basics/calendar';
 import { MAX_TERM } from '../basics/limits';
-import { roundUpToTen, sumOf } from '../basics/sums';
-import { leftOnBill, nextBill } from './bills';
+import { sumOf } from '../basics/sums';
+import { asPlanned } from './asking';
+import { nextBill } from './bills';
 import { isTransfer } from './entries';
 import { steadyPaymentIn } from './formulas';
 import { replayLedger } from './replay';
@@ -13,20 +14,18 @@ import { firstMonthUnder, isPaused, lastMonthOfTerm, termsOn } from './terms';
  * @typedef {object} Debt
  * @property {string} id
  * @property {SavedDebt} saved
- * @property {object[]} entries In the order entered.
+ * @property {object[]} entries In the order entered, with automatic ones as the ledger has them.
  * @property {Ledger} ledger
  * @property {string} today
  * @property {boolean} roundUpTen
  */
 
-export const debtOn = (saved, entries, { today, roundUpTen = false }) => ({
-    id: saved.id,
-    saved,
-    entries,
-    ledger: replayLedger(saved, entries, today),
-    today,
-    roundUpTen,
-});
+export const debtOn = (saved, given, { today, roundUpTen = false }) => {
+    const ledger = replayLedger(saved, given, today);
+    const { followed } = ledger;
+    const entries = followed.size > 0 ? given.map((entry) => followed.get(entry) ?? entry) : given;
+    return { id: saved.id, saved, entries, ledger, today, roundUpTen };
+};
 
 export const isPaidOff = ({ ledger }) => ledger.balance === 0;
 
@@ -47,14 +46,6 @@ export const rollsOver = (debt) => {
     const ended = isPaidOff(debt) && (saved.rolloverLapsed || movedToId(debt) !== undefined);
     return saved.rollsOver && !saved.leftOut && !ended;
 };
-
-/** A payment as it is shown, planned and logged by default. */
-export const asPlanned = ({ roundUpTen }, payment) =>
-    roundUpTen ? roundUpToTen(payment) : payment;
-
-/** What a bill still asks for, with the payment rounded up where that is on. */
-export const askedByBill = (debt, bill) =>
-    leftOnBill({ ...bill, payment: asPlanned(debt, bill.payment) });
 
 export const extraPaidIn = ({ ledger }, month) => ledger.months.get(month)?.extra ?? 0;
 
@@ -137,3 +128,5 @@ export const laterFirstBill = (debt) => {
         ? bill
         : null;
 };
+
+export { askedByBill, asPlanned } from './asking';

@@ -1,8 +1,9 @@
-import { monthDueAfter } from '../basics/calendar';
+import { daysBetween, laterOf, monthDueAfter } from '../basics/calendar';
+import { daysInterest } from '../basics/interest';
 import { dailyInterestBy } from './accrual';
 import { builtUpInterest } from './deferredInterest';
 import { fixProposal } from './formulas';
-import { dueIn, firstMonthUnder, interestIn, isMissed, isPaused } from './terms';
+import { dueIn, firstMonthUnder, interestIn, isMissed, isPaused, rateOn } from './terms';
 
 // What happens to a ledger as days pass with no entry.
 
@@ -12,12 +13,22 @@ const join = (ledger, joined) => {
     ledger.joined.push(joined);
 };
 
+/** By the day, the days between the last bill under an offer and its end are charged back too. */
+const lastDaysOf = ({ saved, ledger }, change) => {
+    if (saved.byMonth) return 0;
+    const from = laterOf(dueIn(saved, firstMonthUnder(saved, change) - 1), saved.startDate);
+    const days = Math.max(0, daysBetween(from, change.date));
+    return daysInterest(ledger.balance, rateOn(saved, change.date) * days);
+};
+
 const endOffers = (debt, day) => {
     const { saved, ledger } = debt;
     while (ledger.offersRunning[0]?.date <= day) {
         const change = ledger.offersRunning.shift();
-        const amount = ledger.balance && builtUpInterest(debt, change, Infinity);
+        if (ledger.balance === 0) continue;
+        const amount = builtUpInterest(debt, change, Infinity) + lastDaysOf(debt, change);
         join(ledger, { date: change.date, amount, month: firstMonthUnder(saved, change) });
+        ledger.earnedTo = change.date;
     }
 };
 
@@ -26,7 +37,7 @@ const passIdleMonth = (debt, month) => {
     const { saved, ledger } = debt;
     const date = dueIn(saved, month);
     if (saved.byMonth) ledger.carried += interestIn(saved, month, ledger.balance);
-    ledger.idleUntil = date;
+    ledger.earnedTo = date;
     if (!isPaused(saved, month) || isPaused(saved, month + 1)) return;
     join(ledger, { date, amount: ledger.carried + dailyInterestBy(debt, date) });
     Object.assign(ledger, { carried: 0, since: date, lastPaymentOn: null });

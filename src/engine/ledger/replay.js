@@ -1,5 +1,6 @@
 import { dayOfMonth, laterOf, monthDueAfter, monthOf } from '../basics/calendar';
 import { chargesBy, dailyInterestBy, ownPartOf, payoffDayIn, payoffOn } from './accrual';
+import { automaticNow } from './asking';
 import { billIn, firstUnclosedMonth, leftOnBill } from './bills';
 import { defaultBill } from './defaultBill';
 import { inLedgerOrder, openingEntry } from './entries';
@@ -25,7 +26,7 @@ import { defersInterest, flatFeeOn, isMissed, isPaused } from './terms';
  * @property {?string} lastPaymentOn The latest payment since that balance.
  * @property {string} since The day from which interest counts.
  * @property {string} chargesSince The day from which new charges count.
- * @property {string} idleUntil The last due day of a missed or paused month.
+ * @property {string} earnedTo The last due day of a missed or paused month, or an offer's end.
  * @property {number} firstMonth The first month that earns interest.
  * @property {number} closedBefore Balance entries have closed the bills before this month.
  * @property {number} openFrom No bill before this month is open.
@@ -36,6 +37,7 @@ import { defersInterest, flatFeeOn, isMissed, isPaused } from './terms';
  * @property {Map<number, number>} claims What payments still to be replayed will pay of a bill.
  * @property {Map<Change, number>} fixedPayments What each proposed payment came to.
  * @property {{ from, source, payment }[]} raises Where a balance entry has raised the budget.
+ * @property {Map<Payment, Payment>} followed The automatic payments that the facts have moved.
  * @property {boolean} hasFlatFee Whether its only interest is a payday loan's fee.
  * @property {Change[]} offersRunning Those whose deferred interest has not fallen due.
  */
@@ -124,7 +126,7 @@ const applyPayment = (debt, entry) => {
     const { alsoCharged, payoff, ...split } = splitPayment(debt, entry, bill);
     if (split.balanceAfter < 0) return refuseOver(ledger, entry, payoff);
 
-    const month = bill?.month ?? monthOf(entry.bill ?? entry.date);
+    const month = bill?.month ?? monthOf(entry.bill ?? entry.forMonth ?? entry.date);
     const clears = split.balanceAfter === 0;
     const row = { entry, month, ...split };
     if (clears) row.onDueDay = onDueDay(debt, entry, month, bill);
@@ -164,6 +166,14 @@ const applyTransfer = (debt, entry) => {
 
 const APPLY = { payment: applyPayment, balance: applyBalance, transfer: applyTransfer };
 
+const entryFor = (debt, given) => {
+    if (given.resolve) return given.resolve(debt);
+    if (!given.automatic || !given.bill) return given;
+    const entry = automaticNow(debt, given);
+    if (entry && entry !== given) debt.ledger.followed.set(given, entry);
+    return entry;
+};
+
 const emptyLedger = (saved, firstDate) => {
     const firstDue = monthDueAfter(firstDate, saved.dueDay);
     // A first payment under two months away adds no month of interest.
@@ -177,13 +187,14 @@ const emptyLedger = (saved, firstDate) => {
         closedBefore: firstMonth,
         openFrom: firstMonth,
         chargedBefore: firstMonth,
-        idleUntil: '',
+        earnedTo: '',
         bills: new Map(),
         months: new Map(),
         lastMonthPaid: 0,
         claims: new Map(),
         fixedPayments: new Map(),
         raises: [],
+        followed: new Map(),
         offersRunning: saved.changes.filter(defersInterest),
     };
 };
@@ -209,12 +220,12 @@ export const replayLedger = (saved, entries, today) => {
             ledger.refused.push({ cause: 'beforeStart', entry: given, earliest: saved.startDate });
         } else {
             passTimeTo(debt, date);
-            const entry = given.resolve ? given.resolve(debt) : given;
+            const entry = entryFor(debt, given);
             if (entry) APPLY[entry.kind](debt, entry);
         }
     }
     if (today) passTimeTo(debt, today);
     ledger.unpaidInterest =
-        ledger.carried + dailyInterestBy(debt, laterOf(ledger.since, ledger.idleUntil));
+        ledger.carried + dailyInterestBy(debt, laterOf(ledger.since, ledger.earnedTo));
     return ledger;
 };

@@ -132,3 +132,7 @@ export const offerEndIn = (saved, month, day) =>
 /** A month's interest at the rate in force on its due date. */
 export const interestIn = (saved, month, balance) =>
     monthInterest(balance, rateOn(saved, dueIn(saved, month)));
+
+/** Whether a month's payment follows the ledger, and is not a fact that the user gave. */
+export const followsFormula = (saved, month) =>
+    Boolean(saved.minimum || termsIn(saved, month).source.proposed) || isInterestOnly(saved, month);

@@ -47,10 +47,10 @@ const firstDaysFrom = (debt, month, from) => {
 
 const firstInterestDays = (debt, month) => {
     const { saved, ledger } = debt;
-    const { since, idleUntil, lastPaymentOn } = ledger;
+    const { since, earnedTo, lastPaymentOn } = ledger;
     if (ledger.hasFlatFee) return 0;
     if (saved.byMonth) return ledger.bills.has(month) ? 0 : DAYS_PER_MONTH;
-    return firstDaysFrom(debt, month, idleUntil > since ? idleUntil : lastPaymentOn);
+    return firstDaysFrom(debt, month, earnedTo > since ? earnedTo : lastPaymentOn);
 };
 
 const loggedOf = (debt, start, first) => {

@@ -5,7 +5,8 @@ import { payoffOn } from '../ledger/accrual';
 import { nextBill } from '../ledger/bills';
 import { askedByBill, isActive, isPaidOff, rollsOver } from '../ledger/debt';
 import { DAYS_AHEAD } from '../ledger/defaultBill';
-import { isLastBill, paymentEntry } from '../ledger/payments';
+import { isLastBill } from '../ledger/asking';
+import { paymentEntry } from '../ledger/payments';
 import { isOnAutopay } from '../ledger/terms';
 import { spareOf } from '../simulation/budget';
 import { targetOrder } from '../simulation/targetOrder';
@@ -65,7 +66,9 @@ const billAfter = (row, month, trail) => {
     const automatic = isOnAutopay(debt.saved, bill.month);
     const isNear = daysBetween(debt.today, bill.due) <= DAYS_AHEAD;
     const canTick = isNear && !automatic && row.left + row.automatic === 0;
-    const amount = clears ? payoffOn(debt, canTick ? debt.today : bill.due) : planned + escrow;
+    const last = canTick ? payoff : trail ? paidIn(trail, nth) : payoffOn(debt, bill.due);
+    const amount = clears ? last : planned + escrow;
+    if (amount === 0) return null;
     const payment = {
         date: laterOf(debt.today, debt.ledger.since),
         bill: monthKey(bill.month),

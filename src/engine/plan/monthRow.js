@@ -3,7 +3,8 @@ import { sumOf } from '../basics/sums';
 import { ownPartOf, payoffDayIn, payoffOn } from '../ledger/accrual';
 import { billIn, billState, earlierBills, isOpenBill } from '../ledger/bills';
 import { askedByBill, extraPaidIn, isActive } from '../ledger/debt';
-import { isLastBill, onTimeDay } from '../ledger/payments';
+import { isLastBill } from '../ledger/asking';
+import { onTimeDay } from '../ledger/payments';
 import { isOnAutopay, offerEndIn } from '../ledger/terms';
 import { leftToClear, payMonth, startRun } from '../simulation/monthlyStep';
 
@@ -104,8 +105,8 @@ const tickOf = (row, left) => {
     const toward = (paid) => ({ date: today, bill: monthKey(paid.month) });
     const onTime = (paid) => ({ ...toward(paid), date: onTimeDay(debt, paid) });
     // Money sent ahead of the plan's first month is counted in that month.
-    const isAhead = month > monthOf(debt.today) && automatic === 0;
-    const asExtra = { date: today, bill: isAhead ? monthKey(month) : null };
+    const isAhead = month > monthOf(debt.today);
+    const asExtra = { date: today, bill: null, ...(isAhead && { forMonth: monthKey(month) }) };
 
     if (row.endsEarlier) return [{ ...toward(oldest), amount: left, payoff: 'ours' }];
     if (oldest) {

@@ -8,7 +8,7 @@ import {
     roundedUpBy,
 } from '../ledger/debt';
 import { budgetedIn } from '../ledger/formulas';
-import { isInterestOnly, termsIn } from '../ledger/terms';
+import { followsFormula } from '../ledger/terms';
 
 const NO_DRIFT = { early: 0, earlyExtra: 0, late: 0 };
 
@@ -28,9 +28,6 @@ export const payoffDrift = (debt, month) => {
     };
 };
 
-const followsFormula = ({ saved }, month) =>
-    Boolean(saved.minimum) || isInterestOnly(saved, month) || termsIn(saved, month).source.proposed;
-
 /** What a debt's logged payments, or its closed bill, take from a month's money. */
 const spentIn = (debt, month) => {
     const bill = billIn(debt, month);
@@ -42,7 +39,7 @@ const spentIn = (debt, month) => {
     const paid = (bill?.paid ?? 0) + rounding + early - earlyExtra;
     const own = isGone ? asPlanned(debt, bill.minimum ?? bill.payment) : paid;
     // A payment that was edited after its bill was paid counts from the next one.
-    const asBudgeted = state === 'paid' && isActive(debt) && !followsFormula(debt, month);
+    const asBudgeted = state === 'paid' && isActive(debt) && !followsFormula(debt.saved, month);
     const ownOfBudget = asBudgeted ? asPlanned(debt, budgetedIn(debt, month)) : own;
     return { extra, ofBudget: extra + (rollsOver(debt) ? ownOfBudget : 0), ofTotal: extra + own };
 };

@@ -11,10 +11,13 @@ import { longestTrail, trailMonths, trailOf } from './trail';
 const isOpen = (run) => run.balance > 0;
 
 const spendingIn = ({ loan, changes }, month) =>
-    changes.reduce(
-        (spending, change) => (change.month <= month ? (change.spending ?? spending) : spending),
-        loan.spending ?? 0,
-    );
+    month < loan.firstMonth
+        ? 0
+        : changes.reduce(
+              (spending, change) =>
+                  change.month <= month ? (change.spending ?? spending) : spending,
+              loan.spending ?? 0,
+          );
 
 const isInUse = (run) => run.spending > 0 || run.changes.some(({ spending }) => spending > 0);
 
