@@ -14,7 +14,7 @@ const Fields = styled(Stack)`
 `;
 
 /** The fields of a useSavingForm over a fixed Save. Both stay clear of the keyboard. */
-export const Form = ({ form, summary, children }) => {
+export const Form = ({ form, summary, label = 'Save', onSubmit = form.submit, children }) => {
     const scrollView = useRef(null);
     const content = useRef(null);
     const [scroller] = useState(createFieldScroller);
@@ -39,7 +39,7 @@ export const Form = ({ form, summary, children }) => {
             </ScrollWithCue>
             <Footer>
                 {form.saveError ? <ErrorLine>{form.saveError}</ErrorLine> : summary}
-                <Button kind="primary" label="Save" disabled={form.busy} onPress={form.submit} />
+                <Button kind="primary" label={label} disabled={form.busy} onPress={onSubmit} />
             </Footer>
             {form.leaving && (
                 <ConfirmDialog

@@ -44,12 +44,14 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         // Only the first result counts, so a double tap closes one screen.
         setSaving((first) => (first?.result ? first : result.error ? null : { reading, result }));
     };
-    const submit = () => {
+    const check = () => {
         const invalid = Object.keys(errorsOf(schema, reading));
-        if (invalid.length === 0) return save(reading.action);
+        if (invalid.length === 0) return true;
         setTouched(Object.fromEntries(invalid.map((name) => [name, true])));
-        return setRefusals(refusals + 1);
+        setRefusals(refusals + 1);
+        return false;
     };
+    const submit = () => check() && save(reading.action);
 
     const saved = saving?.result;
     const unsaved = dirty && !saved;
@@ -81,6 +83,8 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         save,
         saveError,
         submit,
+        /** Whether every field is sound. It shows the errors of those that are not. */
+        check,
         busy: saving !== null,
         /** Counts up each time that Save is turned down for a field's error. */
         refusals,

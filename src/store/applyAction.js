@@ -1,5 +1,5 @@
 import { isBalanceEntry, isTransfer } from '../engine';
-import { debtSaved, entriesSaved, partsOf } from './actions';
+import { debtSaved, entriesSaved, partsOf, planChanged } from './actions';
 import { newUnlocks } from './badges';
 import { withNewDebtsLast, withRolloversRenewed, withTotalsMoved } from './consequences';
 import { dataReducer } from './data';
@@ -18,6 +18,8 @@ const touchedBy = (action) => {
     if (!before && debt.fromOffer) return [];
     return [{ id: debt.id, restated: Boolean(entry) || !before }];
 };
+
+const setsTotal = (action) => planChanged.match(action) && 'monthlyTotal' in action.payload;
 
 const idsOf = (touched) => new Set(touched.map(({ id }) => id));
 
@@ -40,7 +42,9 @@ export const applyAction = (before, action, { today, now }) => {
         data: {
             ...changed,
             debts: withRolloversRenewed(changed.debts, debtsBefore, debts, restatedIds),
-            plan: withTotalsMoved(ordered, debtsBefore, debts),
+            plan: partsOf(action).some(setsTotal)
+                ? ordered
+                : withTotalsMoved(ordered, debtsBefore, debts),
             badges: unlocked.length > 0 ? [...changed.badges, ...unlocked] : changed.badges,
         },
     };
