@@ -29,7 +29,7 @@ export { dueThisMonth } from './plan/dueThisMonth';
 export { followedPlanPayments } from './plan/followedPlan';
 export { householdOf } from './plan/household';
 export { firstProjectedMonth } from './plan/loan';
-export { monthList, paymentsForRow } from './plan/monthList';
+export { isPlannedAmount, monthList, paymentsForRow } from './plan/monthList';
 export * from './plan/planMoney';
 export { dateOfMonth, projectDebt, projectPlan, savings } from './plan/projection';
 export * from './plan/proposals';

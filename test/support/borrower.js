@@ -72,9 +72,13 @@ export const borrower = async (data = {}, today = TODAY) => {
     /** Ticks off the month's list, each row on its due day. `afterEach` gets the row as it was. */
     const payMonth = async (afterEach) => {
         const { month } = list();
-        for (let row; (row = list().rows.find(({ left }) => left > 0));) {
-            const day = row.dueBy ?? dayIn(month, row.debt.saved.dueDay);
-            await goTo(laterOf(app.select(selectToday), day));
+        const dayOf = (row) => row.dueBy ?? dayIn(month, row.debt.saved.dueDay);
+        const soonest = () =>
+            list()
+                .rows.filter(({ left }) => left > 0)
+                .sort((a, b) => dayOf(a).localeCompare(dayOf(b)))[0];
+        for (let row; (row = soonest());) {
+            await goTo(laterOf(app.select(selectToday), dayOf(row)));
             const seen = list().rows.find((each) => each.debt.id === row.debt.id && each.left > 0);
             if (!seen) continue;
             await mark(seen);

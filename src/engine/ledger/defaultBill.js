@@ -8,8 +8,11 @@ const DAYS_AHEAD_IF_COVERED = 7;
 /** How early a bill can be paid with its own or its planned amount. */
 export const DAYS_AHEAD = 14;
 
+/** An estimate is met by a tenth less, and a tenth more is its own amount too. */
+const mostOwn = (bill) => 2 * leftOnBill(bill) - leastToMeet(bill);
+
 const isOwnAmount = (bill, { amount, planned }) =>
-    (amount >= leastToMeet(bill) && (planned || amount <= leftOnBill(bill))) ||
+    (amount >= leastToMeet(bill) && (planned || amount <= mostOwn(bill))) ||
     amount === leftOnBill({ ...bill, payment: roundUpToTen(bill.payment) });
 
 const isCandidate = (debt, bill, payment) => {

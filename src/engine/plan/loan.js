@@ -156,6 +156,7 @@ const openLoan = (debt, start) => {
 const paidOffLoan = (debt, start) => {
     const { saved, today } = debt;
     const { entry, month } = closingRow(debt);
+    if (entry.toDebtId) return { payment: 0, spending: termsOn(saved, today).spending };
     const handedOn = asPlanned(debt, budgetedIn(debt, month, termsOn(saved, entry.date)));
     const after = { payment: handedOn, spending: termsOn(saved, today).spending };
     if (month < start) return after;

@@ -19,25 +19,28 @@ import { payoffDrift } from './spent';
 
 /**
  * Sends the month's spare money down the `targets`. Payoffs go by the ledger's days, which a
- * projection's equal months do not count. `lateCost` is what paying others late has cost so far.
+ * projection's equal months do not count. `paidSlack` is that of the payoffs already made.
+ * Gives what such days take the month over its money.
  */
-const shareOut = (targets, money, lateCost) => {
+const shareOut = (targets, money, paidSlack) => {
     const inBudget = ({ debt }) => money.holdsTotal || rollsOver(debt);
     const ownTaken = sumOf(targets.filter(inBudget), 'own');
-    let spare = spareOf(money, ownTaken) - sumOf(targets, 'spare');
+    const planned = spareOf(money, ownTaken);
+    let spare = planned - sumOf(targets, 'spare');
     // Days of interest on one payoff must not turn another into a remainder.
-    let slack = lateCost + sumOf(targets, (row) => (row.clears ? row.reserved - row.least : 0));
+    let slack = paidSlack + sumOf(targets, (row) => (row.clears ? row.slack : 0));
     for (const row of targets) {
         if (row.clears || spare <= 0) continue;
         if (row.own + spare + slack >= row.least) {
             const { own } = row;
             askPayoff(row);
             spare -= row.spare + (inBudget(row) && !money.skipped ? row.own - own : 0);
-            slack += row.reserved - row.least;
+            slack += row.slack;
         } else {
             [row.spare, spare] = [spare, 0];
         }
     }
+    return Math.max(0, -spare - Math.max(0, -planned));
 };
 
 /** Once the plan's extra has gone out, a few cents of drift are not worth another payment. */
@@ -88,30 +91,30 @@ export const monthRows = (household, plan) => {
     const money = firstMonthMoney(household, plan);
     const order = targetOrder(loans, plan);
     const targets = order.map((id) => own.get(id)).filter((row) => !row.endsEarlier);
-    const lateCost = sumOf(all, (debt) => payoffDrift(debt, month).late);
-    shareOut(targets, money, lateCost);
+    const paidSlack = sumOf(all, (debt) => payoffDrift(debt, month).slack);
+    const over = shareOut(targets, money, paidSlack);
     dropSmallTopUps([...own.values()], money);
 
     const rows = [...own.values()]
         .filter((row) => isActive(row.debt) || row.paid > 0)
         .map(finishedRow)
         .sort((a, b) => a.debt.saved.dueDay - b.debt.saved.dueDay);
-    return { rows: nameSpareMoney(rows, order, money), money };
+    return { rows: nameSpareMoney(rows, order, money), money, over };
 };
 
 /**
  * What a plan asks for in its first `month`: a MonthRow for each open debt and each that the month
- * has paid off, with the bill that comes `next` for it; their `summary`; `leftToPay`; and the
+ * has paid off, with the bill that comes `next` for it; their `summary`, with what a payoff's days of interest take the month `over` its money; `leftToPay`; and the
  * `next` bill of all after the month.
  */
 export const monthList = (household, plan, { trails }) => {
     const { startMonth: month } = household;
-    const { rows: listed, money } = monthRows(household, plan);
+    const { rows: listed, money, over } = monthRows(household, plan);
     const rows = listed.map((row) => ({
         ...row,
         next: billAfter(row, month, trails.get(row.debt.id)),
     }));
-    const summary = monthSummary(rows, money, month);
+    const summary = { ...monthSummary(rows, money, month), over };
     return {
         month,
         rows,
@@ -126,3 +129,8 @@ export const monthList = (household, plan, { trails }) => {
 /** The entries that a tick logs, for a row or for its `next` bill. */
 export const paymentsForRow = ({ debt, tick }, newId) =>
     tick.map((payment) => paymentEntry(debt, { id: newId(), ...payment }));
+
+/** Whether an amount is what the plan sends with this month's bill or the next, beyond that bill. */
+export const isPlannedAmount = ({ debt, paid, extraPaid, own, escrow, spare, next }, amount) =>
+    (spare + extraPaid > 0 && amount === paid + own + escrow + spare) ||
+    (amount === next?.amount && amount > askedByBill(debt, next.bill));

@@ -7,6 +7,7 @@ import { isLastBill } from '../ledger/asking';
 import { onTimeDay } from '../ledger/payments';
 import { isOnAutopay, offerEndIn } from '../ledger/terms';
 import { leftToClear, payMonth, startRun } from '../simulation/monthlyStep';
+import { payoffSlack } from './spent';
 
 /**
  * One debt's line in the month's list.
@@ -70,6 +71,7 @@ export const ownRow = (debt, loan, month) => {
         payoff,
         reserved: Math.max(payoff, onDueDay),
         least,
+        slack: payoffSlack(debt, month, debt.ledger.balance, payoff - onDueDay),
         clearsAlone: run.balance === 0 || row.own >= least,
     };
 };

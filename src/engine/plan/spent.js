@@ -1,3 +1,4 @@
+import { daysInterest } from '../basics/interest';
 import { billIn, billState } from '../ledger/bills';
 import {
     asPlanned,
@@ -8,13 +9,19 @@ import {
     roundedUpBy,
 } from '../ledger/debt';
 import { budgetedIn } from '../ledger/formulas';
-import { followsFormula } from '../ledger/terms';
+import { dueIn, followsFormula, rateOn } from '../ledger/terms';
 
-const NO_DRIFT = { early: 0, earlyExtra: 0, late: 0 };
+const SLACK_DAYS = 2;
+
+/** How far a payoff can lie above its projection: by a long month, and by what lateness has cost. */
+export const payoffSlack = ({ saved }, month, balance, lateCost) =>
+    Math.max(0, lateCost) + daysInterest(balance, rateOn(saved, dueIn(saved, month)) * SLACK_DAYS);
+
+const NO_DRIFT = { early: 0, earlyExtra: 0, slack: 0 };
 
 /**
- * What a month's payoff saved by coming `early`, `earlyExtra` of it beyond its bill, or cost by
- * coming `late`. The month's other amounts went by its due day, and stay as they were.
+ * What a month's payoff saved by coming `early`, `earlyExtra` of it beyond its bill, and its `slack`.
+ * The month's other amounts went by its due day, and stay as they were.
  */
 export const payoffDrift = (debt, month) => {
     const row = !isActive(debt) && closingRow(debt);
@@ -24,7 +31,7 @@ export const payoffDrift = (debt, month) => {
     return {
         early,
         earlyExtra: Math.min(early, Math.max(0, row.onDueDay.extraPart - row.extraPart)),
-        late: Math.max(0, -saved),
+        slack: payoffSlack(debt, month, row.balanceBefore, -saved),
     };
 };
 

@@ -27,6 +27,7 @@ const noSteps = () => ({
     rolling: 0,
     apart: 0,
     waiting: 0,
+    waitingGone: 0,
     rollover: 0,
     charges: 0,
     chargesApart: 0,
@@ -55,18 +56,19 @@ const stepsOf = (loans, { paidOff = [], oneOffs = [], skips = [], spent = [] }) 
             inForce = value;
         }
     };
-    const addPayments = (loan, part) =>
+    const addPayments = (loan, part, waiting = 'waiting') =>
         follow(loan, 'payment', (month, amount) => {
             const billed = Math.max(month, loan.firstMonth ?? 1);
-            add(billed, part, amount);
+            if (part) add(billed, part, amount);
             if (billed === month) return;
-            add(month, 'waiting', amount);
-            add(billed, 'waiting', -amount);
+            add(month, waiting, amount);
+            add(billed, waiting, -amount);
         });
 
     for (const loan of loans) addPayments(loan, loan.rollsOver === false ? 'apart' : 'rolling');
     for (const loan of paidOff) {
         if (loan.rollsOver) addPayments(loan, 'rollover');
+        else addPayments(loan, null, 'waitingGone');
         const part = loan.rollsOver ? 'charges' : 'chargesApart';
         follow(loan, 'spending', (month, amount) => add(month, part, amount));
     }
@@ -83,6 +85,7 @@ const stepsOf = (loans, { paidOff = [], oneOffs = [], skips = [], spent = [] }) 
 const partsUnderExtra = (sums, { extra = 0 }) => ({
     payments: sums.rolling,
     apart: sums.apart,
+    waiting: sums.waiting,
     rollover: sums.rollover,
     extra,
     charges: sums.charges,
@@ -92,11 +95,13 @@ const partsUnderExtra = (sums, { extra = 0 }) => ({
 
 const partsUnderTotal = (sums, { total }) => {
     const payments = sums.rolling + sums.apart;
-    const beyond = total - sums.waiting - payments;
+    const waiting = sums.waiting + sums.waitingGone;
+    const beyond = total - waiting - payments;
     const rollover = Math.min(sums.rollover, Math.max(0, beyond));
     return {
         payments,
         apart: 0,
+        waiting,
         rollover,
         extra: beyond - rollover,
         charges: sums.charges + sums.chargesApart,
@@ -110,7 +115,6 @@ const moneyOf = (month, sums, held, plan) => {
     const money = (holdsTotal ? partsUnderTotal : partsUnderExtra)(sums, held);
     money.month = month;
     money.holdsTotal = holdsTotal;
-    money.waiting = sums.waiting;
     money.oneOff = hasSpareMoney(plan) ? sums.oneOff : 0;
     money.spentExtra = sums.spentExtra;
     money.skipped = sums.skips > 0 || !hasSpareMoney(plan);

@@ -49,7 +49,7 @@ const monthsMoney = (user) => {
         inPlan.every(({ spare }) => spare === 0) ||
         summary.notAsked > 0;
     return {
-        listed: listed + summary.setAside,
+        listed: listed + summary.setAside - summary.over,
         total: TOTAL - money.waiting - money.charges,
         isExplained,
     };
