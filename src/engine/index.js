@@ -36,6 +36,7 @@ export * from './plan/proposals';
 export * from './plan/savedPlan';
 
 export * from './advice/comparison';
+export * from './advice/creditUse';
 export * from './advice/goal';
 export * from './advice/offers';
 export * from './advice/ownOrder';

@@ -1,9 +1,12 @@
-import { useSelector } from 'react-redux';
 import { previewOf } from '../store/preview';
+import { selectToday } from '../store/selectors';
+import { useVisibleSelector } from './useVisibleSelector';
 
-/** The `previewOf` an action, which follows the store. */
+const selectData = ({ data }) => data;
+
+/** The store's `previewOf` an action, as things stand; null with no action. */
 export const usePreview = (action) => {
-    const data = useSelector((state) => state.data);
-    const session = useSelector((state) => state.session);
-    return previewOf({ data, session }, action);
+    const data = useVisibleSelector(selectData);
+    const today = useVisibleSelector(selectToday);
+    return action ? previewOf({ data, session: { today } }, action) : null;
 };

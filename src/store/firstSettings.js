@@ -7,7 +7,7 @@ export const firstSettings = () => {
     const currency = local ?? CURRENCIES.get('USD');
     return {
         ...currencySettings(currency),
-        hideCents: Boolean(currency.wholeUnits),
+        hideCents: false,
         roundUpTen: false,
         motionEnabled: true,
         disclaimerAccepted: false,

@@ -14,6 +14,7 @@ import {
     targetOrder,
     totalBalance,
 } from '../engine';
+import { hidesCents } from '../utils/currency';
 import { moneyFormatter } from '../utils/money';
 import { debtsOf } from './debts';
 
@@ -29,7 +30,7 @@ export const selectRoundUpTen = ({ data }) => data.settings.roundUpTen;
 export const selectMotion = ({ data, session }) =>
     data.settings.motionEnabled && !session.reduceMotion;
 
-export const selectMoney = ({ data }) => moneyFormatter(data.settings, data.settings.hideCents);
+export const selectMoney = ({ data }) => moneyFormatter(data.settings, hidesCents(data.settings));
 export const selectExactMoney = ({ data }) => moneyFormatter(data.settings);
 
 export const selectDebts = derive(

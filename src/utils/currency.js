@@ -1,3 +1,4 @@
+import { CURRENCIES } from '../constants/catalog';
 import { currencySign } from './money';
 
 export const currencySettings = ({ code, symbol }) => ({
@@ -5,11 +6,10 @@ export const currencySettings = ({ code, symbol }) => ({
     currencySymbol: symbol,
 });
 
-/** "Hide cents" stays as the user left it, unless just one of the two currencies has cents. */
-export const currencyChange = (from, to) => ({
-    ...currencySettings(to),
-    ...(from.wholeUnits !== to.wholeUnits && { hideCents: Boolean(to.wholeUnits) }),
-});
+export const hasCents = ({ currencyCode }) => !CURRENCIES.get(currencyCode)?.wholeUnits;
+
+/** A currency with no cents shows none, and leaves the user's own setting as it was. */
+export const hidesCents = (settings) => settings.hideCents || !hasCents(settings);
 
 /** "CAD (CA$)", with the symbol that amounts show in the user's locale. */
 export const currencyLabel = (settings) =>

@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 import { localeOf, switchLocale } from '../../test/support/locales';
 import { check } from '../../test/support/properties';
 import { CURRENCIES } from '../constants/catalog';
-import { currencyChange, currencySettings } from './currency';
+import { currencySettings, hidesCents } from './currency';
 import { moneyFormatter } from './money';
+import { shownSavings } from './wording';
 
 const settingsFor = (code) => currencySettings(CURRENCIES.get(code));
 const exact = moneyFormatter(settingsFor('USD'));
@@ -78,14 +79,13 @@ test.each([
 ])('a first launch in %s has %s, with hidden cents %s', (languageTag, currencyCode, hideCents) => {
     switchLocale(localeOf(languageTag));
     const { firstSettings } = require('../store/firstSettings');
-    expect(firstSettings()).toMatchObject({ currencyCode, hideCents });
+    const settings = firstSettings();
+    expect([settings.currencyCode, hidesCents(settings)]).toEqual([currencyCode, hideCents]);
 });
 
-test.each([
-    ['USD', 'KRW', true],
-    ['JPY', 'USD', false],
-    ['USD', 'EUR', undefined],
-    ['JPY', 'KRW', undefined],
-])('going from %s to %s sets hidden cents to %s', (from, to, hideCents) => {
-    expect(currencyChange(CURRENCIES.get(from), CURRENCIES.get(to)).hideCents).toBe(hideCents);
+test('a difference is that of the amounts as they are shown', () => {
+    expect([whole.difference(90740, 90660), whole.difference(90750, 90740)]).toEqual([0, 100]);
+    expect(exact.difference(90740, 90660)).toBe(80);
+    const run = (totalInterest) => ({ date: '2030-01-15', totalInterest });
+    expect(shownSavings(run(90740), run(90660), whole)).toEqual({ months: 0, interest: 0 });
 });

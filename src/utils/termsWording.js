@@ -33,6 +33,8 @@ export const newTermsPhrase = (change, money) =>
     [
         change.aprPercent !== undefined && formatApr(change.aprPercent),
         change.payment !== undefined && `${money.due(change.payment)} a month`,
+        change.spending === 0 && 'no new charges',
+        change.spending > 0 && `${money(change.spending)} of new charges a month`,
         defersInterest(change) && 'deferred interest on any balance',
     ]
         .filter(Boolean)

@@ -1,5 +1,12 @@
 import { LOAN } from '../support/storedData';
 
+const choose = async (app, currency) => {
+    await app.press('Settings');
+    await app.press('Currency');
+    await app.press(currency);
+    await app.press('Ladder');
+};
+
 export const extras = {
     'topics narrow the tips, then the search': async (app) => {
         await app.launch({});
@@ -34,18 +41,20 @@ export const extras = {
     },
 
     'choosing the yen hides cents, and leaving it brings them back': async (app) => {
-        const choose = async (currency) => {
-            await app.press('Settings');
-            await app.press('Currency');
-            await app.press(currency);
-            await app.press('Ladder');
-        };
         await app.launch({ debts: [LOAN] });
-        await choose('Japanese yen');
+        await choose(app, 'Japanese yen');
         await app.sees('¥10,000');
         await app.lacks('¥10,000.00');
-        await choose('Euro');
+        await choose(app, 'Euro');
         await app.sees('€10,000.00');
+    },
+
+    'the user’s own Hide cents outlives any currency': async (app) => {
+        await app.launch({ debts: [LOAN], settings: { hideCents: true } });
+        await choose(app, 'Japanese yen');
+        await choose(app, 'Euro');
+        await app.sees('€10,000');
+        await app.lacks('€10,000.00');
     },
 
     'turning ambient motion off stills the background': async (app) => {

@@ -2,15 +2,18 @@ import { instalment } from '../basics/annuity';
 import { addDays } from '../basics/calendar';
 import { monthInterest, toRate } from '../basics/interest';
 import { leastEnough, sumOf } from '../basics/sums';
-import { changesToCome, isActive } from '../ledger/debt';
+import { asPlanned, changesToCome, isActive } from '../ledger/debt';
+import { steadyPaymentIn } from '../ledger/formulas';
 import {
     defersInterest,
     dueIn,
+    firstMonthUnder,
     lastMonthOfTerm,
     nominalAprOn,
     planMonthOf,
     termsOn,
 } from '../ledger/terms';
+import { firstProjectedMonth } from '../plan/loan';
 import { dateOfMonth, projectDebt } from '../plan/projection';
 import { owedBefore } from '../plan/proposals';
 import { backInterest, changesOf } from '../simulation/events';
@@ -80,6 +83,19 @@ export const balloonOf = (debt, projection) => {
     if (month < startMonth) return null;
     const left = trail.own[month - startMonth + 1] ?? 0;
     return { date: dueIn(saved, month), amount: saved.balloon, left };
+};
+
+/**
+ * What the bills will ask under a change that sets the payment. A proposed one goes by the balance
+ * that a projection leaves, and is 0 where that clears the debt first.
+ */
+export const paymentUnder = (debt, change, projection) => {
+    const month = firstMonthUnder(debt.saved, change);
+    const isOpen = change.proposed && isActive(debt) && !debt.ledger.fixedPayments.has(change);
+    if (!isOpen)
+        return asPlanned(debt, change.proposed ? steadyPaymentIn(debt, month) : change.payment);
+    const { trail, startMonth } = courseIn(debt, projection);
+    return trail.own[firstProjectedMonth(debt, Math.max(month, startMonth)) - startMonth + 1] ?? 0;
 };
 
 const loanIn = ({ loans }, debt) => loans.find(({ id }) => id === debt.id);

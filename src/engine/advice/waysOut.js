@@ -9,7 +9,10 @@ import { simulateDebt } from '../simulation/simulateDebt';
 import { simulatePlan } from '../simulation/simulatePlan';
 import { monthTotals } from '../simulation/trail';
 
-// What the user could do about a debt's terms. Each runs simulations, so ask only for those shown.
+// What the user could do about a debt. Most of it runs simulations, so ask only for what is shown.
+
+/** Half a payment every two weeks makes 13 a year: an extra of a twelfth of it each month. */
+export const biweeklyExtra = (debt) => Math.round(usualPayment(debt, null) / 12);
 
 /** A debt's own projection with its falling minimum held at the next bill's `payment`. */
 export const holdingPayment = (debt) => {

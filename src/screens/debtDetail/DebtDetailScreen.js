@@ -9,6 +9,7 @@ import { Caption, Heading } from '../../components/display/text';
 import { isActive } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';
+import { DebtChoices } from './DebtChoices';
 import { DebtSummary } from './DebtSummary';
 import { DebtTerms } from './DebtTerms';
 import { RecentLedger } from './RecentLedger';
@@ -21,13 +22,15 @@ const HALF = { flexGrow: 1, flexBasis: 'auto' };
 const Details = ({ debt, money }) => {
     // The schedule follows the slider when there is time, so that it never holds up a drag.
     const [more, setMore] = useState(NOTHING_MORE);
-    const follow = (amounts) => startTransition(() => setMore(amounts));
+    const follow = (name, amount) =>
+        startTransition(() => setMore((old) => ({ ...old, [name]: amount })));
     return (
         <TableList table={scheduleTable(debt, more, money)}>
             <Stack>
                 <DebtSummary debt={debt} money={money} />
-                <DebtTerms debt={debt} money={money} />
                 {isActive(debt) && <WhatIf debt={debt} money={money} onChange={follow} />}
+                <DebtTerms debt={debt} money={money} />
+                {isActive(debt) && <DebtChoices debt={debt} />}
                 <RecentLedger debt={debt} money={money} />
                 {isActive(debt) && (
                     <View>

@@ -1,16 +1,20 @@
 import { ProgressBar } from '../../components/display/bars';
-import { Card, Divider, Lines } from '../../components/frame/layout';
-import { NeverClears } from '../../components/messages/NeverClears';
-import { IconCaption } from '../../components/messages/IconCaption';
-import { OutOfDate } from '../../components/messages/OutOfDate';
 import { Stat, Stats } from '../../components/display/Stat';
 import { Caption } from '../../components/display/text';
+import { Card, Divider, Lines } from '../../components/frame/layout';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { NeverClears } from '../../components/messages/NeverClears';
+import { OutOfDate } from '../../components/messages/OutOfDate';
 import { DEBT_TYPES } from '../../constants/catalog';
 import {
     askedByBill,
     billState,
-    isOutOfDate,
     isActive,
+    isBalloonMonth,
+    isOnAutopay,
+    isOutOfDate,
+    movedToId,
+    needsStatement,
     nextBill,
     paidOffOn,
     projectDebt,
@@ -18,28 +22,26 @@ import {
     usualPayment,
 } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { selectRungs } from '../../store/selectors';
+import { selectDebt, selectProjection } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
 import { ratePhrase, unpaidPhrase } from '../../utils/termsWording';
-import { payoffLabel } from '../../utils/wording';
+import { inSentence, payoffLabel } from '../../utils/wording';
+import { OfferAtRisk } from './OfferAtRisk';
 
-const PayoffStat = ({ label, payoff }) => (
-    <Stat label={label} value={payoffLabel(payoff)} tone={payoff.date ? 'gain' : 'cost'} />
-);
+const billLabel = ({ saved }, bill) => {
+    if (isBalloonMonth(saved, bill.month)) return 'Balloon';
+    return saved.minimum ? 'Minimum' : 'Each month';
+};
 
-const Outlook = ({ debt, money }) => {
-    const payoff = useVisibleSelector(
-        (state) => selectRungs(state).find((rung) => rung.debt.id === debt.id)?.payoff,
-    );
-    const own = projectDebt(debt);
+const NextBill = ({ debt, money }) => {
     const bill = nextBill(debt);
     const overdue = billState(debt, bill, debt.today) === 'overdue';
     return (
         <>
             <Stats>
                 <Stat
-                    label={debt.saved.minimum ? 'Minimum' : 'Each month'}
-                    value={money.due(usualPayment(debt, bill))}
+                    label={billLabel(debt, bill)}
+                    value={(bill.minimum ? 'about ' : '') + money.due(usualPayment(debt, bill))}
                 />
                 <Stat
                     label="Next due"
@@ -55,14 +57,55 @@ const Outlook = ({ debt, money }) => {
                     {`${overdue ? 'Overdue' : 'Part paid'}: ${money.due(askedByBill(debt, bill))} of that bill is left.`}
                 </IconCaption>
             )}
-            <Divider />
-            <Stats>
-                {payoff && <PayoffStat label="With your plan" payoff={payoff} />}
-                <PayoffStat label="On its own" payoff={own} />
-            </Stats>
+            {isOnAutopay(debt.saved, bill.month) && (
+                <IconCaption icon="sync-outline">Autopay: logged for you on that day.</IconCaption>
+            )}
+        </>
+    );
+};
+
+const PayoffStat = ({ label, payoff }) => (
+    <Stat label={label} value={payoffLabel(payoff)} tone={payoff.date ? 'gain' : 'cost'} />
+);
+
+const Outlook = ({ debt, money }) => {
+    const payoff = useVisibleSelector(selectProjection).payoffs.get(debt.id);
+    const own = projectDebt(debt);
+    return (
+        <>
+            <Lines>
+                {payoff ? (
+                    <PayoffStat label="Clears with your plan" payoff={payoff} />
+                ) : (
+                    <PayoffStat label="Clears" payoff={own} />
+                )}
+                {!payoff && <Caption>Left out of your plan: you pay only its bills.</Caption>}
+                {payoff && payoffLabel(payoff) !== payoffLabel(own) && (
+                    <Caption testID="bills only">{`Paying only its bills: ${payoffLabel(own)}`}</Caption>
+                )}
+            </Lines>
             <NeverClears debt={debt} own={own} payoff={payoff} money={money} standing />
+            <OfferAtRisk debt={debt} money={money} />
+            {needsStatement(debt) && (
+                <IconCaption icon="document-text-outline" tone="highlight">
+                    New charges have been estimated for three bills or more. Update the balance from
+                    your latest statement.
+                </IconCaption>
+            )}
             {isOutOfDate(debt) && <OutOfDate />}
         </>
+    );
+};
+
+const Ending = ({ debt }) => {
+    const toId = movedToId(debt);
+    const name = useVisibleSelector((state) => selectDebt(state, toId)?.saved.name);
+    const day = formatDay(paidOffOn(debt));
+    if (toId === undefined) return <Stat label="Paid off" value={day} tone="gain" />;
+    return (
+        <IconCaption testID="moved" icon="arrow-forward" tone="text">
+            {`Moved to ${name ? inSentence(name) : 'another debt'} on ${day}`}
+        </IconCaption>
     );
 };
 
@@ -80,9 +123,13 @@ export const DebtSummary = ({ debt, money }) => {
                 <IconCaption icon={icon}>{`${label} · ${ratePhrase(debt)}`}</IconCaption>
             </Lines>
             {isActive(debt) ? (
-                <Outlook debt={debt} money={money} />
+                <>
+                    <NextBill debt={debt} money={money} />
+                    <Divider />
+                    <Outlook debt={debt} money={money} />
+                </>
             ) : (
-                <Stat label="Paid off" value={formatDay(paidOffOn(debt))} tone="gain" />
+                <Ending debt={debt} />
             )}
         </Card>
     );

@@ -1,70 +1,115 @@
 import { useState } from 'react';
+import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
-import { Card } from '../../components/frame/layout';
 import { Stat, Stats } from '../../components/display/Stat';
-import { Heading } from '../../components/display/text';
-import { MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } from '../../engine';
+import { Caption, Heading } from '../../components/display/text';
+import { Card, Lines } from '../../components/frame/layout';
+import { biweeklyExtra, MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
-import { extraText, readExtra } from '../../forms/readers';
 import { Pair } from '../../forms/fields/Pair';
+import { extraText, readExtra } from '../../forms/readers';
 import { payoffLabel } from '../../utils/wording';
-import { ApplyExtra } from './ApplyExtra';
+import { ApplyWhatIf, PlanVerdict, usePlanWhatIf } from './PlanWhatIf';
 
 const EMPTY = { text: '', value: 0 };
 
-export const WhatIf = ({ debt, money, onChange }) => {
-    const [typed, setTyped] = useState({ extra: EMPTY, lumpSum: EMPTY });
-    const extra = typed.extra.value;
-    const projection = projectDebt(debt, extra, typed.lumpSum.value);
-    const saved = savings(projection, projectDebt(debt));
-    const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
-
-    // Unreadable text leaves the figures on its last good value.
-    const type = (text, name) => {
-        const next = { ...typed, [name]: { text, value: typed[name].value, ...readExtra(text) } };
-        setTyped(next);
-        onChange({ extra: next.extra.value, lumpSum: next.lumpSum.value });
+/** A typed amount. Unreadable text leaves the figures on its last good value. */
+const useAmount = (name, onChange) => {
+    const [typed, setTyped] = useState(EMPTY);
+    const type = (text) => {
+        const read = readExtra(text);
+        setTyped(({ value }) => ({ text, value, ...read }));
+        if (!read.error) onChange(name, read.value);
     };
-    const field = (name) => ({
-        name,
-        placeholder: '0',
-        value: typed[name].text,
-        error: typed[name].error,
-        onChange: type,
-    });
+    return [typed, type];
+};
+
+const Amount = ({ typed, ...field }) => (
+    <AmountField {...field} placeholder="0" value={typed.text} error={typed.error} />
+);
+
+const OwnFigures = ({ debt, extra, lumpSum, tone, money }) => {
+    const onBills = projectDebt(debt);
+    const projection = projectDebt(debt, extra, lumpSum);
+    const saved = savings(projection, onBills);
+    return (
+        <Lines>
+            <Caption>This debt alone, against paying only its bills:</Caption>
+            <Stats>
+                <Stat
+                    label="Payoff date"
+                    value={payoffLabel(projection)}
+                    tone={projection.date ? 'text' : 'cost'}
+                />
+                {saved && <Stat label="Months saved" value={String(saved.months)} tone={tone} />}
+                {saved && <Stat label="Interest saved" value={money(saved.interest)} tone={tone} />}
+                {!saved && projection.date && (
+                    <Stat label="Total interest" value={money(projection.totalInterest)} />
+                )}
+            </Stats>
+        </Lines>
+    );
+};
+
+const Biweekly = ({ debt, isSet, onSet, money }) => (
+    <Lines>
+        <Button
+            kind="quiet"
+            icon="calendar-outline"
+            label="Half every two weeks"
+            onPress={() => onSet(extraText(biweeklyExtra(debt)))}
+        />
+        {isSet && (
+            <Caption testID="biweekly">
+                {`That makes a thirteenth payment of ${money.due(usualPayment(debt, null))} a year, which is this extra each month. Your bills stay monthly.`}
+            </Caption>
+        )}
+    </Lines>
+);
+
+export const WhatIf = ({ debt, money, onChange }) => {
+    const [extra, typeExtra] = useAmount('extra', onChange);
+    const [lumpSum, typeLumpSum] = useAmount('lumpSum', onChange);
+    const whatIf = usePlanWhatIf(debt, extra.value, lumpSum.value, money);
+    const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
     return (
         <Card>
             <Heading>What if you pay more?</Heading>
             <FieldGroup>
                 <Pair>
-                    <AmountField label="Extra each month" {...field('extra')} />
-                    <AmountField label="Lump sum" {...field('lumpSum')} />
+                    <Amount label="Extra each month" typed={extra} onChange={typeExtra} />
+                    <Amount label="Lump sum" typed={lumpSum} onChange={typeLumpSum} />
                 </Pair>
                 <ExtraSlider
-                    value={Math.min(most, Math.round(extra / UNIT))}
+                    value={Math.min(most, Math.round(extra.value / UNIT))}
                     most={most}
-                    valueText={money(extra)}
-                    onChange={(units) => type(extraText(units * UNIT), 'extra')}
+                    valueText={money(extra.value)}
+                    onChange={(units) => typeExtra(extraText(units * UNIT))}
                 />
-                <Stats>
-                    <Stat
-                        label="Payoff date"
-                        value={payoffLabel(projection)}
-                        tone={projection.date ? 'text' : 'cost'}
-                    />
-                    {saved && (
-                        <Stat label="Months saved" value={String(saved.months)} tone="gain" />
-                    )}
-                    {saved && (
-                        <Stat label="Interest saved" value={money(saved.interest)} tone="gain" />
-                    )}
-                    {!saved && projection.date && (
-                        <Stat label="Total interest" value={money(projection.totalInterest)} />
-                    )}
-                </Stats>
+                {whatIf.verdict && <PlanVerdict {...whatIf.verdict} />}
+                <OwnFigures
+                    debt={debt}
+                    extra={extra.value}
+                    lumpSum={lumpSum.value}
+                    tone={whatIf.verdict?.tone === 'cost' ? 'text' : 'gain'}
+                    money={money}
+                />
             </FieldGroup>
-            <ApplyExtra debt={debt} extra={typed.extra.error ? 0 : extra} money={money} />
+            <Biweekly
+                debt={debt}
+                isSet={extra.value > 0 && extra.value === biweeklyExtra(debt)}
+                onSet={typeExtra}
+                money={money}
+            />
+            {debt.saved.leftOut ? (
+                <Caption>
+                    This debt is left out of your plan, so this money would come on top of it. To
+                    make it your extra, bring the debt back in below.
+                </Caption>
+            ) : (
+                <ApplyWhatIf whatIf={whatIf} unreadable={Boolean(extra.error ?? lumpSum.error)} />
+            )}
         </Card>
     );
 };

@@ -2,8 +2,10 @@ import {
     changesToCome,
     dateOfMonth,
     isActive,
+    isBalloonMonth,
     planMonthOf,
     projectDebt,
+    termsToday,
     trailMonths,
     trailRow,
 } from '../../engine';
@@ -12,7 +14,7 @@ import { CHANGE_LABELS } from '../../utils/termsWording';
 
 const COLUMNS = ['Payment', 'Interest', 'Principal', 'Balance'];
 
-/** The table's lines: a month, or a heading where a year or new terms begin. */
+/** The table's lines: a month, or a heading where a year or new terms begin, or a balloon is due. */
 const linesOf = (debt, { schedule, startMonth }) => {
     const changes = new Map(
         changesToCome(debt).map((change) => [
@@ -24,6 +26,7 @@ const linesOf = (debt, { schedule, startMonth }) => {
     for (let month = 1; month <= trailMonths(schedule); month++) {
         if (month % 12 === 1) lines.push(`Year ${(month + 11) / 12}`);
         if (changes.has(month)) lines.push(changes.get(month));
+        if (isBalloonMonth(debt.saved, startMonth + month - 1)) lines.push('Balloon');
         lines.push(month);
     }
     return lines;
@@ -41,9 +44,11 @@ export const scheduleTable = (debt, { extra, lumpSum }, money) => {
             const month = lines[index];
             if (typeof month === 'string') return { title: month };
             const { payment, interest, principal, balance } = trailRow(projection.schedule, month);
+            const day = formatDay(dateOfMonth(debt, projection, month));
+            const charges = projection.schedule.charges[month];
             return {
                 title: `Month ${month}`,
-                note: formatDay(dateOfMonth(debt, projection, month)),
+                note: charges ? `${day} · ${money(charges)} charged` : day,
                 figures: [
                     money.due(payment),
                     ...money.dueParts([interest, principal]),
@@ -54,14 +59,16 @@ export const scheduleTable = (debt, { extra, lumpSum }, money) => {
     };
 };
 
-export const scheduleCaption = ({ saved }, { extra, lumpSum }, money) => {
+export const scheduleCaption = (debt, { extra, lumpSum }, money) => {
     const more = [
         extra > 0 && `${money(extra)} extra each month`,
         lumpSum > 0 && `${money(lumpSum)} with the first payment`,
     ].filter(Boolean);
-    const basis =
-        more.length > 0
-            ? `With ${more.join(' and ')}.`
-            : 'On this debt’s own payment, with no extra.';
-    return saved.escrow > 0 ? `${basis} Escrow and fees come on top.` : basis;
+    return [
+        more.length > 0 ? `With ${more.join(' and ')}.` : 'If you pay only its bills.',
+        termsToday(debt).spending > 0 && 'Each balance includes that month’s new charges.',
+        debt.saved.escrow > 0 && 'Escrow and fees come on top.',
+    ]
+        .filter(Boolean)
+        .join(' ');
 };

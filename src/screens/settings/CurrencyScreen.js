@@ -7,14 +7,13 @@ import { CURRENCIES } from '../../constants/catalog';
 import { useSave } from '../../components/messages/useSave';
 import { settingsChanged } from '../../store/actions';
 import { selectSettings } from '../../store/selectors';
-import { currencyChange, currencyLabel, currencySettings } from '../../utils/currency';
+import { currencyLabel, currencySettings } from '../../utils/currency';
 
 const CurrencyScreen = ({ navigation }) => {
     const { currencyCode } = useSelector(selectSettings);
     const save = useSave();
     const choose = async (currency) => {
-        const change = settingsChanged(currencyChange(CURRENCIES.get(currencyCode), currency));
-        if (await save(change)) navigation.popTo('Tabs');
+        if (await save(settingsChanged(currencySettings(currency)))) navigation.popTo('Tabs');
     };
     return (
         <Screen title="Currency" back>

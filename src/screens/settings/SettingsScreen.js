@@ -7,7 +7,7 @@ import { useSave } from '../../components/messages/useSave';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { settingsChanged } from '../../store/actions';
 import { selectSettings } from '../../store/selectors';
-import { currencyLabel } from '../../utils/currency';
+import { currencyLabel, hasCents } from '../../utils/currency';
 
 const SWITCHES = [
     { key: 'hideCents', label: 'Hide cents', hint: 'For display only. Every sum stays exact.' },
@@ -22,6 +22,8 @@ const SWITCHES = [
         hint: 'Moving backgrounds and badges. They stay still while your device asks for less motion.',
     },
 ];
+
+const NO_CENTS = { value: true, disabled: true, hint: 'This currency has no cents.' };
 
 const SettingsScreen = ({ navigation }) => {
     const settings = useVisibleSelector(selectSettings);
@@ -42,6 +44,7 @@ const SettingsScreen = ({ navigation }) => {
                             {...words}
                             value={settings[key]}
                             onChange={(value) => save(settingsChanged({ [key]: value }))}
+                            {...(key === 'hideCents' && !hasCents(settings) && NO_CENTS)}
                         />
                     ))}
                 </Card>

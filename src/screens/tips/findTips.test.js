@@ -22,6 +22,11 @@ test.each([
     expect(found(query)).toContain(id);
 });
 
+test.each(['when is it worth refinancing', 'Is it worth it to refinance?'])(
+    '"%s" finds the break-even tip first',
+    (query) => expect(found(query)[0]).toBe('break-even'),
+);
+
 test('filler words neither widen nor narrow a search', () => {
     expect(found('what is a payday fee?')).toEqual(found('payday fee'));
     expect(found('how to juggle')).toEqual([]);
