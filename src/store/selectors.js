@@ -19,7 +19,7 @@ import { moneyFormatter } from '../utils/money';
 import { debtsOf } from './debts';
 
 // Only the latest result is kept: the default would hold one for every extra ever typed.
-const derive = (inputs, compute) => createSelector(inputs, compute, { memoize: lruMemoize });
+export const derive = (inputs, compute) => createSelector(inputs, compute, { memoize: lruMemoize });
 
 export const selectStatus = ({ session }) => session.status;
 export const selectToday = ({ session }) => session.today;

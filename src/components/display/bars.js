@@ -38,26 +38,39 @@ const Part = ({ label, tone, end, children }) => (
     </View>
 );
 
-/** How one payment divides between principal and interest. Its height is the same for any. */
-export const SplitBar = ({ row: { principalPart, interestPart, escrowPart }, money }) => {
-    const { cramped } = useTextRoom();
+/** The whole percents of a payment that are principal and interest. One that is neither has none. */
+const sharesOf = ({ principalPart, interestPart }) => {
     const total = principalPart + interestPart;
-    const percent = total && Math.round((100 * principalPart) / total);
-    const rest = total && 100 - percent;
-    const [principal, interest] = money.parts([principalPart, interestPart, escrowPart]);
+    // A lender's payoff below the balance has negative interest.
+    const principal = total && Math.min(100, Math.round((100 * principalPart) / total));
+    return [principal, total && 100 - principal];
+};
+
+export const SplitTrack = ({ row, height }) => {
+    const [principal, interest] = sharesOf(row);
+    return (
+        <Track aria-hidden style={height && { height }}>
+            <Segment colors={[color.teal, color.gain]} percent={principal} />
+            <Segment colors={[color.highlight, color.cost]} percent={interest} />
+        </Track>
+    );
+};
+
+/** How one payment divides between principal and interest. */
+export const SplitBar = ({ row, money }) => {
+    const { cramped } = useTextRoom();
+    const shares = sharesOf(row);
+    const amounts = money.parts([row.principalPart, row.interestPart, row.escrowPart]);
     return (
         <Lines>
-            <Track aria-hidden>
-                <Segment colors={[color.teal, color.gain]} percent={percent} />
-                <Segment colors={[color.highlight, color.cost]} percent={rest} />
-            </Track>
+            <SplitTrack row={row} />
             <View style={!cramped && ABREAST}>
-                <Part label="Principal" tone={total ? 'gain' : 'muted'}>
-                    {total ? `${principal} (${percent}%)` : '–'}
-                </Part>
-                <Part label="Interest" tone={total ? 'cost' : 'muted'} end={!cramped}>
-                    {total ? `${interest} (${rest}%)` : '–'}
-                </Part>
+                <Part label="Principal" tone="gain">{`${amounts[0]} (${shares[0]}%)`}</Part>
+                <Part
+                    label="Interest"
+                    tone="cost"
+                    end={!cramped}
+                >{`${amounts[1]} (${shares[1]}%)`}</Part>
             </View>
         </Lines>
     );

@@ -1,29 +1,24 @@
 import {
-    askedByBill,
     balanceIncluding,
     billIn,
-    chargesBy,
-    DAYS_AHEAD,
-    daysBetween,
     debtOn,
-    defaultBill,
-    dueIn,
     isBalanceEntry,
-    isLastBill,
     isOpenBill,
     justBefore,
     monthKey,
     monthOf,
     paymentEntry,
-    payoffOn,
     tryPayment,
     usualPayment,
 } from '../../engine';
-import { entriesSaved } from '../../store/actions';
+import { entriesSaved, together } from '../../store/actions';
 import { newlyRefused } from '../../store/refusals';
 import { amountText, optional, readAmount, readExtra, readNote } from '../readers';
 import { likelyDay } from '../rules';
+import { filledAmount, isPlannedAhead, standing, tickOf } from './amount';
 import { billChoices, billsWithinReach } from './choices';
+import { oneOffLike, oneOffSent } from './oneOffs';
+import { readPayoff } from './payoff';
 
 /**
  * What Log Payment is working on.
@@ -33,19 +28,14 @@ import { billChoices, billsWithinReach } from './choices';
  * @property {string} id The payment's. The debt has it already if this is an edit.
  * @property {MonthRow} [listed] The debt's row in the month's list.
  * @property {boolean | 'next'} [fromList] Whether it was opened for that row, or for its next bill.
+ * @property {{ oneOff, month }[]} [coming] The one-offs that it could be, from `comingOneOffs`.
  * @property {(cents: number) => string} money
  */
 
 export const EXTRA = 'extra';
 
-// A lender's payoff differs from ours by some days of interest or a fee, not by a slipped digit.
-const isNear = (amount, payoff) => Math.abs(amount - payoff) * 20 <= payoff;
-
-/** The payments that the Ladder's tick would log, which are the plan's amount here too. */
-const tickOf = ({ listed, fromList }) => {
-    const ahead = fromList === 'next' || listed?.left === 0;
-    return (ahead ? listed?.next?.tick : listed?.tick) ?? [];
-};
+/** The id of the extra that is logged beside a payment. */
+export const besidesId = (id) => `${id}.extra`;
 
 /** A balance given for the payment's own day may or may not include it, so the user says. */
 const readSameDay = (typed, debt, entry, date) => {
@@ -60,49 +50,6 @@ const readSameDay = (typed, debt, entry, date) => {
     // A balance that left its bill open has answered already.
     const answer = typed.inBalance ?? (balance.leavesOpen ? false : undefined);
     return { balance, answer, beforeBalance: answer };
-};
-
-/** The payoff and the bill on the payment's date, and what that bill still asks. */
-const standing = (then, { date, chosen, statedInterest }) => {
-    const payoff =
-        statedInterest === undefined || then.ledger.balance === 0
-            ? payoffOn(then, date)
-            : then.ledger.balance + chargesBy(then, date) + statedInterest;
-    const bill =
-        chosen === undefined
-            ? defaultBill(then, { date, amount: Infinity, planned: true })
-            : chosen && billIn(then, monthOf(chosen));
-    if (!isOpenBill(then, bill)) return { payoff, usual: usualPayment(then, null) };
-    return { payoff, usual: isLastBill(then, bill, payoff) ? payoff : askedByBill(then, bill) };
-};
-
-/** Until it is typed, the amount follows the date: it is the 'usual', the 'plan' or the 'full' one. */
-const filledAmount = (fill, { payoff, usual, ticked, includedIn }) => {
-    const inFull = fill === 'full' || (fill === 'plan' && ticked?.payoff);
-    if (inFull && payoff && !includedIn) return payoff;
-    const wanted = fill === 'plan' && ticked ? ticked.amount : usual;
-    return Math.min(wanted, payoff || wanted);
-};
-
-/** The plan's amount, paid up to two weeks before next month's bill, is meant for that bill. */
-const isPlannedAhead = ({ debt, listed }, { date, amount }) =>
-    daysBetween(date, dueIn(debt.saved, monthOf(date) + 1)) <= DAYS_AHEAD &&
-    listed !== undefined &&
-    [listed.next?.amount, listed.paid + listed.left].includes(amount);
-
-/** Whose payoff the payment is, if anyone's, and whether it `mayBe` the lender's. */
-const readPayoff = (typed, { debt, entry, date, amount, payoff, includedIn }) => {
-    const unchanged = amount === entry?.amount && !('interest' in typed);
-    const closed = debt.ledger.rows.some((row) => row.entry === entry && row.balanceAfter === 0);
-    const wasLenders = entry?.payoff === 'lenders';
-    const isExact = amount === payoff;
-    const mayBe =
-        (wasLenders && unchanged) ||
-        Boolean(amount && payoff && !isExact && !includedIn && isNear(amount, payoff));
-    const stillCloses = wasLenders || (closed && unchanged && date !== entry.date);
-    if (mayBe && (typed.isPayoff ?? stillCloses)) return { mayBe, whose: 'lenders' };
-    const isOurs = (isExact && !includedIn) || (unchanged && entry.payoff === 'ours');
-    return { mayBe, whose: isOurs ? 'ours' : undefined };
 };
 
 const withoutUndefined = (fields) =>
@@ -158,8 +105,14 @@ export const readPaymentDraft = (typed, context) => {
                 ...more,
             }),
         );
-    const alone = amount && attempt();
-    const toward = alone?.row?.bills[0] ?? (chosen && billIn(others, monthOf(chosen)));
+    const asTyped = amount && attempt();
+    const isOwnFigure = !entry && (fill === null || fill === 'full');
+    const like = isOwnFigure && asTyped?.row ? oneOffLike(asTyped.row, context) : undefined;
+    const isOneOff = Boolean(like && typed.isOneOff);
+    // A one-off sent by itself is no payment of the bill, unless the user says so.
+    const isApart = isOneOff && like.isWhole && !typed.bill && !whose;
+    const alone = isApart ? attempt({ bill: null }) : asTyped;
+    const toward = alone?.row?.bills[0] ?? (chosen && !isApart && billIn(others, monthOf(chosen)));
     const bill = toward ? billIn(others, toward.month) : null;
     const reach = amount && !whose ? billsWithinReach(others, { date, amount }, bill) : [];
     const kept = ['amount', 'fill', 'bill', 'coversOthers'].some((name) => name in typed)
@@ -171,8 +124,9 @@ export const readPaymentDraft = (typed, context) => {
     const tried = alsoBills && bill ? attempt({ bill: monthKey(bill.month), alsoBills }) : alone;
     const besides =
         fill === 'plan' && alongside
-            ? paymentEntry(debt, { ...alongside, id: `${id}.extra` })
+            ? paymentEntry(debt, { ...alongside, id: besidesId(id) })
             : null;
+    const saving = tried && entriesSaved(besides ? [tried.entry, besides] : [tried.entry]);
 
     return {
         texts: {
@@ -184,14 +138,17 @@ export const readPaymentDraft = (typed, context) => {
             isPayoff: whose === 'lenders',
             coversOthers: Boolean(alsoBills),
             inBalance: sameDay.answer,
+            isOneOff,
         },
         context,
         entry,
         fill,
         payoff,
         includedIn,
-        /** The first payment of the plan's amount, where the plan asks for any. */
-        planned: tick[0],
+        /** The payments that make up the plan's amount. */
+        planned: tick,
+        /** A coming one-off that this payment looks like. */
+        oneOff: like,
         /** This month's extra, which the plan's amount logs today beside an earlier month's bill. */
         besides,
         sameDayBalance: sameDay.balance,
@@ -202,7 +159,7 @@ export const readPaymentDraft = (typed, context) => {
         refused: tried ? newlyRefused(tried.debt, debt) : undefined,
         row: tried?.row,
         after: tried && besides ? tryPayment(tried.debt, besides).debt : tried?.debt,
-        action: tried && entriesSaved(besides ? [tried.entry, besides] : [tried.entry]),
+        action: isOneOff ? together([saving, oneOffSent(like, alone.row ?? asTyped.row)]) : saving,
     };
 };
 

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { styled } from 'styled-components/native';
 import { ConfirmDialog } from '../../components/frame/Dialog';
 import { Figure } from '../../components/display/Figure';
@@ -9,12 +11,15 @@ import { ErrorLine } from '../../components/messages/ErrorLine';
 import { Caption, Strong } from '../../components/display/text';
 import { Touchable } from '../../components/controls/Touchable';
 import { color, space } from '../../constants/theme';
-import { isPayment, monthKey } from '../../engine';
+import { isPayment, isTransfer, monthKey } from '../../engine';
 import { useSave } from '../../components/messages/useSave';
 import { billsMarked, entriesDeleted } from '../../store/actions';
-import { formatDay, formatDayOfYear } from '../../utils/dates';
+import { selectDebt } from '../../store/selectors';
+import { formatDay } from '../../utils/dates';
+import { formatNearDay } from '../../utils/nearDay';
+import { inSentence } from '../../utils/wording';
 
-const Line = styled(Touchable)`
+const LINE = `
     flex-direction: row;
     align-items: center;
     gap: 12px;
@@ -22,19 +27,31 @@ const Line = styled(Touchable)`
     border-bottom-width: 1px;
     border-bottom-color: ${color.raised};
 `;
+const TappedLine = styled(Touchable)`
+    ${LINE}
+`;
+const PlainLine = styled.View`
+    ${LINE}
+`;
 
-const Entry = ({ date, figure, icon, children, ...touch }) => (
-    <Line testID="ledger row" {...touch}>
-        <Fill>
-            <Spread>
-                <Strong>{formatDay(date)}</Strong>
-                <Figure>{figure}</Figure>
-            </Spread>
-            {children}
-        </Fill>
-        <Icon name={icon} size={18} />
-    </Line>
-);
+const ICON = 18;
+
+/** With no `icon`, a line is only to be read. */
+const Entry = ({ date, figure, icon, children, ...touch }) => {
+    const Line = icon ? TappedLine : PlainLine;
+    return (
+        <Line accessible testID="ledger row" {...touch}>
+            <Fill>
+                <Spread>
+                    <Strong>{formatDay(date)}</Strong>
+                    <Figure>{figure}</Figure>
+                </Spread>
+                {children}
+            </Fill>
+            <View style={{ width: ICON }}>{icon && <Icon name={icon} size={ICON} />}</View>
+        </Line>
+    );
+};
 
 /** A line whose tap makes one `change`, after the `question`. */
 const AskingEntry = ({ question, change, ...line }) => {
@@ -73,9 +90,15 @@ const PaymentEntry = ({ entry, money, children }) => {
 };
 
 const Split = ({ row, money }) => {
-    const { principalPart, interestPart, escrowPart, bills, balanceAfter } = row;
+    const { entry, principalPart, interestPart, escrowPart, charges, bills, balanceAfter } = row;
     const [principal, interest, escrow] = money.parts([principalPart, interestPart, escrowPart]);
-    const toward = bills.map(({ due }) => `${formatDayOfYear(due)} bill`).join(', ') || 'Extra';
+    const toward = [
+        bills.map(({ due }) => `${formatNearDay(due, entry.date)} bill`).join(', ') || 'Extra',
+        entry.automatic && 'automatic',
+        entry.payoff === 'lenders' && 'lender’s payoff',
+    ]
+        .filter(Boolean)
+        .join(' · ');
     return (
         <>
             <Spread>
@@ -83,6 +106,7 @@ const Split = ({ row, money }) => {
                 <Caption $tone="cost">{`Interest ${interest}`}</Caption>
                 {escrowPart > 0 && <Caption>{`Escrow ${escrow}`}</Caption>}
             </Spread>
+            {charges > 0 && <Caption>{`New charges of about ${money(charges)} added`}</Caption>}
             <Spread>
                 <Caption>{`Balance after ${money(balanceAfter)}`}</Caption>
                 <Caption>{toward}</Caption>
@@ -110,12 +134,37 @@ const BalanceEntry = ({ entry, money, children }) => (
     </AskingEntry>
 );
 
+/** A transfer is one side of taking an offer, so it cannot be changed alone. */
+const TransferEntry = ({ entry, money, children }) => {
+    const name = useSelector((state) => selectDebt(state, entry.toDebtId)?.saved.name);
+    return (
+        <Entry date={entry.date} figure={money(entry.amount)}>
+            <Caption $tone="text">{`Moved to ${name ? inSentence(name) : 'a debt since deleted'}`}</Caption>
+            {name && <Caption>To put it back, delete that debt.</Caption>}
+            {children}
+        </Entry>
+    );
+};
+
+const JoinedInterest = ({ joined: { date, amount, month }, money }) => (
+    <Entry date={date} figure={`+ ${money(amount)}`}>
+        <Caption $tone="cost">
+            {month === undefined
+                ? 'Interest from the months with no bill joined the balance'
+                : 'Deferred interest joined the balance'}
+        </Caption>
+    </Entry>
+);
+
+const KINDS = { payment: PaymentEntry, balance: BalanceEntry, transfer: TransferEntry };
+
 const whyLeftOut = ({ cause, payoff, earliest }, money) =>
     cause === 'overPayoff'
         ? `Not counted: it is above the payoff amount of ${money(payoff)}.`
         : `Not counted: it is dated before ${formatDay(earliest)}, when the ledger starts.`;
 
-export const LedgerRow = ({ debtId, line: { row, refused, missed }, money }) => {
+export const LedgerRow = ({ debtId, line: { row, refused, missed, joined }, money }) => {
+    if (joined) return <JoinedInterest joined={joined} money={money} />;
     if (missed) {
         return (
             <AskingEntry
@@ -132,11 +181,14 @@ export const LedgerRow = ({ debtId, line: { row, refused, missed }, money }) => 
         );
     }
     const { entry } = row ?? refused;
-    const Kind = isPayment(entry) ? PaymentEntry : BalanceEntry;
+    const Kind = KINDS[entry.kind];
     return (
         <Kind entry={entry} money={money}>
             {refused && <ErrorLine standing>{whyLeftOut(refused, money)}</ErrorLine>}
             {row && isPayment(entry) && <Split row={row} money={money} />}
+            {row && isTransfer(entry) && (
+                <Caption>{`Balance after ${money(row.balanceAfter)}`}</Caption>
+            )}
         </Kind>
     );
 };

@@ -2,47 +2,56 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/controls/DangerButton';
 import { Sheet } from '../../components/frame/Sheet';
-import { SwitchRow } from '../../components/controls/SwitchRow';
 import { showBadgeToast } from '../../components/messages/toasts';
 import { monthKey } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
-import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { DateField } from '../../forms/fields/DateField';
 import { Form } from '../../forms/Form';
 import { Pair } from '../../forms/fields/Pair';
-import { editPaymentDraft, EXTRA, readPaymentDraft } from '../../forms/payment/draft';
+import { editPaymentDraft, readPaymentDraft } from '../../forms/payment/draft';
+import { comingOneOffs, paymentsDeleted } from '../../forms/payment/oneOffs';
 import { paymentSchema } from '../../forms/payment/schema';
 import { TextField } from '../../forms/fields/TextField';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { useOpenedDebt } from '../../hooks/useOpenedDebt';
-import { billsMarked, entriesDeleted } from '../../store/actions';
-import { selectExactMoney, selectMonthList } from '../../store/selectors';
-import { formatDay, formatDayOfYear } from '../../utils/dates';
+import { billsMarked } from '../../store/actions';
+import {
+    selectExactMoney,
+    selectHousehold,
+    selectMonthList,
+    selectPlan,
+} from '../../store/selectors';
+import { formatDay } from '../../utils/dates';
 import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';
 import { Button } from '../../components/controls/Button';
 import { Wrap } from '../../components/frame/layout';
+import { PaymentQuestions } from './PaymentQuestions';
 import { SplitPreview } from './SplitPreview';
 
-const billOptions = (bills) => [
-    ...bills.map(({ month, due }) => ({
-        value: monthKey(month),
-        label: `${formatDayOfYear(due)} bill`,
-    })),
-    { value: EXTRA, label: 'Extra' },
-];
-
+/**
+ * Its params are the `debtId`, and the `entryId` of a payment to edit. The Ladder adds `fromList`,
+ * and the `draftId` under which it will look for the new payment.
+ */
 const LogPaymentScreen = ({ navigation, route: { params } }) => {
     const money = useSelector(selectExactMoney);
     const debt = useOpenedDebt(params.debtId);
     const { rows } = useSelector(selectMonthList);
     // Made once, so that a retry saves the same payment again, not a second one.
-    const [id] = useState(() => params.entryId ?? newId());
-    const listed = params.entryId ? null : rows.find((row) => row.debt === debt && row.left > 0);
+    const [id] = useState(() => params.entryId ?? params.draftId ?? newId());
+    const household = useSelector(selectHousehold);
+    const plan = useSelector(selectPlan);
+    const context = {
+        debt,
+        id,
+        listed: rows.find((row) => row.debt === debt),
+        fromList: params.fromList,
+        coming: comingOneOffs(household, plan),
+        money,
+    };
 
     const form = useSavingForm({
-        read: (typed) =>
-            readPaymentDraft(typed, { debt, id, listed, fromList: params.fromList, money }),
+        read: (typed) => readPaymentDraft(typed, context),
         schema: paymentSchema,
         edit: editPaymentDraft,
         onSaved: ({ unlocked }) => {
@@ -51,7 +60,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
         },
     });
     const { field, onChange, reading } = form;
-    const { entry, overdue, context } = reading;
+    const { entry, overdue, planned } = reading;
 
     return (
         <Sheet
@@ -68,9 +77,9 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                     <DateField label="Date" latest={debt.today} {...field('date')} />
                 </Pair>
                 <Wrap>
-                    {context.listed && (
+                    {planned.length > 0 && (
                         <Button
-                            label={`Plan’s ${money(context.listed.left)}`}
+                            label={`Plan’s ${planned.map(({ amount }) => money(amount)).join(' + ')}`}
                             onPress={() => onChange('plan', 'fill')}
                         />
                     )}
@@ -80,28 +89,16 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                         onPress={() => onChange('full', 'fill')}
                     />
                 </Wrap>
-                {reading.mayBePayoff && (
-                    <SwitchRow
-                        label="This is my lender’s payoff"
-                        hint="It clears the debt. The difference counts as interest."
-                        value={reading.texts.isPayoff}
-                        onChange={(value) => onChange(value, 'isPayoff')}
-                    />
-                )}
-                <ChoiceField
-                    label="Counts toward"
-                    options={billOptions(reading.bills)}
-                    {...field('bill')}
-                />
+                <PaymentQuestions form={form} money={money} />
                 {reading.row && !reading.includedIn?.opening && (
                     <SplitPreview reading={reading} money={money} />
                 )}
                 <Pair>
                     <TextField label="Note" placeholder="Optional" {...field('note')} />
                     <AmountField
-                        label="Stated interest"
+                        label="Interest charged"
                         placeholder="Optional"
-                        hint="Your lender’s figure"
+                        hint="If your statement differs"
                         {...field('interest')}
                     />
                 </Pair>
@@ -129,7 +126,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                         title="Delete this payment?"
                         message="The balance and every later split are worked out again without it."
                         action="Delete"
-                        onConfirm={() => form.save(entriesDeleted([id]))}
+                        onConfirm={() => form.save(paymentsDeleted([id], household.all, plan))}
                     />
                 )}
             </Form>

@@ -2,23 +2,30 @@ import { SplitBar } from '../../components/display/bars';
 import { Lines } from '../../components/frame/layout';
 import { Caption } from '../../components/display/text';
 import { isPaidOff, leftOnBill } from '../../engine';
-import { formatDay, formatDayOfYear } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
+import { formatNearDay } from '../../utils/nearDay';
 import { counted } from '../../utils/wording';
 
-const billOutcome = (bill, money) =>
-    leftOnBill(bill) === 0
-        ? `The ${formatDayOfYear(bill.due)} bill is then paid.`
-        : `${money(leftOnBill(bill))} of the ${formatDayOfYear(bill.due)} bill is then left.`;
+const billOutcome = (bill, today, money) => {
+    const name = `${formatNearDay(bill.due, today)} bill`;
+    return leftOnBill(bill) === 0
+        ? `The ${name} is then paid.`
+        : `${money(leftOnBill(bill))} of the ${name} is then left.`;
+};
 
-const outcomeOf = ({ row, after }, money) => {
-    if (isPaidOff(after)) return 'The debt is then paid off.';
+const outcomeOf = ({ row, after, besides }, money) => {
     const { balance, unpaidInterest } = after.ledger;
     const unpaid = unpaidInterest > 0 ? `, and ${money(unpaidInterest)} of unpaid interest` : '';
+    const bills = row.balanceAfter > 0 ? row.bills : [];
     return [
+        row.charges > 0 && `An estimated ${money(row.charges)} of new charges joins the balance.`,
         row.escrowPart > 0 && `${money(row.escrowPart)} is escrow and fees.`,
-        ...row.bills.map((bill) => billOutcome(bill, money)),
-        row.bills.length > 0 && row.extraPart > 0 && `${money(row.extraPart)} is extra.`,
-        `You then owe ${money(balance)}${unpaid}.`,
+        ...bills.map((bill) => billOutcome(bill, after.today, money)),
+        bills.length > 0 && row.extraPart > 0 && `${money(row.extraPart)} is extra.`,
+        besides && `This month’s extra of ${money(besides.amount)} is logged too, dated today.`,
+        isPaidOff(after)
+            ? 'The debt is then paid off.'
+            : `You then owe ${money(balance)}${unpaid}.`,
     ]
         .filter(Boolean)
         .join(' ');

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Stat } from '../../components/display/Stat';
+import { Caption, Eyebrow } from '../../components/display/text';
+import { Card, CARD_INSET, Divider, Row } from '../../components/frame/layout';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { space } from '../../constants/theme';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
+import { selectHousehold, selectProjection, selectTotals } from '../../store/selectors';
+import { payoffLabel } from '../../utils/wording';
+import { LastPayment } from './LastPayment';
+import { MonthSummary } from './MonthSummary';
+import { namesOf } from './monthWording';
+import { KeepsHeight } from './stillness';
+
+const DATE_ROOM = 92;
+
+const Headline = ({ balance, money }) => {
+    const { debts, leftOut, outOfDate } = useVisibleSelector(selectHousehold);
+    const projection = useVisibleSelector(selectProjection);
+    const { room, cramped } = useTextRoom();
+    const hasDate = debts.length > 0;
+    const Line = cramped ? View : Row;
+    const beside = hasDate && !cramped ? DATE_ROOM + space.sm : 0;
+    return (
+        <KeepsHeight>
+            <Line style={!cramped && { alignItems: 'flex-start', justifyContent: 'space-between' }}>
+                <View accessible testID="Total balance">
+                    <Eyebrow>Total balance</Eyebrow>
+                    <Figure size={34} room={room - CARD_INSET - beside}>
+                        {money(balance)}
+                    </Figure>
+                </View>
+                {hasDate && (
+                    <Stat
+                        label="Debt-free"
+                        value={payoffLabel(projection)}
+                        tone={outOfDate ? 'muted' : projection.date ? 'gain' : 'cost'}
+                        style={!cramped && { alignItems: 'flex-end', gap: 13, flexShrink: 1 }}
+                    />
+                )}
+            </Line>
+            {hasDate && leftOut.length > 0 && (
+                <IconCaption testID="left out" icon="exit-outline">
+                    {`The date leaves out ${namesOf(leftOut)}`}
+                </IconCaption>
+            )}
+        </KeepsHeight>
+    );
+};
+
+const Repaid = ({ repaid, money }) => {
+    const navigation = useNavigation();
+    return (
+        <KeepsHeight>
+            <Touchable
+                testID="progress link"
+                accessibilityHint="Opens your progress"
+                style={{ justifyContent: 'flex-start', gap: 2 }}
+                onPress={() => navigation.navigate('Progress')}
+            >
+                <Row style={{ justifyContent: 'space-between' }}>
+                    <Caption testID="Repaid" $tone={repaid.amount > 0 ? 'text' : 'muted'}>
+                        {`${money(repaid.amount)} repaid in all (${repaid.percent}%)`}
+                    </Caption>
+                    <Icon name="chevron-forward" size={16} />
+                </Row>
+                <LastPayment money={money} />
+            </Touchable>
+        </KeepsHeight>
+    );
+};
+
+/** Where the borrower stands, and then the month. */
+export const LadderHeader = ({ hasDebts, money, ...month }) => {
+    const { balance, repaid } = useVisibleSelector(selectTotals);
+    return (
+        <Card
+            testID="ladder header"
+            style={{ gap: 0, paddingBottom: hasDebts ? space.xs : space.md }}
+        >
+            <Headline balance={balance} money={money} />
+            {hasDebts && <Repaid repaid={repaid} money={money} />}
+            <Divider style={{ marginVertical: 12 }} />
+            <MonthSummary money={money} {...month} />
+        </Card>
+    );
+};

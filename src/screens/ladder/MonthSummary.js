@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/display/Icon';
+import { Stat } from '../../components/display/Stat';
+import { Caption } from '../../components/display/text';
+import { CARD_INSET, Fill, Row } from '../../components/frame/layout';
+import { IconCaption } from '../../components/messages/IconCaption';
+import { size, space } from '../../constants/theme';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { fitsOneLine } from './captionFit';
+import { MonthSumDialog } from './MonthSumDialog';
+import { comingLine, reasonsOf, sumLines } from './monthWording';
+import { KeepsHeight } from './stillness';
+import { useSteady } from './useSteady';
+
+const CHEVRON = 16;
+const ABREAST = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+};
+
+const Coming = ({ month, onMarkAll, onUndoAll }) => {
+    const { rows, leftToPay } = month;
+    const { cramped } = useTextRoom();
+    const steady = useSteady(leftToPay === 0);
+    const { text, isOverdue } = comingLine(month);
+    // Earlier months have their own question, and one tick each would not finish them.
+    const canMarkAll =
+        leftToPay > 0 && rows.length > 1 && rows.every(({ earlier }) => earlier.length === 0);
+    const line = !cramped && { flexDirection: 'row', alignItems: 'center', gap: space.sm };
+    return (
+        <KeepsHeight style={[{ minHeight: size.touch, justifyContent: 'space-between' }, line]}>
+            <Caption
+                testID={leftToPay === 0 ? 'month finished' : 'next bill'}
+                numberOfLines={cramped ? undefined : 2}
+                $tone={isOverdue ? 'cost' : leftToPay === 0 ? 'gain' : 'text'}
+            >
+                {text}
+            </Caption>
+            {canMarkAll ? (
+                <Button kind="quiet" label="Mark all paid" disabled={!steady} onPress={onMarkAll} />
+            ) : (
+                onUndoAll && (
+                    <Button kind="quiet" label="Undo all" disabled={!steady} onPress={onUndoAll} />
+                )
+            )}
+        </KeepsHeight>
+    );
+};
+
+/** The month, told once: what is due, what leads from there to what is left, and the next bill. */
+export const MonthSummary = ({ month, money, onAsk, ...marking }) => {
+    const [isOpen, setOpen] = useState(false);
+    const { room, cramped } = useTextRoom();
+    const { due, left } = month.sum;
+    if (month.rows.length === 0) {
+        return (
+            <View style={{ paddingBottom: space.sm }}>
+                <Stat label="Due this month" value={money(due)} />
+            </View>
+        );
+    }
+    const [inFull, inWords] = sumLines(month, money);
+    const open = () => {
+        onAsk();
+        setOpen(true);
+    };
+    return (
+        <>
+            <Touchable
+                testID="month sum"
+                accessibilityHint="Shows the full sum, and lets you skip this month’s extra"
+                onPress={open}
+            >
+                <KeepsHeight style={{ gap: space.xs }}>
+                    <View style={!cramped && ABREAST}>
+                        <Stat label="Due this month" value={money(due)} />
+                        <Stat
+                            label="Left to pay"
+                            value={money(left)}
+                            tone={left === 0 ? 'gain' : 'highlight'}
+                            style={!cramped && { alignItems: 'flex-end' }}
+                        />
+                    </View>
+                    <Row>
+                        <Fill>
+                            <Caption numberOfLines={1}>
+                                {fitsOneLine(inFull, room - CARD_INSET - CHEVRON - space.sm)
+                                    ? inFull
+                                    : inWords}
+                            </Caption>
+                        </Fill>
+                        <Icon name="chevron-forward" size={CHEVRON} />
+                    </Row>
+                    {reasonsOf(month, money).map((reason) => (
+                        <IconCaption key={reason} icon="information-circle-outline">
+                            {reason}
+                        </IconCaption>
+                    ))}
+                </KeepsHeight>
+            </Touchable>
+            <Coming month={month} {...marking} />
+            {isOpen && (
+                <MonthSumDialog month={month} money={money} onClose={() => setOpen(false)} />
+            )}
+        </>
+    );
+};

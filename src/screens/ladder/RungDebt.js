@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Touchable } from '../../components/controls/Touchable';
+import { ProgressBar } from '../../components/display/bars';
+import { DebtMark } from '../../components/display/DebtMark';
+import { Figure } from '../../components/display/Figure';
+import { Icon } from '../../components/display/Icon';
+import { Caption, Eyebrow, Strong } from '../../components/display/text';
+import { CARD_INSET, Row, Spread } from '../../components/frame/layout';
+import { DEBT_TYPES } from '../../constants/catalog';
+import { color, radius, space } from '../../constants/theme';
+import { movedToId, paidOffOn, repaidOf } from '../../engine';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { formatDay } from '../../utils/dates';
+import { ratePhrase } from '../../utils/termsWording';
+import { inSentence, payoffPhrase } from '../../utils/wording';
+import { Badges, LedgerFault, Outlook } from './RungNotes';
+import { KeepsHeight } from './stillness';
+
+const PADDED = { gap: 6, paddingVertical: 12, paddingHorizontal: space.md };
+const MARK = 24;
+
+// It sits on the rung's edge, so the target can pass to another rung without moving any.
+const Tag = styled.View`
+    position: absolute;
+    top: -9px;
+    left: ${space.md}px;
+    padding-horizontal: ${space.sm}px;
+    border-radius: ${radius.pill}px;
+    background-color: ${color.accent};
+`;
+
+const endOf = (debt, movedTo) =>
+    movedToId(debt)
+        ? `Moved to ${movedTo ? inSentence(movedTo) : 'another debt'} on ${formatDay(paidOffOn(debt))}`
+        : `Paid off ${formatDay(paidOffOn(debt))}`;
+
+const Mark = ({ debt, isOpen, number, bandColor }) => {
+    if (number) return <DebtMark number={number} color={bandColor} />;
+    const closed = movedToId(debt) ? 'arrow-redo-circle' : 'checkmark-circle';
+    return <Icon name={isOpen ? 'ellipse-outline' : closed} size={MARK} tone="muted" />;
+};
+
+/** The upper part of a rung, which opens the debt. A paid-off debt has no `outcome` or `date`. */
+export const RungDebt = memo(function RungDebt(props) {
+    const {
+        debt,
+        number,
+        bandColor,
+        isTarget,
+        outcome,
+        date,
+        movedTo,
+        unlocks,
+        money,
+        ...outlook
+    } = props;
+    const navigation = useNavigation();
+    const { room, cramped } = useTextRoom();
+    const payoff = outcome && { outcome, date };
+    const [tone, iconTone] = payoff ? ['text', 'accent'] : ['muted', 'muted'];
+    const { percent } = repaidOf([debt]);
+    const Naming = cramped ? View : Row;
+    return (
+        <Touchable
+            testID="rung"
+            onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}
+        >
+            {isTarget && (
+                <Tag>
+                    <Eyebrow $tone="ground" maxFontSizeMultiplier={1.2}>
+                        {cramped ? 'Target' : 'Target · extra goes here'}
+                    </Eyebrow>
+                </Tag>
+            )}
+            <KeepsHeight style={PADDED}>
+                <Row style={{ gap: 10 }}>
+                    <Mark
+                        debt={debt}
+                        isOpen={Boolean(payoff)}
+                        number={number}
+                        bandColor={bandColor}
+                    />
+                    <Naming style={{ flex: 1 }}>
+                        <View style={!cramped && { flex: 1 }}>
+                            <Strong $tone={tone}>{debt.saved.name}</Strong>
+                            <Row style={{ gap: 6 }}>
+                                <Icon
+                                    name={DEBT_TYPES.get(debt.saved.type).icon}
+                                    size={14}
+                                    tone={iconTone}
+                                />
+                                <Caption>{ratePhrase(debt)}</Caption>
+                            </Row>
+                        </View>
+                        <Figure
+                            size={17}
+                            room={(room - CARD_INSET - MARK - 10) * (cramped ? 1 : 0.6)}
+                            tone={tone}
+                        >
+                            {money(debt.ledger.balance)}
+                        </Figure>
+                    </Naming>
+                </Row>
+                <Spread>
+                    {!movedToId(debt) && <Caption>{`${percent}% repaid`}</Caption>}
+                    {payoff && (
+                        <View style={{ flexGrow: 1, flexBasis: 20 }}>
+                            <ProgressBar percent={percent} />
+                        </View>
+                    )}
+                    {payoff ? (
+                        <Caption $tone={date ? 'gain' : 'cost'}>{payoffPhrase(payoff)}</Caption>
+                    ) : (
+                        <Caption>{endOf(debt, movedTo)}</Caption>
+                    )}
+                </Spread>
+                {payoff && <Outlook debt={debt} payoff={payoff} money={money} {...outlook} />}
+                <LedgerFault debt={debt} />
+                <Badges debt={debt} unlocks={unlocks} tone={iconTone} />
+            </KeepsHeight>
+        </Touchable>
+    );
+});

@@ -1,0 +1,89 @@
+import {
+    byId,
+    hasSpareMoney,
+    lastMonthOfTerm,
+    monthKey,
+    movedToId,
+    projectDebt,
+    standingMoney,
+} from '../engine';
+import { debtMarks } from '../utils/debtMarks';
+import { skipSet } from './actions';
+import { monthSum } from './monthSum';
+import { previewOf } from './preview';
+import {
+    derive,
+    selectHousehold,
+    selectMonthList,
+    selectOffersAtRisk,
+    selectPaidOffDebts,
+    selectPlan,
+    selectProjection,
+    selectRungs,
+    selectSettings,
+} from './selectors';
+
+/** What the plan leaves to pay in the month of a balloon that is still to come; else undefined. */
+const balloonLeft = (debt, { trails, startMonth }) => {
+    if (debt.saved.balloon === 0) return undefined;
+    const run = debt.saved.leftOut
+        ? projectDebt(debt)
+        : { schedule: trails.get(debt.id), startMonth };
+    const nth = lastMonthOfTerm(debt.saved) - run.startMonth + 1;
+    return nth > 1 ? (run.schedule.own[nth] ?? 0) : undefined;
+};
+
+/** Every debt in the Ladder's order, with its mark, its `row` of the month and its outlook. */
+export const selectLadder = derive(
+    [
+        selectRungs,
+        selectPaidOffDebts,
+        selectHousehold,
+        selectPlan,
+        selectProjection,
+        selectMonthList,
+        selectOffersAtRisk,
+    ],
+    (rungs, paidOff, household, plan, projection, list, offers) => {
+        const marks = debtMarks(household, plan);
+        const names = byId(household.all, ({ saved }) => saved.name);
+        const rows = new Map(list.rows.map((row) => [row.debt.id, row]));
+        const partsOf = ({ id }) => ({ id, mark: marks.get(id), row: rows.get(id) });
+        return [
+            ...rungs.map((rung) => ({
+                ...rung,
+                ...partsOf(rung.debt),
+                offer: offers.find(({ debt }) => debt === rung.debt),
+                balloonLeft: balloonLeft(rung.debt, projection),
+            })),
+            ...paidOff.map((debt) => ({
+                debt,
+                ...partsOf(debt),
+                movedTo: names.get(movedToId(debt)),
+            })),
+        ];
+    },
+);
+
+/** The month's list with its `sum`, the plan's `standing` money, and whether its extra is skipped. */
+export const selectMonth = derive(
+    [selectMonthList, selectHousehold, selectPlan, selectSettings],
+    (list, household, plan, { hideCents }) => ({
+        ...list,
+        today: household.today,
+        sum: monthSum(list, hideCents),
+        standing: standingMoney(household, plan),
+        sendsExtra: hasSpareMoney(plan),
+        isSkipped: hasSpareMoney(plan) && plan.skips.includes(monthKey(list.month)),
+    }),
+);
+
+/** What is `left` to pay, and the `projection`, once this month's skip is switched. */
+export const selectSkipEffect = derive(
+    [({ data }) => data, ({ session }) => session, selectMonth],
+    (data, session, { month, isSkipped }) => {
+        const action = skipSet({ month: monthKey(month), skipped: !isSkipped });
+        const { list, projection } = previewOf({ data, session }, action);
+        return { left: monthSum(list, data.settings.hideCents).left, projection };
+    },
+);
