@@ -1,12 +1,4 @@
-import {
-    byId,
-    hasSpareMoney,
-    lastMonthOfTerm,
-    monthKey,
-    movedToId,
-    projectDebt,
-    standingMoney,
-} from '../engine';
+import { balloonOf, byId, hasSpareMoney, monthKey, movedToId, standingMoney } from '../engine';
 import { debtMarks } from '../utils/debtMarks';
 import { skipSet } from './actions';
 import { monthSum } from './monthSum';
@@ -22,16 +14,6 @@ import {
     selectRungs,
     selectSettings,
 } from './selectors';
-
-/** What the plan leaves to pay in the month of a balloon that is still to come; else undefined. */
-const balloonLeft = (debt, { trails, startMonth }) => {
-    if (debt.saved.balloon === 0) return undefined;
-    const run = debt.saved.leftOut
-        ? projectDebt(debt)
-        : { schedule: trails.get(debt.id), startMonth };
-    const nth = lastMonthOfTerm(debt.saved) - run.startMonth + 1;
-    return nth > 1 ? (run.schedule.own[nth] ?? 0) : undefined;
-};
 
 /** Every debt in the Ladder's order, with its mark, its `row` of the month and its outlook. */
 export const selectLadder = derive(
@@ -54,7 +36,7 @@ export const selectLadder = derive(
                 ...rung,
                 ...partsOf(rung.debt),
                 offer: offers.find(({ debt }) => debt === rung.debt),
-                balloonLeft: balloonLeft(rung.debt, projection),
+                balloon: balloonOf(rung.debt, projection),
             })),
             ...paidOff.map((debt) => ({
                 debt,

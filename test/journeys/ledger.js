@@ -92,7 +92,7 @@ export const ledger = {
         await app.type('Current balance', '9500');
         await app.press('Save');
         await app.shows('Total balance', '$9,500.00');
-        await app.shows('Last payment', 'Loan $1,000.00 on Jan 6, 2027');
+        await app.shows('Last payment', '$963.86 principal $36.14 interest');
         await app.open('rung', 'Loan');
         await app.open('ledger row', 'Balance updated');
         await app.press('Delete');
@@ -121,7 +121,7 @@ export const ledger = {
         await app.press('Log payment');
         await app.type('Amount', '10072.33');
         await app.press('This is my lender’s payoff');
-        await app.holds('Stated interest', '72.33');
+        await app.shows('Split', 'Interest $72.33');
         await app.press('Save');
         await app.shows('Paid off', 'Jan 6, 2027');
     },
@@ -146,6 +146,73 @@ export const ledger = {
         await app.press('Delete payment');
         await app.press('Delete');
         await app.shows('ledger row');
+    },
+
+    'a payment on the day of a balance asks whether that balance includes it': async (app) => {
+        const stated = {
+            id: 'stated',
+            debtId: 'Loan',
+            date: '2027-01-06',
+            setBalance: 900000,
+            opening: false,
+        };
+        await openLoan(app, { payments: [stated] });
+        await app.press('Log payment');
+        await app.press('Save');
+        await app.sees('Choose one');
+        await app.press('Yes, it is included');
+        await app.press('Save');
+        await app.shows('Balance', '$9,000.00');
+        await app.open('ledger row', '$888.49');
+        await app.press('No, take it off');
+        await app.press('Save');
+        await app.shows('Balance', '$8,111.51');
+    },
+
+    'a payment covers other open bills only when the user says so': async (app) => {
+        await app.launch({ debts: [LOAN] });
+        await app.returnOn('2027-02-16');
+        await app.open('rung', 'Loan');
+        await app.press('Log payment');
+        await app.type('Amount', '1776.98');
+        await app.shows('Split', 'The Feb 15 bill is then paid. $888.49 is extra.');
+        await app.press('It also pays the Jan 15 bill');
+        await app.press('Save');
+        await app.shows('ledger row', 'Feb 15 bill, Jan 15 bill');
+    },
+
+    'bill choices carry their year where two are possible': async (app) => {
+        await app.launch({ debts: [{ ...LOAN, payment: 20000 }] });
+        await app.returnOn('2028-01-20');
+        await app.open('month row', 'overdue since Jan 15, 2027');
+        await app.isChosen('Jan 15, 2027 bill');
+        await app.press('Jan 15, 2028 bill');
+    },
+
+    'the ledger shows deferred interest joining the balance, and estimated charges': async (
+        app,
+    ) => {
+        const offer = {
+            kind: 'offer',
+            date: '2027-01-01',
+            aprPercent: 24,
+            deferredInterest: 30000,
+            deferredFrom: '2027-01',
+        };
+        await app.launch({
+            debts: [
+                { ...LOAN, type: 'creditCard', aprPercent: 0, spending: 10000, changes: [offer] },
+            ],
+        });
+        await app.open('rung', 'Loan');
+        await app.press('Log payment');
+        await app.shows('Split', 'An estimated $72.28 of new charges joins the balance.');
+        await app.press('Save');
+        await app.shows(
+            'ledger row',
+            'New charges of about $72.28 added',
+            'Jan 1, 2027 + $300.00 Deferred interest joined the balance',
+        );
     },
 
     'a long ledger opens in full, newest first': async (app) => {

@@ -31,15 +31,19 @@ export const standing = (then, { date, chosen, statedInterest }) => {
         chosen === undefined
             ? defaultBill(then, { date, amount: Infinity, planned: true })
             : chosen && billIn(then, monthOf(chosen));
-    if (!isOpenBill(then, bill)) return { payoff, usual: usualPayment(then, null) };
-    return { payoff, usual: isLastBill(then, bill, payoff) ? payoff : askedByBill(then, bill) };
+    if (!isOpenBill(then, bill)) return { payoff, usual: usualPayment(then, null), escrow: 0 };
+    const usual = isLastBill(then, bill, payoff) ? payoff : askedByBill(then, bill);
+    return { payoff, usual, escrow: bill.escrow - bill.escrowPaid };
 };
 
 /** Until it is typed, the amount follows the date: it is the 'usual', the 'plan' or the 'full' one. */
-export const filledAmount = (fill, { payoff, usual, ticked, includedIn }) => {
+export const filledAmount = (fill, { payoff, usual, escrow, ticked, includedIn }) => {
     const inFull = fill === 'full' || (fill === 'plan' && ticked?.payoff);
     if (inFull && payoff && !includedIn) return payoff;
-    const wanted = fill === 'plan' && ticked ? ticked.amount : usual;
+    const isPlans = fill === 'plan' && ticked;
+    // Escrow repays nothing, so with it the plan's amount can be above the payoff.
+    if (isPlans && ticked.amount - escrow < payoff) return ticked.amount;
+    const wanted = isPlans ? ticked.amount : usual;
     return Math.min(wanted, payoff || wanted);
 };
 

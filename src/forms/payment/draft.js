@@ -79,10 +79,13 @@ export const readPaymentDraft = (typed, context) => {
         typed.interest ??
         (entry?.statedInterest === undefined ? '' : amountText(entry.statedInterest));
     const statedInterest = optional(readExtra)(interestText).value;
-    const { payoff, usual = usualPayment(others, null) } =
-        justBefore(debt, place, (then) => standing(then, { date, chosen, statedInterest })) ?? {};
+    const {
+        payoff,
+        escrow,
+        usual = usualPayment(others, null),
+    } = justBefore(debt, place, (then) => standing(then, { date, chosen, statedInterest })) ?? {};
     const amountField = fill
-        ? amountText(filledAmount(fill, { payoff, usual, ticked, includedIn }))
+        ? amountText(filledAmount(fill, { payoff, usual, escrow, ticked, includedIn }))
         : (typed.amount ?? amountText(entry.amount));
     const amount = readAmount(amountField).value;
     const { mayBe, whose } = readPayoff(typed, { debt, entry, date, amount, payoff, includedIn });
@@ -90,6 +93,7 @@ export const readPaymentDraft = (typed, context) => {
     const noteText = typed.note ?? entry?.note ?? '';
     const isPlanned =
         entry?.amount === amount ? entry?.planned : isPlannedAhead(context, { date, amount });
+    const isSamePayment = entry && entry.amount === amount && entry.bill === chosen;
     const attempt = (more) =>
         tryPayment(
             debt,
@@ -99,6 +103,7 @@ export const readPaymentDraft = (typed, context) => {
                 bill: chosen,
                 note: readNote(noteText).value || null,
                 statedInterest: whose === 'lenders' ? undefined : statedInterest,
+                statedEscrow: isSamePayment ? entry.statedEscrow : undefined,
                 payoff: whose,
                 planned: (chosen === undefined && isPlanned) || undefined,
                 automatic: entry?.automatic,

@@ -6,11 +6,11 @@ import { optional, readAmount, readExtra, readNote } from '../readers';
 import { pastDayError, readable, rule } from '../rules';
 
 /** Escrow can make room for more than the payoff, which would leave that escrow's worth owing. */
-const passesPayoff = ({ row, entry, payoff }) =>
+const passesPayoff = ({ row, entry, planned, payoff }) =>
     row?.balanceAfter > 0 &&
     row.extraPart > 0 &&
     row.entry.amount > payoff &&
-    row.entry.amount !== entry?.amount;
+    ![entry?.amount, planned[0]?.amount].includes(row.entry.amount);
 
 const amountError = (text, reading) => {
     const { refused, payoff, context } = reading;

@@ -61,11 +61,13 @@ export const Ladder = ({ onTick, onAsk }) => {
                             Payoff order
                         </Eyebrow>
                     ) : (
-                        !hasPlan(rungs) && <NothingToPlan />
+                        !hasPlan(rungs) && <NothingToPlan onAsk={onAsk} />
                     )}
                 </>
             }
-            ListFooterComponent={hasPlan(placed) && !hasPlan(rungs) ? <NothingToPlan /> : null}
+            ListFooterComponent={
+                hasPlan(placed) && !hasPlan(rungs) ? <NothingToPlan onAsk={onAsk} /> : null
+            }
         />
     );
 };

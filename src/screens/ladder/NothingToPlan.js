@@ -9,11 +9,13 @@ import { selectHousehold } from '../../store/selectors';
 import { namesOf } from './monthWording';
 
 /** What to do next when the plan holds no open debt. */
-export const NothingToPlan = () => {
+export const NothingToPlan = ({ onAsk }) => {
     const { all, leftOut } = useVisibleSelector(selectHousehold);
     const save = useSave();
-    const bringIn = () =>
+    const bringIn = () => {
+        onAsk();
         save(together(leftOut.map(({ id }) => debtAmended({ debtId: id, leftOut: false }))));
+    };
     return (
         <View style={{ marginTop: 12 }}>
             {leftOut.length === 0 ? (

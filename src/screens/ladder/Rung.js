@@ -1,5 +1,6 @@
 import { color, radius } from '../../constants/theme';
-import { isPaidOff } from '../../engine';
+import { isMissed, isPaidOff } from '../../engine';
+import { balloonPhrase, offerRiskPhrase } from '../../utils/termsWording';
 import { BillLine } from './BillLine';
 import { aheadWords, monthWords } from './billWording';
 import { RungDebt } from './RungDebt';
@@ -23,7 +24,7 @@ const edgeOf = ({ debt, row, isTarget }) => {
 
 /** One debt on the Ladder: an item of `selectLadder`, over this month's bill and any that is near. */
 export const Rung = ({ rung, month, unlocks, money, marking }) => {
-    const { debt, row, mark, payoff, offer } = rung;
+    const { debt, row, mark, payoff, offer, balloon } = rung;
     const { name } = debt.saved;
     const latest = marking.latestOn(debt);
     const ahead = aheadWords(debt, row?.next, month, money);
@@ -42,8 +43,8 @@ export const Rung = ({ rung, month, unlocks, money, marking }) => {
                 outcome={payoff?.outcome}
                 date={payoff?.date}
                 offerEndsOn={offer?.endsOn}
-                offerLeaves={offer?.balance}
-                balloonLeft={rung.balloonLeft}
+                offerLine={offer && offerRiskPhrase(offer, money)}
+                balloonLine={balloon && balloonPhrase(balloon, money)}
                 movedTo={rung.movedTo}
                 unlocks={unlocks}
                 money={money}
@@ -54,7 +55,7 @@ export const Rung = ({ rung, month, unlocks, money, marking }) => {
                     {...current}
                     slot="month"
                     name={name}
-                    canUndo={latest?.slot === 'month' || row.state === 'missed'}
+                    canUndo={latest?.slot === 'month' || isMissed(debt.saved, month)}
                 />
             )}
             {ahead && (

@@ -5,27 +5,15 @@ import { ErrorLine } from '../../components/messages/ErrorLine';
 import { IconCaption } from '../../components/messages/IconCaption';
 import { NeverClears } from '../../components/messages/NeverClears';
 import { space } from '../../constants/theme';
-import {
-    changesToCome,
-    lastMonthOfTerm,
-    laterFirstBill,
-    needsStatement,
-    projectDebt,
-} from '../../engine';
+import { changesToCome, laterFirstBill, needsStatement, projectDebt } from '../../engine';
 import { badgesOf } from '../../store/badges';
-import { formatDay, monthName } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { changeHeadline, namedDayOf, unpaidPhrase } from '../../utils/termsWording';
 
 const Note = ({ children, ...look }) => children && <IconCaption {...look}>{children}</IconCaption>;
 
-const balloonPhrase = ({ saved }, left, money) => {
-    const balloon = `${money.due(saved.balloon)} balloon in ${monthName(lastMonthOfTerm(saved))}`;
-    if (saved.leftOut) return balloon;
-    return `${balloon}: your plan ${left > 0 ? `leaves ${money.due(left)} to pay then` : 'clears it sooner'}`;
-};
-
 /** A line for each thing that is about to happen to an open debt, or that stands in its way. */
-export const Outlook = ({ debt, payoff, offerEndsOn, offerLeaves, balloonLeft, money }) => {
+export const Outlook = ({ debt, payoff, offerEndsOn, offerLine, balloonLine, money }) => {
     const [change] = changesToCome(debt);
     const firstBill = laterFirstBill(debt);
     return (
@@ -41,11 +29,10 @@ export const Outlook = ({ debt, payoff, offerEndsOn, offerLeaves, balloonLeft, m
                 {change && namedDayOf(change) !== offerEndsOn && changeHeadline(change)}
             </Note>
             <Note testID="offer warning" icon="hourglass-outline" tone="cost">
-                {offerEndsOn &&
-                    `Offer ends ${formatDay(offerEndsOn)} with ${money(offerLeaves)} unpaid`}
+                {offerLine}
             </Note>
             <Note icon="balloon-outline" tone="highlight">
-                {balloonLeft !== undefined && balloonPhrase(debt, balloonLeft, money)}
+                {balloonLine}
             </Note>
             <Note icon="document-text-outline" tone="highlight">
                 {needsStatement(debt) &&
