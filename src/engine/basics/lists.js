@@ -11,5 +11,8 @@ export const withItems = (list, items) => {
 
 export const withItem = (list, item) => withItems(list, [item]);
 
-export const byId = (items, valueOf = (item) => item) =>
-    new Map(items.map((item) => [item.id, valueOf(item)]));
+export const byId = (items, valueOf = (item) => item) => {
+    const map = new Map();
+    items.forEach((item) => map.set(item.id, valueOf(item)));
+    return map;
+};

@@ -51,7 +51,7 @@ const proposalsThrough = ({ saved, ledger }, through) => {
         const { payment, source } = termsIn(saved, month);
         const balance = openingBalance(ledger, month) - repaid;
         if (source.proposed && !payments.has(source)) {
-            payments.set(source, levelPayment(saved, month, balance + ledger.carried) ?? payment);
+            payments.set(source, levelPayment(saved, month, balance) ?? payment);
         }
         const begun = ledger.bills.get(month);
         if (begun) {

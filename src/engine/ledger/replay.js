@@ -1,4 +1,5 @@
 import { dayOfMonth, laterOf, monthDueAfter, monthOf } from '../basics/calendar';
+import { MAX_PAYMENT } from '../basics/limits';
 import { chargesBy, dailyInterestBy, ownPartOf, payoffDayIn, payoffOn } from './accrual';
 import { automaticNow } from './asking';
 import { billIn, firstUnclosedMonth, leftOnBill } from './bills';
@@ -106,10 +107,10 @@ const refuseOver = (ledger, entry, payoff) => {
     ledger.refused.push({ cause: 'overPayoff', entry, payoff });
 };
 
-/** Counts a payment's chosen bills for it, or with a `sign` of −1 gives them up. */
-const claim = ({ claims }, { bill, alsoBills = [], amount = 0 }, sign) => {
+/** Counts a payment's chosen bills for it, or with a `sign` of −1 gives them up. Autopay takes all. */
+const claim = ({ claims }, { bill, alsoBills = [], amount = 0, automatic }, sign) => {
     for (const month of bill ? [bill, ...alsoBills].map(monthOf) : []) {
-        claims.set(month, (claims.get(month) ?? 0) + sign * amount);
+        claims.set(month, (claims.get(month) ?? 0) + sign * (automatic ? MAX_PAYMENT : amount));
     }
 };
 

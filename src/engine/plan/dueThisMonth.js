@@ -9,6 +9,6 @@ export const dueThisMonth = (debt) => {
     const bill = billIn(debt, Math.max(monthOf(debt.today), debt.ledger.firstMonth));
     if (!bill) return 0;
     const run = startRun(ownLoanOf(debt).loan);
-    const owed = payMonth(run, 1) + run.balance + bill.paid;
+    const owed = payMonth(run, 1, 1) + run.balance + bill.paid;
     return Math.min(asPlanned(debt, bill.payment), owed) + bill.escrow;
 };

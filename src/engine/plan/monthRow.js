@@ -63,7 +63,7 @@ export const ownRow = (debt, loan, month) => {
         return { ...row, own: 0, escrow: 0, clears: true, endsEarlier: true, payoff };
     }
     const run = startRun(loan);
-    const projected = payMonth(run, 1) + leftToClear(run);
+    const projected = payMonth(run, 1, 1) + leftToClear(run);
     const onDueDay = payoffOn(debt, dueBy);
     const least = Math.min(projected, onDueDay);
     return {

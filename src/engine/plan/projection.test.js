@@ -155,3 +155,10 @@ test('a goal leaves room for three more days of interest on a debt charged by th
     // 10,000 and its 100 of interest, less the payment; three days are 9.86 more.
     expect([needed(true), needed(false)]).toEqual([1000000, 1001000]);
 });
+
+test('a minimum that falls toward a card’s new charges never clears it', () => {
+    const rule = { percent: 1, plusInterest: true, floor: 2500 };
+    const card = { id: 'Card', balance: 1200000, aprPercent: 24, payment: 36000, minimum: rule };
+    const outcome = (spending) => projectDebt(debtOf({ ...card, spending })).outcome;
+    expect([outcome(5000), outcome(0)]).toEqual(['never', 'cleared']);
+});

@@ -79,16 +79,9 @@ export function* searchOrders(loans, budget) {
         } while (cost < before);
     }
 
-    // Only the loans that must go first are kept, so that the order can be told in a line.
-    let { order } = best;
-    for (let length = 1; length < Math.min(order.length, EVERY_PLACE); length++) {
-        yield;
-        if (costOf('avalanche', order.slice(0, length)) === best.cost)
-            order = order.slice(0, length);
-    }
     return {
         strategy: best.strategy,
-        order,
+        order: best.order,
         totalInterest: best.cost < Infinity ? best.cost : null,
     };
 }

@@ -100,7 +100,7 @@ export const eventInterest = (run, month) => {
     const interestAt = (rate) => Math.max(0, unpaid + daysInterest(earning, rate * firstDays));
     const interest = interestAt(run.rate) + deferred;
     if (offerApr !== undefined) run.waiver = Math.max(0, interest - interestAt(toRate(offerApr)));
-    if (run.levels) level(run, month, run.opening + unpaid + deferred);
+    if (run.levels) level(run, month, run.opening + deferred);
 
     run.unpaid = 0;
     run.firstDays = run.chargeDays = DAYS_PER_MONTH;

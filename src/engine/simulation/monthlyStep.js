@@ -77,30 +77,39 @@ export const startRun = (loan) => {
 
 /**
  * The monthly step: charges interest, takes the loan's own payment and returns that payment. It
- * repeats `through` a later month, unless the loan clears or runs away first.
+ * runs from `month` `through` the same or a later one, unless the loan clears or runs away first.
  */
-export const payMonth = (run, month, through = month) => {
-    for (let { balance } = run; ; month++) {
-        run.opening = balance;
-        const dividend = balance * run.rate + HALF_CENT;
+export const payMonth = (run, month, through) => {
+    // With no JIT, a local is much cheaper than a field, and no call is cheaper than any.
+    const { interest: interests, own: payments, balances } = run;
+    let { balance, rate, payment, minimum, nextEvent, totalInterest } = run;
+    for (; ; month++) {
+        const dividend = balance * rate + HALF_CENT;
+        let opening = balance;
         let interest, own;
-        if (month < run.nextEvent && dividend <= MAX_SAFE_INTEGER) {
-            // A plain month makes no call, which is slow on phones. Its quotient fits `| 0`.
+        if (month < nextEvent && dividend <= MAX_SAFE_INTEGER) {
+            // The quotient fits the 31 bits of `| 0`.
             interest = (dividend / PER_MONTH) | 0;
-            const { minimum } = run;
-            own = minimum === null ? run.payment : minimumPayment(minimum, balance, interest);
+            own = minimum === null ? payment : minimumPayment(minimum, balance, interest);
         } else {
+            run.opening = run.balance = balance;
             interest = eventInterest(run, month);
             balance += run.charges[month] ?? 0;
             own = eventPayment(run, month, balance + interest);
             if (own >= balance + interest - run.waiver) interest -= run.waiver;
+            ({ opening, rate, payment, minimum, nextEvent } = run);
         }
         balance += interest;
         if (own > balance) own = balance;
-        run.totalInterest += run.interest[month] = interest;
-        run.own[month] = own;
-        run.balances[month] = run.balance = balance -= own;
-        if (month >= through || balance === 0 || balance > RUNAWAY_BALANCE) return own;
+        totalInterest += interests[month] = interest;
+        payments[month] = own;
+        balances[month] = balance -= own;
+        if (month === through || balance === 0 || balance > RUNAWAY_BALANCE) {
+            run.opening = opening;
+            run.balance = balance;
+            run.totalInterest = totalInterest;
+            return own;
+        }
     }
 };
 
@@ -125,7 +134,9 @@ export const payMore = (run, month, amount) => {
 };
 
 /** 'cleared', 'slow' (still falling when the run stopped) or 'never'. */
-export const outcomeOf = ({ balance, opening }) => {
+export const outcomeOf = ({ balance, opening, minimum, spending }) => {
     if (balance === 0) return 'cleared';
+    // A falling minimum only ever nears the balance at which it equals the new charges.
+    if (minimum !== null && spending >= minimum.floor) return 'never';
     return balance < opening && balance <= RUNAWAY_BALANCE ? 'slow' : 'never';
 };

@@ -64,7 +64,7 @@ const runTogether = (runs, monies, plan, lastMonth) => {
         let needsReview = false;
         for (let i = 0, count = open.length; i < count; i++) {
             const run = open[i];
-            const paid = payMonth(run, month);
+            const paid = payMonth(run, month, month);
             const { balance } = run;
             if (holdsTotal || run.rollsOver) taken += paid;
             if (balance === 0 || balance > RUNAWAY_BALANCE) needsReview = true;
@@ -127,13 +127,13 @@ export const simulatePlan = (loans, plan) => {
 
     const open = runs.filter(isOpen).map(outcomeOf);
     const cleared = open.length === 0;
+    const clearedIn = {};
+    runs.forEach((run) => (clearedIn[run.id] = isOpen(run) ? null : trailMonths(run)));
     return {
         outcome: open.includes('never') ? 'never' : (open[0] ?? 'cleared'),
         months: cleared ? monthsRun : null,
         totalInterest: cleared ? sumOf(runs, 'totalInterest') : null,
-        clearedIn: Object.fromEntries(
-            runs.map((run) => [run.id, isOpen(run) ? null : trailMonths(run)]),
-        ),
+        clearedIn,
         monthsRun,
         shortfall,
         outlays,

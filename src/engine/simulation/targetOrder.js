@@ -41,7 +41,7 @@ export const goingFirst = (runs, plan) => {
 export const targetOrder = (loans, plan) => {
     const runs = loans.map(startRun);
     for (const run of runs) {
-        payMonth(run, 1);
+        payMonth(run, 1, 1);
         // One that its own payment clears keeps its place.
         run.balance = 1;
     }
