@@ -111,6 +111,7 @@ export const eventInterest = (run, month) => {
 /** A month's own payment, given all that is `owed` in it. */
 export const eventPayment = (run, month, owed) => {
     const { loan, payment, minimum, balance } = run;
+    run.lastEvent = month;
     run.nextEvent = nextEventAfter(run, month);
     const idle = isIdle(loan, month);
     const usual = minimum

@@ -63,6 +63,7 @@ export const startRun = (loan) => {
         deferred: NONE,
         // The part of this month's interest that a payoff avoids, by meeting an offer.
         waiver: 0,
+        lastEvent: 0,
         nextEvent: 0,
         interest: [0],
         own: [0],

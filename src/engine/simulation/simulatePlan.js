@@ -3,7 +3,8 @@ import { byId } from '../basics/lists';
 import { sumOf } from '../basics/sums';
 import { hasSpareMoney, moneyByMonth, shortfallOf, spareOf } from './budget';
 import { outcomeOf, payMonth, payMore, startRun } from './monthlyStep';
-import { goingFirst, targetFinder } from './targetOrder';
+import { repeatMonth } from './steadyMonths';
+import { goingFirst, noRival, rivalTest, targetFinder } from './targetOrder';
 import { longestTrail, trailMonths, trailOf } from './trail';
 
 // The loops use indexes: phones have no JIT, and iterators cost more there than the arithmetic.
@@ -83,14 +84,21 @@ const runTogether = (runs, monies, plan, lastMonth) => {
             outlays[month] = { bills, spare, planned, raise };
             spare = planned + raise - bills;
         }
-        while (spare > 0) {
+        let target = null;
+        for (let left = spare; left > 0; left -= payMore(target, month, left)) {
+            if (target !== null) needsReview = true;
             while (firstOpen < first.length && first[firstOpen].balance === 0) firstOpen++;
-            const target = firstOpen < first.length ? first[firstOpen] : findTarget(open);
+            target = firstOpen < first.length ? first[firstOpen] : findTarget(open);
             if (target === null) break;
-            spare -= payMore(target, month, spare);
-            if (target.balance === 0) needsReview = true;
         }
-        if (needsReview && dropCleared(open, inUse) > RUNAWAY_BALANCE) break;
+        if (needsReview || target?.balance === 0) {
+            if (dropCleared(open, inUse) > RUNAWAY_BALANCE) break;
+        } else if (target !== null && inUse.length === 0 && leastOutlays === undefined) {
+            const until = nextMoney < monies.length ? monies[nextMoney].month - 1 : lastMonth;
+            const isChosen = firstOpen < first.length;
+            const rivals = isChosen ? noRival : rivalTest(plan.strategy);
+            month = repeatMonth(open, { month, target, spare, rivals }, Math.min(until, lastMonth));
+        }
     }
     return { monthsRun: month, shortfall, outlays };
 };

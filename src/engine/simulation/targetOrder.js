@@ -29,6 +29,14 @@ const smallestBalance = (runs) => {
 
 export const targetFinder = (strategy) => (strategy === 'snowball' ? smallestBalance : highestRate);
 
+const sameRate = (run, target) => run.rate === target.rate;
+const anyRun = () => true;
+
+/** Tells whether a run would take the target's place by having the smaller balance. */
+export const rivalTest = (strategy) => (strategy === 'snowball' ? anyRun : sameRate);
+
+export const noRival = () => false;
+
 /** The runs, or debts, that a plan's `order` puts ahead of its strategy. Minimum-only has none. */
 export const goingFirst = (runs, plan) => {
     const { order = [] } = plan;
