@@ -20,23 +20,22 @@ import {
 
 // Format 2's replay. It stored neither a payment's split nor all of the bills that it reached.
 
-const charge = (ledger, interest, isHeldBack) => {
-    ledger.unpaid += interest;
-    if (isHeldBack) ledger.heldBack += interest;
-};
-
 const chargeUpTo = (ledger, day) => {
     const { debt, bills, idle, offers } = ledger;
     for (; debt.byMonth && dueIn(debt, ledger.chargedTo) <= day; ledger.chargedTo++) {
         const month = ledger.chargedTo;
         if (!bills.has(month) && (isPaused(debt, month) || isMissed(debt, month))) {
-            charge(ledger, interestIn(debt, month, ledger.balance), isPaused(debt, month));
+            ledger.unpaid += interestIn(debt, month, ledger.balance);
             idle.add(month);
+            const endsPause = isPaused(debt, month) && !isPaused(debt, month + 1);
+            if (endsPause && !ledger.hasFlatFee) ledger.heldBack = ledger.unpaid;
         }
     }
     while (offers[0]?.date <= day) {
         const deferred = deferredBy(ledger, offers.shift());
-        if (ledger.balance > 0) charge(ledger, deferred, true);
+        if (ledger.balance === 0) continue;
+        ledger.unpaid += deferred;
+        ledger.heldBack += deferred;
     }
 };
 
@@ -119,8 +118,8 @@ const applyPayment = (ledger, entry) => {
         month,
         (ledger.principalIn.get(month) ?? 0) + balanceBefore - balanceAfter,
     );
-    const { balanceDate, heldBack } = ledger;
-    ledger.rows.push({ entry, month, topsUp, balanceDate, heldBack, ...parts });
+    const { balanceDate, heldBack, hasFlatFee } = ledger;
+    ledger.rows.push({ entry, month, topsUp, balanceDate, heldBack, hasFlatFee, ...parts });
     const unpaid = interest - interestPart;
     Object.assign(ledger, {
         balance: balanceAfter,
@@ -154,7 +153,7 @@ const emptyLedger = (debt, entries, firstDay) => {
 /**
  * The rows that format 2 showed. A payment's has the bills that it `reached`, whether it `topsUp`
  * one that had had a payment, and the `interest` then owed, of which `heldBack` is that of a pause
- * or an offer.
+ * or an offer that has ended.
  */
 export const rowsShown = (debt, entries) => {
     const firstDay = openingOf(entries)?.date ?? debt.startDate;

@@ -68,11 +68,11 @@ const escrowMayMove = ({ entry, reached, escrowPart, balanceBefore, balanceAfter
 };
 
 /**
- * By the month, format 3 counts the days of a payoff, and takes a payment as all principal where
- * its bill now asks for nothing more.
+ * By the month, format 3 counts the days of a payoff, adds nothing to a flat fee, and takes a
+ * payment as all principal where its bill now asks for nothing more.
  */
-const interestMayMove = ({ byMonth }, { entry, topsUp, balanceBefore }, asksVary) =>
-    byMonth && (entry.amount >= balanceBefore || (asksVary && topsUp));
+const interestMayMove = ({ byMonth }, { entry, topsUp, hasFlatFee, balanceBefore }, asksVary) =>
+    byMonth && (entry.amount >= balanceBefore || hasFlatFee || (asksVary && topsUp));
 
 /** What format 3 must be told for a payment to come out as it did. */
 const fieldsFor = (debt, row, asksVary) => {
@@ -86,7 +86,7 @@ const fieldsFor = (debt, row, asksVary) => {
     if (escrowMayMove(row, asksVary)) fields.statedEscrow = escrowPart;
     if (hasJoined && balanceAfter === 0) fields.payoff = 'lenders';
     else if (interestMayMove(debt, row, asksVary))
-        fields.statedInterest = entry.statedInterest ?? interest - (hasJoined ? heldBack : 0);
+        fields.statedInterest = entry.statedInterest ?? interest - heldBack;
     return fields;
 };
 

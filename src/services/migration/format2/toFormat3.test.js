@@ -188,6 +188,19 @@ test.each([
         [[20000, 0, 970000]],
         '2026-12-15',
     ],
+    [
+        'on a flat fee that was missed, by the month, keeps that month’s interest',
+        {
+            type: 'payday',
+            termMonths: 1,
+            payment: 1100000,
+            byMonth: true,
+            missedBills: ['2026-10'],
+        },
+        [pay('2026-11-01', 200000, '2026-11')],
+        [[110000, 0, 910000]],
+        '2026-11-15',
+    ],
 ])('a payment %s', async (_, terms, entries, splits, next) => {
     const debt = await migrated(terms, entries);
     expect([splitsOf(debt), nextBill(debt)?.due ?? null]).toEqual([splits, next]);
@@ -242,6 +255,12 @@ describe('where interest now joins the balance', () => {
             { pauses, byMonth: true },
             pay('2026-12-15', 1025000, '2026-12'),
             [10000, 0, 5000],
+        ],
+        [
+            'a pause that runs into another has not yet added to it',
+            { pauses: [...pauses, { from: '2026-12', until: '2027-03' }], byMonth: true },
+            pay('2026-11-20', 1015000, null),
+            [20000, 0, 5000],
         ],
     ])('%s', async (_, terms, payment, split) => {
         expect(splitsOf(await migrated(terms, [payment]))).toEqual([split]);
