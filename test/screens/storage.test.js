@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import formatOne from '../fixtures/format-1.json';
+import formatTwo from '../fixtures/format-2.json';
 import { fill, LOAN_FIELDS } from '../journeys/steps';
 import { diskFailure } from '../support/memoryBackend';
 import { app, control, disk, settle } from '../support/phoneApp';
@@ -120,6 +121,11 @@ test('what was unreadable is named, and "Continue with the rest" opens the debts
 test('data from format 1 opens on the Ladder', async () => {
     await app.launch(null, valuesOf(formatOne));
     await app.shows('rung', 'Visa', 'Home', 'Store card', 'Dentist');
+});
+
+test('data from format 2 opens on the Ladder', async () => {
+    await app.launch(null, valuesOf(formatTwo));
+    await app.shows('rung', '€9,500', '€1,150', '€18,000', '€149,486', 'Dentist');
 });
 
 test('a failed read is not an empty app, and "Try again" opens the data', async () => {
