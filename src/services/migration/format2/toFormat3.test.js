@@ -242,7 +242,8 @@ describe('where interest now joins the balance', () => {
             'a payoff after a missed offer still closes the debt',
             { aprPercent: 0, escrow: 10000, changes: [offer] },
             pay('2026-12-15', 1084456, '2026-12', { escrow: 10000 }),
-            [14456, 30000, 0],
+            // Of the 544.56 of interest, 400.00 and the offer’s last 17 days, 55.85, have joined.
+            [8871, 30000, 0],
         ],
         [
             'a payoff after a pause still closes the debt',
