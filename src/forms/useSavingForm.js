@@ -17,7 +17,7 @@ const setField = (typed, name, value) => ({ ...typed, [name]: value });
  * Its values are only what the user typed. `read(typed)` gives the reading: every field's text in
  * `texts`, the `action` to save, and whatever else the screen shows. So an untouched field follows
  * the others, the store and the calendar. `schema` checks the reading, and `edit(typed, name,
- * value)` is for a field whose change touches another.
+ * value, was)` is for a field whose change touches another. `was` is the text before a key.
  */
 export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
     const dispatch = useDispatch();
@@ -65,14 +65,15 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
         if (saved) finish(saved);
     }, [saved]);
 
-    const onChange = (value, name) => {
+    // These hold nothing that a key changes, so a key redraws only the fields whose text it moves.
+    const onChange = (value, name, was) => {
         setSaveError(null);
-        setValues(edit(values, name, value));
+        setValues((typed) => edit(typed, name, value, was));
     };
     // A field is checked when it is left. Keystrokes are checked only to clear an error on show.
-    const onType = (value, name, { complete = false } = {}) => {
-        onChange(value, name);
-        if (!errors[name]) setFieldTouched(name, complete);
+    const onType = (value, name, { complete = false, faulted = false, was } = {}) => {
+        onChange(value, name, was);
+        if (!faulted) setFieldTouched(name, complete);
     };
     // An error that showed during the click would move its target from under the pointer.
     const onBlur = (name) => afterClick(() => setFieldTouched(name));

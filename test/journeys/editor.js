@@ -15,6 +15,68 @@ export const editor = {
         await app.holds('Payment', '235.37');
     },
 
+    'typing in Payment, once undone, leaves it following the APR': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await fill(app, LOAN_FIELDS);
+        await app.type('Payment', '888.4');
+        await app.sees('Computed: $888.49');
+        await app.type('Payment', '888.49');
+        await app.type('APR', '0');
+        await app.holds('Payment', '833.33');
+    },
+
+    'a payment and term that imply another rate say which': async (app) => {
+        await app.launch({});
+        await app.press('Add a debt');
+        await fill(app, { 'Original balance': '5000', 'Months left': '24', Payment: '230' });
+        await app.sees('This payment and term imply 9.6857% APR.');
+        await app.press('Use that rate');
+        await app.holds('APR', '9.6857');
+        await app.type('Months left', '25');
+        await app.sees('The rate is worked out');
+        await app.shows('Payoff date', 'Feb 2029');
+    },
+
+    'a loan that has grown is one tap from being saved': async (app) => {
+        await app.launch({});
+        await addDebt(app, {
+            Name: 'Study',
+            'Original balance': '20000',
+            'Current balance': '23100',
+        });
+        await app.sees('This can’t be above the original balance');
+        await app.press('It has grown: start from the current balance');
+        await app.press('Save');
+        await app.shows('Total balance', '$23,100.00');
+    },
+
+    'the editor names its own payoff, and gives the Ladder’s date beside it': async (app) => {
+        await app.launch({ plan: { extraMonthly: 100000 } });
+        await app.press('Add a debt');
+        await fill(app, LOAN_FIELDS);
+        await app.sees('Clears Jan 2028 on this payment alone');
+        await app.shows('plan payoff', 'In your plan it clears in Jul 2027');
+        await app.press('Save');
+        await app.shows('Debt-free', 'Jul 2027');
+    },
+
+    'a new balance asks about the bill and the extra that it may hold': async (app) => {
+        await app.launch({ debts: [LOAN], plan: { extraMonthly: 30000 } });
+        await app.returnOn('2027-01-16');
+        await app.open('rung', 'Loan');
+        await app.press('Update balance');
+        await app.type('New balance', '8,911.51');
+        await app.press('Save');
+        await app.sees('Choose one');
+        await app.press('Bill is included');
+        await app.press('Extra is included');
+        await app.shows('balance outcome', 'This closes the bill of Jan 15, 2027.');
+        await app.press('Save');
+        await app.press('Back');
+        await app.shows('Left to pay', '$0.00');
+    },
+
     'bad input names its cause, blocks Save and keeps the form': async (app) => {
         await app.launch({});
         await addDebt(app, {
@@ -186,7 +248,7 @@ export const editor = {
         await app.type('Current balance', '9000');
         await app.press('Save');
         await app.shows('Total balance', '$9,000.00');
-        await app.stores('payments', [{ ...opening, setBalance: 900000 }]);
+        await app.stores('payments', [{ kind: 'balance', ...opening, setBalance: 900000 }]);
     },
 
     'names and notes come back as typed': async (app) => {

@@ -1,3 +1,5 @@
+import { DEBT_TYPES } from '../../src/constants/catalog';
+import { STATEMENTS } from '../support/statements';
 import { fill } from './steps';
 
 const begin = async (app, type, fields) => {
@@ -5,6 +7,31 @@ const begin = async (app, type, fields) => {
     await app.press(type);
     await fill(app, fields);
 };
+
+const enter = async (app, { label, value, isTap, isDate }) => {
+    if (isTap) return app.press(label);
+    return isDate ? app.pickDate(label, value) : app.type(label, value);
+};
+
+const MONTH = { month: 'short', year: 'numeric' };
+const DOLLARS = { style: 'currency', currency: 'USD' };
+
+const statementJourney = ({ type, steps, bill, ends }) => [
+    `a statement is all that it takes: ${type}`,
+    async (app) => {
+        const month = new Date(`${ends}-15`).toLocaleDateString('en-US', MONTH);
+        const amount = (bill / 100).toLocaleString('en-US', DOLLARS);
+        await app.launch({});
+        await app.returnOn('2027-01-10');
+        await begin(app, DEBT_TYPES.get(type).label, { Name: 'Debt' });
+        for (const step of steps) await enter(app, step);
+        await app.sees(`${amount} a month · Clears ${month} on this payment alone`);
+        await app.press('Save');
+        await app.shows('Debt-free', month);
+    },
+];
+
+export const statements = Object.fromEntries(STATEMENTS.map(statementJourney));
 
 export const terms = {
     'a deferred-interest offer is priced in time, and ends by itself': async (app) => {
@@ -47,7 +74,8 @@ export const terms = {
         await app.press('Save');
         await app.sees('This must be above 0');
         await app.type('At least', '15');
-        await app.sees('$125.00 at first');
+        await app.sees('About $130.00 at first · Clears Oct 2049 on the minimum alone');
+        await app.shows('plan payoff', 'In your plan it clears in Mar 2032');
         await app.shows('Total interest', '$6,923.14');
         await app.press('Save');
         await app.press('Strategies');
@@ -61,8 +89,14 @@ export const terms = {
         await app.launch({});
         const home = { Name: 'Home', 'Original balance': '300,000', 'Due day': '15' };
         await begin(app, 'Mortgage', { ...home, Payment: '2,350' });
-        await app.press('Yes, that is escrow');
-        await app.holds('Payment', '1896.20');
+        await app.press('Yes, it includes escrow');
+        await app.sees('Type the escrow on your statement, or the months left.');
+        await app.press('Save');
+        await app.sees('Enter the escrow, or the months left');
+        await fill(app, { APR: '6.50', 'Months left': '300' });
+        await app.holds('Escrow and fees', '324.38');
+        await app.type('Months left', '360');
+        await app.sees('$1,896.20 repays the debt');
         await app.holds('Escrow and fees', '453.80');
         await app.press('By the month');
         await app.press('Save');
@@ -97,10 +131,10 @@ export const terms = {
         await begin(app, 'Student loan', { Name: 'Study', 'Original balance': '28,000' });
         await app.pickDate('Next payment', '2027-07-06');
         await app.sees('5 months of interest first');
-        await app.holds('Payment', '310.90');
+        await app.holds('Payment', '310.84');
         await app.press('Save');
         await app.shows('Due this month', '$0.00');
-        await app.shows('month finished', 'Next: $310.90 to Study on Jul 6, 2027');
+        await app.shows('month finished', 'Next: $310.84 to Study on Jul 6, 2027');
         await app.shows('rung', 'No bill until Jul 6, 2027');
     },
 

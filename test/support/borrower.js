@@ -1,5 +1,6 @@
 import { dayIn, laterOf, paymentsForRow } from '../../src/engine';
 import { balanceSchema, readBalanceDraft } from '../../src/forms/balance/draft';
+import { selectSurroundings } from '../../src/forms/debt/context';
 import { readDebtDraft } from '../../src/forms/debt/draft';
 import { editDebtDraft } from '../../src/forms/debt/edits';
 import { debtSchema } from '../../src/forms/debt/schema';
@@ -12,7 +13,6 @@ import {
     selectExactMoney,
     selectMonthList,
     selectProjection,
-    selectRoundUpTen,
     selectToday,
 } from '../../src/store/selectors';
 import { sessionChanged } from '../../src/store/session';
@@ -47,9 +47,8 @@ export const borrower = async (data = {}, today = TODAY) => {
         const day = app.select(selectToday);
         const context = {
             debt: debt(id),
-            today: day,
             openedOn: day,
-            roundUpTen: app.select(selectRoundUpTen),
+            ...app.select(selectSurroundings),
             fresh: { debtId: id, entryId: newId(), createdAt: `${day}T12:00:00.000Z` },
         };
         const typed = typeAll(context.debt ? fields : { name: id, ...fields }, editDebtDraft);
@@ -66,7 +65,14 @@ export const borrower = async (data = {}, today = TODAY) => {
         return form(readPaymentDraft(typeAll(fields, editPaymentDraft), context), paymentSchema);
     };
     const balance = (id, typed) =>
-        form(readBalanceDraft(typed, { debt: debt(id), id: newId() }), balanceSchema);
+        form(
+            readBalanceDraft(typed, {
+                ...app.select(selectSurroundings),
+                debt: debt(id),
+                id: newId(),
+            }),
+            balanceSchema,
+        );
     const mark = (row) => must(entriesSaved(paymentsForRow(row, newId), [row.debt]));
 
     /** Ticks off the month's list, each row on its due day. `afterEach` gets the row as it was. */

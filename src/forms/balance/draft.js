@@ -1,31 +1,31 @@
 import { object } from 'yup';
-import { debtOn, laterOf, monthOf, openBills, withItem } from '../../engine';
-import { entriesSaved } from '../../store/actions';
-import { balanceDateError, balanceEntry, usualBalanceDate } from './entry';
+import { readDebtDraft } from '../debt/draft';
+import { BALANCE_RULES } from '../debt/schema';
 import { readNewBalance } from '../readers';
-import { likelyDay, readable, rule } from '../rules';
+import { readable } from '../rules';
+import { usualBalanceDate } from './entry';
 
-/** "Update balance": the `entry`, the debt `after` it, and the bills that it `closes`. */
-export const readBalanceDraft = (typed, { debt, id }) => {
-    const texts = { balance: '', date: usualBalanceDate(debt), ...typed };
-    const { value } = readNewBalance(texts.balance);
-    const date = likelyDay(texts.date, debt.today);
-    const entry = balanceEntry(debt, { id, date, setBalance: value ?? debt.ledger.balance });
-    const after = debtOn(debt.saved, withItem(debt.entries, entry), debt);
+/**
+ * "Update balance" is the editor with only its balance typed, so both give one result. Here a
+ * balance that agrees with the ledger is stated all the same. `id` is the new entry's.
+ */
+export const readBalanceDraft = ({ balance = '', date, ...answers }, { id, ...context }) => {
+    const balanceAsOf = date ?? usualBalanceDate(context.debt);
+    const reading = readDebtDraft(
+        { ...answers, currentBalance: balance, balanceAsOf },
+        { ...context, openedOn: context.today, fresh: { entryId: id }, alwaysRestates: true },
+    );
     return {
-        texts,
-        debt,
-        entry,
-        after,
-        complete: value !== undefined && date === texts.date && date <= debt.today,
-        closes: openBills(debt, monthOf(date)).filter(({ due }) => due <= date),
-        action: entriesSaved([entry]),
+        ...reading,
+        texts: { ...reading.texts, balance, date: balanceAsOf },
+        complete: reading.complete && Boolean(reading.balance.stated),
     };
 };
 
+const { balanceAsOf, ...questions } = BALANCE_RULES;
+
 export const balanceSchema = object({
     balance: readable(readNewBalance),
-    date: rule((day, { debt, entry, after }) =>
-        balanceDateError(day, entry, after, laterOf(debt.today, debt.ledger.since)),
-    ),
+    date: balanceAsOf,
+    ...questions,
 });

@@ -1,3 +1,4 @@
+import { DEBT_TYPES } from '../../constants/catalog';
 import {
     comingBill,
     dayIn,
@@ -19,6 +20,7 @@ import { readDueDay, readTerm } from '../readers';
 import { likelyDay } from '../rules';
 import { statesBalance } from './balanceFields';
 import { draftOn } from './draftOn';
+import { worksOutRate } from './rateField';
 
 /** How far ahead the next payment can be moved. */
 export const MAX_PAUSE_MONTHS = 120;
@@ -45,10 +47,9 @@ export const readDates = (typed, { debt, openedOn }) => {
     const dueDayText = typed.dueDay ?? String(usualDueDay);
     const typedDueDay = readDueDay(dueDayText).value;
     const dueDay = typedDueDay ?? usualDueDay;
-    const lastDue = lastDueDate(openedOn, dueDay);
     const usualDate = likelyDay(typed.nextPayment)
-        ? earlierOf(lastDue, dayIn(monthOf(typed.nextPayment) - 1, dueDay))
-        : lastDue;
+        ? earlierOf(openedOn, dayIn(monthOf(typed.nextPayment) - 1, dueDay))
+        : lastDueDate(openedOn, dueDay);
     const asOf = (statesBalance(typed) && likelyDay(typed.balanceAsOf)) || usualDate;
     const usualStart = debt?.saved.startDate ?? earlierOf(usualDate, asOf);
     return {
@@ -89,7 +90,7 @@ const pausesFor = (typed, context, { saved, entries }) => {
 };
 
 /** The next payment and the term, for a debt with these `saved` terms and `entries`. */
-export const readSchedule = (typed, context, { saved, entries, typicalTerm }) => {
+export const readSchedule = (typed, context, { saved, entries }) => {
     const { debt } = context;
     const { earliest, nextMonth, pauses } = pausesFor(typed, context, { saved, entries });
 
@@ -102,8 +103,10 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
             ('nextPayment' in typed || (datesEdited && !entries.some(isPayment))));
     const left =
         debt && monthsLeft(restarts ? debt : draftOn({ ...saved, pauses }, entries, context));
-    const usualTerm = debt ? Math.max(1, left) : typicalTerm;
-    const text = typed.term ?? String(usualTerm);
+    const usualTerm = debt ? Math.max(1, left) : DEBT_TYPES.get(saved.type).termMonths;
+    const isTypical = !debt && typed.term === undefined;
+    // A rate worked out from a typical term would look right and be wrong.
+    const text = typed.term ?? (isTypical && worksOutRate(typed) ? '' : String(usualTerm));
     const termMonths = readTerm(text).value;
     const retyped =
         termMonths !== undefined && (termMonths !== usualTerm || (left === 0 && 'term' in typed));
@@ -112,6 +115,7 @@ export const readSchedule = (typed, context, { saved, entries, typicalTerm }) =>
         texts: { term: text, nextPayment: typed.nextPayment ?? dueIn(saved, nextMonth) },
         readable: termMonths !== undefined,
         terms: { pauses, ...((restarts || retyped) && newTerm) },
+        isTypical,
         earliest,
         nextMonth,
         termChanged: retyped || ('nextPayment' in typed && restarts),

@@ -1,95 +1,107 @@
-import { addDays, defersInterest, monthKey } from '../../engine';
+import { addDays, defersInterest, estimatedBuiltUp, monthKey } from '../../engine';
 import { namedDayOf } from '../../utils/termsWording';
-import {
-    amountText,
-    extraText,
-    optional,
-    rateText,
-    readApr,
-    readExtra,
-    readPayment,
-} from '../readers';
+import { extraText, optional, rateText, readApr, readExtra, readPayment } from '../readers';
 import { likelyDay } from '../rules';
+import { filledText, payable } from './fieldAmounts';
 
 // A row is a change still to come, or one being added: `{ key, kind, was }`. Its fields are named
 // by its key, as in "new1Date".
 
 export const keyOf = (change) => `on${change.date.replace(/-/g, '')}`;
 
-const textsOf = (typed, { key, was }) => ({
-    date: typed[`${key}Date`] ?? (was ? namedDayOf(was) : ''),
-    apr: typed[`${key}Apr`] ?? (was?.aprPercent === undefined ? '' : rateText(was.aprPercent)),
-    payment: typed[`${key}Payment`] ?? (was?.payment ? amountText(was.asked) : ''),
-    spending:
-        typed[`${key}Spending`] ??
-        (was?.spending === undefined ? '' : extraText(was.spending) || '0'),
-    defers: typed[`${key}Defers`] ?? Boolean(was && defersInterest(was)),
-    builtUp: typed[`${key}BuiltUp`] ?? (was?.builtUp ? amountText(was.builtUp) : ''),
+const FIELDS = ['date', 'apr', 'payment', 'spending', 'defers', 'builtUp', 'began'];
+
+const nameOf = (key, field) => key + field[0].toUpperCase() + field.slice(1);
+
+/** What was typed in one row, by field. */
+const typedIn = (typed, key) =>
+    Object.fromEntries(
+        FIELDS.filter((field) => nameOf(key, field) in typed).map((field) => [
+            field,
+            typed[nameOf(key, field)],
+        ]),
+    );
+
+const savedTexts = (was = {}, context) => ({
+    date: was.date ? namedDayOf(was) : '',
+    apr: was.aprPercent === undefined ? '' : rateText(was.aprPercent),
+    payment: filledText(was.proposed ? payable(was.asked, context) : was.payment, context),
+    spending: was.spending === undefined ? '' : extraText(was.spending) || '0',
+    defers: defersInterest(was),
+    builtUp: filledText(was.builtUp, context),
 });
 
-const readRow = (typed, row, setsPayment) => {
+/** A change's payment: the typed one, or the saved one as it stands. */
+const paymentOf = (text, was = {}) => {
+    const { payment, proposed, paymentIsManual = false } = was;
+    if (text === undefined) {
+        return { ...(payment && { payment }), ...(proposed && { proposed }), paymentIsManual };
+    }
+    const { value } = optional(readPayment)(text);
+    return { ...(value && { payment: value }), paymentIsManual: true };
+};
+
+const deferralOf = ({ deferredInterest, deferredFrom, builtUpEstimated }) => ({
+    deferredInterest,
+    deferredFrom,
+    ...(builtUpEstimated && { builtUpEstimated }),
+});
+
+const readRow = (typed, row, context, { minimum, startDate }) => {
     const { key, kind, was } = row;
-    const texts = { ...textsOf(typed, row), ...(!setsPayment && { payment: '' }) };
+    const own = typedIn(typed, key);
+    const texts = {
+        ...savedTexts(was, context),
+        began: startDate,
+        ...own,
+        ...(minimum && { payment: '' }),
+    };
     const aprPercent = optional(readApr)(texts.apr).value;
-    const keepsPayment = setsPayment && typed[`${key}Payment`] === undefined;
-    const payment = keepsPayment ? was?.payment : optional(readPayment)(texts.payment).value;
     const spending = optional(readExtra)(texts.spending).value;
     const date = likelyDay(texts.date) && (kind === 'change' ? texts.date : addDays(texts.date, 1));
-    const paymentIsManual =
-        setsPayment && (typed[`${key}Payment`] !== undefined || Boolean(was?.paymentIsManual));
+    const keepsDeferral = Boolean(was) && defersInterest(was) && !('builtUp' in own);
     return {
         ...row,
         texts,
-        edited: !was || ['Date', 'Apr', 'Defers', 'BuiltUp'].some((field) => key + field in typed),
-        restatesBuiltUp:
-            texts.defers && (`${key}BuiltUp` in typed || !(was && defersInterest(was))),
+        edited: !was || Object.keys(own).some((field) => field !== 'payment'),
+        restatesBuiltUp: texts.defers && !keepsDeferral,
         change: date && {
             kind,
             date,
             ...(aprPercent !== undefined && { aprPercent }),
-            ...(payment && { payment }),
-            ...(keepsPayment && was?.proposed && { proposed: true }),
+            ...(minimum ? { paymentIsManual: false } : paymentOf(own.payment, was)),
             ...(spending !== undefined && { spending }),
-            paymentIsManual,
-            ...(texts.defers &&
-                was &&
-                defersInterest(was) && {
-                    deferredInterest: was.deferredInterest,
-                    deferredFrom: was.deferredFrom,
-                }),
+            ...(texts.defers && keepsDeferral && deferralOf(was)),
         },
     };
 };
 
 /**
- * `toCome` are the saved changes still ahead, each with the interest `builtUp` by now and
- * the payment that will be `asked`. Under a falling `minimum`, none of them sets a payment.
+ * `toCome` are the saved changes still ahead, each with the interest `builtUp` by now and the
+ * payment that will be `asked`. Where `saved` has a falling minimum, none of them sets a payment.
  */
-export const readChangeRows = (typed, toCome, minimum) =>
+export const readChangeRows = (typed, context, toCome, saved) =>
     [...toCome.map((was) => ({ key: keyOf(was), kind: was.kind, was })), ...(typed.added ?? [])]
         .filter(({ key }) => !typed.removed?.includes(key))
-        .map((row) => readRow(typed, row, !minimum));
+        .map((row) => readRow(typed, row, context, saved));
 
-/** Built-up interest, as it was typed, covers the time before the bill of `month`. */
-export const withBuiltUp = (row, month) =>
-    row.change && row.restatesBuiltUp
-        ? {
-              ...row,
-              change: {
-                  ...row.change,
-                  deferredInterest: readExtra(row.texts.builtUp).value ?? 0,
-                  deferredFrom: monthKey(month),
-              },
-          }
-        : row;
-
-export const withRowPayment = (row, proposed) => {
-    const { payment, proposed: wasProposed, ...change } = row.change;
-    return {
-        ...row,
-        texts: { ...row.texts, payment: proposed ? amountText(proposed) : '' },
-        change: proposed ? { ...change, payment: proposed, proposed: true } : change,
-    };
+/**
+ * Built-up interest covers the time before the bill of `month`. Left empty, it is an `estimate`,
+ * from the day that the offer began.
+ */
+export const withBuiltUp = (row, debt, month) => {
+    const { change, texts } = row;
+    if (!change || !row.restatesBuiltUp) return row;
+    const began = likelyDay(texts.began, debt.saved.startDate);
+    const estimate = texts.builtUp.trim()
+        ? undefined
+        : estimatedBuiltUp(debt, change, { began, until: month });
+    const deferral = deferralOf({
+        deferredInterest: estimate ?? readExtra(texts.builtUp).value ?? 0,
+        deferredFrom: monthKey(month),
+        builtUpEstimated: estimate > 0,
+    });
+    return { ...row, estimate, change: { ...change, ...deferral } };
 };
 
 export const inDateOrder = (changes) =>
@@ -97,12 +109,5 @@ export const inDateOrder = (changes) =>
 
 export const rowTexts = (rows) =>
     Object.fromEntries(
-        rows.flatMap(({ key, texts }) => [
-            [`${key}Date`, texts.date],
-            [`${key}Apr`, texts.apr],
-            [`${key}Payment`, texts.payment],
-            [`${key}Spending`, texts.spending],
-            [`${key}Defers`, texts.defers],
-            [`${key}BuiltUp`, texts.builtUp],
-        ]),
+        rows.flatMap(({ key, texts }) => FIELDS.map((field) => [nameOf(key, field), texts[field]])),
     );

@@ -1,5 +1,5 @@
 import { dayIn, dayOfMonth, isDay, MAX_DUE_DAY, monthOf } from '../../engine';
-import { amountText, readApr, readDueDay } from '../readers';
+import { readApr, readDueDay } from '../readers';
 
 // What one edit does to the typed text, where it touches more than its own field.
 const EDITS = {
@@ -15,29 +15,51 @@ const EDITS = {
             : { dueDay };
     },
 
+    /** A falling minimum has no payment or term to work a rate out from. */
+    formula: ({ apr }, formula) => ({ formula, ...(apr === null && { apr: undefined }) }),
+
     /** `apr` is the rate on the screen. An offer moves it to the time after the offer. */
     addChange: ({ added = [] }, { kind, apr }) => {
         const key = `new${added.length + 1}`;
         const becomesFree = kind === 'offer' && readApr(apr).value > 0;
         return {
-            added: [...added, { key, kind, aprBefore: becomesFree ? apr : undefined }],
+            added: [...added, { key, kind }],
             ...(becomesFree && { apr: '0', [`${key}Apr`]: apr }),
         };
     },
 
-    removeChange: ({ added = [], removed = [], apr }, key) => {
-        const aprBefore = added.find((row) => row.key === key)?.aprBefore;
-        return { removed: [...removed, key], ...(aprBefore && apr === '0' && { apr: aprBefore }) };
+    /** An offer that was only just added gives the usual rate back. */
+    removeChange: (typed, key) => {
+        const { added = [], removed = [] } = typed;
+        const usual = typed[`${key}Apr`];
+        const first = added.find((row) => row.kind === 'offer' && !removed.includes(row.key));
+        const givesBack = first?.key === key && !readApr(usual).error;
+        return { removed: [...removed, key], ...(givesBack && { apr: usual }) };
     },
 
-    /** Takes escrow out of a typed `payment`, leaving the `computed` instalment. */
-    splitEscrow: (typed, { payment, computed }) => ({
-        payment: amountText(computed),
-        escrow: amountText(payment - computed),
+    /** For a debt that has grown above what was borrowed. */
+    startFromCurrent: ({ currentBalance }) => ({
+        originalBalance: currentBalance,
+        balanceWas: 'today',
     }),
 };
 
-export const editDebtDraft = (typed, name, value) => ({
-    ...typed,
-    ...(EDITS[name]?.(typed, value) ?? { [name]: value }),
-});
+// The fields whose filled-in text follows the others until it is typed over.
+const FOLLOWS = /^(payment|escrow|currentBalance|(new|on)\d+(Payment|BuiltUp))$/;
+
+const without = (typed, name) => {
+    const { [name]: _, ...rest } = typed;
+    return rest;
+};
+
+/**
+ * `was` is the text that a key changed. Typing that ends on the text that it began from is undone,
+ * so that the field follows the others again. A value of undefined does the same.
+ */
+export const editDebtDraft = ({ undo, ...typed }, name, value, was) => {
+    if (value === undefined) return without(typed, name);
+    const edited = { ...typed, ...(EDITS[name]?.(typed, value) ?? { [name]: value }) };
+    if (was === undefined || !FOLLOWS.test(name)) return edited;
+    const start = undo?.name === name ? undo : { name, text: was, typed };
+    return value === start.text ? start.typed : { ...edited, undo: start };
+};

@@ -1,23 +1,26 @@
 import equal from 'fast-deep-equal';
 import {
-    isOutOfDate,
-    firstMonthUnder,
+    changesToCome,
+    comingBill,
     interestOnlyPayment,
+    isInterestOnly,
+    isOutOfDate,
     isPaidOff,
     isPayment,
     minimumOn,
-    comingBill,
-    isInterestOnly,
     nominalApr,
     paymentToEndOnTerm,
-    termsOn,
+    projectDebt,
     termsToday,
 } from '../../engine';
-import { amountText, readPayment } from '../readers';
-import { withRowPayment } from './changeRows';
-import { draftOn } from './draftOn';
+import { readPayment } from '../readers';
+import { filledText, payable } from './fieldAmounts';
+import { worksOutRate } from './rateField';
 
-const ESCROW_LIKELY_ABOVE = 1.1;
+// A new balance that moves the instalment by less than this is only days of interest.
+const WORTH_OFFERING = 0.01;
+
+const hasInterestOnly = (changes) => changes.some(({ kind }) => kind === 'interestOnly');
 
 /** What the terms on the screen give, on `draft`, the debt with no payment typed. */
 const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
@@ -25,98 +28,102 @@ const computedPayment = (draft, { aprPercent, nextMonth, rows }) => {
     const nominal = nominalApr(aprPercent, saved.rateBasis);
     if (isPaidOff(draft)) return null;
     if (saved.minimum) return minimumOn(saved.minimum, ledger.balance, nominal);
-    if (rows.some(({ kind }) => kind === 'interestOnly')) {
-        return interestOnlyPayment(ledger.balance, nominal);
-    }
-    return paymentToEndOnTerm(draft, nextMonth, nominal);
+    if (hasInterestOnly(rows)) return interestOnlyPayment(ledger.balance, nominal);
+    const instalment = paymentToEndOnTerm(draft, nextMonth, nominal);
+    return instalment && instalment + termsToday(draft).spending;
 };
 
 /** The saved payment in force, or what its formula has come to. */
-const paymentInForce = (debt) => {
+const paymentInForce = (debt, context) => {
     const bill = comingBill(debt);
-    return bill && isInterestOnly(debt.saved, bill.month) ? bill.payment : termsToday(debt).payment;
+    if (bill && isInterestOnly(debt.saved, bill.month)) return payable(bill.payment, context);
+    const { payment, source } = termsToday(debt);
+    return source.proposed ? payable(payment, context) : payment;
 };
 
-/** Whether a saved debt's loan is another one now, so that a computed payment must follow. */
-const isNewLoan = (draft, debt, facts) => {
-    const [now, was] = [draft.saved, debt.saved];
-    if (!equal(now.minimum, was.minimum)) return true;
+const hasNewTerms = (draft, debt, { termChanged, aprPercent, rows }) =>
+    termChanged ||
+    aprPercent !== termsToday(debt).aprPercent ||
+    draft.saved.rateBasis !== debt.saved.rateBasis ||
+    draft.saved.balloon !== debt.saved.balloon ||
+    hasInterestOnly(rows) !== hasInterestOnly(changesToCome(debt));
+
+/**
+ * Why a saved debt's payment would be worked out again: its 'terms' are others, or it has a new
+ * 'balance', which the user has a say in. Otherwise null.
+ */
+const causeToFollow = (draft, debt, facts) => {
+    const { minimum } = draft.saved;
+    const hasPayments = debt.entries.some(isPayment);
+    if (!equal(minimum, debt.saved.minimum)) return 'terms';
     // A plan goes on paying what a falling minimum gives up.
-    if (now.minimum && debt.entries.some(isPayment)) return false;
+    if (minimum && hasPayments) return null;
     // An instalment for a paid-off debt's last cents, or over months that have gone by, is no use.
-    if (isPaidOff(debt) && !facts.statesBalance) return false;
-    if (facts.termHasRunOut || isOutOfDate(draft)) return false;
-    const interestOnly = (changes) => changes.some(({ kind }) => kind === 'interestOnly');
-    return (
-        facts.termChanged ||
+    if (isPaidOff(debt) && !facts.restated) return null;
+    if (facts.termHasRunOut || isOutOfDate(draft)) return null;
+    if (hasNewTerms(draft, debt, facts)) return 'terms';
+    // A formula follows a later balance by itself.
+    if (facts.restated) return minimum || hasInterestOnly(facts.rows) ? null : 'balance';
+    const isCorrected =
         draft.ledger.balance !== debt.ledger.balance ||
-        facts.aprPercent !== termsToday(debt).aprPercent ||
-        now.rateBasis !== was.rateBasis ||
-        now.balloon !== was.balloon ||
-        interestOnly(facts.rows) !==
-            interestOnly(was.changes.filter(({ date }) => date > debt.today))
-    );
+        termsToday(draft).spending !== termsToday(debt).spending;
+    return isCorrected && !hasPayments ? 'terms' : null;
+};
+
+/** Under a new balance, whether the payment stays, and whether to offer the choice. */
+const readChoice = (typed, draft, { computed, inForce }) => {
+    const usuallyKeeps = draft.entries.some(isPayment) && projectDebt(draft).date !== null;
+    const differs = Math.abs(computed - inForce) > (usuallyKeeps ? inForce * WORTH_OFFERING : 0);
+    return { offered: differs, keeps: differs ? (typed.keepsPayment ?? usuallyKeeps) : true };
+};
+
+/** What was typed as the payment. Null hands it back, and an emptied field is an untouched one. */
+const ownPayment = (typed, { minimum }) => {
+    if (minimum || typed.payment?.trim() === '') return undefined;
+    return typed.payment === null && worksOutRate(typed) ? undefined : typed.payment;
 };
 
 /**
- * The Payment field. It is the user's own figure where one was typed, now or before, and otherwise
- * the `computed` one. A typed payment of null hands it back. `source` holds the saved one.
+ * The Payment field. Its `amount` is the user's own figure where one was typed, now or before, and
+ * otherwise the `computed` one or the one `inForce`. `source` holds the saved payment.
  */
-export const readPaymentField = (typed, { debt }, draft, facts) => {
+export const readPaymentField = (typed, context, draft, facts) => {
+    const { debt } = context;
     const { source, readable } = facts;
-    const computed = readable ? computedPayment(draft, facts) : null;
-    const { minimum } = draft.saved;
-    const own = minimum ? undefined : typed.payment;
-    const keepsOwn = own === undefined && !minimum && Boolean(source.paymentIsManual);
-    const newLoan = !debt || isNewLoan(draft, debt, facts);
-    const follows = own === null || (own === undefined && !keepsOwn && newLoan);
+    const exact = readable ? computedPayment(draft, facts) : null;
+    const computed = exact && payable(exact, context);
+    const inForce = debt ? paymentInForce(draft, context) : null;
+    const own = ownPayment(typed, draft.saved);
+    const wasManual = own === undefined && !draft.saved.minimum && Boolean(source.paymentIsManual);
+    const isFree = own === undefined && !wasManual && !worksOutRate(typed);
 
-    const usual = follows
-        ? (computed ?? (isPaidOff(draft) ? source.payment : null))
-        : paymentInForce(draft);
-    const text = own ?? (usual ? amountText(usual) : '');
-    const payment = readPayment(text).value;
-    const mayBeEscrow = draft.saved.type === 'mortgage' && !draft.saved.escrow && !typed.noEscrow;
-    const farAbove = own && computed && payment > computed * ESCROW_LIKELY_ABOVE;
+    const cause = debt ? causeToFollow(draft, debt, facts) : 'terms';
+    const choice =
+        cause === 'balance' &&
+        isFree &&
+        computed &&
+        readChoice(typed, draft, { computed, inForce });
+    const newLoan = cause === 'terms' || choice?.keeps === false;
+    const follows = own === null || (isFree && newLoan);
+
+    const usual = follows ? (computed ?? (readable ? inForce : null)) : inForce;
+    const usualText = filledText(usual, context);
+    const isTyped = typeof own === 'string';
     return {
-        text,
-        /** How much of a typed mortgage payment may be escrow; null where that is not in doubt. */
-        mayHoldEscrow: mayBeEscrow && farAbove ? payment - computed : null,
+        texts: {
+            payment: draft.saved.minimum ? usualText : (typed.payment ?? usualText),
+            keepsPayment: choice?.keeps,
+        },
+        usualText,
+        amount: readPayment(own ?? usualText).value,
+        computed: debt && isOutOfDate(draft) && own !== null ? null : computed,
+        inForce,
         newLoan,
         follows,
+        offersComputed: Boolean(choice?.offered),
+        waitsOnOthers: !readable && !worksOutRate(typed),
+        isTyped,
+        isManual: isTyped || wasManual,
         isKept: own === undefined && !follows,
-        waitsOnOthers: !readable,
-        computed: debt && isOutOfDate(draft) && own !== null ? null : computed,
-        payment,
-        paymentIsManual: typeof own === 'string' || keepsOwn,
     };
-};
-
-/**
- * The rows, each with the payment that clears the debt on time under its new terms, unless the user
- * has given one. `savedWith(rows)` is the debt as it would be saved.
- */
-export const withProposedPayments = (rows, context, { savedWith, entries, proposes, newLoan }) => {
-    let proposed = rows;
-    let follows = newLoan;
-    const dated = rows.filter(({ change }) => change);
-    for (const row of dated.sort((a, b) => a.change.date.localeCompare(b.change.date))) {
-        const { kind, change } = row;
-        follows ||= row.edited;
-        if (change.paymentIsManual || !follows) continue;
-        const replace = (payment) =>
-            proposed.map((each) => (each.key === row.key ? withRowPayment(row, payment) : each));
-        const saved = savedWith(replace(null));
-        const wanted = proposes && (kind === 'interestOnly' || change.aprPercent !== undefined);
-        const { aprPercent } = termsOn(saved, change.date);
-        proposed = replace(
-            wanted &&
-                paymentToEndOnTerm(
-                    draftOn(saved, entries, context),
-                    firstMonthUnder(saved, change),
-                    nominalApr(aprPercent, saved.rateBasis),
-                ),
-        );
-    }
-    return proposed;
 };

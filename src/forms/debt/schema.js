@@ -1,15 +1,20 @@
 import { lazy, object } from 'yup';
+import { DEBT_TYPES } from '../../constants/catalog';
 import {
+    balloonLeavesNothing,
     dayOfMonth,
     dueIn,
     isActive,
     laterOf,
+    lastMonthOfTerm,
+    MAX_APR,
     MAX_DUE_DAY,
     monthOf,
     openingEntry,
 } from '../../engine';
 import { formatDay } from '../../utils/dates';
 import { balanceDateError } from '../balance/entry';
+import { QUESTION_RULES } from '../balance/questions';
 import {
     optional,
     readApr,
@@ -25,17 +30,71 @@ import {
 import { dayError, pastDayError, readable, rule } from '../rules';
 import { readCurrentBalance, statesBalance } from './balanceFields';
 import { MAX_PAUSE_MONTHS } from './calendarFields';
+import { restsOnGuessedTerm } from './crossChecks';
 
 /** After a journey west, a saved date can be ahead of today. It must stay saveable. */
 const latestDay = ({ context: { debt, today } }) => laterOf(today, debt?.ledger.since ?? today);
 
 const hasMinimum = ({ debt }) => Boolean(debt.saved.minimum);
 
-const currentBalanceError = (text, { typed, texts, context, balance }) =>
-    (statesBalance(typed) && readCurrentBalance(text, context.debt).error) ||
-    (balance.aboveOriginal &&
-        !readBalance(texts.originalBalance).error &&
-        'This can’t be above the original balance');
+/** With neither balance typed, the one that is asked for first gets the error. */
+const leadsWithCurrent = ({ texts }) => DEBT_TYPES.get(texts.type).isCard;
+
+const originalBalanceError = (text, reading) => {
+    const waits = statesBalance(reading.typed) || leadsWithCurrent(reading);
+    return !(reading.original.follows && waits) && readBalance(text).error;
+};
+
+const currentBalanceError = (text, reading) => {
+    const { typed, context, balance, original } = reading;
+    const isNeeded = statesBalance(typed) || (original.follows && leadsWithCurrent(reading));
+    return (
+        (isNeeded && readCurrentBalance(text, context.debt).error) ||
+        (balance.aboveOriginal &&
+            original.value !== undefined &&
+            'This can’t be above the original balance')
+    );
+};
+
+const aprError = (text, { rate }) => {
+    if (!rate.isWorkedOut) return readApr(text).error;
+    return (
+        rate.hasFigures &&
+        !text &&
+        `No rate from 0 to ${MAX_APR} fits. Check the balance, payment and months left.`
+    );
+};
+
+const termError = (text, reading) =>
+    !hasMinimum(reading) &&
+    (readTerm(text).error ??
+        (restsOnGuessedTerm(reading) && 'The payment doesn’t fit this typical term. Enter yours.'));
+
+// An empty payment that only waits on another field needs no error of its own.
+const paymentError = (text, { payment }) =>
+    (payment.isTyped || (payment.amount === undefined && (text || !payment.waitsOnOthers))) &&
+    readPayment(text).error;
+
+const escrowError = (text, { escrow, schedule }) => {
+    const { error, value } = readExtra(text);
+    if (error || escrow.readable) return error;
+    if (value > 0) return 'This must be below the payment that includes it';
+    return schedule.isTypical ? 'Enter the escrow, or the months left' : 'Enter the escrow';
+};
+
+const balloonError = (text, reading) => {
+    const { typed, debt, schedule, payment } = reading;
+    if (hasMinimum(reading)) return undefined;
+    const { error, value } = readExtra(text);
+    const isEdited = 'balloon' in typed || schedule.termChanged;
+    if (error || !value || !isEdited || payment.waitsOnOthers || !isActive(debt)) return error;
+    if (lastMonthOfTerm(debt.saved) <= schedule.nextMonth)
+        return 'This needs 2 or more months left';
+    return (
+        balloonLeavesNothing(debt, schedule.nextMonth) &&
+        'This is more than the balance will come to'
+    );
+};
 
 const rateDateError = (day, reading) => {
     const { rate, debt } = reading;
@@ -97,32 +156,40 @@ const rowRules = (row) => {
         ),
         [`${key}Spending`]: readable(readExtra),
         [`${key}BuiltUp`]: rule((text) => texts.defers && readExtra(text).error),
+        [`${key}Began`]: rule(
+            (day, reading) => row.estimate !== undefined && pastDayError(day, latestDay(reading)),
+        ),
     };
+};
+
+/** The rules of a new balance, which "Update balance" shares. */
+export const BALANCE_RULES = {
+    balanceAsOf: rule(
+        (day, reading) =>
+            day !== undefined &&
+            balanceDateError(day, reading.balance.entry, reading.debt, latestDay(reading)),
+    ),
+    ...QUESTION_RULES,
 };
 
 const FIELDS = object({
     name: readable(readName),
-    originalBalance: readable(readBalance),
+    originalBalance: rule(originalBalanceError),
     currentBalance: rule(currentBalanceError),
-    balanceAsOf: rule(
-        (day, reading) =>
-            reading.balance.entry &&
-            balanceDateError(day, reading.balance.entry, reading.debt, latestDay(reading)),
-    ),
+    ...BALANCE_RULES,
     balanceWas: rule((answer, { balance }) => balance.whenBalanceWas && !answer && 'Choose one'),
-    apr: readable(readApr),
+    apr: rule(aprError),
     rateDate: rule(rateDateError),
-    term: rule((text, reading) => !hasMinimum(reading) && readTerm(text).error),
-    // An empty payment that only waits on another field needs no error of its own.
-    payment: rule(
-        (text, { payment }) =>
-            (payment.paymentIsManual || text || !payment.waitsOnOthers) && readPayment(text).error,
-    ),
+    term: rule(termError),
+    payment: rule(paymentError),
     nextPayment: rule(nextPaymentError),
     dueDay: readable(readDueDay),
     startDate: rule((day, reading) => pastDayError(day, latestDay(reading))),
-    escrow: readable(readExtra),
-    balloon: rule((text, reading) => !hasMinimum(reading) && readExtra(text).error),
+    escrow: rule(escrowError),
+    includesEscrow: rule(
+        (answer, { escrow }) => escrow.asks && answer === undefined && 'Choose one',
+    ),
+    balloon: rule(balloonError),
     spending: readable(readExtra),
     creditLimit: readable(optional(readBalance)),
     share: rule((text, reading) => hasMinimum(reading) && readShare(text).error),

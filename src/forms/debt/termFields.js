@@ -1,7 +1,6 @@
 import { monthDueFrom, monthKey } from '../../engine';
 import {
     extraText,
-    amountText,
     optional,
     rateText,
     readBalance,
@@ -31,7 +30,6 @@ export const readTermFields = (typed, was, { today, dueDay }) => {
         rateBasis: typed.rateBasis ?? was.rateBasis,
         byMonth: typed.byMonth ?? was.byMonth,
         rollsOver: typed.rollsOver ?? was.rollsOver,
-        escrow: typed.escrow ?? (was.escrow ? amountText(was.escrow) : ''),
         balloon: typed.balloon ?? extraText(was.balloon),
         creditLimit: typed.creditLimit ?? extraText(was.creditLimit ?? 0),
         autopay: typed.autopay ?? was.autopayFrom !== null,
@@ -42,17 +40,14 @@ export const readTermFields = (typed, was, { today, dueDay }) => {
     };
     const percent = usual && readShare(texts.share).value;
     const floor = usual && readFloor(texts.floor).value;
-    const escrow = readExtra(texts.escrow).value;
     // A falling minimum has no term for a balloon to end.
     const balloon = usual ? 0 : readExtra(texts.balloon).value;
     return {
         texts,
-        readable:
-            escrow !== undefined && balloon !== undefined && (!usual || Boolean(percent && floor)),
+        readable: balloon !== undefined && (!usual || Boolean(percent && floor)),
         terms: {
             rateBasis: texts.rateBasis,
             byMonth: texts.byMonth,
-            escrow: escrow ?? 0,
             minimum: usual
                 ? { ...usual, percent: percent ?? usual.percent, floor: floor ?? usual.floor }
                 : null,

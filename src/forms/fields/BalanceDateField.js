@@ -1,5 +1,5 @@
 import { DateField } from './DateField';
 
 export const BalanceDateField = (props) => (
-    <DateField label="Balance as of" hint="It includes every payment up to this day." {...props} />
+    <DateField label="Balance as of" hint="The day that this balance was true" {...props} />
 );

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { DateInput } from './DateInput';
 import { FieldFrame, inputLook } from './FieldFrame';
 
 /** A calendar day, or '' for none yet. `earliest` and `latest` bound the picker where given. */
-export const DateField = (props) => {
+export const DateField = memo(function DateField(props) {
     const { name, label, value, earliest, latest, error, hint, onChange, onBlur } = props;
     return (
         <FieldFrame label={label} error={error} hint={hint}>
@@ -17,4 +18,4 @@ export const DateField = (props) => {
             />
         </FieldFrame>
     );
-};
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Strong } from '../../components/display/text';
@@ -22,7 +22,7 @@ const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
  * `inputMode` picks the keypad. With `replaces`, typing replaces the text that was filled in.
  * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
  */
-export const TextField = (props) => {
+export const TextField = memo(function TextField(props) {
     const { name, label, error, hint, onChange, onBlur, unit, unitOnLeft, replaces, ...rest } =
         props;
     const [focused, setFocused] = useState(false);
@@ -53,7 +53,9 @@ export const TextField = (props) => {
                         unit &&
                             (unitOnLeft ? { paddingLeft: unitRoom } : { paddingRight: unitRoom }),
                     ]}
-                    onChangeText={(text) => onChange(text, name)}
+                    onChangeText={(text) =>
+                        onChange(text, name, { was: rest.value, faulted: Boolean(error) })
+                    }
                     onBlur={() => {
                         setFocused(false);
                         onBlur?.(name);
@@ -74,4 +76,4 @@ export const TextField = (props) => {
             </View>
         </FieldFrame>
     );
-};
+});

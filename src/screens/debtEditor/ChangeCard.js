@@ -1,13 +1,14 @@
 import { IconButton } from '../../components/controls/Button';
 import { Card, Fill, Row } from '../../components/frame/layout';
-import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Caption, Strong } from '../../components/display/text';
 import { AmountField } from '../../forms/fields/AmountField';
 import { DateField } from '../../forms/fields/DateField';
 import { keyOf } from '../../forms/debt/changeRows';
 import { Pair } from '../../forms/fields/Pair';
+import { SwitchField } from '../../forms/fields/SwitchField';
 import { TextField } from '../../forms/fields/TextField';
 import { changeHeadline, newTermsPhrase } from '../../utils/termsWording';
+import { leadsWith } from './usualTerms';
 
 const WORDS = {
     offer: { title: 'Offer', date: 'Offer ends', hint: 'Until then, the APR above applies.' },
@@ -46,7 +47,17 @@ export const PastChange = ({ change, onChange, money }) => (
     </Titled>
 );
 
-export const ChangeCard = ({ row: { key, kind, texts, change }, form }) => {
+const builtUpHint = ({ estimate, change }, money) => {
+    if (estimate > 0) {
+        return `Left empty, it is an estimate: about ${money(estimate)}. Your statement has the exact figure.`;
+    }
+    return change?.builtUpEstimated
+        ? 'An estimate. Your statement has the exact figure.'
+        : 'So far. Your statement may call it deferred interest charges.';
+};
+
+export const ChangeCard = ({ row, form, money }) => {
+    const { key, kind, texts, change } = row;
     const { field, onChange, reading } = form;
     const { title, date, hint } = WORDS[kind];
     const proposed = texts.payment !== '' && !change?.paymentIsManual;
@@ -76,20 +87,34 @@ export const ChangeCard = ({ row: { key, kind, texts, change }, form }) => {
                     />
                 )}
             </Pair>
+            {((kind === 'change' && leadsWith(reading, 'spending')) || texts.spending !== '') && (
+                <AmountField
+                    label="New charges after"
+                    placeholder="Same"
+                    {...field(`${key}Spending`)}
+                />
+            )}
             {kind === 'offer' && (
-                <SwitchRow
+                <SwitchField
                     label="Deferred interest"
                     hint="“No interest if paid in full”: any balance left is charged for the whole time."
-                    value={texts.defers}
-                    onChange={(value) => onChange(value, `${key}Defers`)}
+                    {...field(`${key}Defers`)}
                 />
             )}
             {texts.defers && (
                 <AmountField
                     label="Interest built up"
-                    placeholder="0"
-                    hint="So far. Your statement may call it deferred interest charges."
+                    placeholder={row.estimate > 0 ? 'Estimated' : '0'}
+                    hint={builtUpHint(row, money)}
                     {...field(`${key}BuiltUp`)}
+                />
+            )}
+            {row.estimate !== undefined && (
+                <DateField
+                    label="Offer began"
+                    hint="If you don’t have that figure, this date gives an estimate."
+                    latest={reading.context.today}
+                    {...field(`${key}Began`)}
                 />
             )}
         </Card>

@@ -1,59 +1,66 @@
-import { Button } from '../../components/controls/Button';
-import { Card, Spread, Wrap } from '../../components/frame/layout';
 import { Figure } from '../../components/display/Figure';
-import { Caption } from '../../components/display/text';
 import { isActive, nextBill } from '../../engine';
+import { otherRateOf, otherTermOf } from '../../forms/debt/crossChecks';
 import { AmountField } from '../../forms/fields/AmountField';
 import { FieldFrame } from '../../forms/fields/FieldFrame';
+import { formatApr } from '../../utils/money';
+import { counted } from '../../utils/wording';
+import { Suggestion } from './Suggestion';
 
-export const PaymentField = ({ form: { field, reading }, money }) => {
-    const { debt, payment, complete } = reading;
-    if (!debt.saved.minimum) {
-        return (
-            <AmountField
-                label="Payment"
-                hint={debt.saved.type === 'mortgage' ? 'Without escrow' : undefined}
-                replaces={!payment.paymentIsManual}
-                {...field('payment')}
-            />
-        );
-    }
+const NextMinimum = ({ reading: { debt, complete }, money }) => {
+    const bill = complete && isActive(debt) && nextBill(debt);
+    const hint = bill?.minimum
+        ? `About: ${money(bill.minimum)}, plus a little for a long month.`
+        : 'Check it against your statement.';
     return (
-        <FieldFrame label="Next minimum" hint="Check it against your statement.">
-            <Figure size={20}>
-                {complete && isActive(debt) ? money(nextBill(debt).payment) : '–'}
-            </Figure>
+        <FieldFrame label="Next minimum" hint={hint}>
+            <Figure size={20}>{bill ? money(bill.payment) : '–'}</Figure>
         </FieldFrame>
     );
 };
 
-/** What the terms give where the payment differs, and whether the difference is escrow. */
+export const PaymentField = ({ form: { field, reading }, hint, money }) => {
+    const { debt, payment } = reading;
+    if (debt.saved.minimum) return <NextMinimum reading={reading} money={money} />;
+    return (
+        <AmountField
+            label="Payment"
+            hint={hint}
+            placeholder={payment.usualText}
+            replaces={!payment.isManual}
+            {...field('payment')}
+        />
+    );
+};
+
+/** Where the payment is not what the terms give: the computed one, and the rate or term that fits. */
 export const PaymentNotes = ({ form: { reading, onChange }, money }) => {
-    const { payment, computed, paymentIsManual, mayHoldEscrow } = reading.payment;
-    if (!computed || reading.debt.saved.minimum) return null;
-    if (!paymentIsManual && computed === payment) return null;
+    const { payment, escrow, rate, debt } = reading;
+    const { computed } = payment;
+    if (!computed || debt.saved.minimum || rate.isWorkedOut || payment.offersComputed) return null;
+    if (!payment.isManual && computed === payment.amount) return null;
+    const [otherRate, otherTerm] = [otherRateOf(reading), otherTermOf(reading)];
     return (
         <>
-            <Spread>
-                <Caption>{`Computed: ${money(computed)}`}</Caption>
-                <Button label="Use computed" onPress={() => onChange(null, 'payment')} />
-            </Spread>
-            {mayHoldEscrow && (
-                <Card>
-                    <Caption $tone="text">
-                        {`That is ${money(mayHoldEscrow)} above the computed payment. Does it include escrow for tax or insurance?`}
-                    </Caption>
-                    <Wrap>
-                        <Button
-                            label="Yes, that is escrow"
-                            onPress={() => onChange({ payment, computed }, 'splitEscrow')}
-                        />
-                        <Button
-                            label="No, it all repays"
-                            onPress={() => onChange(true, 'noEscrow')}
-                        />
-                    </Wrap>
-                </Card>
+            {!escrow.isWorkedOut && (
+                <Suggestion label="Use computed" name="payment" value={null} onChange={onChange}>
+                    {`Computed: ${money(computed)}`}
+                </Suggestion>
+            )}
+            {otherRate !== null && (
+                <Suggestion label="Use that rate" name="apr" value={null} onChange={onChange}>
+                    {`This payment and term imply ${formatApr(otherRate)}.`}
+                </Suggestion>
+            )}
+            {otherTerm !== null && (
+                <Suggestion
+                    label="Use that term"
+                    name="term"
+                    value={String(otherTerm)}
+                    onChange={onChange}
+                >
+                    {`This payment takes ${counted(otherTerm, 'month')}.`}
+                </Suggestion>
             )}
         </>
     );

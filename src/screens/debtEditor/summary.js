@@ -1,13 +1,25 @@
 import { isPaidOff, nextBill, usualPayment } from '../../engine';
+import { effectsOf } from '../../forms/debt/effects';
 import { payoffPhrase } from '../../utils/wording';
 
-/** The editor's one line: the payment and where it leads, and any balance that saving would move. */
-export const summaryOf = ({ debt, context, complete }, preview, money) => {
-    const [was, now] = [context.debt?.ledger.balance, debt.ledger.balance];
-    const moves = complete && context.debt && was !== now;
-    const lead = moves ? `The balance goes from ${money(was)} to ${money(now)}. ` : '';
-    if (complete && isPaidOff(debt)) return `${lead}This debt is paid off`;
-    if (!preview) return 'The payment shows here as you type';
-    const payment = money(usualPayment(debt, nextBill(debt, preview.startMonth)));
-    return `${lead}${payment} ${debt.saved.minimum ? 'at first' : 'a month'} · ${payoffPhrase(preview)}`;
+/** What a debt's own projection is paid with, as against the plan's. */
+export const ownPaymentPhrase = ({ saved }) =>
+    saved.minimum ? 'on the minimum alone' : 'on this payment alone';
+
+/** The line above Save: whatever saving would move, then the payment and where it leads. */
+export const summaryOf = (reading, preview, money) => {
+    const { debt, complete, rate, escrow } = reading;
+    const effects = effectsOf(reading, money);
+    if (complete && isPaidOff(debt)) return [...effects, 'This debt is paid off'].join(' ');
+    if (!preview) {
+        if (escrow.asks && !escrow.readable) return 'The payoff shows once the escrow is known';
+        return `The ${rate.isWorkedOut ? 'payoff' : 'payment'} shows here as you type`;
+    }
+    const bill = nextBill(debt, preview.startMonth);
+    const payment = `${bill.minimum ? 'About ' : ''}${money(usualPayment(debt, bill))}`;
+    const often = debt.saved.minimum ? 'at first' : 'a month';
+    return [
+        ...effects,
+        `${payment} ${often} · ${payoffPhrase(preview)} ${ownPaymentPhrase(debt)}`,
+    ].join(' ');
 };

@@ -1,56 +1,54 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import { Sheet } from '../../components/frame/Sheet';
 import { Caption } from '../../components/display/text';
+import { NeverClears } from '../../components/messages/NeverClears';
 import { showBadgeToast } from '../../components/messages/toasts';
-import { isPaidOff } from '../../engine';
+import { isActive, projectDebt } from '../../engine';
+import { balanceSchema, readBalanceDraft } from '../../forms/balance/draft';
+import { effectsOf } from '../../forms/debt/effects';
+import { useEditorContext } from '../../forms/debt/useEditorContext';
 import { AmountField } from '../../forms/fields/AmountField';
 import { BalanceDateField } from '../../forms/fields/BalanceDateField';
-import { balanceSchema, readBalanceDraft } from '../../forms/balance/draft';
+import { BalanceQuestions } from '../../forms/fields/BalanceQuestions';
 import { Form } from '../../forms/Form';
 import { useSavingForm } from '../../forms/useSavingForm';
-import { useOpenedDebt } from '../../hooks/useOpenedDebt';
-import { selectExactMoney } from '../../store/selectors';
-import { formatDay } from '../../utils/dates';
-import { newId } from '../../utils/newId';
 import { inSentence } from '../../utils/wording';
 
-const closing = (bills) =>
-    bills.length === 1
-        ? `This closes the bill of ${formatDay(bills[0].due)}.`
-        : `This closes ${bills.length} open bills.`;
-
-const outcomeOf = ({ debt, after, closes, complete }, money) => {
-    const was = money(debt.ledger.balance);
-    if (!complete) return `The ledger has ${was}. Type the balance on your statement.`;
-    if (isPaidOff(after)) return 'The debt is then paid off.';
-    const moves = `The balance goes from ${was} to ${money(after.ledger.balance)}.`;
-    return closes.length > 0 ? `${moves} ${closing(closes)}` : moves;
+const outcomeOf = (reading, money) => {
+    const { context, debt, complete } = reading;
+    const was = money(context.debt.ledger.balance);
+    if (!complete) return `The app has ${was}. Type the balance on your statement.`;
+    if (!isActive(debt)) return 'The debt is then paid off.';
+    return effectsOf(reading, money).join(' ') || `The balance stays at ${was}.`;
 };
 
 const UpdateBalanceScreen = ({ navigation, route }) => {
-    const money = useSelector(selectExactMoney);
-    const debt = useOpenedDebt(route.params.debtId);
-    const [id] = useState(newId);
+    const { context, money } = useEditorContext(route.params.debtId);
     const form = useSavingForm({
-        read: (typed) => readBalanceDraft(typed, { debt, id }),
+        read: (typed) => readBalanceDraft(typed, { ...context, id: context.fresh.entryId }),
         schema: balanceSchema,
         onSaved: ({ unlocked }) => {
             navigation.goBack();
             showBadgeToast(unlocked);
         },
     });
+    const { debt, complete } = form.reading;
+    const summary = (
+        <Caption testID="balance outcome" $tone="text" $centred>
+            {outcomeOf(form.reading, money)}
+        </Caption>
+    );
     return (
         <Sheet
             title={`Update the balance of ${inSentence(debt.saved.name)}`}
             onClose={() => navigation.goBack()}
         >
-            <Form form={form}>
+            <Form form={form} summary={summary}>
                 <AmountField label="New balance" {...form.field('balance')} />
-                <BalanceDateField latest={debt.today} {...form.field('date')} />
-                <Caption testID="balance outcome" $tone="text">
-                    {outcomeOf(form.reading, money)}
-                </Caption>
+                <BalanceDateField latest={context.today} {...form.field('date')} />
+                <BalanceQuestions form={form} money={money} />
+                {complete && isActive(debt) && (
+                    <NeverClears debt={debt} own={projectDebt(debt)} money={money} standing />
+                )}
             </Form>
         </Sheet>
     );

@@ -1,0 +1,56 @@
+import { readExtra } from '../readers';
+import { filledText } from './fieldAmounts';
+
+const ESCROW_LIKELY_ABOVE = 1.1;
+// A payment this close to the computed one has no room for escrow.
+const SAME_WITHIN = 0.01;
+
+/** Whether a payment that the user typed, now or before, may be the whole bill. */
+const mayBeWholeBill = ({ amount, computed, isTyped }, { was, given, knowsTerms }) => {
+    if (!given)
+        return (
+            was.type === 'mortgage' &&
+            isTyped &&
+            amount > (computed ?? Infinity) * ESCROW_LIKELY_ABOVE
+        );
+    if ((!isTyped && was.escrow > 0) || amount <= given) return false;
+    if (!computed) return true;
+    const gap = Math.abs(amount - computed);
+    const gapWithout = Math.abs(amount - given - computed);
+    return gap > computed * SAME_WITHIN && (!knowsTerms || gapWithout < gap);
+};
+
+/**
+ * The escrow, and whether to ask if the `payment` field includes it. If it does, the escrow is the
+ * typed one, or else what the payment leaves over the debt's own, which takes a rate and term that
+ * are no guess (`knowsTerms`). That is then `deducted`, and the rest `repays` the debt. `was` has the type on
+ * the screen and the saved escrow.
+ */
+export const readEscrow = (typed, context, { was, payment, knowsTerms }) => {
+    const givenText = typed.escrow ?? filledText(was.escrow, context);
+    const given = readExtra(givenText).value;
+    const asks =
+        payment.isManual &&
+        payment.amount !== undefined &&
+        (typed.includesEscrow !== undefined || mayBeWholeBill(payment, { was, given, knowsTerms }));
+    const included = asks && typed.includesEscrow === true;
+
+    const ownPart = (was.escrow > 0 && payment.inForce) || (knowsTerms && payment.computed);
+    const isWorkedOut =
+        included && !typed.escrow?.trim() && ownPart > 0 && payment.amount > ownPart;
+    const amount = isWorkedOut ? payment.amount - ownPart : given;
+    const fits = !included || (amount > 0 && amount < payment.amount);
+    const deducted = included && fits ? amount : 0;
+    return {
+        texts: {
+            escrow: isWorkedOut ? (typed.escrow ?? filledText(amount, context)) : givenText,
+            includesEscrow: typed.includesEscrow,
+        },
+        readable: amount !== undefined && fits,
+        asks,
+        isWorkedOut,
+        amount: amount ?? was.escrow,
+        deducted,
+        repays: payment.amount - deducted,
+    };
+};

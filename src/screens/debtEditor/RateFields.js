@@ -1,0 +1,85 @@
+import { Caption } from '../../components/display/text';
+import { ChoiceField } from '../../forms/fields/ChoiceField';
+import { DateField } from '../../forms/fields/DateField';
+import { TextField } from '../../forms/fields/TextField';
+import { Suggestion } from './Suggestion';
+import { RateBasisField } from './TermFields';
+import { leadsWith } from './usualTerms';
+
+const RATE_WAS = [
+    { value: 'changed', label: 'Changed on a date', hint: 'Payments before it stay as they are.' },
+    {
+        value: 'wrong',
+        label: 'Wrong from the start',
+        hint: 'Every logged payment is split again at the new rate.',
+    },
+];
+
+export const AprField = ({ form: { field, reading }, hint }) => (
+    <TextField
+        label="APR"
+        inputMode="decimal"
+        unit="%"
+        hint={hint}
+        replaces={reading.rate.isTypical || reading.rate.isWorkedOut}
+        {...field('apr')}
+    />
+);
+
+export const TermField = ({ form: { field, reading }, hint }) =>
+    !reading.debt.saved.minimum && (
+        <TextField
+            label="Months left"
+            inputMode="numeric"
+            hint={hint}
+            replaces={reading.schedule.isTypical}
+            {...field('term')}
+        />
+    );
+
+const typicalLead = ({ rate, schedule }) => {
+    if (rate.isTypical) return schedule.isTypical ? 'Both are typical. ' : 'A typical rate. ';
+    return schedule.isTypical ? 'A typical term. ' : '';
+};
+
+/** Under a loan's rate and term: what the APR field wants, or the offer to work it out. */
+export const RateHelp = ({ form: { reading, onChange } }) => {
+    if (reading.debt.saved.minimum) return null;
+    if (reading.rate.isWorkedOut) {
+        return (
+            <Caption $tone="highlight">
+                {reading.texts.apr
+                    ? 'The rate is worked out from the balance, months left and payment. Type over it to use another.'
+                    : 'Type the balance, months left and payment, and the rate shows here.'}
+            </Caption>
+        );
+    }
+    return (
+        <Suggestion
+            kind="quiet"
+            label="Work out the rate"
+            name="apr"
+            value={null}
+            onChange={onChange}
+        >
+            {`${typicalLead(reading)}Type the interest rate, not an APR with fees.`}
+        </Suggestion>
+    );
+};
+
+/** How the rate is quoted, and since when a new one holds. */
+export const RateDetails = ({ form: { field, reading } }) => (
+    <>
+        {leadsWith(reading, 'rateBasis') && <RateBasisField {...field('rateBasis')} />}
+        {reading.rate.asksWhen && (
+            <ChoiceField label="The rate" options={RATE_WAS} {...field('rateWas')} />
+        )}
+        {reading.rate.dated && (
+            <DateField
+                label="Rate changed on"
+                latest={reading.context.today}
+                {...field('rateDate')}
+            />
+        )}
+    </>
+);
