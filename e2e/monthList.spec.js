@@ -1,4 +1,6 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { household } from '../test/support/households';
+import { FAMILY, LOAN } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
 const EIGHT = {
@@ -11,9 +13,7 @@ const EIGHT = {
 };
 
 const ticksOf = (page) =>
-    page
-        .getByRole('button', { name: /^(Mark .* paid|Undo debt.*)$/ })
-        .filter({ hasNotText: 'all' });
+    page.getByRole('button', { name: /^(Mark debt-\d+ paid|Undo debt-\d+)$/ });
 const placesOf = (targets) =>
     targets.evaluateAll((all) =>
         all.map((target) => {
@@ -25,17 +25,26 @@ const entries = (page) => page.evaluate(() => JSON.parse(localStorage.payments).
 
 for (const width of [320, 390]) {
     test.describe(`at ${width} pt`, () => {
-        test.use({ viewport: { width, height: 1400 }, hasTouch: true });
+        test.use({ viewport: { width, height: 2400 }, hasTouch: true });
 
-        test('eight quick taps pay eight debts, and no row moves', async ({ app, page }) => {
-            await app.launch(EIGHT);
-            await expect(ticksOf(page)).toHaveCount(8);
-            await app.settle();
-            const places = await placesOf(ticksOf(page));
-            for (const place of places) await page.touchscreen.tap(...place);
-            await app.shows('Left to pay', '$0.00');
-            expect([await entries(page), await placesOf(ticksOf(page))]).toEqual([8, places]);
-        });
+        for (const [name, extraMonthly, now] of [
+            ['on time', 30000],
+            ['late', 30000, '2027-01-29T12:00:00-05:00'],
+            ['some for good', 5000000],
+        ]) {
+            test(`eight quick taps pay eight debts ${name}, and no tick moves`, async ({
+                app,
+                page,
+            }) => {
+                await app.launch({ ...EIGHT, plan: { extraMonthly } }, now);
+                await expect(ticksOf(page)).toHaveCount(8);
+                await app.settle();
+                const places = await placesOf(ticksOf(page));
+                for (const place of places) await page.touchscreen.tap(...place);
+                await app.shows('Left to pay', '$0.00');
+                expect([await entries(page), await placesOf(ticksOf(page))]).toEqual([8, places]);
+            });
+        }
     });
 }
 
@@ -58,5 +67,73 @@ for (const gapMs of [0, 80, 300]) {
             await expect.poll(() => entries(page)).toBe(expected);
             await expect(ticksOf(page).first()).toBeEnabled();
         }
+    });
+}
+
+const heightOf = async (target) => (await target.boundingBox()).height;
+
+test('with five debts, the header and two whole rungs are above the tab bar', async ({
+    app,
+    page,
+}) => {
+    await app.launch(FAMILY);
+    await expect(app.byId('ladder header')).toBeInViewport({ ratio: 1 });
+    const second = await app.byId('whole rung').nth(1).boundingBox();
+    expect(second.y + second.height).toBeLessThan(
+        (await page.getByRole('tablist').boundingBox()).y,
+    );
+});
+
+test('no gap is left when text gets more room, or the last debt goes', async ({ app, page }) => {
+    await app.launch({});
+    const empty = await heightOf(app.byId('ladder header'));
+    await app.launch({ debts: [LOAN] });
+    const roomy = await heightOf(app.byId('ladder header'));
+    await page.setViewportSize({ width: 195, height: 844 });
+    await app.press('Mark Loan paid');
+    await app.shows('Left to pay', '$0.00');
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect.poll(() => heightOf(app.byId('ladder header'))).toBe(roomy);
+    await app.open('rung', 'Loan');
+    for (const name of ['Edit', 'Delete debt', 'Delete']) await app.press(name);
+    await expect.poll(() => heightOf(app.byId('ladder header'))).toBe(empty);
+});
+
+for (const [count, width] of [
+    [1, 320],
+    [30, 320],
+    [30, 195],
+]) {
+    test(`${count} debts at ${width} pt fit the screen and pass axe, after a gap too`, async ({
+        app,
+        page,
+    }) => {
+        const inspect = async () => {
+            await app.settle();
+            const { violations } = await new AxeBuilder({ page }).analyze();
+            const serious = violations.filter(({ impact }) =>
+                ['serious', 'critical'].includes(impact),
+            );
+            const overflowing = await app
+                .byId(/^(ladder header|whole rung)$/)
+                .evaluateAll((cards) =>
+                    cards
+                        .filter((card) => card.scrollWidth > card.clientWidth)
+                        .map((card) => card.textContent),
+                );
+            expect([serious.map(({ id }) => id), overflowing]).toEqual([[], []]);
+        };
+        await page.setViewportSize({ width, height: 568 });
+        await app.launch({ debts: household(count, 3), plan: { extraMonthly: 30000 } });
+        await app.sees('Payoff order');
+        await inspect();
+        await app.open('month sum', 'Due this month');
+        await inspect();
+        await app.press('Close');
+        await app.returnOn('2027-03-20');
+        await app.sees('Payoff order');
+        await inspect();
+        await app.open('earlier bill', 'Out of date');
+        await inspect();
     });
 }

@@ -1,4 +1,5 @@
 import { balloonOf, byId, hasSpareMoney, monthKey, movedToId, standingMoney } from '../engine';
+import { hidesCents } from '../utils/currency';
 import { debtMarks } from '../utils/debtMarks';
 import { skipSet } from './actions';
 import { monthSum } from './monthSum';
@@ -50,10 +51,10 @@ export const selectLadder = derive(
 /** The month's list with its `sum`, the plan's `standing` money, and whether its extra is skipped. */
 export const selectMonth = derive(
     [selectMonthList, selectHousehold, selectPlan, selectSettings],
-    (list, household, plan, { hideCents }) => ({
+    (list, household, plan, settings) => ({
         ...list,
         today: household.today,
-        sum: monthSum(list, hideCents),
+        sum: monthSum(list, hidesCents(settings)),
         standing: standingMoney(household, plan),
         sendsExtra: hasSpareMoney(plan),
         isSkipped: hasSpareMoney(plan) && plan.skips.includes(monthKey(list.month)),
@@ -66,6 +67,6 @@ export const selectSkipEffect = derive(
     (data, session, { month, isSkipped }) => {
         const action = skipSet({ month: monthKey(month), skipped: !isSkipped });
         const { list, projection } = previewOf({ data, session }, action);
-        return { left: monthSum(list, data.settings.hideCents).left, projection };
+        return { left: monthSum(list, hidesCents(data.settings)).left, projection };
     },
 );

@@ -68,19 +68,16 @@ export const selectRungs = derive(
     },
 );
 
-/** The ledger row of the newest payment on any debt, with that debt's name. */
+/** The ledger row of the newest payment on any debt. */
 export const selectLastPayment = derive(
     [selectDebts, ({ data }) => data.payments],
     (debts, entries) => {
-        const newest = debts
-            .map(({ saved, ledger }) => ({
-                name: saved.name,
-                ...ledger.rows.findLast(({ entry }) => isPayment(entry)),
-            }))
-            .filter(({ entry }) => entry);
+        const newest = debts.flatMap(
+            ({ ledger }) => ledger.rows.findLast(({ entry }) => isPayment(entry)) ?? [],
+        );
         const date = newest.reduce((last, { entry }) => laterOf(last, entry.date), '');
         const onThatDay = newest.filter(({ entry }) => entry.date === date);
-        const last = entries.findLast((entry) => onThatDay.some((row) => row.entry === entry));
-        return onThatDay.find(({ entry }) => entry === last) ?? null;
+        const rowOf = (id) => onThatDay.find(({ entry }) => entry.id === id);
+        return rowOf(entries.findLast(({ id }) => rowOf(id))?.id) ?? null;
     },
 );

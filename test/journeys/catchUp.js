@@ -21,7 +21,7 @@ export const catchUp = {
     ) => {
         await app.launch({ debts: [{ ...LOAN, dueDay: 28, startDate: '2026-12-28' }] });
         await app.returnOn('2027-02-02');
-        await app.shows('month row', '$888.49 overdue since Jan 28 $1,776.98 to pay in all');
+        await app.shows('month row', '$888.49 overdue since Jan 28 $1,776.98 in all');
         await app.shows('month sum', 'Left to pay $1,776.98 + $888.49 overdue');
         await app.press('Mark Loan paid');
         await app.shows('month row', '$888.49 due Feb 28');

@@ -8,6 +8,7 @@ import {
     dueIn,
     isLastBill,
     isOpenBill,
+    isPlannedAmount,
     monthOf,
     payoffOn,
     usualPayment,
@@ -51,4 +52,4 @@ export const filledAmount = (fill, { payoff, usual, escrow, ticked, includedIn }
 export const isPlannedAhead = ({ debt, listed }, { date, amount }) =>
     daysBetween(date, dueIn(debt.saved, monthOf(date) + 1)) <= DAYS_AHEAD &&
     listed !== undefined &&
-    [listed.next?.amount, listed.paid + listed.left].includes(amount);
+    isPlannedAmount(listed, amount);

@@ -1,24 +1,17 @@
 import {
-    balanceIncluding,
     billIn,
-    debtOn,
-    isBalanceEntry,
     isOpenBill,
-    justBefore,
     monthKey,
     monthOf,
     paymentEntry,
+    roundedUpBy,
     tryPayment,
-    usualPayment,
 } from '../../engine';
 import { entriesSaved, together } from '../../store/actions';
 import { newlyRefused } from '../../store/refusals';
-import { amountText, optional, readAmount, readExtra, readNote } from '../readers';
-import { likelyDay } from '../rules';
-import { filledAmount, isPlannedAhead, standing, tickOf } from './amount';
 import { billChoices, billsWithinReach } from './choices';
+import { EXTRA, readPaymentFields } from './fields';
 import { oneOffLike, oneOffSent } from './oneOffs';
-import { readPayoff } from './payoff';
 
 /**
  * What Log Payment is working on.
@@ -32,139 +25,80 @@ import { readPayoff } from './payoff';
  * @property {(cents: number) => string} money
  */
 
-export const EXTRA = 'extra';
-
 /** The id of the extra that is logged beside a payment. */
 export const besidesId = (id) => `${id}.extra`;
 
-/** A balance given for the payment's own day may or may not include it, so the user says. */
-const readSameDay = (typed, debt, entry, date) => {
-    const balance = debt.entries.findLast(
-        (each) => isBalanceEntry(each) && !each.opening && each.date === date,
+/** The payment as it would stand in the ledger; nothing until it has an amount. */
+const attempt = (debt, payment) =>
+    payment.amount &&
+    tryPayment(
+        debt,
+        Object.fromEntries(Object.entries(payment).filter(([, value]) => value !== undefined)),
     );
-    if (!balance) return {};
-    if (entry?.date === date && typed.inBalance === undefined) {
-        const answer = balanceIncluding(debt, entry)?.date === date;
-        return { balance, answer, beforeBalance: entry.beforeBalance };
-    }
-    // A balance that left its bill open has answered already.
-    const answer = typed.inBalance ?? (balance.leavesOpen ? false : undefined);
-    return { balance, answer, beforeBalance: answer };
+
+/** The other bills that the payment is said to cover. A saved list stays until the edit touches it. */
+const alsoBillsOf = (typed, entry, reach) => {
+    const isTouched = ['amount', 'fill', 'bill', 'coversOthers'].some((name) => name in typed);
+    if (entry?.alsoBills && !isTouched) return entry.alsoBills;
+    const covers = typed.coversOthers ?? Boolean(entry?.alsoBills);
+    return covers && reach.length > 0 ? reach.map(({ month }) => monthKey(month)) : undefined;
 };
 
-const withoutUndefined = (fields) =>
-    Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+/** How much of a row's part beyond its bill is only that bill rounded up. */
+const roundingIn = ({ debt, row }, others) => {
+    const roundedOn = (some) => roundedUpBy(some, billIn(some, row.month));
+    return Math.min(row.extraPart, Math.max(0, roundedOn(debt) - roundedOn(others)));
+};
 
 /** Log Payment's reading: the `row` it would add, the debt `after` it, and the `action`. */
 export const readPaymentDraft = (typed, context) => {
-    const { debt, id, fromList } = context;
-    const entry = debt.entries.find((each) => each.id === id);
-    const rest = debt.entries.filter((each) => each !== entry);
-    const others = entry ? debtOn(debt.saved, rest, debt) : debt;
-
-    const usualFill = entry ? null : fromList ? 'plan' : 'usual';
-    const fill = typed.fill === undefined ? usualFill : typed.fill;
-    const tick = entry ? [] : tickOf(context);
-    const [ticked, alongside] = fromList || fill === 'plan' ? tick : [];
-    const usualDate = entry?.date ?? (fill === 'full' ? null : ticked?.date) ?? debt.today;
-    const dateText = typed.date ?? usualDate;
-    const date = likelyDay(dateText, debt.today);
-    const typedBill = typed.bill === EXTRA ? null : typed.bill;
-    const chosen = typed.bill ? typedBill : (entry ?? ticked)?.bill;
-    const sameDay = readSameDay(typed, debt, entry, date);
-    const place = { id, date, beforeBalance: sameDay.beforeBalance };
-    const includedIn = balanceIncluding(debt, place);
-
-    const interestText =
-        typed.interest ??
-        (entry?.statedInterest === undefined ? '' : amountText(entry.statedInterest));
-    const statedInterest = optional(readExtra)(interestText).value;
+    const { debt, id } = context;
     const {
-        payoff,
-        escrow,
-        usual = usualPayment(others, null),
-    } = justBefore(debt, place, (then) => standing(then, { date, chosen, statedInterest })) ?? {};
-    const amountField = fill
-        ? amountText(filledAmount(fill, { payoff, usual, escrow, ticked, includedIn }))
-        : (typed.amount ?? amountText(entry.amount));
-    const amount = readAmount(amountField).value;
-    const { mayBe, whose } = readPayoff(typed, { debt, entry, date, amount, payoff, includedIn });
+        texts,
+        payment: given,
+        others,
+        alongside,
+        ...fields
+    } = readPaymentFields(typed, context);
+    const { entry, fill } = fields;
 
-    const noteText = typed.note ?? entry?.note ?? '';
-    const isPlanned =
-        entry?.amount === amount ? entry?.planned : isPlannedAhead(context, { date, amount });
-    const isSamePayment = entry && entry.amount === amount && entry.bill === chosen;
-    const attempt = (more) =>
-        tryPayment(
-            debt,
-            withoutUndefined({
-                ...place,
-                amount,
-                bill: chosen,
-                note: readNote(noteText).value || null,
-                statedInterest: whose === 'lenders' ? undefined : statedInterest,
-                statedEscrow: isSamePayment ? entry.statedEscrow : undefined,
-                payoff: whose,
-                planned: (chosen === undefined && isPlanned) || undefined,
-                automatic: entry?.automatic,
-                ...more,
-            }),
-        );
-    const asTyped = amount && attempt();
+    const asGiven = attempt(debt, given);
     const isOwnFigure = !entry && (fill === null || fill === 'full');
-    const like = isOwnFigure && asTyped?.row ? oneOffLike(asTyped.row, context) : undefined;
-    const isOneOff = Boolean(like && typed.isOneOff);
+    const oneOff = isOwnFigure && asGiven?.row ? oneOffLike(asGiven.row, context) : undefined;
+    const isOneOff = Boolean(oneOff && typed.isOneOff);
     // A one-off sent by itself is no payment of the bill, unless the user says so.
-    const isApart = isOneOff && like.isWhole && !typed.bill && !whose;
-    const alone = isApart ? attempt({ bill: null }) : asTyped;
-    const toward = alone?.row?.bills[0] ?? (chosen && !isApart && billIn(others, monthOf(chosen)));
-    const bill = toward ? billIn(others, toward.month) : null;
-    const reach = amount && !whose ? billsWithinReach(others, { date, amount }, bill) : [];
-    const kept = ['amount', 'fill', 'bill', 'coversOthers'].some((name) => name in typed)
-        ? undefined
-        : entry?.alsoBills;
-    const coversOthers = typed.coversOthers ?? Boolean(entry?.alsoBills);
-    const alsoBills =
-        kept ?? (coversOthers && reach.length > 0 && reach.map(({ month }) => monthKey(month)));
-    const tried = alsoBills && bill ? attempt({ bill: monthKey(bill.month), alsoBills }) : alone;
-    const besides =
-        fill === 'plan' && alongside
-            ? paymentEntry(debt, { ...alongside, id: besidesId(id) })
-            : null;
+    const isApart = isOneOff && oneOff.isWhole && !typed.bill && !given.payoff;
+    const payment = isApart ? { ...given, bill: null } : given;
+    const alone = isApart ? attempt(debt, payment) : asGiven;
+
+    const month = alone?.row?.bills[0]?.month ?? (payment.bill && monthOf(payment.bill));
+    const bill = month ? billIn(others, month) : null;
+    const billKey = bill && monthKey(month);
+    const otherBills = alone && !payment.payoff ? billsWithinReach(others, payment, bill) : [];
+    const alsoBills = bill && alsoBillsOf(typed, entry, otherBills);
+    const tried = alsoBills ? attempt(debt, { ...payment, bill: billKey, alsoBills }) : alone;
+
+    const besides = alongside && paymentEntry(debt, { ...alongside, id: besidesId(id) });
     const saving = tried && entriesSaved(besides ? [tried.entry, besides] : [tried.entry]);
+    const row = tried?.row;
+    const rounding = row ? roundingIn(tried, others) : 0;
 
     return {
-        texts: {
-            amount: amountField,
-            date: dateText,
-            note: noteText,
-            bill: bill ? monthKey(bill.month) : EXTRA,
-            interest: whose === 'lenders' ? '' : interestText,
-            isPayoff: whose === 'lenders',
-            coversOthers: Boolean(alsoBills),
-            inBalance: sameDay.answer,
-            isOneOff,
-        },
+        ...fields,
+        texts: { ...texts, bill: billKey ?? EXTRA, coversOthers: Boolean(alsoBills), isOneOff },
         context,
-        entry,
-        fill,
-        payoff,
-        includedIn,
-        /** The payments that make up the plan's amount. */
-        planned: tick,
         /** A coming one-off that this payment looks like. */
-        oneOff: like,
-        /** This month's extra, which the plan's amount logs today beside an earlier month's bill. */
+        oneOff,
         besides,
-        sameDayBalance: sameDay.balance,
-        mayBePayoff: mayBe,
-        bills: billChoices(others, date, [bill && monthKey(bill.month), entry?.bill]),
-        otherBills: reach,
+        bills: billChoices(others, payment.date, [billKey, entry?.bill]),
+        otherBills,
         overdue: !entry && isOpenBill(debt, bill) && bill.due < debt.today ? bill : null,
         refused: tried ? newlyRefused(tried.debt, debt) : undefined,
-        row: tried?.row,
+        row,
+        rounding,
+        extra: row && row.extraPart - rounding,
         after: tried && besides ? tryPayment(tried.debt, besides).debt : tried?.debt,
-        action: isOneOff ? together([saving, oneOffSent(like, alone.row ?? asTyped.row)]) : saving,
+        action: isOneOff && row ? together([saving, oneOffSent(oneOff, row)]) : saving,
     };
 };
 

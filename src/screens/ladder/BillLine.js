@@ -24,7 +24,7 @@ const LINE = {
     alignItems: 'center',
     gap: space.xs,
     marginLeft: space.md,
-    paddingRight: 12,
+    marginRight: 12,
     borderTopWidth: 1,
     borderTopColor: color.raised,
 };
@@ -89,7 +89,7 @@ export const BillLine = memo(function BillLine(props) {
                     <Caption $tone={tone}>{status}</Caption>
                 </Wrap>
                 {detail && <Caption>{detail}</Caption>}
-                {advice && <Caption $tone="highlight">{advice}</Caption>}
+                {advice && <Caption $tone={canTick ? 'muted' : 'highlight'}>{advice}</Caption>}
             </Touchable>
             <Controls
                 name={name}

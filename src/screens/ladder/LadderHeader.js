@@ -60,7 +60,7 @@ const Repaid = ({ repaid, money }) => {
             <Touchable
                 testID="progress link"
                 accessibilityHint="Opens your progress"
-                style={{ justifyContent: 'flex-start', gap: 2 }}
+                style={{ minHeight: 60, gap: 2 }}
                 onPress={() => navigation.navigate('Progress')}
             >
                 <Row style={{ justifyContent: 'space-between' }}>
@@ -79,13 +79,10 @@ const Repaid = ({ repaid, money }) => {
 export const LadderHeader = ({ hasDebts, money, ...month }) => {
     const { balance, repaid } = useVisibleSelector(selectTotals);
     return (
-        <Card
-            testID="ladder header"
-            style={{ gap: 0, paddingBottom: hasDebts ? space.xs : space.md }}
-        >
+        <Card testID="ladder header" style={{ gap: 0, paddingBottom: space.xs }}>
             <Headline balance={balance} money={money} />
             {hasDebts && <Repaid repaid={repaid} money={money} />}
-            <Divider style={{ marginVertical: 12 }} />
+            <Divider style={{ marginTop: hasDebts ? 4 : 12, marginBottom: 12 }} />
             <MonthSummary money={money} {...month} />
         </Card>
     );

@@ -59,12 +59,13 @@ export const MonthSummary = ({ month, money, onAsk, ...marking }) => {
     const { due, left } = month.sum;
     if (month.rows.length === 0) {
         return (
-            <View style={{ paddingBottom: space.sm }}>
+            <View style={{ paddingBottom: 12 }}>
                 <Stat label="Due this month" value={money(due)} />
             </View>
         );
     }
-    const [inFull, inWords] = sumLines(month, money);
+    const lineRoom = room - CARD_INSET - CHEVRON - space.sm;
+    const sumLine = sumLines(month, money).find((line) => fitsOneLine(line, lineRoom));
     const open = () => {
         onAsk();
         setOpen(true);
@@ -88,11 +89,7 @@ export const MonthSummary = ({ month, money, onAsk, ...marking }) => {
                     </View>
                     <Row>
                         <Fill>
-                            <Caption numberOfLines={1}>
-                                {fitsOneLine(inFull, room - CARD_INSET - CHEVRON - space.sm)
-                                    ? inFull
-                                    : inWords}
-                            </Caption>
+                            <Caption numberOfLines={1}>{sumLine ?? 'See the sum'}</Caption>
                         </Fill>
                         <Icon name="chevron-forward" size={CHEVRON} />
                     </Row>

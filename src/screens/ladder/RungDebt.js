@@ -40,7 +40,7 @@ const endOf = (debt, movedTo) =>
 const Mark = ({ debt, isOpen, number, bandColor }) => {
     if (number) return <DebtMark number={number} color={bandColor} />;
     const closed = movedToId(debt) ? 'arrow-redo-circle' : 'checkmark-circle';
-    return <Icon name={isOpen ? 'ellipse-outline' : closed} size={MARK} tone="muted" />;
+    return <Icon name={isOpen ? 'remove-circle-outline' : closed} size={MARK} tone="muted" />;
 };
 
 /** The upper part of a rung, which opens the debt. A paid-off debt has no `outcome` or `date`. */

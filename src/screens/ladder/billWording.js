@@ -85,7 +85,7 @@ const earlierWords = (row, money) => {
                     ],
                     money,
                 ),
-            left > ticked && `${money.due(left)} to pay in all`,
+            left > ticked && `${money.due(left)} in all`,
         ),
         advice: onTimeAdvice(row, earlier[0].due),
     };

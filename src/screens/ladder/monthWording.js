@@ -18,9 +18,7 @@ export const TERMS = {
     rounding: { word: 'rounding', label: 'Rounding, as cents are hidden' },
 };
 
-const signOf = (amount) => (amount < 0 ? '−' : '+');
-
-export const signed = (amount, money) => `${signOf(amount)} ${money(Math.abs(amount))}`;
+export const signed = (amount, money) => `${amount < 0 ? '−' : '+'} ${money(Math.abs(amount))}`;
 
 /** "Home", "Home and Car", "Home and 2 more". */
 export const namesOf = (debts) => {
@@ -29,12 +27,18 @@ export const namesOf = (debts) => {
     return `${first} and ${debts.length === 2 ? second : `${debts.length - 1} more`}`;
 };
 
-/** What leads from "Due this month" to "Left to pay", with its amounts and without. */
+/** What leads from "Due this month" to "Left to pay": with its amounts, and then in words alone. */
 export const sumLines = ({ sum: { terms }, month }, money) => {
-    if (terms.length === 0) return [`The bills of ${monthName(month)}`, monthName(month)];
-    const line = (prefix) =>
-        terms.map(({ name, amount }) => `${prefix(amount)} ${TERMS[name].word}`).join(' ');
-    return [line((amount) => signed(amount, money)), line(signOf)];
+    if (terms.length === 0) return [`The bills of ${monthName(month)}`];
+    const words = (lead, sign) => {
+        const some = terms.filter(({ amount }) => Math.sign(amount) === sign);
+        return some.length > 0 && `${lead} ${some.map(({ name }) => TERMS[name].word).join(', ')}`;
+    };
+    const added = words('Plus', 1);
+    return [
+        terms.map(({ name, amount }) => `${signed(amount, money)} ${TERMS[name].word}`).join(' '),
+        [added, words(added ? 'less' : 'Less', -1)].filter(Boolean).join('; '),
+    ];
 };
 
 const hasNoBillToPay = ({ debt, bill }) =>
@@ -57,7 +61,9 @@ export const reasonsOf = (
             unbilled.length > 0 &&
             `No bill to pay in ${name} for ${namesOf(unbilled)}`,
         summary.setAside > 0 &&
-            `Paying off early keeps back ${money(summary.setAside)} of interest`,
+            `${money(summary.setAside)} is set aside for a payoff’s interest to its due day`,
+        summary.over > 0 &&
+            `A payoff’s interest takes the month ${money(summary.over)} over your plan`,
     ].filter(Boolean);
 };
 

@@ -74,7 +74,12 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                         replaces={Boolean(reading.fill)}
                         {...field('amount')}
                     />
-                    <DateField label="Date" latest={debt.today} {...field('date')} />
+                    <DateField
+                        label="Date"
+                        latest={debt.today}
+                        hint={reading.isOnTimeByDefault && 'As if paid on time'}
+                        {...field('date')}
+                    />
                 </Pair>
                 <Wrap>
                     {planned.length > 0 && (

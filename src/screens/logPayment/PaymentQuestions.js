@@ -1,7 +1,7 @@
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { monthKey } from '../../engine';
 import { ChoiceField } from '../../forms/fields/ChoiceField';
-import { EXTRA } from '../../forms/payment/draft';
+import { EXTRA } from '../../forms/payment/fields';
 import { formatDay, formatDayOfYear, monthName } from '../../utils/dates';
 import { formatNearDay, needsYear } from '../../utils/nearDay';
 import { counted, inSentence } from '../../utils/wording';

@@ -13,7 +13,7 @@ const billOutcome = (bill, today, money) => {
         : `${money(leftOnBill(bill))} of the ${name} is then left.`;
 };
 
-const outcomeOf = ({ row, after, besides }, money) => {
+const outcomeOf = ({ row, after, besides, rounding, extra }, money) => {
     const { balance, unpaidInterest } = after.ledger;
     const unpaid = unpaidInterest > 0 ? `, and ${money(unpaidInterest)} of unpaid interest` : '';
     const bills = row.balanceAfter > 0 ? row.bills : [];
@@ -21,7 +21,8 @@ const outcomeOf = ({ row, after, besides }, money) => {
         row.charges > 0 && `An estimated ${money(row.charges)} of new charges joins the balance.`,
         row.escrowPart > 0 && `${money(row.escrowPart)} is escrow and fees.`,
         ...bills.map((bill) => billOutcome(bill, after.today, money)),
-        bills.length > 0 && row.extraPart > 0 && `${money(row.extraPart)} is extra.`,
+        bills.length > 0 && rounding > 0 && `${money(rounding)} rounds it up.`,
+        bills.length > 0 && extra > 0 && `${money(extra)} is extra.`,
         besides && `This month’s extra of ${money(besides.amount)} is logged too, dated today.`,
         isPaidOff(after)
             ? 'The debt is then paid off.'
