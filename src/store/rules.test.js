@@ -108,7 +108,7 @@ test('the last payment is the latest by date, then the last entered', async () =
     await user.payment('B', { date: '2027-01-02' }).save();
     await user.payment('A', { date: '2027-01-02' }).save();
     await user.payment('B', { date: '2026-12-20' }).save();
-    expect(user.select(selectLastPayment).name).toBe('A');
+    expect(user.select(selectLastPayment).entry.debtId).toBe('A');
 });
 
 test('the 50th one-off is kept and the next refused', async () => {
