@@ -107,6 +107,16 @@ describe('a payoff that the list asks for', () => {
         ]);
     });
 
+    test('is today’s, where the plan’s amount is enough today but not on the due day', async () => {
+        const user = await borrower({
+            ...household,
+            plan: { ...household.plan, extraMonthly: 47680 },
+        });
+        expect(states(user)).toEqual(['A due 5000', 'B due 50151']);
+        await user.mark(user.row('B'));
+        expect([isPaidOff(user.debt('B')), user.row('A').left]).toEqual([true, 5000]);
+    });
+
     test('asks for no top-up of cents where it turns out lower', async () => {
         const user = await borrower(household, '2027-01-15');
         await user.mark(user.row('A'));

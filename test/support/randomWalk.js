@@ -42,7 +42,12 @@ const checkAll = (user, fault) => {
             fault('an untouched editor is refused, or changes something');
         }
     }
+    const { due, notAsked, payoffs, overdue, extra, oneOff, rollover, paid, automatic, left } =
+        user.list().summary;
+    const asked = due - notAsked + payoffs + overdue + extra + oneOff + rollover;
+    if (asked - paid - automatic !== left) fault('a month that does not add up');
     const amounts = [
+        ...[due, notAsked, overdue, extra, oneOff, rollover, paid, automatic, left],
         ...debts.flatMap(amountsOf),
         ...[...user.select(selectProjection).trails.values()].flatMap(({ balances }) => balances),
         ...user

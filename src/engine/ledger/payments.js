@@ -19,7 +19,7 @@ export const paymentEntry = (debt, payment) => ({
 export const tryPayment = (before, payment) => {
     const entry = paymentEntry(before, payment);
     const debt = debtOn(before.saved, withItem(before.entries, entry), before);
-    return { entry, debt, row: debt.ledger.rows.findLast((row) => row.entry === entry) };
+    return { entry, debt, row: debt.ledger.rows.findLast((row) => row.entry.id === entry.id) };
 };
 
 /**

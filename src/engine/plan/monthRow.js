@@ -118,9 +118,9 @@ const tickOf = (row, left) => {
             { ...asExtra, amount: clears ? 0 : Math.min(spare, left - amount) },
         ];
     }
-    const payoff = clears && automatic === 0 && { payoff: 'ours' };
+    const payoff = (clears || row.clearsToday) && automatic === 0 && { payoff: 'ours' };
     if (!isOpen || automatic > 0) return [{ ...asExtra, amount: left, ...payoff }];
-    const isLate = bill.due < debt.today && !clears;
+    const isLate = bill.due < debt.today && !payoff;
     return [{ ...(isLate ? onTime : toward)(bill), amount: left, ...payoff }];
 };
 
@@ -133,13 +133,22 @@ const overdueOf = ({ debt, earlier, clears, endsEarlier, payoff, own, spare }) =
     return Math.min(asked, Math.max(0, payoff - own - spare) + escrow);
 };
 
+/** An amount that falls short on its due day may still be more than is owed today. */
+const withinPayoff = (row) => {
+    const { clears, earlier, own, spare, payoff } = row;
+    const sentToday = spare + (isAutomatic(row) ? 0 : own);
+    if (clears || earlier.length > 0 || !(sentToday >= payoff)) return row;
+    return { ...row, escrow: 0, reserved: own + spare, clearsToday: true };
+};
+
 /** A row once the month's spare money has been shared out. */
-export const finishedRow = (shared) => {
+export const finishedRow = (planned) => {
+    const shared = withinPayoff(planned);
     const { debt, month, bill, earlier, clears, paid, extraPaid, escrow } = shared;
-    const onAutopay = isAutomatic(shared);
+    const onAutopay = isAutomatic(shared) && !shared.clearsToday;
+    const asksPayoff = shared.clearsToday || (clears && !shared.endsEarlier && !onAutopay);
     // Autopay finishes a payoff on the due day, so nothing is saved by sending the rest early.
-    const setAside =
-        clears && !shared.endsEarlier && !onAutopay ? shared.reserved - shared.payoff : 0;
+    const setAside = asksPayoff ? shared.reserved - shared.payoff : 0;
     const spare = Math.max(0, shared.spare - setAside);
     const own = shared.own + shared.spare - spare - setAside;
     const automatic = onAutopay ? own + escrow : 0;
