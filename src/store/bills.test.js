@@ -232,7 +232,7 @@ describe('after a gap', () => {
 
     test('a new balance closes them', async () => {
         const user = await away();
-        const form = user.balance('Loan', { balance: '7600' });
+        const form = user.balance('Loan', { balance: '7600', includesBill: true });
         await form.save();
         expect([form.texts.date, isStale(user), nextDue(user)]).toEqual([
             '2027-03-15',

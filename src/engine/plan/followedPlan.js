@@ -36,7 +36,7 @@ const paymentOf = (row, month, newId) => {
         : laterOf(dueIn(saved, month), known);
     const amount = clears
         ? justBefore(debt, { id, date }, (then) => payoffOn(then, date))
-        : row.own + row.escrow + row.spare;
+        : row.onDueDay;
     return paymentEntry(debt, {
         id,
         date,

@@ -78,7 +78,16 @@ const billAfter = (row, month, trail) => {
         amount,
         ...(clears && { payoff: 'ours' }),
     };
-    return { debt, bill, due: bill.due, amount, clears, automatic, tick: canTick ? [payment] : [] };
+    return {
+        debt,
+        bill,
+        due: bill.due,
+        amount,
+        clears,
+        automatic,
+        spare: trail?.spare[nth] ?? 0,
+        tick: canTick ? [payment] : [],
+    };
 };
 
 /** The rows of a plan's first month, by due day, and the MonthMoney that they share. */
@@ -131,6 +140,6 @@ export const paymentsForRow = ({ debt, tick }, newId) =>
     tick.map((payment) => paymentEntry(debt, { id: newId(), ...payment }));
 
 /** Whether an amount is what the plan sends with this month's bill or the next, beyond that bill. */
-export const isPlannedAmount = ({ debt, paid, extraPaid, own, escrow, spare, next }, amount) =>
+export const isPlannedAmount = ({ paid, extraPaid, own, escrow, spare, next }, amount) =>
     (spare + extraPaid > 0 && amount === paid + own + escrow + spare) ||
-    (amount === next?.amount && amount > askedByBill(debt, next.bill));
+    (amount === next?.amount && next.spare > 0);

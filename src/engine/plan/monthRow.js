@@ -28,6 +28,7 @@ import { payoffSlack } from './spent';
  * @property {boolean} clears Whether the month pays it off. It then asks for today's payoff.
  * @property {number} setAside What the plan keeps for that payoff's interest until `dueBy`.
  * @property {string} dueBy Its due day, or for a payoff the last day of an offer.
+ * @property {number} onDueDay What the plan sends it if it is paid on that day.
  * @property {object[]} tick The payments that marking it paid logs.
  */
 
@@ -159,6 +160,7 @@ export const finishedRow = (planned) => {
     return {
         ...{ debt, bill, earlier, clears, paid, extraPaid, escrow, own, spare },
         ...{ overdue, automatic, left, setAside },
+        onDueDay: planned.own + planned.escrow + planned.spare,
         dueBy: clears ? offerEnd || shared.dueBy : bill?.due,
         state: stateOf(row, left),
         tick: tickOf(row, left).filter(({ amount }) => amount > 0),
