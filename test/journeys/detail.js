@@ -66,7 +66,7 @@ export const detail = {
         await opened(app, { debts: [{ ...home, payment: 189620, escrow: 45000 }] }, 'Home');
         await app.press('Half every two weeks');
         await app.holds('Extra each month', '158.02');
-        await app.shows('biweekly', 'a thirteenth payment of $1,896.20 a year');
+        await app.shows('biweekly', 'makes a thirteenth payment of $1,896.20 a year');
         await app.shows('Interest saved', '$87,259.03');
     },
 

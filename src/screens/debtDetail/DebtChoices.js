@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LinkRow } from '../../components/controls/LinkRow';
 import { SwitchRow } from '../../components/controls/SwitchRow';
-import { Stack } from '../../components/frame/layout';
+import { Divider, Stack } from '../../components/frame/layout';
 import { useSave } from '../../components/messages/useSave';
 import { dwarfingDebt } from '../../engine';
 import { usePreview } from '../../hooks/usePreview';
@@ -42,6 +42,7 @@ export const DebtChoices = ({ debt }) => {
                 onPress={() => navigation.navigate('Offer', { debtId: debt.id })}
             />
             {(isMost || wasLeftOut || debt.saved.leftOut) && <LeaveOut debt={debt} />}
+            <Divider />
         </Stack>
     );
 };

@@ -29,8 +29,8 @@ const Details = ({ debt, money }) => {
             <Stack>
                 <DebtSummary debt={debt} money={money} />
                 {isActive(debt) && <WhatIf debt={debt} money={money} onChange={follow} />}
-                <DebtTerms debt={debt} money={money} />
                 {isActive(debt) && <DebtChoices debt={debt} />}
+                <DebtTerms debt={debt} money={money} />
                 <RecentLedger debt={debt} money={money} />
                 {isActive(debt) && (
                     <View>

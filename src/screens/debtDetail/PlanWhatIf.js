@@ -2,6 +2,7 @@ import equal from 'fast-deep-equal';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { guardWindow } from '../../components/controls/tapGuard';
 import { Caption, Strong } from '../../components/display/text';
 import { useSave } from '../../components/messages/useSave';
 import { whatIfApplied } from '../../forms/whatIf/actions';
@@ -52,6 +53,8 @@ export const ApplyWhatIf = ({ whatIf, unreadable }) => {
     const [applied, setApplied] = useState(null);
     const canUndo = isApplied && equal(applied?.after, plan);
     const press = async () => {
+        // The button turns into its opposite, which a double tap must not reach.
+        guardWindow();
         if (canUndo) await save(planChanged(applied.before));
         else if (await save(action)) setApplied({ before: plan, after: planAfter });
     };

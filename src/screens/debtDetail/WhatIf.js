@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { Stat, Stats } from '../../components/display/Stat';
@@ -52,30 +53,29 @@ const OwnFigures = ({ debt, extra, lumpSum, tone, money }) => {
     );
 };
 
-const Biweekly = ({ debt, isSet, onSet, money }) => (
-    <Lines>
-        <Button
-            kind="quiet"
-            icon="calendar-outline"
-            label="Half every two weeks"
-            onPress={() => onSet(extraText(biweeklyExtra(debt)))}
-        />
-        {isSet && (
-            <Caption testID="biweekly">
-                {`That makes a thirteenth payment of ${money.due(usualPayment(debt, null))} a year, which is this extra each month. Your bills stay monthly.`}
-            </Caption>
-        )}
-    </Lines>
+const Biweekly = ({ debt, money }) => (
+    <Caption testID="biweekly">
+        {`Half every two weeks makes a thirteenth payment of ${money.due(usualPayment(debt, null))} a year, which is this extra each month. Your bills stay monthly.`}
+    </Caption>
 );
 
 export const WhatIf = ({ debt, money, onChange }) => {
     const [extra, typeExtra] = useAmount('extra', onChange);
     const [lumpSum, typeLumpSum] = useAmount('lumpSum', onChange);
     const whatIf = usePlanWhatIf(debt, extra.value, lumpSum.value, money);
+    const biweekly = biweeklyExtra(debt);
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
     return (
         <Card>
-            <Heading>What if you pay more?</Heading>
+            <View style={{ alignItems: 'flex-start' }}>
+                <Heading>What if you pay more?</Heading>
+                <Button
+                    kind="quiet"
+                    icon="calendar-outline"
+                    label="Half every two weeks"
+                    onPress={() => typeExtra(extraText(biweekly))}
+                />
+            </View>
             <FieldGroup>
                 <Pair>
                     <Amount label="Extra each month" typed={extra} onChange={typeExtra} />
@@ -96,12 +96,7 @@ export const WhatIf = ({ debt, money, onChange }) => {
                     money={money}
                 />
             </FieldGroup>
-            <Biweekly
-                debt={debt}
-                isSet={extra.value > 0 && extra.value === biweeklyExtra(debt)}
-                onSet={typeExtra}
-                money={money}
-            />
+            {extra.value > 0 && extra.value === biweekly && <Biweekly debt={debt} money={money} />}
             {debt.saved.leftOut ? (
                 <Caption>
                     This debt is left out of your plan, so this money would come on top of it. To
