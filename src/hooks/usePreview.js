@@ -1,12 +1,15 @@
-import { previewOf } from '../store/preview';
+import { planPreviewOf, previewOf } from '../store/preview';
 import { selectToday } from '../store/selectors';
 import { useVisibleSelector } from './useVisibleSelector';
 
 const selectData = ({ data }) => data;
 
 /** The store's `previewOf` an action, as things stand; null with no action. */
-export const usePreview = (action) => {
+export const usePreview = (action, preview = previewOf) => {
     const data = useVisibleSelector(selectData);
     const today = useVisibleSelector(selectToday);
-    return action ? previewOf({ data, session: { today } }, action) : null;
+    return action ? preview({ data, session: { today } }, action) : null;
 };
+
+/** The same without the month's list, which is half of the work. */
+export const usePlanPreview = (action) => usePreview(action, planPreviewOf);

@@ -5,7 +5,7 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Divider, Stack } from '../../components/frame/layout';
 import { useSave } from '../../components/messages/useSave';
 import { dwarfingDebt } from '../../engine';
-import { usePreview } from '../../hooks/usePreview';
+import { usePlanPreview } from '../../hooks/usePreview';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { debtAmended } from '../../store/actions';
 import { selectHousehold } from '../../store/selectors';
@@ -15,7 +15,7 @@ const LeaveOut = ({ debt }) => {
     const save = useSave();
     const { leftOut } = debt.saved;
     const leaving = (value) => debtAmended({ debtId: debt.id, leftOut: value });
-    const { projection } = usePreview(leaving(true));
+    const { projection } = usePlanPreview(leaving(true));
     const rest = projection?.date ? ` The other debts clear by ${payoffLabel(projection)}.` : '';
     return (
         <SwitchRow

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Footer } from '../../components/frame/Footer';
@@ -20,15 +20,12 @@ const NOTHING_MORE = { extra: 0, lumpSum: 0 };
 const HALF = { flexGrow: 1, flexBasis: 'auto' };
 
 const Details = ({ debt, money }) => {
-    // The schedule follows the slider when there is time, so that it never holds up a drag.
     const [more, setMore] = useState(NOTHING_MORE);
-    const follow = (name, amount) =>
-        startTransition(() => setMore((old) => ({ ...old, [name]: amount })));
     return (
         <TableList table={scheduleTable(debt, more, money)}>
             <Stack>
                 <DebtSummary debt={debt} money={money} />
-                {isActive(debt) && <WhatIf debt={debt} money={money} onChange={follow} />}
+                {isActive(debt) && <WhatIf debt={debt} money={money} onRest={setMore} />}
                 {isActive(debt) && <DebtChoices debt={debt} />}
                 <DebtTerms debt={debt} money={money} />
                 <RecentLedger debt={debt} money={money} />

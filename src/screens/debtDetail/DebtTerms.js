@@ -3,7 +3,7 @@ import { Caption, Heading, Strong } from '../../components/display/text';
 import { Stack } from '../../components/frame/layout';
 import { isActive, termsToday } from '../../engine';
 import { chargesStopped } from '../../forms/whatIf/actions';
-import { usePreview } from '../../hooks/usePreview';
+import { usePlanPreview } from '../../hooks/usePreview';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectProjection } from '../../store/selectors';
 import { termLines } from './termLines';
@@ -11,7 +11,7 @@ import { termLines } from './termLines';
 /** What sets this debt apart from a plain loan, if anything does. */
 export const DebtTerms = ({ debt, money }) => {
     const isInUse = isActive(debt) && termsToday(debt).spending > 0;
-    const stopped = usePreview(isInUse ? chargesStopped(debt) : null);
+    const stopped = usePlanPreview(isInUse ? chargesStopped(debt) : null);
     const terms = termLines(debt, useVisibleSelector(selectProjection), stopped, money);
     return (
         terms.length > 0 && (

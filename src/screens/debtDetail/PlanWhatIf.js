@@ -7,7 +7,7 @@ import { Caption, Strong } from '../../components/display/text';
 import { useSave } from '../../components/messages/useSave';
 import { whatIfApplied } from '../../forms/whatIf/actions';
 import { useLive } from '../../hooks/useLive';
-import { usePreview } from '../../hooks/usePreview';
+import { usePlanPreview } from '../../hooks/usePreview';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { planChanged } from '../../store/actions';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';
@@ -23,7 +23,7 @@ export const usePlanWhatIf = (debt, extra, lumpSum, money) => {
     const amounts = { debtId: debt.id, extra, lumpSum, oneOffId };
     const isAsked = (extra > 0 || lumpSum > 0) && !debt.saved.leftOut;
     const action = isAsked ? whatIfApplied(household, plan, amounts) : null;
-    const after = usePreview(action);
+    const after = usePlanPreview(action);
     if (!after) return { plan };
 
     const isApplied = equal(after.plan, plan);

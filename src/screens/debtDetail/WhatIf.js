@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
@@ -13,16 +13,13 @@ import { extraText, readExtra } from '../../forms/readers';
 import { payoffLabel } from '../../utils/wording';
 import { ApplyWhatIf, PlanVerdict, usePlanWhatIf } from './PlanWhatIf';
 
+const REST_MS = 200;
 const EMPTY = { text: '', value: 0 };
 
 /** A typed amount. Unreadable text leaves the figures on its last good value. */
-const useAmount = (name, onChange) => {
+const useAmount = () => {
     const [typed, setTyped] = useState(EMPTY);
-    const type = (text) => {
-        const read = readExtra(text);
-        setTyped(({ value }) => ({ text, value, ...read }));
-        if (!read.error) onChange(name, read.value);
-    };
+    const type = (text) => setTyped(({ value }) => ({ text, value, ...readExtra(text) }));
     return [typed, type];
 };
 
@@ -59,9 +56,16 @@ const Biweekly = ({ debt, money }) => (
     </Caption>
 );
 
-export const WhatIf = ({ debt, money, onChange }) => {
-    const [extra, typeExtra] = useAmount('extra', onChange);
-    const [lumpSum, typeLumpSum] = useAmount('lumpSum', onChange);
+/** `onRest` is given the amounts once they stop moving, so the schedule never holds up a drag. */
+export const WhatIf = ({ debt, money, onRest }) => {
+    const [extra, typeExtra] = useAmount();
+    const [lumpSum, typeLumpSum] = useAmount();
+    useEffect(() => {
+        const amounts = { extra: extra.value, lumpSum: lumpSum.value };
+        const timer = setTimeout(() => onRest(amounts), REST_MS);
+        return () => clearTimeout(timer);
+    }, [extra.value, lumpSum.value, onRest]);
+
     const whatIf = usePlanWhatIf(debt, extra.value, lumpSum.value, money);
     const biweekly = biweeklyExtra(debt);
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
