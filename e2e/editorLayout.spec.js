@@ -1,7 +1,7 @@
 import { LOAN } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
-const FIRST_SIGHT = ['Name', 'Current balance', 'APR', 'Months left', 'Payment', 'Next payment'];
+const FIRST_SIGHT = ['Name', 'Current balance', 'APR', 'Payment', 'Next payment'];
 
 for (const [locale, basisShown] of [
     ['en-US', 0],
@@ -22,10 +22,48 @@ for (const [locale, basisShown] of [
                 for (const label of FIRST_SIGHT)
                     await expect(app.field(label)).toBeInViewport({ ratio: 1 });
             }
+            await expect(app.field('Months left')).toBeInViewport({ ratio: 1 });
             await expect(app.control('Half-yearly')).toHaveCount(basisShown);
+            if (basisShown) await expect(app.control('Effective')).toBeInViewport({ ratio: 1 });
         });
     });
 }
+
+const inputsOf = (page) =>
+    page.locator('input:visible').evaluateAll((inputs) => inputs.map((each) => each.ariaLabel));
+
+test('a plain loan has the spec’s fields and no more, and a card leads with its statement', async ({
+    app,
+    page,
+}) => {
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.press('Auto loan');
+    const dates = ['Due day', 'Start date'];
+    await expect
+        .poll(() => inputsOf(page))
+        .toEqual([
+            ...['Name', 'Original balance', 'Current balance', 'APR', 'Months left', 'Payment'],
+            ...['Next payment', ...dates],
+        ]);
+    await app.press('Credit card');
+    await expect
+        .poll(() => inputsOf(page))
+        .toEqual([
+            ...['Name', 'Current balance', 'APR', 'Payment', 'Next payment', 'New charges a month'],
+            ...['Original balance', 'Months left', ...dates],
+        ]);
+});
+
+test('a mortgage asks in plain view how its lender charges', async ({ app }) => {
+    await app.launch({});
+    await app.press('Add a debt');
+    await app.press('Mortgage');
+    await app.type('Original balance', '300000');
+    await app.sees('How does your lender charge interest?');
+    await app.isChosen('By the day');
+    await expect(app.control('By the month')).toBeInViewport({ ratio: 1 });
+});
 
 test('a sheet shows that there is more below, until its end is in view', async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });

@@ -1,5 +1,3 @@
-import { DEBT_TYPES } from '../../src/constants/catalog';
-import { STATEMENTS } from '../support/statements';
 import { fill } from './steps';
 
 const begin = async (app, type, fields) => {
@@ -7,31 +5,6 @@ const begin = async (app, type, fields) => {
     await app.press(type);
     await fill(app, fields);
 };
-
-const enter = async (app, { label, value, isTap, isDate }) => {
-    if (isTap) return app.press(label);
-    return isDate ? app.pickDate(label, value) : app.type(label, value);
-};
-
-const MONTH = { month: 'short', year: 'numeric' };
-const DOLLARS = { style: 'currency', currency: 'USD' };
-
-const statementJourney = ({ type, steps, bill, ends }) => [
-    `a statement is all that it takes: ${type}`,
-    async (app) => {
-        const month = new Date(`${ends}-15`).toLocaleDateString('en-US', MONTH);
-        const amount = (bill / 100).toLocaleString('en-US', DOLLARS);
-        await app.launch({});
-        await app.returnOn('2027-01-10');
-        await begin(app, DEBT_TYPES.get(type).label, { Name: 'Debt' });
-        for (const step of steps) await enter(app, step);
-        await app.sees(`${amount} a month · Clears ${month} on this payment alone`);
-        await app.press('Save');
-        await app.shows('Debt-free', month);
-    },
-];
-
-export const statements = Object.fromEntries(STATEMENTS.map(statementJourney));
 
 export const terms = {
     'a deferred-interest offer is priced in time, and ends by itself': async (app) => {

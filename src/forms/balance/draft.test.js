@@ -127,6 +127,17 @@ describe.each(Object.entries(ROUTES))('through %s', (_, restate) => {
         expect(billOf(user).payment).toBe(20038);
     });
 
+    test('but not one that holds a bill and extra, which were payments all the same', async () => {
+        const user = await entered(CAR, 500000);
+        await user.goTo('2027-01-16');
+        await restate(user, {
+            balance: '14724.24',
+            includesBill: true,
+            includesExtra: true,
+        }).save();
+        expect(billOf(user).payment).toBe(40076);
+    });
+
     test('a typed payment stays, whatever the balance', async () => {
         const user = await entered({ ...CARD, payment: '130' });
         await restate(user, { balance: '6500' }).save();

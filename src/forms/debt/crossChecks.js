@@ -15,7 +15,7 @@ const isInDoubt = ({ complete, texts, debt, payment, escrow }) =>
     payment.isTyped &&
     payment.computed !== null &&
     payment.computed !== escrow.repays &&
-    !(escrow.asks && texts.includesEscrow === undefined) &&
+    !escrow.isInDoubt &&
     !DEBT_TYPES.get(texts.type).isCard &&
     !debt.ledger.hasFlatFee;
 

@@ -48,6 +48,7 @@ export const readEscrow = (typed, context, { was, payment, knowsTerms }) => {
         },
         readable: amount !== undefined && fits,
         asks,
+        isInDoubt: asks && typed.includesEscrow === undefined,
         isWorkedOut,
         amount: amount ?? was.escrow,
         deducted,

@@ -72,7 +72,10 @@ const causeToFollow = (draft, debt, facts) => {
 
 /** Under a new balance, whether the payment stays, and whether to offer the choice. */
 const readChoice = (typed, draft, { computed, inForce }) => {
-    const usuallyKeeps = draft.entries.some(isPayment) && projectDebt(draft).date !== null;
+    const { months, closedBefore, firstMonth } = draft.ledger;
+    // A balance that holds a bill or some extra tells of payments, as logging them would.
+    const hasBeenPaid = months.size > 0 || closedBefore > firstMonth;
+    const usuallyKeeps = hasBeenPaid && projectDebt(draft).date !== null;
     const differs = Math.abs(computed - inForce) > (usuallyKeeps ? inForce * WORTH_OFFERING : 0);
     return { offered: differs, keeps: differs ? (typed.keepsPayment ?? usuallyKeeps) : true };
 };

@@ -186,9 +186,7 @@ const FIELDS = object({
     dueDay: readable(readDueDay),
     startDate: rule((day, reading) => pastDayError(day, latestDay(reading))),
     escrow: rule(escrowError),
-    includesEscrow: rule(
-        (answer, { escrow }) => escrow.asks && answer === undefined && 'Choose one',
-    ),
+    includesEscrow: rule((_, { escrow }) => escrow.isInDoubt && 'Choose one'),
     balloon: rule(balloonError),
     spending: readable(readExtra),
     creditLimit: readable(optional(readBalance)),

@@ -35,7 +35,8 @@ const DebtForm = ({ debtId }) => {
     });
     const { reading } = form;
     const { isCard } = DEBT_TYPES.get(reading.texts.type);
-    const preview = reading.complete && isActive(reading.debt) ? projectDebt(reading.debt) : null;
+    const hasPayoff = reading.complete && !reading.escrow.isInDoubt && isActive(reading.debt);
+    const preview = hasPayoff ? projectDebt(reading.debt) : null;
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (

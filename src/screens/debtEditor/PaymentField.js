@@ -10,11 +10,13 @@ import { Suggestion } from './Suggestion';
 const NextMinimum = ({ reading: { debt, complete }, money }) => {
     const bill = complete && isActive(debt) && nextBill(debt);
     const hint = bill?.minimum
-        ? `About: ${money(bill.minimum)}, plus a little for a long month.`
+        ? `${money(bill.minimum)}, plus a little in case of a long month`
         : 'Check it against your statement.';
     return (
         <FieldFrame label="Next minimum" hint={hint}>
-            <Figure size={20}>{bill ? money(bill.payment) : '–'}</Figure>
+            <Figure size={20}>
+                {bill ? `${bill.minimum ? 'About ' : ''}${money(bill.payment)}` : '–'}
+            </Figure>
         </FieldFrame>
     );
 };

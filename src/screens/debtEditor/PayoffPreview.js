@@ -7,7 +7,6 @@ import { Caption, Strong } from '../../components/display/text';
 import { isOutOfDate, paidIn } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 import { PlanPayoff } from './PlanPayoff';
-import { ownPaymentPhrase } from './summary';
 
 export const PayoffPreview = ({ reading: { debt, action }, preview, money }) => {
     // The whole plan is run again, so a key's own figures go first.
@@ -15,7 +14,7 @@ export const PayoffPreview = ({ reading: { debt, action }, preview, money }) => 
     const own = useDeferredValue(payoffLabel(preview));
     return (
         <Card>
-            <Strong>{`This debt ${ownPaymentPhrase(debt)}`}</Strong>
+            <Strong>{debt.saved.minimum ? 'On the minimum alone' : 'On this payment alone'}</Strong>
             <Stats>
                 <Stat
                     label="Payoff date"

@@ -38,7 +38,7 @@ export const TermField = ({ form: { field, reading }, hint }) =>
     );
 
 const typicalLead = ({ rate, schedule }) => {
-    if (rate.isTypical) return schedule.isTypical ? 'Both are typical. ' : 'A typical rate. ';
+    if (rate.isTypical) return schedule.isTypical ? 'Typical figures. ' : 'A typical rate. ';
     return schedule.isTypical ? 'A typical term. ' : '';
 };
 
@@ -62,7 +62,7 @@ export const RateHelp = ({ form: { reading, onChange } }) => {
             value={null}
             onChange={onChange}
         >
-            {`${typicalLead(reading)}Type the interest rate, not an APR with fees.`}
+            {`${typicalLead(reading)}Use your interest rate, not an APR with fees.`}
         </Suggestion>
     );
 };

@@ -6,7 +6,11 @@ import { TextField } from '../../forms/fields/TextField';
 // The terms that some types show among their main fields, and the others under "More terms".
 
 const BASES = [
-    { value: 'nominal', label: 'Nominal', hint: 'A twelfth of it a month, as in the US.' },
+    {
+        value: 'nominal',
+        label: 'Nominal',
+        hint: 'As in the US. UK and EU loans quote an effective rate, and Canadian mortgages a half-yearly one.',
+    },
     {
         value: 'effective',
         label: 'Effective',
@@ -23,7 +27,7 @@ const CHARGING = [
     {
         value: false,
         label: 'By the day',
-        hint: 'Paying late costs more. Most US mortgages go by the month.',
+        hint: 'Paying later costs more. Most US mortgages go by the month.',
     },
     { value: true, label: 'By the month', hint: 'The same interest, whichever day you pay.' },
 ];
@@ -66,7 +70,7 @@ export const SpendingField = (props) => (
 
 export const MinimumFields = ({ form: { field, reading } }) => (
     <>
-        <ChoiceField label="Monthly payment" options={FORMULAS} {...field('formula')} />
+        <ChoiceField label="How the payment is set" options={FORMULAS} {...field('formula')} />
         {reading.texts.formula !== 'fixed' && (
             <Pair>
                 <TextField

@@ -63,7 +63,7 @@ export const Terms = ({ form, money }) => {
         <>
             <SwitchField
                 label="Autopay"
-                hint="Your bank pays each bill, so the app logs it for you on its due day."
+                hint="If your bank pays each bill, the app logs it for you on its due day."
                 {...field('autopay')}
             />
             {shows('rateBasis', texts.rateBasis !== 'nominal') && (
