@@ -1,7 +1,7 @@
 import { daysBetween, monthOf } from '../basics/calendar';
 import { roundUpToTen } from '../basics/sums';
 import { billIn, isOpenBill, leastToMeet, leftOnBill } from './bills';
-import { dueIn, isOnAutopay } from './terms';
+import { dueIn, isOnAutopay, termsIn } from './terms';
 
 const DAYS_AHEAD_IF_COVERED = 7;
 
@@ -11,9 +11,15 @@ export const DAYS_AHEAD = 14;
 /** An estimate is met by a tenth less, and a tenth more is its own amount too. */
 const mostOwn = (bill) => 2 * leftOnBill(bill) - leastToMeet(bill);
 
-const isOwnAmount = (bill, { amount, planned }) =>
-    (amount >= leastToMeet(bill) && (planned || amount <= mostOwn(bill))) ||
-    amount === leftOnBill({ ...bill, payment: roundUpToTen(bill.payment) });
+const isOwnAmount = (saved, bill, { amount, planned }) => {
+    if (amount < leastToMeet(bill)) return false;
+    const usual = [roundUpToTen(bill.payment), termsIn(saved, bill.month).payment];
+    return (
+        planned ||
+        amount <= mostOwn(bill) ||
+        usual.some((payment) => amount === leftOnBill({ ...bill, payment }))
+    );
+};
 
 const isCandidate = (debt, bill, payment) => {
     const { saved, ledger } = debt;
@@ -21,10 +27,11 @@ const isCandidate = (debt, bill, payment) => {
     // A later payment that the user counted toward this bill has the first call on it.
     if (ledger.claims.get(bill.month) >= leastToMeet(bill)) return false;
     const paysOff = payment.amount >= ledger.balance;
-    if (isOnAutopay(saved, bill.month) && !paysOff && !isOwnAmount(bill, payment)) return false;
+    if (isOnAutopay(saved, bill.month) && !paysOff && !isOwnAmount(saved, bill, payment))
+        return false;
     if (bill.month <= monthOf(payment.date)) return true;
     const days = daysBetween(payment.date, bill.due);
-    if (days <= DAYS_AHEAD && isOwnAmount(bill, payment)) return true;
+    if (days <= DAYS_AHEAD && isOwnAmount(saved, bill, payment)) return true;
     return days <= DAYS_AHEAD_IF_COVERED && (paysOff || payment.amount >= leastToMeet(bill));
 };
 
