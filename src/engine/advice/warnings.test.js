@@ -124,8 +124,20 @@ describe('an offer left unpaid', () => {
         expect(way()).toMatchObject({ payment: 30000, costsLess: false });
     });
 
+    test.each([
+        ['alone', []],
+        ['beside a debt that never clears', [{ ...visa, payment: 10000, rollsOver: false }]],
+    ])('is worth more money than the plan has, %s', (_, others) => {
+        const deferred = sofa(offer('2027-08-16', 60, 250000));
+        expect(planned([deferred, ...others]).way()).toMatchObject({
+            costsLess: true,
+            beyondPlan: 24000,
+        });
+    });
+
     test('says what it needs beyond minimum-only', () => {
-        const { way } = planned([visa, DEFERRED], { strategy: 'minimum', extraMonthly: 50000 });
+        const short = { ...visa, id: 'Short', balance: 20000 };
+        const { way } = planned([short, DEFERRED], { strategy: 'minimum', extraMonthly: 50000 });
         expect(way()).toMatchObject({ costsLess: true, beyondPlan: 24000 });
     });
 });

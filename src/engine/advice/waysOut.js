@@ -1,5 +1,5 @@
 import { MAX_MONTHS } from '../basics/limits';
-import { leastEnough } from '../basics/sums';
+import { leastEnough, sumOf } from '../basics/sums';
 import { usualPayment } from '../ledger/debt';
 import { loanOf } from '../plan/loan';
 import { ownLoanOf, projectLoan } from '../plan/projection';
@@ -43,28 +43,47 @@ const levelToClearIn = (loan, months) => {
     return { bills, payment: leastEnough(0, enough, (payment) => run(payment).months !== null) };
 };
 
-/** What a plan saves once a loan is paid its way, where the plan gets the same money each month. */
-const atSameTotal = (household, plan, changed, months) => {
-    const saved = simulatedPlan(household, plan);
-    // Minimum-only could not spend the same money, so it is compared as avalanche with no extra.
-    const options = hasSpareMoney(plan) ? saved : { strategy: 'avalanche', spent: saved.spent };
-    const loans = household.loans.map((loan) => (loan.id === changed.id ? changed : loan));
-    const taken = simulatePlan(loans, options);
-    const followed = simulatePlan(household.loans, { ...options, lastMonth: months });
+/** What one run pays beyond another in each of their first months, as one-offs. */
+const paidBeyond = (run, other, months) => {
     const paid = ({ trails }, month) => monthTotals(trails.values(), month).paid;
-    const beyond = Array.from({ length: months }, (_, index) => ({
+    return Array.from({ length: months }, (_, index) => ({
         month: index + 1,
-        amount: Math.max(0, paid(taken, index + 1) - paid(followed, index + 1)),
+        amount: Math.max(0, paid(run, index + 1) - paid(other, index + 1)),
     }));
-    const oneOffs = [...(options.oneOffs ?? []), ...beyond];
-    const stayed = simulatePlan(household.loans, { ...options, oneOffs });
-    const finishes = taken.months !== null;
-    const saves =
-        finishes && stayed.months !== null ? stayed.totalInterest - taken.totalInterest : null;
+};
+
+const interestThrough = ({ trails }, month) =>
+    sumOf([...trails.values()], ({ interest }) => sumOf(interest.slice(0, month + 1), Number));
+
+/** A plan with one loan `changed` for some months, against that plan given the same money. */
+const atSameTotal = (household, plan, changed, months) => {
+    const { loans } = household;
+    const changedLoans = loans.map((loan) => (loan.id === changed.id ? changed : loan));
+    const overrunUnder = (options) => {
+        const [run, other] = [changedLoans, loans].map((each) =>
+            simulatePlan(each, { ...options, lastMonth: months }),
+        );
+        return paidBeyond(run, other, months);
+    };
+    const followed = simulatedPlan(household, plan);
+    // Minimum-only could not spend the same money, so it is compared as avalanche with no extra.
+    const options = hasSpareMoney(plan)
+        ? followed
+        : { strategy: 'avalanche', spent: followed.spent, oneOffs: [] };
+    const overrun = overrunUnder(options);
+    const taken = simulatePlan(changedLoans, options);
+    const stayed = simulatePlan(loans, { ...options, oneOffs: [...options.oneOffs, ...overrun] });
+
+    const finish = taken.months !== null && stayed.months !== null;
+    const through = finish ? MAX_MONTHS : Math.min(taken.monthsRun, stayed.monthsRun);
+    const saved = interestThrough(stayed, through) - interestThrough(taken, through);
+    const beyond = options === followed ? overrun : overrunUnder(followed);
+    const beyondPlan = Math.max(...beyond.map(({ amount }) => amount));
     return {
-        costsLess: finishes && (saves === null || saves > 0),
-        saves,
-        beyondPlan: Math.max(...beyond.map(({ amount }) => amount)),
+        // A tie means that the plan would send the added money to this debt too.
+        costsLess: saved > 0 || (saved === 0 && beyondPlan > 0),
+        saves: finish ? saved : null,
+        beyondPlan,
     };
 };
 

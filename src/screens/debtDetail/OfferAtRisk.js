@@ -11,7 +11,8 @@ const adviceOn = ({ bills, payment, costsLess, saves, beyondPlan }, money) => {
         `${money.due(payment)} ${bills === 1 ? 'by then' : 'a month'} would clear it in time.`,
         beyondPlan > 0 &&
             `That is up to ${money.due(beyondPlan)} a month more than your plan pays.`,
-        saves && `It saves ${money(saves)} against spending the same money in your plan’s order.`,
+        saves > 0 &&
+            `It saves ${money(saves)} against spending the same money in your plan’s order.`,
     ]
         .filter(Boolean)
         .join(' ');
