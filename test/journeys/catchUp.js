@@ -66,12 +66,12 @@ export const catchUp = {
 
     'one debt’s bills can be closed as missed, and opened again': async (app) => {
         await awayUntilApril(app, WITH_EXTRA);
-        await app.open('debt behind', 'B');
+        await app.press('B');
         await app.press('Close as missed');
         await app.shows('earlier bills', '3 bills');
         await app.press('Undo catching up');
         await app.open('earlier bill', '6 bills');
-        await app.open('debt behind', 'B');
+        await app.press('B');
         await app.press('Close as missed');
         await app.open('rung', '$500.00');
         await app.shows('ledger row', 'Mar 15, 2027 Missed', 'Feb 15', 'Jan 15');

@@ -4,7 +4,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Figure } from '../../components/display/Figure';
 import { Icon } from '../../components/display/Icon';
 import { Caption } from '../../components/display/text';
-import { CARD_INSET, Wrap } from '../../components/frame/layout';
+import { CARD_INSET, Row, Wrap } from '../../components/frame/layout';
 import { color, radius, size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { KeepsHeight } from './stillness';
@@ -16,7 +16,7 @@ const LOOKS = {
     overdue: { icon: 'alert-circle', tone: 'cost' },
     paid: { icon: 'checkmark-circle', tone: 'gain' },
     automatic: { icon: 'sync-outline', tone: 'teal' },
-    idle: { icon: 'remove-circle-outline', tone: 'muted' },
+    idle: { tone: 'muted' },
 };
 
 const LINE = {
@@ -29,6 +29,9 @@ const LINE = {
     borderTopColor: color.raised,
 };
 
+// A whole number of points, as a browser rounds the height that a line is held at.
+const AMOUNT = { gap: 6, minHeight: 20 };
+
 // Room for three lines of text, so that what a tick has to say fits where the bill was.
 const LEAST_HEIGHT = 60;
 
@@ -39,7 +42,7 @@ const Tick = styled(Touchable)`
 `;
 
 const Controls = ({ name, entryCount, onTick, onUndo }) => {
-    const steady = useSteady(entryCount);
+    const steady = useSteady(`${entryCount} ${Boolean(onTick)}`);
     return (
         <>
             {onUndo && (
@@ -80,11 +83,13 @@ export const BillLine = memo(function BillLine(props) {
                 onPress={() => onOpen(debtId, slot, { canTick, entryId })}
             >
                 <Wrap style={{ columnGap: 6, rowGap: 0 }}>
-                    {amount && !cramped && <Icon name={icon} size={15} tone={tone} />}
                     {amount && (
-                        <Figure room={room - CARD_INSET - size.touch} tone={tone}>
-                            {amount}
-                        </Figure>
+                        <Row style={AMOUNT}>
+                            {!cramped && <Icon name={icon} size={15} tone={tone} />}
+                            <Figure room={room - CARD_INSET - size.touch} tone={tone}>
+                                {amount}
+                            </Figure>
+                        </Row>
                     )}
                     <Caption $tone={tone}>{status}</Caption>
                 </Wrap>
