@@ -1,2 +1,3 @@
 export * from './offerOnLoans';
+export * from './offerOnPlan';
 export * from './offerRules';

@@ -1,0 +1,40 @@
+import { isActive, laterOf, payoffOn } from '../../engine';
+import { amountText, optional, readBalance } from '../readers';
+
+export const pickName = ({ id }) => `pick_${id}`;
+
+const readMove = (typed, debt) => {
+    const name = `amount_${debt.id}`;
+    const payoff = payoffOn(debt, debt.today);
+    const text = typed[name] ?? amountText(payoff);
+    const { value = payoff, error } = optional(readBalance)(text);
+    const { balance } = debt.ledger;
+    const whole = value === payoff || value === balance;
+    const tooMuch = !whole && value > balance;
+    const readable = !tooMuch && !(error && name in typed);
+    return { debt, name, text, payoff, whole, tooMuch, readable, amount: whole ? payoff : value };
+};
+
+/** What leaves each debt that is picked: today's `payoff` where it moves `whole`, or a part. */
+export const readMoves = (typed, { household, debtId }) => {
+    const open = household.all.filter(isActive);
+    const isUsual = ({ id }) => id === debtId || open.length === 1;
+    const picked = open.filter((debt) => typed[pickName(debt)] ?? isUsual(debt));
+    return { open, moves: picked.map((debt) => readMove(typed, debt)) };
+};
+
+/** A move's ledger entry. It comes after all else on its day. */
+export const transferOf = ({ debt, amount, whole }, toDebtId) => {
+    const date = laterOf(debt.today, debt.ledger.since);
+    const goesLate = debt.entries.some((each) => each.date === date && each.beforeBalance === false);
+    return {
+        kind: 'transfer',
+        id: `${toDebtId}-from-${debt.id}`,
+        debtId: debt.id,
+        date,
+        amount,
+        toDebtId,
+        whole,
+        ...(goesLate && { beforeBalance: false }),
+    };
+};
