@@ -62,8 +62,8 @@ export const useSavingForm = ({ read, schema, edit = setField, onSaved }) => {
 
     const finish = useEffectEvent(onSaved);
     useEffect(() => {
-        if (saved) finish(saved);
-    }, [saved]);
+        if (saved) finish(saved, saving.reading);
+    }, [saved, saving]);
 
     // These hold nothing that a key changes, so a key redraws only the fields whose text it moves.
     const onChange = (value, name, was) => {

@@ -6,7 +6,7 @@ import { Wrap } from '../frame/layout';
 import { Caption } from '../display/text';
 import { Touchable } from './Touchable';
 
-const Chip = styled(Touchable)`
+const Frame = styled(Touchable)`
     flex-direction: row;
     flex-grow: 1;
     align-items: center;
@@ -18,34 +18,30 @@ const Chip = styled(Touchable)`
     background-color: ${({ $chosen }) => ($chosen ? color.accent : color.surface)};
 `;
 
+/** One thing to choose: a `role` of radio, or of checkbox where several can be. */
+export const Chip = ({ label, icon, chosen, ...rest }) => (
+    <Frame {...rest} aria-label={label} aria-checked={chosen} $chosen={chosen}>
+        {icon && <Icon name={icon} size={16} tone={chosen ? 'ground' : 'accent'} />}
+        <Caption $tone={chosen ? 'ground' : 'text'}>{label}</Caption>
+    </Frame>
+);
+
 /** One choice among `options`, each `{ value, label, icon, disabled }`. */
 export const Chips = memo(function Chips({ label, options, value, onChange, chipStyle }) {
     return (
         <Wrap role="radiogroup" aria-label={label}>
-            {options.map((option) => {
-                const chosen = option.value === value;
-                return (
-                    <Chip
-                        key={option.value}
-                        role="radio"
-                        aria-label={option.label}
-                        aria-checked={chosen}
-                        disabled={option.disabled}
-                        $chosen={chosen}
-                        style={chipStyle}
-                        onPress={() => onChange(option.value)}
-                    >
-                        {option.icon && (
-                            <Icon
-                                name={option.icon}
-                                size={16}
-                                tone={chosen ? 'ground' : 'accent'}
-                            />
-                        )}
-                        <Caption $tone={chosen ? 'ground' : 'text'}>{option.label}</Caption>
-                    </Chip>
-                );
-            })}
+            {options.map((option) => (
+                <Chip
+                    key={option.value}
+                    role="radio"
+                    label={option.label}
+                    icon={option.icon}
+                    chosen={option.value === value}
+                    disabled={option.disabled}
+                    style={chipStyle}
+                    onPress={() => onChange(option.value)}
+                />
+            ))}
         </Wrap>
     );
 });

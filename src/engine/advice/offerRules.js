@@ -3,8 +3,6 @@ import { sumOf } from '../basics/sums';
 
 // What an offer costs, what it does to a plan, and how it is weighed against staying.
 
-export const FEE_WAYS = ['added', 'deducted', 'cash'];
-
 const WHOLE = BigInt(toRate(100));
 
 /** The new debt's `balance` for what is `moved`, its `fee`, and the part of that paid in cash. */

@@ -12,7 +12,9 @@ const readMove = (typed, debt) => {
     const whole = value === payoff || value === balance;
     const tooMuch = !whole && value > balance;
     const readable = !tooMuch && !(error && name in typed);
-    return { debt, name, text, payoff, whole, tooMuch, readable, amount: whole ? payoff : value };
+    const amount = whole ? payoff : value;
+    const stays = whole || tooMuch ? 0 : balance - amount;
+    return { debt, name, text, payoff, whole, tooMuch, readable, amount, stays };
 };
 
 /** What leaves each debt that is picked: today's `payoff` where it moves `whole`, or a part. */
@@ -26,7 +28,9 @@ export const readMoves = (typed, { household, debtId }) => {
 /** A move's ledger entry. It comes after all else on its day. */
 export const transferOf = ({ debt, amount, whole }, toDebtId) => {
     const date = laterOf(debt.today, debt.ledger.since);
-    const goesLate = debt.entries.some((each) => each.date === date && each.beforeBalance === false);
+    const goesLate = debt.entries.some(
+        (each) => each.date === date && each.beforeBalance === false,
+    );
     return {
         kind: 'transfer',
         id: `${toDebtId}-from-${debt.id}`,

@@ -56,9 +56,9 @@ const inherited = (refinanced, [first]) => {
     return { type, rateBasis, byMonth, escrow: escrow ? amountText(escrow) : '' };
 };
 
-const loanFields = ({ apr = '', months = '', payment = '' }) => ({
+const loanFields = ({ apr = '', months = '' }) => ({
     texts: { apr, months },
-    editor: { type: 'personal', apr, term: months, ...(payment.trim() && { payment }) },
+    editor: { type: 'personal', apr, term: months },
     readable: readApr(apr).value !== undefined && readMonths(months).value !== undefined,
 });
 
@@ -72,6 +72,8 @@ const transferFields = (typed, today) => {
         editor: {
             ...editDebtDraft(card, 'addChange', { kind: 'offer', apr: '0' }),
             apr: introApr,
+            // A fixed payment is worked out to clear it within the offer.
+            term: String(months ?? 1),
             new1Date: dayIn(monthOf(today) + (months ?? 1), dueDay),
             new1Apr: aprAfter,
         },
@@ -92,6 +94,7 @@ export const readNewDebt = (typed, moves, { household: { today }, data, fresh })
     const fields = kind === 'loan' ? loanFields(typed) : transferFields(typed, today);
     const forEditor = {
         ...fields.editor,
+        ...(typed.payment?.trim() && { payment: typed.payment }),
         ...inherited(refinanced, moves),
         name: readName(name).value ?? usualName(kind),
         originalBalance: amountText(fee.balance),

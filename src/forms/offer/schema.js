@@ -2,7 +2,7 @@ import { lazy, object } from 'yup';
 import { MAX_BALANCE, UNIT, whyNever } from '../../engine';
 import { formatCount, moneyFormatter } from '../../utils/money';
 import { neverClearsWarning } from '../../utils/termsWording';
-import { namesOf } from '../../utils/wording';
+import { namesOf } from '../../utils/debtNames';
 import {
     optional,
     readApr,
@@ -39,12 +39,17 @@ const moveRule = (move) =>
         return `A part can’t be above the balance of ${balance}. Leave this empty to move it all.`;
     });
 
+const hasMinimum = ({ offer }) => Boolean(offer.saved.minimum);
+
 const SHARED = {
     picks: rule((_, reading) => reading.moves.length === 0 && hitchOf(reading)),
     hitch: rule((_, reading) => hitchOf(reading)),
     name: readable(readName),
     feePercent: readable(readFeePercent),
     feeAmount: readable(readExtra),
+    payment: rule((text, reading) => !hasMinimum(reading) && optional(readPayment)(text).error),
+    share: rule((text, reading) => hasMinimum(reading) && readShare(text).error),
+    floor: rule((text, reading) => hasMinimum(reading) && readFloor(text).error),
 };
 
 const BY_KIND = {
@@ -52,15 +57,12 @@ const BY_KIND = {
         ...SHARED,
         apr: readable(readApr),
         months: readable(readMonths),
-        payment: readable(optional(readPayment)),
     }),
     transfer: object({
         ...SHARED,
         introApr: readable(readApr),
         introMonths: readable(readMonths),
         aprAfter: readable(readApr),
-        share: readable(readShare),
-        floor: readable(readFloor),
     }),
 };
 

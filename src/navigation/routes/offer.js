@@ -1,1 +1,3 @@
-export const OFFER_ROUTES = [];
+import OfferScreen from '../../screens/offer/OfferScreen';
+
+export const OFFER_ROUTES = [{ name: 'Offer', component: OfferScreen }];

@@ -8,8 +8,9 @@ import { offerPutBack, sourcesOf } from '../../forms/offer/putBack';
 import { debtDeleted } from '../../store/actions';
 import { usePreview } from '../../hooks/usePreview';
 import { selectDebts, selectExactMoney, selectMonthList, selectPlan } from '../../store/selectors';
+import { namesOf } from '../../utils/debtNames';
 import { inSentence } from '../../utils/wording';
-import { monthWillAsk, namesOf } from '../offer/monthWording';
+import { monthWillAsk } from '../offer/monthWording';
 
 const REMOVED = 'The debt and all its logged payments are removed';
 

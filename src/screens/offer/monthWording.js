@@ -1,13 +1,5 @@
 import { isActive } from '../../engine';
 import { monthName } from '../../utils/dates';
-import { inSentence } from '../../utils/wording';
-
-/** "Visa", "Visa and Store", "Visa, Store and Van", or "Visa and 4 others". */
-export const namesOf = (debts) => {
-    const names = debts.map(({ saved }) => inSentence(saved.name));
-    if (names.length > 3) return `${names[0]} and ${names.length - 1} others`;
-    return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-};
 
 /** What the month's list will ask after an action, from its `previewOf` and the list as it is. */
 export const monthWillAsk = ({ household, list }, now, money) => {

@@ -1,0 +1,68 @@
+import { useSelector } from 'react-redux';
+import { Chip } from '../../components/controls/Chips';
+import { ShortList } from '../../components/controls/ShortList';
+import { Wrap } from '../../components/frame/layout';
+import { UNIT } from '../../engine';
+import { AmountField } from '../../forms/fields/AmountField';
+import { FieldFrame } from '../../forms/fields/FieldFrame';
+import { Pair } from '../../forms/fields/Pair';
+import { pickName } from '../../forms/offer/moves';
+import { amountText } from '../../forms/readers';
+import { selectExactMoney } from '../../store/selectors';
+import { inSentence } from '../../utils/wording';
+
+const LABEL = 'Debts to move, whole or in part';
+
+const A_MILLION = 1_000_000 * UNIT;
+
+const inPairs = (items) => items.flatMap((item, i) => (i % 2 ? [] : [items.slice(i, i + 2)]));
+
+const MoveField = ({ form, move: { debt, name, payoff, whole, stays } }) => {
+    const money = useSelector(selectExactMoney);
+    return (
+        <AmountField
+            label={`From ${inSentence(debt.saved.name)}`}
+            placeholder={amountText(payoff)}
+            hint={whole ? 'Today’s payoff' : stays > 0 && `${money(stays)} stays`}
+            replaces={!(name in form.reading.typed)}
+            {...form.field(name)}
+        />
+    );
+};
+
+/** Which debts the offer would pay off, and how much of each. */
+export const DebtPicker = ({ form }) => {
+    const { open, moves } = form.reading;
+    const choice = (debt) => {
+        const picked = moves.some((move) => move.debt === debt);
+        return (
+            <Chip
+                key={debt.id}
+                role="checkbox"
+                testID="debt to move"
+                label={debt.saved.name}
+                icon={picked ? 'checkbox' : 'square-outline'}
+                chosen={picked}
+                onPress={() => form.onChange(!picked, pickName(debt))}
+            />
+        );
+    };
+    return (
+        <>
+            <FieldFrame label={LABEL} error={form.field('picks').error}>
+                <Wrap role="group" aria-label={LABEL}>
+                    <ShortList items={open} noun="debts" whole={12}>
+                        {choice}
+                    </ShortList>
+                </Wrap>
+            </FieldFrame>
+            {inPairs(moves).map((pair) => (
+                <Pair key={pair[0].name} wide={pair.some(({ payoff }) => payoff >= A_MILLION)}>
+                    {pair.map((move) => (
+                        <MoveField key={move.name} form={form} move={move} />
+                    ))}
+                </Pair>
+            ))}
+        </>
+    );
+};

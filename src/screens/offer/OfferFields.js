@@ -1,0 +1,119 @@
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/controls/Button';
+import { Caption } from '../../components/display/text';
+import { Spread } from '../../components/frame/layout';
+import { AmountField } from '../../forms/fields/AmountField';
+import { ChoiceField } from '../../forms/fields/ChoiceField';
+import { Pair } from '../../forms/fields/Pair';
+import { TextField } from '../../forms/fields/TextField';
+import { amountText } from '../../forms/readers';
+import { selectExactMoney } from '../../store/selectors';
+import { counted } from '../../utils/wording';
+import { MinimumFields } from '../debtEditor/TermFields';
+
+const KINDS = [
+    { value: 'loan', label: 'Loan or refinance' },
+    { value: 'transfer', label: 'Balance transfer' },
+];
+
+const FEE_WAYS = [
+    { value: 'added', label: 'Added', hint: 'It joins what you owe.' },
+    {
+        value: 'deducted',
+        label: 'Deducted',
+        hint: 'It is taken from the loan, so you borrow more.',
+    },
+    { value: 'cash', label: 'Paid in cash', hint: 'You pay it now, from your own money.' },
+];
+
+const BASIS_HINTS = {
+    effective: 'Effective, as your old rate is',
+    halfYearly: 'Half-yearly, as your old rate is',
+};
+
+const PercentField = (props) => <TextField inputMode="decimal" unit="%" {...props} />;
+
+const LoanRate = ({ field, hint }) => (
+    <Pair>
+        <PercentField label="APR" hint={hint} {...field('apr')} />
+        <TextField label="Months" inputMode="numeric" {...field('months')} />
+    </Pair>
+);
+
+const TransferRates = ({ field, hint }) => (
+    <>
+        <Pair>
+            <PercentField label="APR" hint="During the offer" replaces {...field('introApr')} />
+            <TextField
+                label="Months"
+                inputMode="numeric"
+                hint="At that rate"
+                {...field('introMonths')}
+            />
+        </Pair>
+        <PercentField label="APR after" hint={hint} {...field('aprAfter')} />
+    </>
+);
+
+const Fee = ({ form: { field, reading } }) => (
+    <>
+        <Pair>
+            <PercentField label="Percent fee" placeholder="0" {...field('feePercent')} />
+            <AmountField label="Flat fee" placeholder="0" {...field('feeAmount')} />
+        </Pair>
+        {reading.offer.hasFee && (
+            <ChoiceField
+                label="The fee is"
+                options={FEE_WAYS.filter(
+                    ({ value }) => value !== 'deducted' || reading.texts.kind === 'loan',
+                )}
+                {...field('feePaid')}
+            />
+        )}
+    </>
+);
+
+const paymentHint = ({ offer: { saved }, alone }, money) => {
+    if (!alone?.months) return 'Worked out for you, or type the lender’s own';
+    return `Repays ${money(saved.originalBalance)} in ${counted(alone.months, 'month')}`;
+};
+
+const Payment = ({ form: { field, onChange, reading } }) => {
+    const money = useSelector(selectExactMoney);
+    const { computed, saved } = reading.offer;
+    if (saved.minimum) {
+        return computed && <Caption $tone="text">{`First minimum: ${money(computed)}`}</Caption>;
+    }
+    return (
+        <>
+            <AmountField
+                label="Payment"
+                placeholder={computed ? amountText(computed) : undefined}
+                hint={paymentHint(reading, money)}
+                replaces={reading.typed.payment === undefined}
+                {...field('payment')}
+            />
+            {computed && saved.paymentIsManual && computed !== saved.payment && (
+                <Spread>
+                    <Caption>{`Computed: ${money(computed)}`}</Caption>
+                    <Button label="Use computed" onPress={() => onChange(null, 'payment')} />
+                </Spread>
+            )}
+        </>
+    );
+};
+
+/** The lender's terms. */
+export const OfferFields = ({ form }) => {
+    const { texts, offer } = form.reading;
+    const Rates = texts.kind === 'loan' ? LoanRate : TransferRates;
+    return (
+        <>
+            <ChoiceField label="The offer" options={KINDS} {...form.field('kind')} />
+            <Rates field={form.field} hint={BASIS_HINTS[offer.saved.rateBasis]} />
+            <Fee form={form} />
+            {texts.kind === 'transfer' && <MinimumFields form={form} />}
+            <Payment form={form} />
+        </>
+    );
+};

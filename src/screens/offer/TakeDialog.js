@@ -1,0 +1,69 @@
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/controls/Button';
+import { Chips } from '../../components/controls/Chips';
+import { Figure } from '../../components/display/Figure';
+import { Caption, Strong } from '../../components/display/text';
+import { Dialog } from '../../components/frame/Dialog';
+import { Lines, Row, Spread } from '../../components/frame/layout';
+import { ErrorLine } from '../../components/messages/ErrorLine';
+import { together } from '../../store/actions';
+import { previewOf } from '../../store/preview';
+import { selectExactMoney } from '../../store/selectors';
+import { changedFigures, changeLines } from './changes';
+import { verdictOf } from './verdict';
+
+const WAYS = [
+    { value: 'take', label: 'Same total' },
+    { value: 'payLess', label: 'Pay less' },
+];
+
+const Changed = ({ label, was, becomes }) => (
+    <Spread accessible testID="offer change">
+        <Caption>{label}</Caption>
+        <Row>
+            {was && was !== becomes && <Caption>{`${was} to`}</Caption>}
+            <Figure>{becomes}</Figure>
+        </Row>
+    </Spread>
+);
+
+const WhatChanges = ({ reading, preview, now, money }) => (
+        <>
+            <Lines>
+                {changedFigures(reading, preview, now, money).map((figure) => (
+                    <Changed key={figure.label} {...figure} />
+                ))}
+            </Lines>
+            <Lines>{changeLines(reading, preview, money).map((line) => <Caption key={line}>{line}</Caption>)}</Lines>
+        </>
+    );
+
+/** Says what will change. Nothing is stored before "Record it". */
+export const TakeDialog = ({ form, onClose }) => {
+    const { reading } = form;
+    const { columns, texts: { way } } = reading;
+    const money = useSelector(selectExactMoney);
+    const { text, tone } = verdictOf({ stay: columns.stay, take: columns[way] }, money);
+    // The reading's own data, which stays as it was while the offer is being stored.
+    const { data, household } = reading.context;
+    const state = { data, session: { today: household.today } };
+    const preview = previewOf(state, reading.action);
+    const error = form.saveError ?? preview.error;
+    return (
+        <Dialog title="Take this offer?" onClose={onClose}>
+            {columns.payLess && (
+<Chips label="Each month" options={WAYS} value={way} onChange={(chosen) => form.onChange(chosen, 'way')} />)}
+<Strong testID="chosen verdict" $tone={tone}>{text}</Strong>
+            {!preview.error && (
+                <WhatChanges
+                    reading={reading}
+                    preview={preview} money={money}
+                    now={previewOf(state, together([]))}
+                />
+            )}
+            {error && <ErrorLine>{error}</ErrorLine>}
+            <Button kind="primary" label="Record it" disabled={form.busy} onPress={form.submit} />
+            <Button label="Cancel" disabled={form.busy} onPress={onClose} />
+        </Dialog>
+    );
+};
