@@ -1,3 +1,4 @@
+import { selectSurroundings } from '../../src/forms/debt/context';
 import { editOfferDraft, readOfferDraft } from '../../src/forms/offer/draft';
 import { pickName } from '../../src/forms/offer/moves';
 import { offerPutBack } from '../../src/forms/offer/putBack';
@@ -39,7 +40,12 @@ export const offerOf = (user, ids, fields, id = 'New') => {
     );
     const household = user.select(selectHousehold);
     const fresh = { debtId: id, entryId: `${id}-entry`, createdAt: `${household.today}T12:00:00Z` };
-    const reading = readOfferDraft(typed, { data: user.data(), household, fresh });
+    const reading = readOfferDraft(typed, {
+        ...user.select(selectSurroundings),
+        data: user.data(),
+        household,
+        fresh,
+    });
     return { ...reading, errors: errorsOf(offerSchema, reading) };
 };
 

@@ -4,13 +4,12 @@ import { readNewDebt } from './newDebt';
 import { sidesOf } from './sides';
 
 /**
- * What an offer is compared with.
+ * What an offer is compared with: an EditorContext with no debt, and these besides.
  *
  * @typedef {object} OfferContext
  * @property {object} data All that is stored.
  * @property {Household} household
  * @property {string} [debtId] The debt that is picked at first.
- * @property {{ debtId, entryId, createdAt }} fresh For the new debt, so a retry makes no second.
  */
 
 /** The interest in a payoff is a cost of moving, as it is one of staying. */
@@ -44,7 +43,7 @@ const weigh = (moves, offer, context) => {
  */
 export const readOfferDraft = (typed, context) => {
     const { open, moves } = readMoves(typed, context);
-    const offer = readNewDebt(typed, moves, context);
+    const offer = readNewDebt(typed, moves, { ...context, openedOn: context.today });
     const weighed = weigh(moves, offer, context);
     const way = typed.way === 'payLess' && weighed.sides?.payLess ? 'payLess' : 'take';
     return {

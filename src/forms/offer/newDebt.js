@@ -10,6 +10,7 @@ import {
 } from '../../engine';
 import { readDebtDraft } from '../debt/draft';
 import { editDebtDraft } from '../debt/edits';
+import { filledText } from '../debt/fieldAmounts';
 import { amountText, readApr, readExtra, readName, readTerm } from '../readers';
 
 export const readMonths = (text) => (text.trim() ? readTerm(text) : { error: 'Enter the months' });
@@ -85,7 +86,8 @@ const transferFields = (typed, today) => {
  * The debt that an offer makes, as the editor would read it. It starts today, and its first bill
  * is a month away. `savedPaying(payment)` gives it with another, fixed payment.
  */
-export const readNewDebt = (typed, moves, { household: { today }, data, fresh }) => {
+export const readNewDebt = (typed, moves, context) => {
+    const { today } = context;
     const { kind = 'loan' } = typed;
     const moved = sumOf(moves, 'amount');
     const fee = readFee(typed, kind, moved);
@@ -99,25 +101,28 @@ export const readNewDebt = (typed, moves, { household: { today }, data, fresh })
         name: readName(name).value ?? usualName(kind),
         originalBalance: amountText(fee.balance),
         startDate: today,
+        includesEscrow: false,
         leftOut: moves.length > 0 && moves.every(({ debt }) => debt.saved.leftOut),
     };
-    const context = { today, openedOn: today, roundUpTen: data.settings.roundUpTen, fresh };
+
     const draft = readDebtDraft(forEditor, context);
     const { formula, share, floor } = draft.texts;
     const { balance, cashFee } = fee;
     const computed = fields.readable && fee.readable ? draft.payment.computed : null;
+    const computedText = computed ? filledText(computed, context) : '';
     const savedOf = ({ debt }) => ({ ...debt.saved, fromOffer: { moved, fee: fee.fee, cashFee } });
     return {
         texts: {
             ...{ kind, name, formula, share, floor },
             ...fee.texts,
             ...fields.texts,
-            payment: typed.payment ?? (computed ? amountText(computed) : ''),
+            payment: typed.payment ?? computedText,
         },
         complete: fields.readable && fee.readable && draft.complete,
         tooLarge: balance > MAX_BALANCE,
         hasFee: fee.hasFee,
         computed,
+        computedText,
         debt: draft.debt,
         saved: savedOf(draft),
         savedPaying: (payment) =>

@@ -2,27 +2,28 @@ import { useSelector } from 'react-redux';
 import { Chip } from '../../components/controls/Chips';
 import { ShortList } from '../../components/controls/ShortList';
 import { Wrap } from '../../components/frame/layout';
-import { UNIT } from '../../engine';
+
 import { AmountField } from '../../forms/fields/AmountField';
 import { FieldFrame } from '../../forms/fields/FieldFrame';
 import { Pair } from '../../forms/fields/Pair';
 import { pickName } from '../../forms/offer/moves';
-import { amountText } from '../../forms/readers';
+
 import { selectExactMoney } from '../../store/selectors';
 import { inSentence } from '../../utils/wording';
 
 const LABEL = 'Debts to move, whole or in part';
 
-const A_MILLION = 1_000_000 * UNIT;
+// The characters that half of a small phone’s line holds.
+const HALF_LINE = 9;
 
 const inPairs = (items) => items.flatMap((item, i) => (i % 2 ? [] : [items.slice(i, i + 2)]));
 
-const MoveField = ({ form, move: { debt, name, payoff, whole, stays } }) => {
+const MoveField = ({ form, move: { debt, name, payoffText, whole, stays } }) => {
     const money = useSelector(selectExactMoney);
     return (
         <AmountField
             label={`From ${inSentence(debt.saved.name)}`}
-            placeholder={amountText(payoff)}
+            placeholder={payoffText}
             hint={whole ? 'Today’s payoff' : stays > 0 && `${money(stays)} stays`}
             replaces={!(name in form.reading.typed)}
             {...form.field(name)}
@@ -57,7 +58,10 @@ export const DebtPicker = ({ form }) => {
                 </Wrap>
             </FieldFrame>
             {inPairs(moves).map((pair) => (
-                <Pair key={pair[0].name} wide={pair.some(({ payoff }) => payoff >= A_MILLION)}>
+                <Pair
+                    key={pair[0].name}
+                    wide={pair.some(({ payoffText }) => payoffText.length > HALF_LINE)}
+                >
                     {pair.map((move) => (
                         <MoveField key={move.name} form={form} move={move} />
                     ))}

@@ -1,14 +1,12 @@
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/controls/Button';
 import { Caption } from '../../components/display/text';
-import { Spread } from '../../components/frame/layout';
 import { AmountField } from '../../forms/fields/AmountField';
 import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { Pair } from '../../forms/fields/Pair';
 import { TextField } from '../../forms/fields/TextField';
-import { amountText } from '../../forms/readers';
 import { selectExactMoney } from '../../store/selectors';
 import { counted } from '../../utils/wording';
+import { Suggestion } from '../debtEditor/Suggestion';
 import { MinimumFields } from '../debtEditor/TermFields';
 
 const KINDS = [
@@ -80,7 +78,7 @@ const paymentHint = ({ offer: { saved }, alone }, money) => {
 
 const Payment = ({ form: { field, onChange, reading } }) => {
     const money = useSelector(selectExactMoney);
-    const { computed, saved } = reading.offer;
+    const { computed, computedText, saved } = reading.offer;
     if (saved.minimum) {
         return computed && <Caption $tone="text">{`First minimum: ${money(computed)}`}</Caption>;
     }
@@ -88,16 +86,18 @@ const Payment = ({ form: { field, onChange, reading } }) => {
         <>
             <AmountField
                 label="Payment"
-                placeholder={computed ? amountText(computed) : undefined}
+                placeholder={computedText}
                 hint={paymentHint(reading, money)}
                 replaces={reading.typed.payment === undefined}
                 {...field('payment')}
             />
             {computed && saved.paymentIsManual && computed !== saved.payment && (
-                <Spread>
-                    <Caption>{`Computed: ${money(computed)}`}</Caption>
-                    <Button label="Use computed" onPress={() => onChange(null, 'payment')} />
-                </Spread>
+                <Suggestion
+                    label="Use computed"
+                    name="payment"
+                    value={null}
+                    onChange={onChange}
+                >{`Computed: ${money(computed)}`}</Suggestion>
             )}
         </>
     );

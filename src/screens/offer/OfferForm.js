@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Caption } from '../../components/display/text';
 import { ErrorLine } from '../../components/messages/ErrorLine';
+import { selectSurroundings } from '../../forms/debt/context';
 import { TextField } from '../../forms/fields/TextField';
 import { Form } from '../../forms/Form';
 import { editOfferDraft, readOfferDraft } from '../../forms/offer/draft';
@@ -29,12 +30,13 @@ const Summary = ({ reading, money }) => {
     const { columns, moves } = reading;
     const { text, tone } = columns ? verdictOf(columns, money) : { text: promptFor(reading) };
     const { payment, minimum } = reading.offer.saved;
-const line = columns && !minimum ? `${money.due(payment)} a month · ${text}` : text;
-const live = useLive(line);
+    const line = columns && !minimum ? `${money.due(payment)} a month · ${text}` : text;
+    const live = useLive(line);
     const hitch = moves.length > 0 && hitchOf(reading);
     if (hitch) return <ErrorLine standing>{hitch}</ErrorLine>;
     return (
-        <Caption testID="offer summary" $tone={tone} $centred {...live}>{line}
+        <Caption testID="offer summary" $tone={tone} $centred {...live}>
+            {line}
         </Caption>
     );
 };
@@ -42,6 +44,7 @@ const live = useLive(line);
 export const OfferForm = ({ debtId, kept, onRecorded }) => {
     const data = useSelector((state) => state.data);
     const household = useSelector(selectHousehold);
+    const surroundings = useSelector(selectSurroundings);
     const money = useSelector(selectMoney);
     const [confirming, setConfirming] = useState(false);
     const [fresh] = useState(() => ({
@@ -51,7 +54,11 @@ export const OfferForm = ({ debtId, kept, onRecorded }) => {
     }));
 
     const form = useSavingForm({
-        read: (typed) => readOfferDraft({ ...kept, ...typed }, { data, household, debtId, fresh }),
+        read: (typed) =>
+            readOfferDraft(
+                { ...kept, ...typed },
+                { ...surroundings, data, household, debtId, fresh },
+            ),
         schema: offerSchema,
         edit: editOfferDraft,
         onSaved: (_, { typed }) => onRecorded({ typed, recordedId: fresh.debtId }),
@@ -67,9 +74,16 @@ export const OfferForm = ({ debtId, kept, onRecorded }) => {
             <DebtPicker form={form} />
             <OfferFields form={form} />
             {reading.columns && <Comparison reading={reading} money={money} />}
-            <TextField label="Name" hint="For the new debt, if you take it" replaces={reading.typed.name === undefined} {...form.field('name')} />
-<OfferTips kind={reading.texts.kind} />
-            {confirming && reading.columns && <TakeDialog form={form} onClose={() => setConfirming(false)} />}
+            <TextField
+                label="Name"
+                hint="For the new debt, if you take it"
+                replaces={reading.typed.name === undefined}
+                {...form.field('name')}
+            />
+            <OfferTips kind={reading.texts.kind} />
+            {confirming && reading.columns && (
+                <TakeDialog form={form} onClose={() => setConfirming(false)} />
+            )}
         </Form>
     );
 };
