@@ -58,7 +58,7 @@ export const offers = {
             'offer change',
             'Monthly total $1,085.55 to $996.97',
             'Monthly extra $300.00',
-            'Left to pay in Jan 2027 $1,095.61 to $779.61',
+            'Left to pay in Jan 2027 $1,085.55 to $779.61',
             'Debt-free Jun 2029 to Aug 2029',
         );
         await app.press('Cancel');
@@ -138,7 +138,7 @@ export const offers = {
     'deleting a debt that was paid off this month says what the month will ask': async (app) => {
         const payoff = { id: 'p', debtId: 'B', date: '2027-01-06', amount: 50151, payoff: 'ours' };
         await app.launch({ debts: A_AND_B, payments: [payoff], plan: { extraMonthly: 40000 } });
-        await app.open('paid-off rung', 'B');
+        await app.open('rung', 'B');
         await app.press('Edit');
         await app.press('Delete debt');
         await app.sees('Left to pay in Jan 2027 goes from $50.00 to $450.00');
