@@ -1,6 +1,6 @@
 import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN, storedPayments } from '../../test/support/storedData';
-import { rollsOver } from '../engine';
+import { monthOf, rollsOver } from '../engine';
 import { badgesOf } from './badges';
 import {
     budgetChangeSaved,
@@ -176,4 +176,18 @@ test('the 12th change of the extra is kept and the next refused', async () => {
     const change = (i) => ({ id: `c${i}`, month: `${2028 + i}-01`, holds: 'extra', amount: i });
     for (let i = 0; i < 12; i++) await user.must(budgetChangeSaved(change(i)));
     expect((await user.dispatch(budgetChangeSaved(change(12)))).error).toContain('12 changes');
+});
+
+test('a line that is paid off while interest only hands on that payment, as the plan said', async () => {
+    const oneOffs = [{ id: 'sale', month: '2027-01', amount: 4000000, yearly: false }];
+    const home = { id: 'Home', balance: 20000000, aprPercent: 5, payment: 107364, termMonths: 360 };
+    const user = await borrower({ debts: [home], plan: { oneOffs } });
+    const line = { type: 'homeEquity', originalBalance: '40000', apr: '8.5', dueDay: '15' };
+    const period = { addChange: { kind: 'interestOnly' }, new1Date: '2027-12-31' };
+    await user.editor('Line', { ...line, term: '60', ...period }).save();
+    const promised = user.debtFree();
+    await user.payMonth();
+    expect(user.debtFree()).toBe(promised);
+    while (user.list().month < monthOf('2028-03')) await user.payMonth();
+    expect(user.row('Home').rollover).toBe(28333);
 });

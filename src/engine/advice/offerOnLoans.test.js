@@ -24,13 +24,19 @@ const onOwnTerms = ({ id, aprPercent, termMonths, payment }) => ({
 
 test('an offer on a debt’s own terms with no fee saves nothing', () =>
     check(
-        fc.property(portfolios, fc.nat(), rollingStrategies, budgets, (loans, n, strategy, held) => {
-            const offer = onOwnTerms(pickFrom(loans, n));
-            const { stay, take, payLess } = compareOffer(loans, offer, { strategy, ...held });
-            expect(payLess).toBeNull();
-            expect(take.months).toBe(stay.months);
-            expect(Math.abs(take.cost - stay.cost)).toBeLessThanOrEqual(UNIT);
-        }),
+        fc.property(
+            portfolios,
+            fc.nat(),
+            rollingStrategies,
+            budgets,
+            (loans, n, strategy, held) => {
+                const offer = onOwnTerms(pickFrom(loans, n));
+                const { stay, take, payLess } = compareOffer(loans, offer, { strategy, ...held });
+                expect(payLess).toBeNull();
+                expect(take.months).toBe(stay.months);
+                expect(Math.abs(take.cost - stay.cost)).toBeLessThanOrEqual(UNIT);
+            },
+        ),
         RUNS,
     ));
 

@@ -20,7 +20,13 @@ import { heldAfter, orderAfter, paymentsEnding, weighOffer } from './offerRules'
 export const comparedPlan = (plan) =>
     hasSpareMoney(plan)
         ? plan
-        : { ...plan, strategy: 'avalanche', extraMonthly: 0, monthlyTotal: null, budgetChanges: [] };
+        : {
+              ...plan,
+              strategy: 'avalanche',
+              extraMonthly: 0,
+              monthlyTotal: null,
+              budgetChanges: [],
+          };
 
 /** The Side of debts that are left out of the plan, each on its own payment. */
 export const sideApart = (debts, today) => {

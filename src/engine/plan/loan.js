@@ -146,6 +146,7 @@ const openLoan = (debt, start) => {
         termMonths: lastMonthOfTerm(saved) - start + 1,
         changes: changesFrom(debt, start, first),
         minimum: saved.minimum ?? undefined,
+        changesEndWithIt: true,
         balloon: saved.balloon,
         roundUp: roundUpTen,
         logged: loggedOf(debt, start, first),

@@ -38,5 +38,5 @@ export const freedBy = (debt, plan, { clearedIn, months, startMonth }) => {
         hasSpareMoney(plan) &&
         (rollsOver(debt) || heldIn(plan, startMonth + nth).holds === 'total');
     if (!handsOn || nth === null || nth === months) return 0;
-    return asPlanned(debt, budgetedIn(debt, startMonth + nth));
+    return asPlanned(debt, budgetedIn(debt, startMonth + nth - 1));
 };

@@ -21,6 +21,8 @@ import { changesOf, eventInterest, eventPayment, nextEventAfter, NONE, setPaymen
  * @property {{ percent, plusInterest, floor }} [minimum]
  * @property {boolean} [roundUp] Whether a payment that is worked out goes up to the next ten.
  * @property {boolean} [rollsOver]
+ * @property {boolean} [changesEndWithIt] Once cleared it hands on its payment of that month, as it
+ *     will after a real payoff. Otherwise its later changes still move the budget.
  * @property {Logged} [logged]
  *
  * What the ledger already says of a loan's first months.

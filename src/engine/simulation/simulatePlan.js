@@ -43,7 +43,20 @@ const billsOf = (month, money, open, inUse) =>
     money.charges +
     money.chargesApart;
 
-const runTogether = (runs, monies, plan, lastMonth) => {
+const dropsChanges = (run, month) =>
+    run.balance === 0 &&
+    run.loan.changesEndWithIt &&
+    run.changes.some((change) => change.month > month && change.payment !== undefined);
+
+/** A run's loan as the budget sees it. Once it is cleared, later payments may no longer count. */
+const budgetedLoan = (run) => {
+    const month = trailMonths(run);
+    if (!dropsChanges(run, month)) return run.loan;
+    return { ...run.loan, changes: run.changes.filter((change) => change.month <= month) };
+};
+
+const runTogether = (runs, plan, lastMonth) => {
+    let monies = moneyByMonth(runs.map(budgetedLoan), plan);
     const findTarget = targetFinder(plan.strategy);
     const first = goingFirst(runs, plan);
     const open = runs.filter(isOpen);
@@ -92,6 +105,12 @@ const runTogether = (runs, monies, plan, lastMonth) => {
             if (target === null) break;
         }
         if (needsReview || target?.balance === 0) {
+            if (open.some((run) => dropsChanges(run, month))) {
+                monies = moneyByMonth(runs.map(budgetedLoan), plan).filter(
+                    (later) => later.month > month,
+                );
+                nextMoney = 0;
+            }
             if (dropCleared(open, inUse) > RUNAWAY_BALANCE) break;
         } else if (target !== null && inUse.length === 0 && leastOutlays === undefined) {
             const until = nextMoney < monies.length ? monies[nextMoney].month - 1 : lastMonth;
@@ -127,7 +146,7 @@ export const simulatePlan = (loans, plan) => {
     const { lastMonth = MAX_MONTHS } = plan;
     const runs = loans.map(startRun);
     const { monthsRun, shortfall, outlays } = hasSpareMoney(plan)
-        ? runTogether(runs, moneyByMonth(loans, plan), plan, lastMonth)
+        ? runTogether(runs, plan, lastMonth)
         : runApart(runs, lastMonth);
     // One balance that runs away stops them all.
     if (monthsRun < longestTrail(runs))
