@@ -40,6 +40,7 @@ export * from './advice/creditUse';
 export * from './advice/goal';
 export * from './advice/offers';
 export * from './advice/ownOrder';
+export * from './advice/planItems';
 export * from './advice/progress';
 export * from './advice/warnings';
 export * from './advice/waysOut';

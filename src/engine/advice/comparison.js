@@ -1,27 +1,44 @@
 import { monthOf } from '../basics/calendar';
 import { goingFirst, STRATEGIES } from '../simulation/targetOrder';
 import { totalBalance } from '../ledger/debt';
-import { lastPayoff, projectPlan, savings } from '../plan/projection';
+import { lastPayoff, projectPlan } from '../plan/projection';
+import { FIRST_PLAN } from '../plan/savedPlan';
 
 /** The debts that a plan's order puts first, of those still open. */
 export const debtsGoingFirst = ({ debts }, plan) => goingFirst(debts, plan);
 
-/** The three pure strategies, the cheapest of them, and the plan followed, with its order. */
-export const compareStrategies = (household, plan) => {
+// Minimum-only takes nothing from a plan, so one projection serves them all.
+const MINIMUM_ONLY = { ...FIRST_PLAN, strategy: 'minimum' };
+
+/**
+ * The three pure strategies, and the `active` plan with any order of its own. `cheapest` has those
+ * with the least interest, where 'own' stands for that order. `project` may remember its results.
+ */
+export const compareStrategies = (
+    household,
+    plan,
+    project = (each) => projectPlan(household, each),
+) => {
     const columns = Object.fromEntries(
         STRATEGIES.map((strategy) => [
             strategy,
-            projectPlan(household, { ...plan, strategy, order: [] }),
+            project(strategy === 'minimum' ? MINIMUM_ONLY : { ...plan, strategy, order: [] }),
         ]),
     );
-    const finished = STRATEGIES.filter((strategy) => columns[strategy].months !== null);
-    const least = Math.min(...finished.map((strategy) => columns[strategy].totalInterest));
-    const ordered = debtsGoingFirst(household, plan).length > 0;
-    return {
-        columns,
-        cheapest: finished.filter((strategy) => columns[strategy].totalInterest === least),
-        active: ordered ? projectPlan(household, plan) : columns[plan.strategy],
-    };
+    const hasOwnOrder = debtsGoingFirst(household, plan).length > 0;
+    const active = hasOwnOrder ? project(plan) : columns[plan.strategy];
+    const finished = Object.entries(hasOwnOrder ? { ...columns, own: active } : columns).filter(
+        ([, { months }]) => months !== null,
+    );
+    const least = Math.min(...finished.map(([, { totalInterest }]) => totalInterest));
+    const cheapest = finished.filter(([, { totalInterest }]) => totalInterest === least);
+    return { columns, active, hasOwnOrder, cheapest: cheapest.map(([name]) => name) };
+};
+
+/** The debt that keeps a projection from finishing: by choice one that never clears. */
+export const unfinishedDebt = ({ debts }, { payoffs }) => {
+    const last = lastPayoff([...payoffs.values()]);
+    return debts.find(({ id }) => payoffs.get(id) === last);
 };
 
 /** The month in which a projection first retires a debt; Infinity when it retires none. */
@@ -41,16 +58,3 @@ export const dwarfingDebt = (debts) => {
 /** The last payoff of every debt but one. */
 export const payoffWithout = (debt, { payoffs }) =>
     lastPayoff([...payoffs].filter(([id]) => id !== debt.id).map(([, payoff]) => payoff));
-
-/**
- * What one of a plan's one-offs does for its projection: the `saved` months and interest, or that
- * only with it the plan `finishes`.
- */
-export const oneOffEffect = (household, plan, projection, { id }) => {
-    const oneOffs = plan.oneOffs.filter((other) => other.id !== id);
-    const without = projectPlan(household, { ...plan, oneOffs });
-    return {
-        saved: savings(projection, without),
-        finishes: projection.date !== null && without.date === null,
-    };
-};

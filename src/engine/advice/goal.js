@@ -18,14 +18,14 @@ const asLivedWith = (loan, { saved, ledger }) => {
 
 /**
  * The least extra or total, whichever a plan holds, with which it clears every debt by the end of a
- * calendar month: `{ holds, amount, extra }`, or null when none is enough. Its order, one-offs and
+ * calendar month: `{ holds, amount }`, or null when none is enough. Its order, one-offs and
  * later changes stay.
  */
 export const amountToFinishBy = (household, plan, month) => {
     const { debts, loans, startMonth } = household;
     const lastMonth = Math.min(MAX_MONTHS, month - startMonth + 1);
     if (lastMonth < 1) return null;
-    const { holds, payments, rollover } = standingMoney(household, plan);
+    const { holds, payments } = standingMoney(household, plan);
     const options = { ...simulatedPlan(household, plan), lastMonth };
     const debtsById = byId(debts);
     const lived = loans.map((loan) => asLivedWith(loan, debtsById.get(loan.id)));
@@ -36,10 +36,7 @@ export const amountToFinishBy = (household, plan, month) => {
         [lived, loans].every(
             (each) => simulatePlan(each, { ...options, [holds]: amountOf(units) }).months !== null,
         );
-    const answer = (units) => {
-        const amount = amountOf(units);
-        return { holds, amount, extra: least ? Math.max(0, amount - least - rollover) : amount };
-    };
+    const answer = (units) => ({ holds, amount: amountOf(units) });
     if (meetsGoal(0)) return answer(0);
 
     // An even share of the balances is near the answer, which keeps the search short.

@@ -1,97 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Figure } from '../../components/display/Figure';
-import { Card, CARD_INSET, Row } from '../../components/frame/layout';
-import { OutOfDate } from '../../components/messages/OutOfDate';
+import { Touchable } from '../../components/controls/Touchable';
 import { Stat } from '../../components/display/Stat';
-import { Caption, Eyebrow } from '../../components/display/text';
-import { color, radius, space } from '../../constants/theme';
-import { dwarfingDebt, payoffWithout, savings } from '../../engine';
+import { Caption } from '../../components/display/text';
+import { Lines, Spread } from '../../components/frame/layout';
+import { OutOfDate } from '../../components/messages/OutOfDate';
+import { font, space } from '../../constants/theme';
+import { dwarfingDebt, payoffWithout } from '../../engine';
 import { useLive } from '../../hooks/useLive';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { duration, payoffLabel } from '../../utils/wording';
-import { legibleMoney } from './legibleMoney';
-import { shortName } from './shortName';
+import { payoffLabel } from '../../utils/wording';
+import { planVerdict } from './planWording';
+import { shortName, shortNames } from './shortName';
 
-// The widest pill, "49 years 11 months", and the gap before it.
-const PILL_ROOM = 148;
-// The height never follows the extra, or the slider below would move under the finger.
-const GAIN_HEIGHT = 48;
-const CORNER = { position: 'absolute', top: space.md - 1, right: space.md };
+const LINE_HEIGHT = 20;
+// With less room, the longest saving takes three lines.
+const ROOM_FOR_TWO_LINES = 350;
 
-const Pill = styled(Caption)`
-    flex-shrink: 0;
-    padding: ${space.xs}px 12px;
-    border: 1px solid ${color.gain};
-    border-radius: ${radius.pill}px;
+const Verdict = styled(Caption)`
+    font-family: ${font.medium};
+    font-size: 14px;
+    line-height: ${LINE_HEIGHT}px;
 `;
 
-const wayOutOf = ({ plan, hasOwnOrder }) =>
-    plan.strategy === 'minimum'
-        ? 'Raise a payment, or choose another strategy, to finish.'
-        : `Raise the extra or a payment${hasOwnOrder ? ', or change your order,' : ''} to finish.`;
+/** What the date leaves out, or else the offer to leave out a debt that dwarfs the others. */
+const scopeOf = ({ household: { debts, leftOut }, active }) => {
+    if (leftOut.length > 0) return { text: `Leaves out ${shortNames(leftOut)}`, link: 'Change' };
+    const largest = dwarfingDebt(debts);
+    const rest = largest && payoffLabel(payoffWithout(largest, active));
+    return largest && { text: `All but ${shortName(largest)}: ${rest}`, link: 'Leave it out' };
+};
 
-/** What the plan gains on minimum-only, or else what it costs, or the way out if it never ends. */
-const Gain = ({ outlook, money }) => {
-    const { active, columns } = outlook;
-    const { room: whole, fontScale, cramped } = useTextRoom();
-    const saved = savings(active, columns.minimum);
-    const saves = saved?.interest > 0;
-    const sooner = saved?.months > 0;
-    const interest = saves ? saved.interest : active.totalInterest;
-    const room = whole - CARD_INSET - (sooner && !cramped ? PILL_ROOM : 0);
-    const label = saves ? 'Interest saved' : 'Interest in all';
+const Scope = ({ text, link }) => {
+    const navigation = useNavigation();
+    const { room } = useTextRoom();
     return (
-        <Row
-            style={[
-                { minHeight: GAIN_HEIGHT * fontScale, justifyContent: 'space-between' },
-                cramped && { flexDirection: 'column', alignItems: 'flex-start' },
-            ]}
+        <Touchable
+            testID="scope"
+            style={room >= ROOM_FOR_TWO_LINES && { marginVertical: -space.sm }}
+            onPress={() => navigation.navigate('PlanDebts')}
         >
-            {!active.date ? (
-                <Caption $tone="cost">{wayOutOf(outlook)}</Caption>
-            ) : (
-                <View accessible testID={label}>
-                    <Eyebrow>{label}</Eyebrow>
-                    <Figure size={24} room={room} tone={saves ? 'gain' : 'text'}>
-                        {legibleMoney(money, interest, room)(interest)}
-                    </Figure>
-                </View>
-            )}
-            {sooner && (
-                <Pill testID="sooner" $tone="gain" $centred>
-                    {`${duration(saved.months)}\nsooner`}
-                </Pill>
-            )}
-        </Row>
+            <Spread>
+                <Caption $tone="text">{text}</Caption>
+                <Caption $tone="highlight">{`${link} ›`}</Caption>
+            </Spread>
+        </Touchable>
     );
 };
 
+/** The debt-free date, and what it gains or why there is none. */
 export const Hero = ({ outlook, money }) => {
-    const { household, active, hasOwnOrder } = outlook;
-    const { cramped } = useTextRoom();
-    const largest = dwarfingDebt(household.debts);
+    const { household, active, columns } = outlook;
+    const { room, fontScale } = useTextRoom();
     const date = payoffLabel(active);
     const live = useLive(`Debt-free date: ${date}`);
+    const { tone, text } = planVerdict(outlook, money);
+    const scope = scopeOf(outlook);
+    // The height never follows the extra, or the slider below would move under the finger.
+    const lines = (room < ROOM_FOR_TWO_LINES ? 3 : 2) + (columns.minimum.date ? 0 : 1);
     return (
-        <Card style={{ gap: space.sm }}>
+        <Lines>
             <Stat hero label="Debt-free date" value={date} {...live} />
-            {hasOwnOrder && (
-                <Caption $tone="highlight" style={!cramped && CORNER}>
-                    With your own order
-                </Caption>
-            )}
-            {largest && (
-                <Caption
-                    testID="all but the largest"
-                    $tone="text"
-                    numberOfLines={cramped ? undefined : 1}
-                >
-                    {`All but ${shortName(largest)}: ${payoffLabel(payoffWithout(largest, active))}`}
-                </Caption>
-            )}
-            <Gain outlook={outlook} money={money} />
+            <View style={{ minHeight: lines * LINE_HEIGHT * fontScale }}>
+                <Verdict testID="plan verdict" $tone={tone}>
+                    {text}
+                </Verdict>
+            </View>
+            {scope && <Scope text={scope.text} link={scope.link} />}
             {household.outOfDate && <OutOfDate />}
-        </Card>
+        </Lines>
     );
 };

@@ -1,43 +1,42 @@
-import { useState } from 'react';
-import { Body } from '../../components/display/text';
+import { Caption } from '../../components/display/text';
+import { Card, Divider } from '../../components/frame/layout';
+import { STRATEGIES } from '../../engine';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
-import { ExtraCard } from './ExtraCard';
-import { Goal } from './Goal';
+import { useTextRoom } from '../../hooks/useTextRoom';
+import { Amounts } from './Amounts';
 import { Hero } from './Hero';
-import { OrderCard } from './order/OrderCard';
+import { legibleMoney } from './legibleMoney';
 import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
 import { tradeOff } from './tradeOff';
-import { useExtra } from './useExtra';
+import { useAmounts } from './useAmounts';
 
-/** What follows the extra as it is typed, then `children`, then the goal that can replace it. */
-export const Overview = ({ household, plan, stored, money, children }) => {
-    const extra = useExtra(plan.extraMonthly);
-    const { drop } = extra;
-    const outlook = outlookOf(household, { ...plan, extraMonthly: extra.value });
-    // A goal's extra starts the field afresh, even where it is the amount already stored.
-    const [goalsUsed, setGoalsUsed] = useState(0);
-    const takeGoal = () => {
-        drop();
-        setGoalsUsed((count) => count + 1);
-    };
+/** All that follows the extra or the total as it is typed. */
+export const Overview = ({ household, plan, money, onChoose, onUndo }) => {
+    const amounts = useAmounts(household, plan);
+    const outlook = outlookOf(household, amounts.plan);
+    const { room, cramped } = useTextRoom();
+    const columnRoom = room / (cramped ? 1 : 3) - 6;
+    // The savings are differences between the columns, so they are rounded as those are.
+    const most = Math.max(...STRATEGIES.map((name) => outlook.columns[name].totalInterest));
+    const shown = legibleMoney(money, most, columnRoom);
     return (
-        <>
-            <Hero outlook={outlook} money={money} />
-            <FieldGroup>
-                <ExtraCard extra={extra} fieldKey={goalsUsed} outlook={outlook} money={money} />
-                <StrategyColumns outlook={outlook} money={money} />
-            </FieldGroup>
-            <Body testID="trade-off">{tradeOff(outlook, money)}</Body>
-            {household.debts.length > 1 && (
-                <OrderCard
-                    outlook={stored}
-                    settled={extra.value === plan.extraMonthly}
-                    money={money}
-                />
-            )}
-            {children}
-            <Goal household={household} plan={plan} money={money} onUse={takeGoal} />
-        </>
+        <FieldGroup>
+            <Card>
+                <Hero outlook={outlook} money={shown} />
+                <Divider />
+                <Amounts amounts={amounts} outlook={outlook} money={money} />
+            </Card>
+            <StrategyColumns
+                outlook={outlook}
+                room={columnRoom}
+                money={shown}
+                onChoose={onChoose}
+                onUndo={onUndo}
+            />
+            <Caption testID="trade-off" $tone="text">
+                {tradeOff(outlook, shown)}
+            </Caption>
+        </FieldGroup>
     );
 };

@@ -3,17 +3,16 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Stack } from '../../components/frame/layout';
-import { OfferWarnings } from '../../components/messages/OfferWarnings';
 import { Screen } from '../../components/frame/Screen';
 import { TableList } from '../../components/table/TableList';
-import { offersAtRisk } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';
-import { LeftToPay } from './LeftToPay';
-import { OneOffs } from './oneOffs/OneOffs';
+import { SentEarly } from './changes/SentEarly';
+import { OfferNotice } from './OfferNotice';
+import { useOrdering } from './order/useOrdering';
 import { outlookOf } from './outlook';
 import { Overview } from './Overview';
-import { Rollovers } from './Rollovers';
+import { PlanRows } from './PlanRows';
 import { monthTable } from './trail/monthTable';
 import { TableTitle } from './trail/TableTitle';
 import { Trail } from './trail/Trail';
@@ -21,9 +20,9 @@ import { chartedTrail } from './trail/trailModel';
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
 export const Plan = ({ household }) => {
-    const plan = useVisibleSelector(selectPlan);
+    const { plan, reorder, undo } = useOrdering(household, useVisibleSelector(selectPlan));
     const money = useVisibleSelector(selectMoney);
-    // What is further down follows the stored plan, and gives way to any input.
+    // What is further down follows a typed amount once that is stored, and gives way to any input.
     const settled = useDeferredValue(outlookOf(household, plan));
     const [view, setView] = useState(null);
     const [jumped, setJumped] = useState(false);
@@ -63,15 +62,15 @@ export const Plan = ({ household }) => {
                 onRowPress={showOnChart}
             >
                 <Stack>
-                    <Overview household={household} plan={plan} stored={settled} money={money}>
-                        <OfferWarnings
-                            offers={offersAtRisk(settled.household, settled.active)}
-                            money={money}
-                        />
-                        <LeftToPay outlook={settled} money={money} />
-                        <OneOffs outlook={settled} money={money} />
-                    </Overview>
-                    <Rollovers money={money} />
+                    <Overview
+                        household={household}
+                        plan={plan}
+                        money={money}
+                        onChoose={reorder}
+                        onUndo={undo}
+                    />
+                    <OfferNotice outlook={settled} money={money} />
+                    <SentEarly household={settled.household} plan={settled.plan} money={money} />
                     <View ref={chart} collapsable={false}>
                         <Trail
                             ref={cursor}
@@ -81,6 +80,7 @@ export const Plan = ({ household }) => {
                             onShowMonth={showInTable}
                         />
                     </View>
+                    <PlanRows outlook={settled} money={money} />
                     <TableTitle trail={trail} />
                 </Stack>
             </TableList>

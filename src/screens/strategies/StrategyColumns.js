@@ -1,18 +1,15 @@
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Figure } from '../../components/display/Figure';
-import { Icon } from '../../components/display/Icon';
-import { Row } from '../../components/frame/layout';
 import { Caption } from '../../components/display/text';
 import { Touchable } from '../../components/controls/Touchable';
 import { STRATEGY_LABELS } from '../../constants/catalog';
 import { color, font, radius, space } from '../../constants/theme';
 import { STRATEGIES } from '../../engine';
-import { useSave } from '../../components/messages/useSave';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { strategyChosen } from '../../store/actions';
 import { counted, payoffLabel } from '../../utils/wording';
-import { legibleMoney } from './legibleMoney';
+import { Cheapest } from './Cheapest';
+import { OwnOrderStrip } from './order/OwnOrderStrip';
 
 const WHAT_IT_DOES = {
     avalanche: 'Highest rate first',
@@ -52,11 +49,10 @@ const Does = styled.Text`
 const Results = styled.View`
     flex-grow: 1;
     align-items: center;
-    padding-vertical: 10px;
+    padding-vertical: ${space.sm}px;
 `;
 
-const Choice = ({ strategy, chosen, room }) => {
-    const save = useSave();
+const Choice = ({ strategy, chosen, room, onChoose }) => {
     const does = WHAT_IT_DOES[strategy];
     return (
         <Segment
@@ -65,7 +61,7 @@ const Choice = ({ strategy, chosen, room }) => {
             accessibilityHint={does}
             aria-checked={chosen}
             style={chosen && { backgroundColor: color.accent }}
-            onPress={() => save(strategyChosen(strategy))}
+            onPress={() => onChoose({ strategy, order: [] })}
         >
             <Name style={{ color: chosen ? color.ground : color.text }}>
                 {STRATEGY_LABELS[strategy]}
@@ -85,41 +81,48 @@ const Outcome = ({ name, payoff, cheapest, room, money }) => (
         {payoff.months > 0 && (
             <>
                 <Caption>{counted(payoff.months, 'month')}</Caption>
-                <Caption style={{ marginTop: space.sm }}>Interest</Caption>
+                <Caption style={{ marginTop: space.xs }}>Interest</Caption>
                 <Figure room={room} tone={cheapest ? 'gain' : 'text'}>
                     {money(payoff.totalInterest)}
                 </Figure>
             </>
         )}
-        {cheapest && (
-            <Row style={{ gap: space.xs, marginTop: space.xs }}>
-                <Icon name="checkmark-circle" size={14} tone="gain" />
-                <Caption $tone="gain">Cheapest</Caption>
-            </Row>
-        )}
+        {cheapest && <Cheapest />}
     </Results>
 );
 
-/** The three results side by side. Their headings are the segmented choice. */
-export const StrategyColumns = ({ outlook: { columns, cheapest, plan }, money }) => {
-    const { room: whole, cramped } = useTextRoom();
-    const room = whole / (cramped ? 1 : 3) - 6;
-    const most = Math.max(...STRATEGIES.map((strategy) => columns[strategy].totalInterest));
-    const format = legibleMoney(money, most, room);
+/** The three results side by side. Their headings are the choice, and none is lit under an order. */
+export const StrategyColumns = ({ outlook, room, money, onChoose, onUndo }) => {
+    const { columns, cheapest, plan, hasOwnOrder } = outlook;
+    const { cramped } = useTextRoom();
     return (
-        <Table role="radiogroup" aria-label="Strategy" style={!cramped && { flexDirection: 'row' }}>
-            {STRATEGIES.map((strategy) => (
-                <View key={strategy} style={!cramped && { flex: 1 }}>
-                    <Choice strategy={strategy} chosen={strategy === plan.strategy} room={room} />
-                    <Outcome
-                        name={STRATEGY_LABELS[strategy]}
-                        payoff={columns[strategy]}
-                        cheapest={cheapest.includes(strategy)}
-                        room={room}
-                        money={format}
-                    />
-                </View>
-            ))}
+        <Table>
+            <View
+                role="radiogroup"
+                aria-label="Strategy"
+                style={!cramped && { flexDirection: 'row' }}
+            >
+                {STRATEGIES.map((strategy) => (
+                    <View key={strategy} style={!cramped && { flex: 1 }}>
+                        <Choice
+                            strategy={strategy}
+                            chosen={!hasOwnOrder && strategy === plan.strategy}
+                            room={room}
+                            onChoose={onChoose}
+                        />
+                        <Outcome
+                            name={STRATEGY_LABELS[strategy]}
+                            payoff={columns[strategy]}
+                            cheapest={cheapest.includes(strategy)}
+                            room={room}
+                            money={money}
+                        />
+                    </View>
+                ))}
+            </View>
+            {(hasOwnOrder || onUndo) && (
+                <OwnOrderStrip outlook={outlook} money={money} onUndo={onUndo} />
+            )}
         </Table>
     );
 };

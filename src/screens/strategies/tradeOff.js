@@ -1,44 +1,34 @@
-import { STRATEGY_LABELS } from '../../constants/catalog';
-import { firstPayoffMonth, savings } from '../../engine';
-import { duration, payoffLabel } from '../../utils/wording';
-
-const fallsShort = ({ outcome }) =>
-    outcome === 'slow' ? 'takes over 50 years' : 'never gets you out of debt';
+import { firstPayoffMonth, hasSpareMoney } from '../../engine';
+import { savingVerdict } from '../../utils/savingWording';
+import { duration, payoffLabel, shownSavings } from '../../utils/wording';
+import { strategyInSentence, whyUnfinished } from './planWording';
 
 /** What is given up by staying on minimum-only. The hero says this for the other two. */
 const insteadOfMinimum = ({ columns, cheapest }, money) => {
     const strategy = cheapest.find((each) => each !== 'minimum') ?? 'avalanche';
-    const [name, result] = [STRATEGY_LABELS[strategy], columns[strategy]];
-    if (!result.date) return null;
-    if (!columns.minimum.date) return `${name} would finish in ${payoffLabel(result)}.`;
-    const { months, interest } = savings(result, columns.minimum);
-    const gains = [
-        months > 0 && `finish ${duration(months)} sooner`,
-        interest > 0 && `save ${money(interest)} in interest`,
-    ].filter(Boolean);
-    return gains.length > 0 ? `${name} would ${gains.join(' and ')}.` : null;
+    const [name, result] = [strategyInSentence(strategy), columns[strategy]];
+    if (!result.date || !columns.minimum.date) return null;
+    const { tone, text } = savingVerdict(shownSavings(result, columns.minimum, money), money);
+    return tone === 'gain' && `Switching to ${name} ${text[0].toLowerCase()}${text.slice(1)}.`;
 };
 
-const againstMinimum = ({ active, columns: { minimum }, plan }) => {
-    if (!active.date) return null;
-    if (!minimum.date) return `Minimum-only ${fallsShort(minimum)}.`;
-    const { months, interest } = savings(active, minimum);
-    const gainsNothing = months <= 0 && interest <= 0 && plan.extraMonthly === 0;
-    return gainsNothing ? 'Add a monthly extra to do better than minimum-only.' : null;
-};
-
-const snowballAgainstAvalanche = ({ avalanche, snowball }, money) => {
-    if (!avalanche.date && !snowball.date)
-        return 'Neither avalanche nor snowball finishes on this extra.';
-    if (!snowball.date) return `Snowball ${fallsShort(snowball)}, but avalanche finishes.`;
-    if (!avalanche.date) return `Avalanche ${fallsShort(avalanche)}, but snowball finishes.`;
-
-    const cost = snowball.totalInterest - avalanche.totalInterest;
-    const lead = firstPayoffMonth(avalanche) - firstPayoffMonth(snowball);
-    const costs =
+const costAgainstAvalanche = (snowball, avalanche, money) => {
+    const cost = money.difference(snowball.totalInterest, avalanche.totalInterest);
+    const about = snowball.totalInterest === avalanche.totalInterest ? '' : 'about ';
+    const words =
         cost === 0
-            ? 'costs the same as avalanche'
-            : `costs ${money(Math.abs(cost))} ${cost > 0 ? 'more' : 'less'} than avalanche`;
+            ? `${about}the same as`
+            : `${money(Math.abs(cost))} ${cost > 0 ? 'more' : 'less'} than`;
+    return { cost, costs: `costs ${words} avalanche` };
+};
+
+const snowballAgainstAvalanche = ({ household, columns: { avalanche, snowball } }, money) => {
+    if (household.debts.length === 1)
+        return 'One debt leaves no order to choose, so avalanche and snowball are the same plan.';
+    if (!avalanche.date || !snowball.date) return null;
+
+    const { cost, costs } = costAgainstAvalanche(snowball, avalanche, money);
+    const lead = firstPayoffMonth(avalanche) - firstPayoffMonth(snowball);
     const clears =
         lead === 0
             ? 'in the same month'
@@ -46,15 +36,28 @@ const snowballAgainstAvalanche = ({ avalanche, snowball }, money) => {
     return `Snowball ${costs}${cost * lead > 0 ? ', but' : ' and'} clears a first debt ${clears}.`;
 };
 
+/** Why some columns have no date. Where the plan has none either, the hero has said why. */
+const whyNoDate = ({ household, columns, active }, money) => {
+    const stuck = Object.keys(columns).filter((strategy) => !columns[strategy].date);
+    if (stuck.length === 0) return null;
+    if (!active.date) return stuck.length === 3 && 'No strategy finishes on this extra. Raise it.';
+    const names = stuck.map(strategyInSentence).join(' and ');
+    return `Under ${names}, ${whyUnfinished(household, columns[stuck[0]], money)}`;
+};
+
+/** Any column that finishes where the plan does not. */
+const wayOut = ({ columns, active, cheapest: [best] }) =>
+    !active.date &&
+    best &&
+    `Switch to ${strategyInSentence(best)} to finish in ${payoffLabel(columns[best])}.`;
+
 /** What the columns and the hero do not say by themselves. */
 export const tradeOff = (outlook, money) =>
     [
-        outlook.household.debts.length === 1
-            ? 'One debt leaves no order to choose, so avalanche and snowball are the same plan.'
-            : snowballAgainstAvalanche(outlook.columns, money),
-        outlook.plan.strategy === 'minimum'
-            ? insteadOfMinimum(outlook, money)
-            : againstMinimum(outlook),
+        snowballAgainstAvalanche(outlook, money),
+        whyNoDate(outlook, money),
+        wayOut(outlook),
+        !hasSpareMoney(outlook.plan) && insteadOfMinimum(outlook, money),
     ]
         .filter(Boolean)
         .join(' ');

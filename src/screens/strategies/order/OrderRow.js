@@ -2,7 +2,7 @@ import { memo, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { IconButton } from '../../../components/controls/Button';
-import { Figure } from '../../../components/display/Figure';
+import { DebtMark } from '../../../components/display/DebtMark';
 import { Fill, Row } from '../../../components/frame/layout';
 import { Caption, Strong } from '../../../components/display/text';
 import { color, space } from '../../../constants/theme';
@@ -23,7 +23,7 @@ const follow = Platform.select({
 });
 
 /** At the end of the list it is dimmed, not disabled: a disabled button would lose the focus. */
-const MoveButton = ({ label, icon, place, to, onMove }) => {
+const MoveButton = ({ label, icon, place, atEnd, onMove }) => {
     const button = useRef(null);
     const pressed = useRef(false);
     useEffect(() => {
@@ -31,12 +31,10 @@ const MoveButton = ({ label, icon, place, to, onMove }) => {
         pressed.current = false;
     }, [place]);
     const move = () => {
-        if (to === place) return;
-        pressed.current = true;
-        onMove(to);
+        pressed.current = onMove();
     };
     return (
-        <View style={to === place && { opacity: 0.3 }}>
+        <View style={atEnd && { opacity: 0.3 }}>
             <IconButton ref={button} label={label} icon={icon} onPress={move} />
         </View>
     );
@@ -45,37 +43,40 @@ const MoveButton = ({ label, icon, place, to, onMove }) => {
 // In a longer list, a debt can go first in one move.
 const SHORT_LIST = 5;
 
-export const OrderRow = memo(function OrderRow({ id, name, detail, place, count, onMove }) {
+/** `onMove(place, way)` says whether the tap moved this row. */
+export const OrderRow = memo(function OrderRow({ name, detail, color, place, count, onMove }) {
     const { cramped } = useTextRoom();
-    const moves = { place, onMove: (to) => onMove(id, to) };
     return (
         <Line testID="order row">
-            <View style={{ minWidth: 30 }}>
-                <Figure tone="accent">{String(place + 1)}</Figure>
+            <View style={{ marginRight: 12 }}>
+                <DebtMark number={place + 1} color={color} />
             </View>
-            <Fill accessible style={{ minWidth: cramped ? '75%' : 0 }}>
+            <Fill accessible style={{ minWidth: cramped ? '70%' : 0 }}>
                 <Strong>{name}</Strong>
                 <Caption>{detail}</Caption>
             </Fill>
             {count > SHORT_LIST && (
                 <MoveButton
-                    {...moves}
                     label={`Put ${name} first`}
                     icon="arrow-up-circle-outline"
-                    to={0}
+                    place={place}
+                    atEnd={place === 0}
+                    onMove={() => onMove(place, 'first')}
                 />
             )}
             <MoveButton
-                {...moves}
                 label={`Move ${name} up`}
                 icon="chevron-up"
-                to={Math.max(0, place - 1)}
+                place={place}
+                atEnd={place === 0}
+                onMove={() => onMove(place, 'up')}
             />
             <MoveButton
-                {...moves}
                 label={`Move ${name} down`}
                 icon="chevron-down"
-                to={Math.min(count - 1, place + 1)}
+                place={place}
+                atEnd={place === count - 1}
+                onMove={() => onMove(place, 'down')}
             />
         </Line>
     );

@@ -1,81 +1,80 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/controls/Button';
+import { guardWindow } from '../../../components/controls/tapGuard';
+import { Caption, Strong } from '../../../components/display/text';
 import { Footer } from '../../../components/frame/Footer';
 import { Screen } from '../../../components/frame/Screen';
-import { Caption, Strong } from '../../../components/display/text';
 import { space } from '../../../constants/theme';
-import { keepingPaidOff, movedTo, targetOrder, termsToday } from '../../../engine';
+import { byId, hasSpareMoney, movedTo, targetOrder, termsToday } from '../../../engine';
+import { moveFor } from '../../../forms/plan/moves';
 import { useLive } from '../../../hooks/useLive';
-import { useSave } from '../../../components/messages/useSave';
-import { planChanged } from '../../../store/actions';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
+import { debtMarks } from '../../../utils/debtMarks';
 import { formatApr } from '../../../utils/money';
-import { inSentence, payoffLabel, payoffPhrase } from '../../../utils/wording';
+import { inSentence, payoffPhrase } from '../../../utils/wording';
 import { outlookOf } from '../outlook';
+import { projectionLine, strategyInSentence } from '../planWording';
+import { CheaperOrder } from './CheaperOrder';
 import { OrderRow } from './OrderRow';
-import { orderVerdict, strategyInSentence } from './orderWording';
+import { orderVerdict } from './orderWording';
+import { useOrdering } from './useOrdering';
 
-const Intro = ({ strategy }) => (
+const Intro = ({ plan }) => (
     <Caption style={{ marginBottom: space.sm }}>
-        {strategy === 'minimum'
-            ? 'Minimum-only has no spare money to send down a list. A move switches to avalanche.'
-            : 'Every debt gets its own payment. Spare money goes to the top one, then down the list.'}
+        {hasSpareMoney(plan)
+            ? 'Every bill is paid. Your extra, rollover and one-offs go to the top debt, then down the list. Once you move one, the list stays as you leave it.'
+            : 'Minimum-only has no extra to send down a list. A move starts using your extra.'}
     </Caption>
 );
 
 const Verdict = ({ outlook, lastMove, money }) => {
     const { tone, text } = orderVerdict(outlook, money);
-    const { active } = outlook;
-    const totals = active.date
-        ? `Debt-free ${payoffLabel(active)} · ${money(active.totalInterest)} interest`
-        : `Debt-free: ${payoffLabel(active)}`;
     const spoken = [lastMove, text].filter(Boolean).join('. ');
     return (
         <View accessible testID="order verdict" {...useLive(spoken)}>
-            {lastMove && <Caption numberOfLines={1}>{lastMove}</Caption>}
+            {lastMove && <Caption>{lastMove}</Caption>}
             <Strong $tone={tone}>{text}</Strong>
-            <Caption>{totals}</Caption>
+            <Caption>{projectionLine(outlook.active, money)}</Caption>
         </View>
     );
 };
 
 const Order = ({ household }) => {
-    const stored = useSelector(selectPlan);
     const money = useSelector(selectMoney);
-    const save = useSave();
-    // A move shows ahead of its write, so that the next one builds on it.
-    const [unsaved, setUnsaved] = useState(null);
+    const { plan, reorder, undo } = useOrdering(household, useSelector(selectPlan));
     const [movedId, setMovedId] = useState(null);
-    const plan = { ...stored, ...unsaved };
+    const lastTap = useRef(null);
     const outlook = outlookOf(household, plan);
-    const { debts, loans } = household;
-    const ids = targetOrder(loans, plan);
+    const debts = byId(household.debts);
+    const marks = debtMarks(household, plan);
+    const ids = targetOrder(household.loans, plan);
 
-    const change = async (ordering, id) => {
-        setUnsaved(ordering);
+    const move = useLatestCallback((place, way) => {
+        lastTap.current = moveFor(ids, lastTap.current, { place, way, at: performance.now() });
+        const { id, to } = lastTap.current;
+        if (ids[to] === id) return false;
         setMovedId(id);
-        await save(planChanged(ordering));
-        setUnsaved((latest) => (latest === ordering ? null : latest));
+        reorder(movedTo(household, plan, id, to));
+        return ids[place] === id;
+    });
+    const replace = (ordering) => {
+        setMovedId(null);
+        reorder(ordering);
     };
-    const move = useLatestCallback((id, to) => change(movedTo(household, plan, id, to), id));
-    const renderItem = ({ item: id, index: place }) => {
-        const index = debts.findIndex((debt) => debt.id === id);
-        const rate = formatApr(termsToday(debts[index]).aprPercent);
-        return (
-            <OrderRow
-                id={id}
-                name={inSentence(debts[index].saved.name)}
-                detail={`${rate} · ${payoffPhrase(outlook.active.payoffs.get(id))}`}
-                place={place}
-                count={ids.length}
-                onMove={move}
-            />
-        );
-    };
-    const moved = debts.find(({ id }) => id === movedId);
+    const renderItem = ({ item: id, index: place }) => (
+        <OrderRow
+            name={inSentence(debts.get(id).saved.name)}
+            detail={`${formatApr(termsToday(debts.get(id)).aprPercent)} · ${payoffPhrase(outlook.active.payoffs.get(id))}`}
+            color={marks.get(id).color}
+            place={place}
+            count={ids.length}
+            onMove={move}
+        />
+    );
+    const moved = debts.get(movedId);
     const lastMove =
         moved && `${inSentence(moved.saved.name)} is ${ids.indexOf(movedId) + 1} of ${ids.length}`;
     return (
@@ -84,17 +83,29 @@ const Order = ({ household }) => {
                 data={ids}
                 keyExtractor={String}
                 renderItem={renderItem}
-                ListHeaderComponent={<Intro strategy={plan.strategy} />}
+                ListHeaderComponent={<Intro plan={plan} />}
+                // Below the list, so that finding one moves no arrow.
+                ListFooterComponent={
+                    <CheaperOrder outlook={outlook} money={money} onApply={replace} />
+                }
                 windowSize={3}
                 contentContainerStyle={{ paddingHorizontal: space.md }}
             />
             <Footer>
                 <Verdict outlook={outlook} lastMove={lastMove} money={money} />
-                <Button
-                    label={`Back to ${strategyInSentence(plan.strategy)}`}
-                    disabled={!outlook.hasOwnOrder}
-                    onPress={() => change({ order: keepingPaidOff(household, plan, []) }, null)}
-                />
+                {undo && !outlook.hasOwnOrder ? (
+                    <Button label="Undo" name="Undo: bring back your order" onPress={undo} />
+                ) : (
+                    <Button
+                        label={`Back to ${strategyInSentence(plan.strategy)}`}
+                        disabled={!outlook.hasOwnOrder}
+                        onPress={() => {
+                            // Undo takes this button's place.
+                            guardWindow();
+                            replace({ strategy: plan.strategy, order: [] });
+                        }}
+                    />
+                )}
             </Footer>
         </>
     );

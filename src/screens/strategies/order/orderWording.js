@@ -1,35 +1,46 @@
-import { STRATEGY_LABELS } from '../../../constants/catalog';
-import { againstCheapest } from '../../../engine';
+import { byId, hasSpareMoney, targetOrder } from '../../../engine';
+import { savingVerdict } from '../../../utils/savingWording';
+import { shownSavings } from '../../../utils/wording';
+import { strategyInSentence } from '../planWording';
 import { shortName } from '../shortName';
 
-export const strategyInSentence = (strategy) => STRATEGY_LABELS[strategy].toLowerCase();
+const NAMED = 2;
 
-/** The plan in use against the cheapest column, as a `text` and its `tone`. */
-export const orderVerdict = (outlook, money) => {
-    if (!outlook.active.date) return { tone: 'cost', text: 'Does not finish' };
-    const saved = againstCheapest(outlook);
-    if (!saved) return { tone: 'gain', text: 'Finishes, which no strategy does' };
-    const best = strategyInSentence(outlook.cheapest[0]);
-    if (saved.interest > 0)
-        return { tone: 'gain', text: `Saves ${money(saved.interest)} against ${best}` };
-    if (saved.interest < 0)
-        return { tone: 'cost', text: `Costs ${money(-saved.interest)} more than ${best}` };
-    return {
-        tone: 'muted',
-        text: outlook.hasOwnOrder ? `Costs the same as ${best}` : 'The cheapest of the three',
-    };
+/** Who gets the extra, in one line. */
+export const orderSummary = ({ household: { debts, loans }, plan }) => {
+    if (!hasSpareMoney(plan)) return 'No debt goes first under minimum-only';
+    const debtsById = byId(debts);
+    const names = targetOrder(loans, plan)
+        .slice(0, NAMED)
+        .map((id) => shortName(debtsById.get(id)));
+    const rest = debts.length > NAMED ? `, and ${debts.length - NAMED} more` : '';
+    return names.join(', then ') + rest;
 };
 
-/** How much a `cheaperOrder` saves, and why. */
-export const cheaperWording = ({ saves, against, debt, ahead, change }, money) => {
+const verdictAgainst = (projection, baseline, against, money) => {
+    const name = strategyInSentence(against);
+    if (!projection.date) return { tone: 'cost', text: 'Does not finish' };
+    if (!baseline.date) return { tone: 'gain', text: `Finishes, which ${name} does not` };
+    return savingVerdict(shownSavings(projection, baseline, money), money, name);
+};
+
+/** An order against the strategy that it stands in for, as a `text` and its `tone`. */
+export const orderVerdict = ({ plan: { strategy }, active, columns, hasOwnOrder }, money) =>
+    hasOwnOrder
+        ? verdictAgainst(active, columns[strategy], strategy, money)
+        : { tone: 'muted', text: `Following ${strategyInSentence(strategy)}` };
+
+/** What a `cheaperOrder` saves, and `why`. */
+export const cheaperWording = ({ projection, baseline, against, debt, ahead, change }, money) => {
     const move = `${shortName(debt)} ${ahead ? `ahead of ${shortName(ahead)}` : 'first'}`;
     const reason = change?.kind === 'offer' ? 'its offer ends' : 'its rate rises';
-    const rival = against === 'own' ? 'your order' : against && strategyInSentence(against);
     return {
-        saving: saves ? `Saves ${money(saves)}` : 'Clears every debt',
-        why: [
-            change ? `${move}, before ${reason}` : move,
-            rival ? `. Compared with ${rival}.` : '.',
-        ].join(''),
+        saving: verdictAgainst(projection, baseline, against, money).text,
+        why: change ? `${move}, before ${reason}` : move,
     };
 };
+
+export const cheaperSummary = ({ projection, baseline }, money) =>
+    baseline.date
+        ? `Another order saves ${money(shownSavings(projection, baseline, money).interest)}`
+        : 'Another order clears every debt';

@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { searchOrders, simulatedPlan } from '../../../engine';
+import { cheaperOrder, searchOrders, simulatedPlan } from '../../../engine';
 
 // The rest of the screen is drawn first.
 const START_MS = 200;
 // Well inside a frame, so that a key pressed meanwhile does not wait.
 const SLICE_MS = 3;
 
-/** The cheapest order found for these figures, or null until then. Any change starts afresh. */
-export const useCheapestOrder = (household, plan, settled) => {
+/** The `cheaperOrder` for an outlook, or null until one is found. Any change starts afresh. */
+export const useCheaperOrder = (outlook) => {
+    const { household, plan } = outlook;
     const focused = useIsFocused();
     const [last, setLast] = useState(null);
-    const isCurrent = last?.household === household && last.plan === plan;
-    const wanted = settled && focused && !isCurrent;
+    const isCurrent = last?.outlook === outlook;
+    const wanted = focused && !isCurrent && household.debts.length > 1;
 
     useEffect(() => {
         if (!wanted) return undefined;
@@ -21,12 +22,12 @@ export const useCheapestOrder = (household, plan, settled) => {
             const until = performance.now() + SLICE_MS;
             let step = search.next();
             while (!step.done && performance.now() < until) step = search.next();
-            if (step.done) setLast({ household, plan, found: step.value });
+            if (step.done) setLast({ outlook, cheaper: cheaperOrder(outlook, step.value) });
             else timer = setTimeout(slice);
         };
         let timer = setTimeout(slice, START_MS);
         return () => clearTimeout(timer);
-    }, [wanted, household, plan]);
+    }, [wanted, outlook, household, plan]);
 
-    return settled && isCurrent ? last.found : null;
+    return isCurrent ? last.cheaper : null;
 };

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { ExtraSlider } from '../../components/controls/ExtraSlider';
+import { Caption } from '../../components/display/text';
+import { Spread } from '../../components/frame/layout';
+import { ErrorLine } from '../../components/messages/ErrorLine';
+import { standingMoney, UNIT } from '../../engine';
+import { AmountField } from '../../forms/fields/AmountField';
+import { Pair } from '../../forms/fields/Pair';
+import { extraText } from '../../forms/readers';
+import { roundStep } from '../../utils/roundStep';
+import { madeUpOf, shortfallLine } from './planWording';
+
+const NOTCHES = 100;
+
+/** The extra and the total, of which the plan holds one. `amounts` is a useAmounts. */
+export const Amounts = ({ amounts, outlook, money }) => {
+    const { typing, saveError, type, leave, slide, retry } = amounts;
+    const standing = standingMoney(outlook.household, outlook.plan);
+    // A drag gives round amounts, up to at least half as much again as the payments.
+    const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
+    const shortfall = shortfallLine(outlook.active, money);
+    const field = (name) => {
+        const typed = typing?.field === name ? typing : null;
+        return {
+            name,
+            value: typed?.text ?? extraText(standing[name]),
+            placeholder: extraText(standing[name]) || '0',
+            hint: standing.holds === name ? 'Stays fixed' : 'Follows your bills',
+            error: typed?.error && `${typed.error}. The figures use ${money(standing[name])}.`,
+            onChange: type,
+            onBlur: leave,
+        };
+    };
+    return (
+        <View>
+            <Pair>
+                <AmountField label="Monthly extra" {...field('extra')} />
+                <AmountField label="Monthly total" {...field('total')} />
+            </Pair>
+            {saveError && (
+                <Spread>
+                    <ErrorLine>{saveError}</ErrorLine>
+                    <Button kind="quiet" label="Try again" onPress={retry} />
+                </Spread>
+            )}
+            <ExtraSlider
+                value={Math.min(NOTCHES, Math.round(standing.extra / notch))}
+                most={NOTCHES}
+                valueText={money(standing.extra)}
+                onChange={(notches) => slide(notches * notch)}
+            />
+            {shortfall && (
+                <Caption testID="shortfall" role="status" $tone="cost">
+                    {shortfall}
+                </Caption>
+            )}
+            <Caption testID="made up of">{madeUpOf(outlook, standing, money)}</Caption>
+        </View>
+    );
+};

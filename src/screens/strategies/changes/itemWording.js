@@ -1,0 +1,70 @@
+import {
+    comingMonthOf,
+    hasSpareMoney,
+    itemEffect,
+    monthOf,
+    planItems,
+    sendingOf,
+} from '../../../engine';
+import { formatMonthName, monthName } from '../../../utils/dates';
+import { savingVerdict } from '../../../utils/savingWording';
+import { inSentence } from '../../../utils/wording';
+
+export const storedMonthName = (month) => monthName(monthOf(month));
+
+const TITLES = {
+    change: ({ month, holds, amount }, money) =>
+        `From ${storedMonthName(month)}, ${money.due(amount)} ${holds}`,
+    skip: ({ month }) => `Skip ${storedMonthName(month)}`,
+    oneOff: ({ name, amount, month, yearly }, money) => {
+        const when = yearly
+            ? `every ${formatMonthName(`${month}-01`)} from ${month.slice(0, 4)}`
+            : `in ${storedMonthName(month)}`;
+        return `${name ? `${inSentence(name)}: ` : ''}${money.due(amount)} ${when}`;
+    },
+};
+
+/** "From Mar 2027, $450.00 extra", "Skip Dec 2027" or "Refund: $2,000.00 every Apr from 2027". */
+export const itemTitle = (item, money) => TITLES[item.kind](item, money);
+
+const idle = (text) => ({ tone: 'muted', text });
+
+const oneOffState = (oneOff, household) => {
+    const [sending, coming] = [sendingOf(oneOff, household), comingMonthOf(oneOff, household)];
+    if (!coming) return idle('Past, so no longer in the plan');
+    if (!sending) return null;
+    const sent = storedMonthName(sending.on);
+    return idle(
+        oneOff.yearly ? `The one for ${coming.slice(0, 4)} was sent in ${sent}` : `Sent in ${sent}`,
+    );
+};
+
+/** What one of a plan's items saves or costs, or why it does neither, as a `text` and its `tone`. */
+export const itemVerdict = (item, { household, plan, projection }, money) => {
+    const state = item.kind === 'oneOff' && oneOffState(item, household);
+    if (state) return state;
+    if (!hasSpareMoney(plan)) return idle('Minimum-only ignores it');
+    if (household.debts.length === 0) return idle('No debt is left in the plan');
+    if (projection.date && monthOf(item.month) > monthOf(projection.date))
+        return idle('Comes after you are debt-free');
+    const { saved, finishesWithout } = itemEffect(household, plan, projection, item);
+    if (saved) {
+        const matters = saved.interest !== 0 || saved.months !== 0;
+        return matters
+            ? savingVerdict(saved, money, null, { ofInterest: true })
+            : idle('Changes neither the interest nor the date');
+    }
+    if (projection.date) return { tone: 'gain', text: 'The plan finishes only with it' };
+    return finishesWithout
+        ? { tone: 'cost', text: 'With it, the plan does not finish' }
+        : idle('The plan does not finish, with it or without');
+};
+
+/** The next of a plan's items, and how many follow. */
+export const itemsSummary = (household, plan, money) => {
+    const isToCome = (item) =>
+        item.kind !== 'oneOff' || item.yearly || !oneOffState(item, household);
+    const [next, ...later] = planItems(household, plan).filter(isToCome);
+    if (!next) return 'A refund, a new amount or a month off';
+    return itemTitle(next, money) + (later.length > 0 ? `, and ${later.length} more` : '');
+};
