@@ -35,3 +35,23 @@ export const openStrategies = async (app, data) => {
     await app.launch(data);
     await app.press('Strategies');
 };
+
+const debt = (id, balance, aprPercent, payment) => ({ id, balance, aprPercent, payment, termMonths: 360 });
+
+export const FIVE = {
+    debts: [
+        debt('Visa', 720000, 24.99, 21000),
+        debt('Store', 135000, 19, 6000),
+        debt('Car', 1840000, 7.5, 48000),
+        debt('Student', 2200000, 5.25, 25000),
+        debt('Medical', 300000, 0, 10000),
+    ],
+    plan: { extraMonthly: 30000 },
+};
+
+export const FIVE_AND_SOFA = {
+    ...FIVE,
+    debts: [...FIVE.debts, { ...SOFA_AND_VISA.debts[0], ...debt('Sofa', 300000, 0, 6000) }],
+};
+
+export const withPlan = (data, plan) => ({ ...data, plan: { ...data.plan, ...plan } });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { openStrategies, WITH_EXTRA } from '../journeys/planSteps';
+import { openStrategies, WITH_EXTRA, withPlan } from '../journeys/planSteps';
 import { diskFailure } from '../support/memoryBackend';
 import { app, control, disk, settle } from '../support/phoneApp';
 import { storedPlan, A_AND_B, LOAN } from '../support/storedData';
@@ -66,4 +66,17 @@ test('moves build on each other ahead of a slow write, and are withdrawn if it f
     await settle();
     await app.shows('order row', '1 A', '2 Loan', '3 B');
     await app.shows('toast', "Couldn't save; try again");
+});
+
+test('two quick taps on an arrow move that debt twice', async () => {
+    await openStrategies(app, { debts: [...A_AND_B, LOAN] });
+    await app.press('Change the order');
+    await atOnce(control('Move B up'), 'press');
+    await atOnce(control('Move Loan up'), 'press');
+    await app.shows('order row', '1 B', '2 A', '3 Loan');
+});
+
+test('no column is lit under an order', async () => {
+    await openStrategies(app, withPlan(WITH_EXTRA, { order: ['B', 'A'] }));
+    for (const name of ['Avalanche', 'Snowball', 'Minimum-only']) expect(control(name)).not.toBeChecked();
 });

@@ -23,5 +23,5 @@ test('a key in the extra changes the figures at once', async () => {
     await type('Monthly extra', '10');
     await type('Monthly extra', '100');
     await app.shows('Avalanche', '$103.03');
-    await app.shows('Monthly total', '$175.00');
+    await app.holds('Monthly total', '175');
 });

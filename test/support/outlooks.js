@@ -4,6 +4,7 @@ import { storedDebt, storedEntry, storedPlan, TODAY } from './storedData';
 
 export const plainMoney = Object.assign((cents) => (cents / 100).toFixed(2), {
     due: (cents) => plainMoney(cents),
+    difference: (cents, other) => cents - other,
 });
 
 /** What Strategies works from, for data in the shape that `storedData` takes. */

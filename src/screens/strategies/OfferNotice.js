@@ -17,7 +17,7 @@ export const OfferNotice = ({ outlook: { household, active }, money }) => {
     return (
         <Card style={{ paddingVertical: space.sm }}>
             <LinkRow
-                testID="offer warning"
+                testID="missed offer"
                 mark={<Icon name="hourglass-outline" tone="cost" />}
                 label={`Your plan misses ${shortName(risk.debt)}’s offer${others}`}
                 hint={offerRiskPhrase(risk, money)}
