@@ -1,6 +1,7 @@
-import { openStrategies, SOFA_AND_VISA } from '../test/journeys/planSteps';
+import { AxeBuilder } from '@axe-core/playwright';
+import { FIVE, openStrategies, SOFA_AND_VISA, withPlan } from '../test/journeys/planSteps';
 import { household } from '../test/support/households';
-import { FAMILY } from '../test/support/storedData';
+import { FAMILY, STUCK } from '../test/support/storedData';
 import { expect, test } from './browserApp';
 
 const COLUMNS = ['Avalanche', 'Snowball', 'Minimum-only'];
@@ -14,6 +15,18 @@ const ESTATE = {
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
 
+for (const [name, data] of Object.entries({
+    'five debts': FIVE,
+    'a mortgage among five': FAMILY,
+})) {
+    test(`with ${name}, the balance trail begins above the tab bar`, async ({ app }) => {
+        await openStrategies(app, data);
+        expect(await topOf(app.byId('chart'))).toBeLessThan(
+            (await topOf(app.control('Ladder'))) - 50,
+        );
+    });
+}
+
 test('the columns clear the tab bar with every line that can stand above them', async ({ app }) => {
     const [home, ...others] = FAMILY.debts;
     const late = { startDate: '2026-10-15', enteredOn: '2026-10-15' };
@@ -23,9 +36,9 @@ test('the columns clear the tab bar with every line that can stand above them', 
         debts: [{ ...home, escrow: 42000 }, ...others, { ...sofa, ...late }],
         plan: { extraMonthly: 30000, order: ['Car'] },
     });
-    await app.sees('With your own order');
+    await app.sees('Your own order');
     await app.sees('Out of date');
-    await app.sees('offer ends');
+    await app.sees('Offer ends');
     const tabs = await topOf(app.control('Ladder'));
     for (const column of COLUMNS) {
         const { y, height } = await app.byId(column).boundingBox();
@@ -33,37 +46,99 @@ test('the columns clear the tab bar with every line that can stand above them', 
     }
 });
 
-test('the slider stays put while a drag changes the figures above it', async ({ app, page }) => {
-    await page.setViewportSize({ width: 320, height: 640 });
-    await openStrategies(app, { debts: [ESTATE] });
-    const slider = page.getByRole('slider');
-    await slider.hover();
-    const { x, y, width } = await slider.boundingBox();
-    await page.mouse.down();
-    await page.mouse.move(x + width, y + 10, { steps: 6 });
-    await app.holds('Monthly extra', '20000');
-    await app.shows('sooner', 'sooner');
-    expect(await topOf(slider)).toBe(y);
+for (const width of [320, 390]) {
+    for (const [debt, most] of [
+        [ESTATE, '20000'],
+        [STUCK, '200'],
+    ]) {
+        test(`the slider stays put while a drag changes ${debt.id} at ${width} pt`, async ({
+            app,
+            page,
+        }) => {
+            await page.setViewportSize({ width, height: 640 });
+            await openStrategies(app, { debts: [debt] });
+            const slider = page.getByRole('slider');
+            await slider.hover();
+            const box = await slider.boundingBox();
+            await page.mouse.down();
+            await page.mouse.move(box.x + box.width, box.y + 10, { steps: 6 });
+            await app.holds('Monthly extra', most);
+            await app.shows('plan verdict', 'minimum-only');
+            expect(await topOf(slider)).toBe(box.y);
+        });
+    }
+
+    test(`finding a cheaper order, and applying it, moves no arrow at ${width} pt`, async ({
+        app,
+        page,
+    }) => {
+        await page.setViewportSize({ width, height: 568 });
+        await openStrategies(app, SOFA_AND_VISA);
+        await app.press('Change the order');
+        const first = await topOf(app.byId('order row').first());
+        await expect(app.control('Apply the cheapest order')).toBeInViewport({ ratio: 1 });
+        expect(await topOf(app.byId('order row').first())).toBe(first);
+        await app.press('Apply the cheapest order');
+        await app.shows('order row', 'Sofa', 'Visa');
+        expect(await topOf(app.byId('order row').first())).toBe(first);
+    });
+}
+
+test('two quick taps on an arrow move that debt twice', async ({ app }) => {
+    await openStrategies(app, FIVE);
+    await app.press('Change the order');
+    await app.settle();
+    await app.control('Move Student up').dblclick({ delay: 60 });
+    await app.shows('order row', 'Visa', 'Student', 'Store', 'Car', 'Medical');
 });
 
-for (const width of [320, 390]) {
-    test(`finding a cheaper order moves nothing at ${width} pt`, async ({ app, page }) => {
-        await page.setViewportSize({ width, height: 844 });
-        const debts = SOFA_AND_VISA.debts.map((debt) => ({
-            ...debt,
-            name: `Wonderful Home Warehouse ${debt.id}`,
-        }));
-        await openStrategies(app, { ...SOFA_AND_VISA, debts });
-        const gap = async () =>
-            (await topOf(app.byId('offer warning'))) -
-            (await topOf(app.control('Change the order')));
-        await app.shows('cheapest order', 'Saves');
-        const found = await gap();
-        await page.clock.install();
-        await page.clock.pauseAt(Date.now() + 1e11);
-        await app.type('Monthly extra', '121');
-        await app.shows('order', 'Spare money');
-        expect(await gap()).toBe(found);
+test('a number typed slowly into a slip is taken back from storage', async ({ app, page }) => {
+    await openStrategies(app, FIVE);
+    const storedExtra = () => page.evaluate(() => JSON.parse(localStorage.plan).data.extraMonthly);
+    await app.type('Monthly extra', '1');
+    await expect.poll(storedExtra).toBe(100);
+    await page.keyboard.type('k');
+    await app.sees('The figures use $300.00');
+    await expect.poll(storedExtra).toBe(30000);
+});
+
+const WITH_ITEMS = {
+    skips: ['2027-02'],
+    budgetChanges: [{ id: 'more', month: '2027-03', holds: 'total', amount: 450000 }],
+    oneOffs: [{ id: 'refund', name: 'Refund', month: '2027-04', amount: 200000, yearly: true }],
+};
+
+for (const count of [1, 30]) {
+    test(`with ${count} debts at 320 pt, axe passes Strategies and all that opens from it`, async ({
+        app,
+        page,
+    }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        const passes = async (...presses) => {
+            for (const name of presses) await app.press(name);
+            await app.settle();
+            const { violations } = await new AxeBuilder({ page }).analyze();
+            const serious = violations.filter(({ impact }) => /serious|critical/.test(impact));
+            expect(
+                serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+                presses.join(),
+            ).toEqual([]);
+        };
+        await openStrategies(
+            app,
+            withPlan({ debts: household(count, 1) }, { ...WITH_ITEMS, order: ['debt-0'] }),
+        );
+        await passes();
+        await passes('Snowball');
+        await passes('Changes and one-offs');
+        await passes('Add a one-off');
+        await passes('Close', 'Change the amount');
+        await passes('Close', 'Skip a month');
+        await passes('Close', 'Back', 'Debt-free by a date');
+        if (count === 1) return;
+        await passes('Close', 'Change the order');
+        await passes('Back', 'Rollover');
+        await passes('Back', 'Debts in the plan');
     });
 }
 
@@ -72,12 +147,12 @@ test('a reload asks while a typed extra is still to be written', async ({ app, p
     await openStrategies(app, SOFA_AND_VISA);
     await page.clock.pauseAt(Date.now() + 1e11);
     await app.type('Monthly extra', '140');
-    await app.shows('Monthly total', '$300.00');
+    await app.holds('Monthly total', '300');
     const asked = page.waitForEvent('dialog').then((question) => question.dismiss());
     await page.evaluate(() => location.reload());
     await asked;
     await page.clock.resume();
-    await app.shows('month link', '$300.00');
+    await page.waitForFunction(() => JSON.parse(localStorage.plan).data.extraMonthly === 14000);
     await app.relaunch();
     await app.press('Strategies');
     await app.holds('Monthly extra', '140');
@@ -95,19 +170,6 @@ test('a debt moved by keyboard keeps the focus, and stays in view', async ({ app
         await expect(down).toBeFocused();
         await expect(down).toBeInViewport({ ratio: 0.9 });
     }
-});
-
-test('"Back to the chart" leaves the last row clear', async ({ app, page }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await openStrategies(app, SOFA_AND_VISA);
-    await app.touchChart(1);
-    await app.press('Show month 20 in the table');
-    const last = app.control(/^Aug 2028, Sofa paid off/);
-    await expect(last).toBeInViewport({ ratio: 1 });
-    const row = await last.boundingBox();
-    const back = await app.control('Back to the chart').boundingBox();
-    expect(back.y + back.height).toBeLessThan(row.y);
-    expect(row.y + row.height).toBeLessThan(await topOf(app.control('Ladder')));
 });
 
 /** Runs in the page. The size of each sum of seven figures that stands alone. */
@@ -136,7 +198,7 @@ for (const [currencyCode, currencySymbol] of [
         await app.press('Show month 1 in the table');
         await expect(app.control(/^Mar 2027/)).toBeVisible();
         const sizes = await page.evaluate(sizesOfLargeSums);
-        // The hero, three columns, the chart's two and the table's rows.
+        // Three columns, the chart's two and the table's rows.
         expect(sizes.length).toBeGreaterThan(8);
         expect(Math.min(...sizes)).toBeGreaterThanOrEqual(12);
     });

@@ -47,7 +47,10 @@ export const oneOffs = {
         await app.isChosen('Mar');
         await app.type('Amount', '500');
         await app.press('Save');
-        await app.shows('plan item', '$500.00 in Mar 2027 Saves $36.34 in interest and ends 3 months');
+        await app.shows(
+            'plan item',
+            '$500.00 in Mar 2027 Saves $36.34 in interest and ends 3 months',
+        );
         await app.open('plan item', '$500.00');
         await app.press('Delete one-off');
         await app.press('Delete');
@@ -61,7 +64,10 @@ export const oneOffs = {
         await app.open('plan item', '$200.00');
         await app.press('Every year');
         await app.press('Save');
-        await app.shows('plan item', 'every Mar from 2027 Saves $116.20 in interest and ends 7 months');
+        await app.shows(
+            'plan item',
+            'every Mar from 2027 Saves $116.20 in interest and ends 7 months',
+        );
         await app.press('Back');
         await app.shows('Avalanche', '18 months Interest $209.42');
     },
@@ -77,14 +83,16 @@ export const oneOffs = {
         await app.shows('plan item', 'Minimum-only ignores it', 'Past, so no longer');
     },
 
-    'a refund sent early is offered to be marked, and is then counted once': async (app) => {
-        await openStrategies(app, refundSentEarly(false));
-        await app.shows('sent early', 'Did you send your $2,000.00 refund early?');
-        await app.press('Mark as sent');
-        await app.shows('sent early');
-        await app.shows('Avalanche', 'ONCE');
+    'a refund that was sent early is marked, and is then counted once': async (app) => {
+        await openChanges(app, refundSentEarly(false));
+        await app.open('plan item', 'refund');
+        await app.press('Already sent');
+        await app.press('Save');
+        await app.shows('plan item', 'Sent in Jan 2027');
+        await app.press('Back');
+        await app.shows('Avalanche', 'Apr 2030 40 months Interest $5,686.99');
         await app.press('Changes and one-offs');
-        await app.open('plan item', 'Sent in Jan 2027');
+        await app.open('plan item', 'refund');
         await app.press('Already sent');
         await app.press('Save');
         await app.shows('plan item', 'Saves $');
@@ -109,17 +117,26 @@ export const oneOffs = {
         await app.sees('Enter the amount, or 0');
         await app.type('New amount', '20');
         await app.press('May');
-        await app.shows('item saving', 'CHANGE');
+        await app.shows('item saving', 'Costs $5.11 more in interest and ends 3 months later');
         await app.press('Save');
-        await app.shows('plan item', '$300.00', 'From May 2027, $20.00 extra CHANGE');
+        await app.shows(
+            'plan item',
+            '$300.00',
+            'From May 2027, $20.00 extra Costs $5.11 more in interest and ends 3 months later',
+        );
         await app.press('Skip a month');
         await app.press('Feb');
-        await app.shows('item saving', 'SKIP');
+        await app.shows('item saving', 'Costs $13.98 more in interest and ends 1 month later');
         await app.press('Save');
-        await app.shows('plan item', 'Skip Feb 2027 SKIP', '$300.00', 'From May');
+        await app.shows(
+            'plan item',
+            'Skip Feb 2027 Costs $13.98 more in interest and ends 1 month later',
+            '$300.00',
+            'From May',
+        );
         await app.press('Back');
         await app.shows('changes', 'Skip Feb 2027, and 2 more');
-        await app.shows('made up of', 'It changes in May 2027');
+        await app.shows('made up of', 'The amount changes in May 2027');
     },
 
     'a change or a skip is moved, and taken away': async (app) => {

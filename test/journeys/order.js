@@ -1,6 +1,14 @@
 import { household } from '../support/households';
 import { A_AND_B, LOAN, storedPlan } from '../support/storedData';
-import { B_PAID_OFF, FIVE, FIVE_AND_SOFA, openStrategies, SOFA_AND_VISA, WITH_EXTRA, withPlan } from './planSteps';
+import {
+    B_PAID_OFF,
+    FIVE,
+    FIVE_AND_SOFA,
+    openStrategies,
+    SOFA_AND_VISA,
+    WITH_EXTRA,
+    withPlan,
+} from './planSteps';
 
 const openOrder = async (app, data) => {
     await openStrategies(app, data);
@@ -127,7 +135,7 @@ export const order = {
         await app.press('A year earlier');
         await app.press('Dec');
         await app.shows('Avalanche goal');
-        await app.press('Use: Your order with $1.00 extra');
+        await app.press('Use: Your order with $543.00 extra');
         await app.shows('Debt-free date', 'Dec 2029');
         await app.shows('own order', 'Cheapest');
         await app.shows('missed offer');

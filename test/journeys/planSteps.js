@@ -36,7 +36,13 @@ export const openStrategies = async (app, data) => {
     await app.press('Strategies');
 };
 
-const debt = (id, balance, aprPercent, payment) => ({ id, balance, aprPercent, payment, termMonths: 360 });
+const debt = (id, balance, aprPercent, payment) => ({
+    id,
+    balance,
+    aprPercent,
+    payment,
+    termMonths: 360,
+});
 
 export const FIVE = {
     debts: [

@@ -26,16 +26,21 @@ export const strategies = {
         await app.sees('New debt');
     },
 
-
     'the date, the order and the Ladder follow the chosen strategy': async (app) => {
         await openStrategies(app, WITH_EXTRA);
-        await app.shows('plan verdict', 'Saves $227.24 in interest and ends 17 months sooner than minimum-only');
+        await app.shows(
+            'plan verdict',
+            'Saves $227.24 in interest and ends 17 months sooner than minimum-only',
+        );
         await app.holds('Monthly total', '175');
         await app.shows('order', 'A, then B');
         await app.press('Snowball');
         await app.shows('plan verdict', 'Saves $185.18');
         await app.shows('order', 'B, then A');
-        await app.shows('trade-off', 'Snowball costs $42.06 more than avalanche, but clears a first debt 3 months sooner.');
+        await app.shows(
+            'trade-off',
+            'Snowball costs $42.06 more than avalanche, but clears a first debt 3 months sooner.',
+        );
         await app.press('Ladder');
         await app.shows('rung', 'May 2027', 'Oct 2027');
     },
@@ -104,7 +109,8 @@ export const strategies = {
             `${text} in ${field} is an error, and the extra stays`,
             async (app) => {
                 await openStrategies(app, FIVE);
-                for (let keys = 0; keys <= text.length; keys++) await app.type(field, text.slice(0, keys));
+                for (let keys = 0; keys <= text.length; keys++)
+                    await app.type(field, text.slice(0, keys));
                 await app.sees(error);
                 await app.holds(field, text);
                 await reopen(app);
@@ -129,7 +135,7 @@ export const strategies = {
         await openStrategies(app, { ...B_PAID_OFF, debts: [STUCK, A, B], plan });
         await app.shows('trade-off', 'Switch to avalanche to finish in');
         await app.shows('made up of', 'Minimum-only ignores both, and pays $200.00 of bills.');
-        await app.lacks('Raise it');
+        await app.lacks('Raise the extra');
         await app.shows('rollover', 'Minimum-only rolls nothing over');
     },
 
@@ -140,7 +146,8 @@ export const strategies = {
     },
 
     '"never" names the debt, the cause and the amount that clears it': async (app) => {
-        const why = 'Stuck never clears: interest adds $200.00 a month. Paying it $326.02 a month clears it in 4 years.';
+        const why =
+            'Stuck never clears: interest adds $200.00 a month. Paying it $326.02 a month clears it in 4 years.';
         await openStrategies(app, { debts: [B, STUCK] });
         await app.shows('Debt-free date', 'Never');
         await app.shows('plan verdict', why);
@@ -153,7 +160,11 @@ export const strategies = {
     },
 
     'with cents hidden, a saving is the difference between the columns': async (app) => {
-        await openStrategies(app, { debts: A_AND_B, plan: { extraMonthly: 2000 }, settings: { hideCents: true } });
+        await openStrategies(app, {
+            debts: A_AND_B,
+            plan: { extraMonthly: 2000 },
+            settings: { hideCents: true },
+        });
         await app.shows('Avalanche', '$222');
         await app.shows('Minimum-only', '$330');
         await app.shows('plan verdict', 'Saves $108 in');
@@ -245,7 +256,7 @@ export const strategies = {
         await openStrategies(app, { ...B_PAID_OFF, debts: [{ ...A, leftOut: true }, B] });
         await app.sees('You left out A');
         await app.lacks('You are debt-free');
-        await app.press('Bring it in');
+        await app.press('Bring it into the plan');
         await app.shows('Debt-free date', 'Apr 2028');
     },
 
@@ -262,7 +273,7 @@ export const strategies = {
     'escrow is not the plan’s money': async (app) => {
         await openStrategies(app, { ...WITH_EXTRA, debts: [{ ...A, escrow: 4000 }, B] });
         await app.holds('Monthly total', '175');
-        await app.shows('made up of', 'It leaves out $40.00 of escrow');
+        await app.shows('made up of', 'Escrow of $40.00 is paid besides');
     },
 
     'figures are marked while a bill from an earlier month is open': async (app) => {
@@ -281,10 +292,9 @@ export const strategies = {
         await app.holds('Name', 'One more');
     },
 
-
     'a paid-off debt’s payment rolls over until it is switched off': async (app) => {
         await openStrategies(app, { ...WITH_EXTRA, ...B_PAID_OFF });
-        await app.shows('made up of', '$50.00 of bills, $25.00 of rollover and the extra');
+        await app.shows('made up of', 'on top of $50.00 of bills and $25.00 of rollover');
         await app.holds('Monthly total', '175');
         await app.shows('Minimum-only', '27 months');
         await app.open('rollover', 'On for every debt · $25.00 a month now');

@@ -78,5 +78,6 @@ test('two quick taps on an arrow move that debt twice', async () => {
 
 test('no column is lit under an order', async () => {
     await openStrategies(app, withPlan(WITH_EXTRA, { order: ['B', 'A'] }));
-    for (const name of ['Avalanche', 'Snowball', 'Minimum-only']) expect(control(name)).not.toBeChecked();
+    for (const name of ['Avalanche', 'Snowball', 'Minimum-only'])
+        expect(control(name)).not.toBeChecked();
 });

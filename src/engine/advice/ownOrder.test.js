@@ -1,5 +1,11 @@
 import * as fc from 'fast-check';
-import { FIVE, FIVE_AND_SOFA, SOFA_AND_VISA, WITH_EXTRA, withPlan } from '../../../test/journeys/planSteps';
+import {
+    FIVE,
+    FIVE_AND_SOFA,
+    SOFA_AND_VISA,
+    WITH_EXTRA,
+    withPlan,
+} from '../../../test/journeys/planSteps';
 import { household as seeded } from '../../../test/support/households';
 import { outlookFor } from '../../../test/support/outlooks';
 import { check, rollingStrategies } from '../../../test/support/properties';
@@ -24,9 +30,18 @@ test('a move puts the debt in its place, and the list stays whatever the debts b
 });
 
 test('a left-out debt keeps its place in an order, or else goes last', () => {
-    const debts = FIVE.debts.map((debt) => ({ ...debt, leftOut: ['Car', 'Store'].includes(debt.id) }));
+    const debts = FIVE.debts.map((debt) => ({
+        ...debt,
+        leftOut: ['Car', 'Store'].includes(debt.id),
+    }));
     const { household, plan } = outlookFor({ debts, plan: { order: ['Visa', 'Car'] } });
-    expect(movedTo(household, plan, 'Medical', 0).order).toEqual(['Medical', 'Car', 'Visa', 'Student', 'Store']);
+    expect(movedTo(household, plan, 'Medical', 0).order).toEqual([
+        'Medical',
+        'Car',
+        'Visa',
+        'Student',
+        'Store',
+    ]);
 });
 
 const cheaperFor = (data) => {
@@ -40,12 +55,15 @@ test.each([
     [{ strategy: 'snowball' }, 'snowball', 153183],
     [{ strategy: 'minimum' }, 'avalanche', 75695],
     [{ order: ['Visa', 'Store', 'Car', 'Student', 'Medical', 'Sofa'] }, 'own', 249166],
-])('under %j, a cheaper order lists every debt and is measured against %s', (plan, against, saves) => {
-    const cheaper = cheaperFor(withPlan(FIVE_AND_SOFA, plan));
-    expect(cheaper).toMatchObject({ against, debt: { id: 'Sofa' }, change: { kind: 'offer' } });
-    expect(savings(cheaper.projection, cheaper.baseline).interest).toBe(saves);
-    expect(cheaper.ordering.order).toHaveLength(6);
-});
+])(
+    'under %j, a cheaper order lists every debt and is measured against %s',
+    (plan, against, saves) => {
+        const cheaper = cheaperFor(withPlan(FIVE_AND_SOFA, plan));
+        expect(cheaper).toMatchObject({ against, debt: { id: 'Sofa' }, change: { kind: 'offer' } });
+        expect(savings(cheaper.projection, cheaper.baseline).interest).toBe(saves);
+        expect(cheaper.ordering.order).toHaveLength(6);
+    },
+);
 
 test('nothing is said of an order that is in use, or that a column equals', () => {
     expect(cheaperFor(withPlan(SOFA_AND_VISA, { order: ['Sofa'] }))).toBeNull();
@@ -55,7 +73,10 @@ test('nothing is said of an order that is in use, or that a column equals', () =
 test('a saving is told from one whole unit up', () => {
     const outlook = outlookFor(SOFA_AND_VISA);
     const beside = (totalInterest) =>
-        cheaperOrder({ ...outlook, active: { totalInterest } }, { strategy: 'avalanche', order: ['Sofa'] });
+        cheaperOrder(
+            { ...outlook, active: { totalInterest } },
+            { strategy: 'avalanche', order: ['Sofa'] },
+        );
     expect(beside(49765 + 99)).toBeNull();
     expect(beside(49765 + 100)).not.toBeNull();
 });

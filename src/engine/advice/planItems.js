@@ -1,7 +1,4 @@
-import { monthKey, monthOf } from '../basics/calendar';
-import { sumOf } from '../basics/sums';
-import { extraPaidIn } from '../ledger/debt';
-import { firstMonthMoney } from '../plan/planMoney';
+import { monthKey } from '../basics/calendar';
 import { projectPlan, savings } from '../plan/projection';
 import { isPastOneOff, monthsOfOneOff } from '../plan/savedPlan';
 
@@ -59,32 +56,6 @@ export const itemEffect = (household, plan, projection, item) => {
     return { saved: savings(projection, without), finishesWithout: without.date !== null };
 };
 
-/**
- * The later one-off that this month's payments seem to hold, if any: they pass what the plan asks by
- * half of it or more, or one of them is its very amount.
- */
-export const oneOffSentEarly = (household, plan) => {
-    const { all, today, startMonth } = household;
-    const thisMonth = monthOf(today);
-    const debts = all.filter(({ saved }) => !saved.leftOut);
-    const paid = sumOf(debts, (debt) => extraPaidIn(debt, thisMonth));
-    if (paid === 0 || plan.oneOffs.length === 0) return undefined;
-
-    const money = firstMonthMoney(household, plan);
-    const usual = money.skipped ? 0 : Math.max(0, money.extra) + money.rollover;
-    const [oneOffs, asked] =
-        startMonth === thisMonth ? [money.oneOff, money.oneOff + usual] : [0, 0];
-    const isLogged = (amount) =>
-        debts.some(({ entries }) =>
-            entries.some((entry) => entry.amount === amount && monthOf(entry.date) === thisMonth),
-        );
-    return planItems(household, plan).find(
-        (item) =>
-            item.kind === 'oneOff' &&
-            comingMonthOf(item, household) > monthKey(startMonth) &&
-            !sendingOf(item, household) &&
-            paid > asked &&
-            paid - oneOffs >= item.amount &&
-            (2 * (paid - asked) >= item.amount || isLogged(item.amount)),
-    );
-};
+/** The 'YYYY-MM' of the first budget change still to come, if there is one. */
+export const nextChangeIn = (household, plan) =>
+    planItems(household, plan).find(({ kind }) => kind === 'change')?.month;

@@ -51,7 +51,3 @@ export const readOneOffDraft = (household, before, typed) => {
     const item = oneOff.amount ? { ...oneOff, kind: 'oneOff' } : null;
     return { texts, coming, item, action: oneOffSaved(oneOff) };
 };
-
-/** The action that marks a one-off's coming month as sent in this one. */
-export const oneOffMarkedSent = (household, oneOff) =>
-    readOneOffDraft(household, oneOff, { isSent: true }).action;

@@ -1,17 +1,35 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
+import { Icon } from '../../components/display/Icon';
 import { Caption } from '../../components/display/text';
 import { Spread } from '../../components/frame/layout';
 import { ErrorLine } from '../../components/messages/ErrorLine';
 import { standingMoney, UNIT } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
-import { Pair } from '../../forms/fields/Pair';
+import { Pair, SharesLine } from '../../forms/fields/Pair';
 import { extraText } from '../../forms/readers';
 import { roundStep } from '../../utils/roundStep';
 import { madeUpOf, shortfallLine } from './planWording';
 
 const NOTCHES = 100;
+
+const LOCK = { position: 'absolute', top: 1, right: 2 };
+
+/** One of the two fields. The one that the plan holds has a lock. */
+const HeldField = ({ isHeld, ...field }) => (
+    <View style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
+        <SharesLine value={false}>
+            <AmountField {...field} hint={isHeld ? 'Stays fixed' : 'Follows your bills'} />
+        </SharesLine>
+        {isHeld && (
+            <View style={LOCK}>
+                <Icon name="lock-closed" size={14} tone="highlight" />
+            </View>
+        )}
+    </View>
+);
 
 /** The extra and the total, of which the plan holds one. `amounts` is a useAmounts. */
 export const Amounts = ({ amounts, outlook, money }) => {
@@ -26,7 +44,7 @@ export const Amounts = ({ amounts, outlook, money }) => {
             name,
             value: typed?.text ?? extraText(standing[name]),
             placeholder: extraText(standing[name]) || '0',
-            hint: standing.holds === name ? 'Stays fixed' : 'Follows your bills',
+            isHeld: standing.holds === name,
             error: typed?.error && `${typed.error}. The figures use ${money(standing[name])}.`,
             onChange: type,
             onBlur: leave,
@@ -35,8 +53,8 @@ export const Amounts = ({ amounts, outlook, money }) => {
     return (
         <View>
             <Pair>
-                <AmountField label="Monthly extra" {...field('extra')} />
-                <AmountField label="Monthly total" {...field('total')} />
+                <HeldField label="Monthly extra" {...field('extra')} />
+                <HeldField label="Monthly total" {...field('total')} />
             </Pair>
             {saveError && (
                 <Spread>

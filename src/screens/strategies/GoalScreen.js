@@ -10,10 +10,12 @@ import { Sheet } from '../../components/frame/Sheet';
 import { useSave } from '../../components/messages/useSave';
 import { STRATEGY_LABELS } from '../../constants/catalog';
 import { space } from '../../constants/theme';
-import { MAX_MONTHS, monthOf, planItems } from '../../engine';
+import { MAX_MONTHS, monthOf, nextChangeIn } from '../../engine';
 import { waysToGoal } from '../../forms/plan/goal';
+import { useTextRoom } from '../../hooks/useTextRoom';
 import { selectHousehold, selectMoney, selectPlan, selectProjection } from '../../store/selectors';
 import { monthName } from '../../utils/dates';
+import { storedMonthName } from './planWording';
 
 // Where the plan has no date to start from.
 const MONTHS_AHEAD = 36;
@@ -50,27 +52,32 @@ const GoalScreen = ({ navigation }) => {
     const money = useSelector(selectMoney);
     const { date } = useSelector(selectProjection);
     const save = useSave();
+    const { cramped } = useTextRoom();
     const thisMonth = monthOf(household.today);
     const [month, setMonth] = useState(date ? monthOf(date) : thisMonth + MONTHS_AHEAD);
     const close = () => navigation.isFocused() && navigation.goBack();
     const use = async (action) => (await save(action)) && close();
-    const besides = planItems(household, plan).length > 0 ? ' Your changes and one-offs stay.' : '';
+    const until = nextChangeIn(household, plan);
+    const besides = plan.oneOffs.length > 0 ? ', besides your one-offs' : '';
+    const lasts = until
+        ? ` The amount is for the months before your change in ${storedMonthName(until)}.`
+        : '';
+    const ways = waysToGoal(household, plan, month).map((way) => (
+        <Way key={way.way} {...way} month={month} money={money} onUse={use} />
+    ));
     return (
         <Sheet title="Debt-free by a date" onClose={close}>
             <ScrollView contentContainerStyle={{ gap: 12, padding: space.md, paddingTop: 0 }}>
-                <Caption>{`Pick a month to see what it takes.${besides}`}</Caption>
+                <Caption>{`Pick a month to see what it takes${besides}.${lasts}`}</Caption>
                 <MonthPicker
                     value={month}
                     earliest={thisMonth}
                     latest={household.startMonth + MAX_MONTHS - 1}
                     onChange={setMonth}
                 />
+                {cramped && ways}
             </ScrollView>
-            <Footer>
-                {waysToGoal(household, plan, month).map((way) => (
-                    <Way key={way.way} {...way} month={month} money={money} onUse={use} />
-                ))}
-            </Footer>
+            <Footer>{!cramped && ways}</Footer>
         </Sheet>
     );
 };

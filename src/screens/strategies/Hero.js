@@ -52,13 +52,14 @@ const Scope = ({ text, link }) => {
 /** The debt-free date, and what it gains or why there is none. */
 export const Hero = ({ outlook, money }) => {
     const { household, active, columns } = outlook;
-    const { room, fontScale } = useTextRoom();
+    const { room, fontScale, cramped } = useTextRoom();
     const date = payoffLabel(active);
     const live = useLive(`Debt-free date: ${date}`);
     const { tone, text } = planVerdict(outlook, money);
     const scope = scopeOf(outlook);
     // The height never follows the extra, or the slider below would move under the finger.
-    const lines = (room < ROOM_FOR_TWO_LINES ? 3 : 2) + (columns.minimum.date ? 0 : 1);
+    const lines =
+        (cramped ? 6 : room < ROOM_FOR_TWO_LINES ? 3 : 2) + (columns.minimum.date ? 0 : 1);
     return (
         <Lines>
             <Stat hero label="Debt-free date" value={date} {...live} />

@@ -7,7 +7,6 @@ import { Screen } from '../../components/frame/Screen';
 import { TableList } from '../../components/table/TableList';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';
-import { SentEarly } from './changes/SentEarly';
 import { OfferNotice } from './OfferNotice';
 import { useOrdering } from './order/useOrdering';
 import { outlookOf } from './outlook';
@@ -70,7 +69,7 @@ export const Plan = ({ household }) => {
                         onUndo={undo}
                     />
                     <OfferNotice outlook={settled} money={money} />
-                    <SentEarly household={settled.household} plan={settled.plan} money={money} />
+
                     <View ref={chart} collapsable={false}>
                         <Trail
                             ref={cursor}

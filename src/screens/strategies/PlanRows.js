@@ -11,7 +11,7 @@ import { debtsSummary, rolloverSummary } from './switches/switchWording';
 
 const Rows = styled(Card)`
     gap: 0px;
-    padding-vertical: ${space.xs}px;
+    padding: ${space.xs}px ${space.md}px;
 `;
 
 const ROW = { paddingVertical: 10 };
@@ -65,7 +65,7 @@ export const PlanRows = ({ outlook, money }) => {
                 route="Goal"
                 icon="flag-outline"
                 label="Debt-free by a date"
-                hint="Pick a month and see what it takes"
+                hint="Pick a month, get the amount"
             />
             {debts.length + paidOff.length > 1 && (
                 <PlanRow
@@ -89,7 +89,7 @@ export const PlanRows = ({ outlook, money }) => {
                 route="Offer"
                 icon="git-compare-outline"
                 label="Compare an offer"
-                hint="A balance transfer or a new loan"
+                hint="A transfer or a new loan"
             />
         </Rows>
     );

@@ -3,6 +3,8 @@ import {
     hasSpareMoney,
     minimumPayments,
     monthKey,
+    monthOf,
+    nextChangeIn,
     projectDebt,
     unfinishedDebt,
     whyNever,
@@ -11,6 +13,8 @@ import { formatMonth, monthName } from '../../utils/dates';
 import { savingVerdict } from '../../utils/savingWording';
 import { duration, payoffLabel, shownSavings } from '../../utils/wording';
 import { shortName } from './shortName';
+
+export const storedMonthName = (month) => monthName(monthOf(month));
 
 export const strategyInSentence = (strategy) =>
     strategy === 'own' ? 'your order' : STRATEGY_LABELS[strategy].toLowerCase();
@@ -56,21 +60,18 @@ export const shortfallLine = ({ shortfall, startMonth }, money) =>
 /** What is in the monthly total, what is not, and how long it lasts. `standing` is standingMoney. */
 export const madeUpOf = ({ household, plan }, { payments, rollover, short, escrow }, money) => {
     const first = monthKey(household.startMonth);
-    const [next] = plan.budgetChanges
-        .map(({ month }) => month)
-        .filter((month) => month > first)
-        .sort();
-    const rolled = rollover > 0 ? `, ${money.due(rollover)} of rollover` : '';
+    const next = nextChangeIn(household, plan);
+    const rolled = rollover > 0 ? ` and ${money.due(rollover)} of rollover` : '';
     const lines = hasSpareMoney(plan)
         ? [
-              short === 0 && `The total is ${money.due(payments)} of bills${rolled} and the extra.`,
+              short === 0 && `The extra is on top of ${money.due(payments)} of bills${rolled}.`,
               plan.skips.includes(first) && `${monthName(household.startMonth)} is skipped.`,
-              next && `It changes in ${formatMonth(`${next}-01`)}.`,
+              next && `The amount changes in ${storedMonthName(next)}.`,
           ]
         : [
               `Minimum-only ignores both, and pays ${money.due(minimumPayments(household))} of bills.`,
           ];
-    return [...lines, escrow > 0 && `It leaves out ${money.due(escrow)} of escrow.`]
+    return [...lines, escrow > 0 && `Escrow of ${money.due(escrow)} is paid besides.`]
         .filter(Boolean)
         .join(' ');
 };

@@ -6,4 +6,6 @@ test.each([
     ['Wonderful Home Warehouse Sofa', 'Wonderful … Sofa'],
     ['Studienkreditrückzahlung Sparkasse', 'Studienkreditrückzahlung Sparkasse'],
     ['Studienkredit 2 Sparkasse', 'Studienkredit 2 Sparkasse'],
-])('%s is cut only between words', (name, short) => expect(shortName({ saved: { name } })).toBe(short));
+])('%s is cut only between words', (name, short) =>
+    expect(shortName({ saved: { name } })).toBe(short),
+);

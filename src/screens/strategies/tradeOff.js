@@ -40,7 +40,8 @@ const snowballAgainstAvalanche = ({ household, columns: { avalanche, snowball } 
 const whyNoDate = ({ household, columns, active }, money) => {
     const stuck = Object.keys(columns).filter((strategy) => !columns[strategy].date);
     if (stuck.length === 0) return null;
-    if (!active.date) return stuck.length === 3 && 'No strategy finishes on this extra. Raise it.';
+    if (!active.date)
+        return stuck.length === 3 && 'No strategy finishes. Raise the extra until a date shows.';
     const names = stuck.map(strategyInSentence).join(' and ');
     return `Under ${names}, ${whyUnfinished(household, columns[stuck[0]], money)}`;
 };

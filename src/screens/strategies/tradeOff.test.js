@@ -18,7 +18,7 @@ test.each([
         { extraMonthly: 20000 },
         `${ONE_DEBT} Under minimum-only, Stuck never clears: interest adds 200.00 a month. Paying it 326.02 a month clears it in 4 years.`,
     ],
-    ['no way out', [STUCK, B], {}, 'No strategy finishes on this extra. Raise it.'],
+    ['no way out', [STUCK, B], {}, 'No strategy finishes. Raise the extra until a date shows.'],
     [
         'minimum-only chosen',
         [A, B],
@@ -48,7 +48,11 @@ test.each([
 ])('with cents hidden, %i beside %i %s', (avalanche, snowball, expected) => {
     const outlook = outlookFor({ debts: [A, B] });
     const costing = (totalInterest) => ({ ...outlook.active, totalInterest });
-    const columns = { ...outlook.columns, avalanche: costing(avalanche), snowball: costing(snowball) };
+    const columns = {
+        ...outlook.columns,
+        avalanche: costing(avalanche),
+        snowball: costing(snowball),
+    };
     const money = moneyFormatter({ currencyCode: 'USD', currencySymbol: '$' }, true);
     expect(tradeOff({ ...outlook, columns }, money)).toContain(expected);
 });

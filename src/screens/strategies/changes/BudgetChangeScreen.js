@@ -13,7 +13,8 @@ import { budgetChangeDeleted } from '../../../store/actions';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
 import { newId } from '../../../utils/newId';
 import { DeleteItem, ItemMonth, ItemSheet } from './ItemSheet';
-import { itemTitle, storedMonthName } from './itemWording';
+import { itemTitle } from './itemWording';
+import { storedMonthName } from '../planWording';
 
 const HELD = [
     { value: 'extra', label: 'Monthly extra' },

@@ -11,7 +11,7 @@ import { oneOffDeleted } from '../../../store/actions';
 import { selectHousehold, selectPlan } from '../../../store/selectors';
 import { newId } from '../../../utils/newId';
 import { DeleteItem, ItemMonth, ItemSheet } from './ItemSheet';
-import { storedMonthName } from './itemWording';
+import { storedMonthName } from '../planWording';
 
 const OneOffScreen = ({ navigation, route }) => {
     const household = useSelector(selectHousehold);
@@ -34,7 +34,7 @@ const OneOffScreen = ({ navigation, route }) => {
             {saved && coming && (
                 <SwitchRow
                     label="Already sent"
-                    hint={`The plan will not ask for it in ${storedMonthName(coming)}. Log the payment too.`}
+                    hint={`Stops ${storedMonthName(coming)} asking for it again. Log the payment too.`}
                     value={texts.isSent}
                     onChange={(isSent) => form.onChange(isSent, 'isSent')}
                 />

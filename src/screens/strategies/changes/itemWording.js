@@ -6,11 +6,10 @@ import {
     planItems,
     sendingOf,
 } from '../../../engine';
-import { formatMonthName, monthName } from '../../../utils/dates';
+import { formatMonthName } from '../../../utils/dates';
 import { savingVerdict } from '../../../utils/savingWording';
 import { inSentence } from '../../../utils/wording';
-
-export const storedMonthName = (month) => monthName(monthOf(month));
+import { storedMonthName } from '../planWording';
 
 const TITLES = {
     change: ({ month, holds, amount }, money) =>

@@ -11,6 +11,7 @@ import { space } from '../../../constants/theme';
 import { byId, hasSpareMoney, movedTo, targetOrder, termsToday } from '../../../engine';
 import { moveFor } from '../../../forms/plan/moves';
 import { useLive } from '../../../hooks/useLive';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
 import { debtMarks } from '../../../utils/debtMarks';
 import { formatApr } from '../../../utils/money';
@@ -25,7 +26,7 @@ import { useOrdering } from './useOrdering';
 const Intro = ({ plan }) => (
     <Caption style={{ marginBottom: space.sm }}>
         {hasSpareMoney(plan)
-            ? 'Every bill is paid. Your extra, rollover and one-offs go to the top debt, then down the list. Once you move one, the list stays as you leave it.'
+            ? 'Each debt gets its bill. Your extra, rollover and one-offs go to the top one first. Move a debt, and the list stays as you leave it.'
             : 'Minimum-only has no extra to send down a list. A move starts using your extra.'}
     </Caption>
 );
@@ -46,6 +47,7 @@ const Order = ({ household }) => {
     const money = useSelector(selectMoney);
     const { plan, reorder, undo } = useOrdering(household, useSelector(selectPlan));
     const [movedId, setMovedId] = useState(null);
+    const { cramped } = useTextRoom();
     const lastTap = useRef(null);
     const outlook = outlookOf(household, plan);
     const debts = byId(household.debts);
@@ -74,6 +76,8 @@ const Order = ({ household }) => {
             onMove={move}
         />
     );
+    // It stands below the list, so that finding one moves no arrow.
+    const cheaper = <CheaperOrder outlook={outlook} money={money} onApply={replace} />;
     const moved = debts.get(movedId);
     const lastMove =
         moved && `${inSentence(moved.saved.name)} is ${ids.indexOf(movedId) + 1} of ${ids.length}`;
@@ -84,14 +88,12 @@ const Order = ({ household }) => {
                 keyExtractor={String}
                 renderItem={renderItem}
                 ListHeaderComponent={<Intro plan={plan} />}
-                // Below the list, so that finding one moves no arrow.
-                ListFooterComponent={
-                    <CheaperOrder outlook={outlook} money={money} onApply={replace} />
-                }
+                ListFooterComponent={cramped ? cheaper : null}
                 windowSize={3}
                 contentContainerStyle={{ paddingHorizontal: space.md }}
             />
             <Footer>
+                {!cramped && cheaper}
                 <Verdict outlook={outlook} lastMove={lastMove} money={money} />
                 {undo && !outlook.hasOwnOrder ? (
                     <Button label="Undo" name="Undo: bring back your order" onPress={undo} />

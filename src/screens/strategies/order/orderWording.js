@@ -7,14 +7,14 @@ import { shortName } from '../shortName';
 const NAMED = 2;
 
 /** Who gets the extra, in one line. */
-export const orderSummary = ({ household: { debts, loans }, plan }) => {
+export const orderSummary = ({ household: { debts, loans }, plan, hasOwnOrder }) => {
     if (!hasSpareMoney(plan)) return 'No debt goes first under minimum-only';
     const debtsById = byId(debts);
     const names = targetOrder(loans, plan)
         .slice(0, NAMED)
         .map((id) => shortName(debtsById.get(id)));
     const rest = debts.length > NAMED ? `, and ${debts.length - NAMED} more` : '';
-    return names.join(', then ') + rest;
+    return `${hasOwnOrder ? 'Your own: ' : ''}${names.join(', then ')}${rest}`;
 };
 
 const verdictAgainst = (projection, baseline, against, money) => {

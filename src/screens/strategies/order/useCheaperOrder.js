@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import equal from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { cheaperOrder, searchOrders, simulatedPlan } from '../../../engine';
 
@@ -7,12 +8,14 @@ const START_MS = 200;
 // Well inside a frame, so that a key pressed meanwhile does not wait.
 const SLICE_MS = 3;
 
-/** The `cheaperOrder` for an outlook, or null until one is found. Any change starts afresh. */
+const budgetOf = ({ strategy, order, ...budget }) => budget;
+
+/** The `cheaperOrder` for an outlook, or null until one is found. New money starts the search afresh. */
 export const useCheaperOrder = (outlook) => {
     const { household, plan } = outlook;
     const focused = useIsFocused();
     const [last, setLast] = useState(null);
-    const isCurrent = last?.outlook === outlook;
+    const isCurrent = last?.household === household && equal(budgetOf(last.plan), budgetOf(plan));
     const wanted = focused && !isCurrent && household.debts.length > 1;
 
     useEffect(() => {
@@ -22,12 +25,12 @@ export const useCheaperOrder = (outlook) => {
             const until = performance.now() + SLICE_MS;
             let step = search.next();
             while (!step.done && performance.now() < until) step = search.next();
-            if (step.done) setLast({ outlook, cheaper: cheaperOrder(outlook, step.value) });
+            if (step.done) setLast({ household, plan, found: step.value });
             else timer = setTimeout(slice);
         };
         let timer = setTimeout(slice, START_MS);
         return () => clearTimeout(timer);
-    }, [wanted, outlook, household, plan]);
+    }, [wanted, household, plan]);
 
-    return isCurrent ? last.cheaper : null;
+    return isCurrent ? cheaperOrder(outlook, last.found) : null;
 };

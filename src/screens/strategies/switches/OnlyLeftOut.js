@@ -10,12 +10,12 @@ export const OnlyLeftOut = ({ debts }) => {
     return (
         <MessageCard
             icon="flag-outline"
-            title="No debt is left in your plan"
+            title="Nothing is left in your plan"
             message={`You left out ${shortNames(debts)}. Bring ${them} in to send your extra there and get a new date.`}
         >
             <Button
                 kind="primary"
-                label={`Bring ${them} in`}
+                label={`Bring ${them} into the plan`}
                 onPress={() => save(broughtIn(debts))}
             />
         </MessageCard>
