@@ -17,9 +17,7 @@ const REMOVED = 'The debt and all its logged payments are removed';
 const lossOf = (debt) => {
     if (isActive(debt) && !debt.saved.leftOut)
         return `${REMOVED}, and its payment leaves your plan.`;
-    return rollsOver(debt)
-        ? `${REMOVED}, and its freed payment stops rolling over.`
-        : `${REMOVED}.`;
+    return rollsOver(debt) ? `${REMOVED}, and its rollover ends.` : `${REMOVED}.`;
 };
 
 /** What an action does to the month, or why it would be refused. */
