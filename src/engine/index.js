@@ -33,6 +33,7 @@ export { isPlannedAmount, monthList, paymentsForRow } from './plan/monthList';
 export * from './plan/planMoney';
 export { dateOfMonth, projectDebt, projectPlan, savings } from './plan/projection';
 export * from './plan/proposals';
+export { receiptsIn } from './plan/receipts';
 export * from './plan/savedPlan';
 
 export * from './advice/comparison';

@@ -26,7 +26,7 @@ export const trail = {
         await app.shows(
             'legend row',
             '1 B Paid off',
-            'Gets $175.00: $50.00 bill + $100.00 extra + $25.00 rollover',
+            'Gets $175.00: $50.00 payment + $100.00 extra + $25.00 rollover',
         );
     },
 
@@ -34,7 +34,7 @@ export const trail = {
         await openStrategies(app, { ...WITH_EXTRA, ...B_PAID_OFF });
         await app.shows(
             'legend row',
-            'Gets $175.00: $50.00 bill + $100.00 extra + $25.00 rollover',
+            'Gets $175.00: $50.00 payment + $100.00 extra + $25.00 rollover',
         );
     },
 
@@ -80,7 +80,7 @@ export const trail = {
         await app.shows(
             'legend row',
             'Gets $38.10',
-            'Gets $136.90: $25.00 bill + $100.00 extra + $11.90 rollover',
+            'Gets $136.90: $25.00 payment + $100.00 extra + $11.90 rollover',
         );
     },
 
@@ -107,7 +107,11 @@ export const trail = {
         await openStrategies(app, { debts: A_AND_B, plan });
         await app.shows('chart key', 'One-off Extra or total changes Skipped');
         await stepTo(app, 2);
-        await app.shows('legend row', 'Gets $350.00: $50.00 bill + $300.00 one-off', 'Gets $25.00');
+        await app.shows(
+            'legend row',
+            'Gets $350.00: $50.00 payment + $300.00 one-off',
+            'Gets $25.00',
+        );
         await app.press('Show month 2 in the table');
         await app.showsRow(
             'Feb 2027, Monthly extra becomes $200.00, Skipped: no extra or rollover, $300.00 one-off: Tax refund, To pay $375.00, Still owed $993.04',

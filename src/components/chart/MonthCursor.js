@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { space } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { Stepper } from '../controls/Stepper';
@@ -9,12 +10,12 @@ import { CARD_INSET, Row, Spread, Wrap } from '../frame/layout';
 const Reading = ({ label, value }) => {
     const { room } = useTextRoom();
     return (
-        <Wrap accessible testID={label} style={{ columnGap: 6, rowGap: 0, maxWidth: '100%' }}>
+        <Spread accessible testID={label} style={{ flexGrow: 1, maxWidth: '100%' }}>
             <Caption>{label}</Caption>
             <Figure size={14} room={room - CARD_INSET}>
                 {value}
             </Figure>
-        </Wrap>
+        </Spread>
     );
 };
 
@@ -54,11 +55,11 @@ export const MonthCursor = ({ title, caption, readings, month, months, onMonth }
             >
                 {!cramped && name}
             </Stepper>
-            <Spread>
+            <Wrap style={{ columnGap: space.lg, rowGap: 2 }}>
                 {readings.map((reading) => (
                     <Reading key={reading.label} {...reading} />
                 ))}
-            </Spread>
+            </Wrap>
         </View>
     );
 };

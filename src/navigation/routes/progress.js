@@ -1,1 +1,3 @@
-export const PROGRESS_ROUTES = [];
+import ProgressScreen from '../../screens/progress/ProgressScreen';
+
+export const PROGRESS_ROUTES = [{ name: 'Progress', component: ProgressScreen }];

@@ -1,13 +1,13 @@
 import { payoffPhrase } from '../../../utils/wording';
 
-const PART_NAMES = { own: 'bill', extra: 'extra', oneOff: 'one-off', rollover: 'rollover' };
+const PART_NAMES = { own: 'payment', extra: 'extra', oneOff: 'one-off', rollover: 'rollover' };
 
 const nothingSent = ({ paid, overdue }) => {
     if (overdue > 0) return 'Overdue';
     return paid > 0 ? 'Already paid' : 'No bill';
 };
 
-/** "Gets $175.00: $50.00 bill + $100.00 extra + $25.00 rollover" */
+/** "Gets $175.00: $50.00 payment + $100.00 extra + $25.00 rollover" */
 const receiptWords = (receipt, money) => {
     if (receipt.total === 0) return nothingSent(receipt);
     const whole = `Gets ${money.due(receipt.total)}`;

@@ -1,7 +1,7 @@
 import {
+    balloonOf,
     changesToCome,
     hasSpareMoney,
-    lastMonthOfTerm,
     oneOffsByMonth,
     monthOf,
     planMonthOf,
@@ -43,10 +43,11 @@ const termsChangesOf = ({ debt, name, trail }, startMonth) =>
         .filter(({ month }) => month <= trailMonths(trail));
 
 /** It is what the plan has left of the debt by then. */
-const balloonOf = ({ debt, name, trail }, startMonth, listed) => {
-    const month = lastMonthOfTerm(debt.saved) - startMonth + 1;
-    const left = month === 1 ? listed.get(debt.id).own : trail.own[month];
-    if (debt.saved.balloon === 0 || !(left > 0)) return [];
+const balloonsOf = ({ debt, name }, projection, listed) => {
+    const coming = balloonOf(debt, projection);
+    if (!coming?.left) return [];
+    const month = monthOf(coming.date) - projection.startMonth + 1;
+    const left = month === 1 ? listed.get(debt.id).own : coming.left;
     return balloon(month, (money) => `${name}: ${money.due(left)} balloon`);
 };
 
@@ -97,7 +98,7 @@ export const eventsOf = (outlook, { shown, months, listed }) => {
         ...besidesOf(shown, listed),
         ...(hasSpareMoney(outlook.plan) ? planEventsOf(outlook, shown) : []),
         ...shown.flatMap((band) => termsChangesOf(band, startMonth)),
-        ...shown.flatMap((band) => balloonOf(band, startMonth, listed)),
+        ...shown.flatMap((band) => balloonsOf(band, outlook.active, listed)),
         ...retirementsOf(shown),
     ].filter(({ month }) => month >= 1 && month <= months);
 };

@@ -1,0 +1,42 @@
+import { BALANCE_PARTS } from '../../engine';
+
+const LABELS = {
+    principal: 'Principal paid',
+    added: 'Debts added',
+    charges: 'New charges',
+    joined: 'Interest added',
+    fees: 'Fees added',
+    corrections: 'Balance updates',
+    moved: 'Moved between debts',
+};
+
+/** Each part as the step that it makes in the balance shown, so that they add up without cents too. */
+const stepsOf = (account, money) => {
+    let balance = account.start;
+    return BALANCE_PARTS.map((part) => {
+        const before = balance;
+        balance += account[part];
+        return { part, step: money.difference(balance, before) };
+    });
+};
+
+/** What an Account paid, as `[label, text]`. */
+export const paidLines = (account, money) =>
+    [
+        ['Principal', money(-stepsOf(account, money)[0].step || 0)],
+        ['Interest', money(account.interest)],
+        account.escrow > 0 && ['Escrow', money(account.escrow)],
+        account.cashFees > 0 && ['Fees', money(account.cashFees)],
+    ].filter(Boolean);
+
+/** How an Account's balance came from its start to its end, as `[label, text]`. */
+export const balanceLines = (account, endLabel, money) => [
+    ['Owed at the start', money(account.start)],
+    ...stepsOf(account, money)
+        .filter(({ step }) => step !== 0)
+        .map(({ part, step }) => [
+            LABELS[part],
+            `${step < 0 ? '−' : '+'} ${money(Math.abs(step))}`,
+        ]),
+    [endLabel, money(account.end)],
+];
