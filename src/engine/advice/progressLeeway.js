@@ -40,13 +40,23 @@ const centsAdrift = (debt, loan, { trails, startMonth }) => {
     return atChanges + daysInterest(loan.balance, highest * daysAdrift(debt, startMonth));
 };
 
+/** A proposed payment is fixed before the days tell, so it must not be worked out to absorb them. */
+const withPaymentsFixed = (loan, { own }) => {
+    const fixed = (terms, month) =>
+        terms.own === 'level' && own[month] ? { ...terms, own: own[month] } : terms;
+    return {
+        ...fixed(loan, 1),
+        changes: loan.changes.map((change) => fixed(change, change.month)),
+    };
+};
+
 /** How many `months`, and how much `interest`, day counts alone can move a plan's projection. */
 export const leewayOf = (household, plan, projection) => {
     const { debts, loans } = household;
     const adrift = debts.map((debt, i) => centsAdrift(debt, loans[i], projection));
     const moves = [-1, 1].flatMap((sign) => {
         const moved = loans.map((loan, i) => ({
-            ...loan,
+            ...withPaymentsFixed(loan, projection.trails.get(loan.id)),
             balance: Math.max(1, loan.balance + sign * adrift[i]),
         }));
         return savings(projectPlan({ ...household, loans: moved }, plan), projection) ?? [];

@@ -12,7 +12,8 @@ import { costOf } from './progressHistory';
  * Today's plan against the StartingPlan.
  *
  * @typedef {object} Standing
- * @property {string} state 'ahead', 'onTrack' or 'behind'. Where there are no two dates to compare:
+ * @property {string} state 'ahead', 'onTrack', 'behind', or 'unsure' while earlier bills are open.
+ *     Where there are no two dates to compare:
  *     'hasDate' (only today's plan has one), 'noDate', 'noPlan' (every open debt is left out) or
  *     'over' (the starting plan's debts were all paid before any of today's came).
  * @property {?number} endsIn The calendar month in which the plan ends, or ended where it is `done`.
@@ -76,9 +77,13 @@ const beyond = (leeway, difference) => (Math.abs(difference) > leeway ? differen
 
 const compared = (household, projection, starting, sooner) => {
     const saved = starting.interest - costSince(household.all, starting) - projection.totalInterest;
-    const months = beyond(starting.leeway.months, sooner);
+    // One month less at a higher cost is only a last payment of a few cents that has gone.
+    const months = sooner === 1 && saved < 0 ? 0 : beyond(starting.leeway.months, sooner);
     const state = months === 0 ? 'onTrack' : months > 0 ? 'ahead' : 'behind';
-    return { state, months, interest: beyond(starting.leeway.interest, saved) };
+    const interest = beyond(starting.leeway.interest, saved);
+    if (!household.outOfDate) return { state, months, interest };
+    // Open bills from earlier months have borne no interest yet, so only bad news is sure.
+    return months < 0 ? { state, months, interest: Math.min(0, interest) } : { state: 'unsure' };
 };
 
 const catchUpBy = (household, plan, month) => {

@@ -93,6 +93,8 @@ const unmeasuredLine = ({ standing, starting, firstDay }) => {
 
 const unmeasuredAdvice = ({ standing, household, projection }, money) => {
     if (household.debts.length === 0) return false;
+    if (standing?.state === 'unsure')
+        return 'Say on the Ladder what became of your earlier bills, to see if you are on track.';
     if (standing?.catchUp) return catchUpLine(standing, money);
     if (!projection.date) return 'Strategies shows what would clear your debts.';
     return Boolean(standing) && 'Start afresh below to measure from today’s plan.';
