@@ -220,7 +220,13 @@ describe('ahead or behind', () => {
         const user = await afterMonths(2);
         await user.must(actions.planChanged({ extraMonthly: 20000 }));
         await user.goTo('2027-04-02');
-        expect(verdictFor(user)).toMatchInlineSnapshot();
+        expect(verdictFor(user)).toMatchInlineSnapshot(`
+            [
+              "Debt-free by Aug 2027",
+              "Your starting plan of Jan 31, 2027 said Feb 2028.",
+              "Say on the Ladder what became of your earlier bills, to see if you are on track.",
+            ]
+        `);
     });
 
     test('a debt that is deleted or left out is named', async () => {
