@@ -68,7 +68,7 @@ test('a mortgage asks in plain view how its lender charges', async ({ app }) => 
 test('a sheet shows that there is more below, until its end is in view', async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await app.launch({ debts: [LOAN] });
-    await app.open('month row', 'Loan');
+    await app.open('month row', 'due');
     const cue = page.getByTestId('more below');
     await expect(cue).toBeInViewport();
     await app.settle();

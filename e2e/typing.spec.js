@@ -32,7 +32,7 @@ test('a click selects a filled-in value, and a second one places the cursor', as
     page,
 }) => {
     await app.launch({ debts: [LOAN] });
-    await app.open('month row', 'Loan');
+    await app.open('month row', 'due');
     await app.type('Amount', '5');
     await app.press('Plan’s $888.49');
     await app.holds('Amount', '888.49');

@@ -1,5 +1,10 @@
+import { DEBT_TYPES } from '../../constants/catalog';
 import { dayIn, dayOfMonth, isDay, MAX_DUE_DAY, monthOf } from '../../engine';
 import { readApr, readDueDay } from '../readers';
+import { worksOutRate } from './rateField';
+
+/** A card or a falling minimum has no term to work a rate out from. */
+const noRateWorkedOut = (typed) => worksOutRate(typed) && { apr: undefined };
 
 // What one edit does to the typed text, where it touches more than its own field.
 const EDITS = {
@@ -15,8 +20,9 @@ const EDITS = {
             : { dueDay };
     },
 
-    /** A falling minimum has no payment or term to work a rate out from. */
-    formula: ({ apr }, formula) => ({ formula, ...(apr === null && { apr: undefined }) }),
+    type: (typed, type) => ({ type, ...(DEBT_TYPES.get(type).isCard && noRateWorkedOut(typed)) }),
+
+    formula: (typed, formula) => ({ formula, ...noRateWorkedOut(typed) }),
 
     /** `apr` is the rate on the screen. An offer moves it to the time after the offer. */
     addChange: ({ added = [] }, { kind, apr }) => {

@@ -106,6 +106,11 @@ describe('working out the rate', () => {
         });
     });
 
+    test('ends when the debt becomes a card, which has no term', async () => {
+        const { texts, errors } = await draft({ ...SHOP, type: 'creditCard' });
+        expect([texts.apr, errors]).toEqual(['22', {}]);
+    });
+
     test('on a saved debt goes by its payment', async () => {
         const user = await borrower({}, TODAY);
         await user.editor('Debt', { ...SHOP, apr: '12' }).save();
@@ -165,6 +170,12 @@ describe('a mortgage’s whole bill as the payment', () => {
         expect(split(await draft({ ...said, escrow: '450' }))).toEqual(right);
         expect(split(await draft({ ...said, term: '266' }))).toEqual([126413, 45001, '2049-03']);
         expect(split(await draft({ ...said, term: '300' }))).toEqual([120130, 51284, '2052-01']);
+    });
+
+    test('is not suspected in what the original balance has always paid', async () => {
+        const home = { ...HOME, originalBalance: '200000', currentBalance: '177915.31' };
+        const form = await draft({ ...home, payment: '1264.14' });
+        expect([form.errors, otherTermOf(form)]).toEqual([{}, 266]);
     });
 
     test('is not split at a typical rate', async () => {
