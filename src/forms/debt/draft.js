@@ -196,8 +196,9 @@ const readAtRate = (typed, context, impliedApr) => {
 export const readDebtDraft = (typed, context) => {
     const first = readAtRate(typed, context);
     if (!worksOutRate(typed)) return first;
-    const hasFigures = first.complete && isActive(first.debt) && !first.debt.saved.minimum;
-    const implied = hasFigures ? impliedRateOf(first) : null;
+    const hasFigures = first.complete;
+    const hasTerm = isActive(first.debt) && !first.debt.saved.minimum;
+    const implied = hasFigures && hasTerm ? impliedRateOf(first) : null;
     const reading =
         implied === null
             ? { ...first, complete: false, texts: { ...first.texts, apr: '' } }

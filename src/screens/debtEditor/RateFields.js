@@ -1,4 +1,5 @@
 import { Caption } from '../../components/display/text';
+import { isPaidOff } from '../../engine';
 import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { DateField } from '../../forms/fields/DateField';
 import { TextField } from '../../forms/fields/TextField';
@@ -44,7 +45,7 @@ const typicalLead = ({ rate, schedule }) => {
 
 /** Under a loan's rate and term: what the APR field wants, or the offer to work it out. */
 export const RateHelp = ({ form: { reading, onChange } }) => {
-    if (reading.debt.saved.minimum) return null;
+    if (reading.debt.saved.minimum || isPaidOff(reading.debt)) return null;
     if (reading.rate.isWorkedOut) {
         return (
             <Caption $tone="highlight">
