@@ -90,7 +90,9 @@ export const detail = {
         const plan = { extraMonthly: 24000 };
         const visa = { ...VISA, aprPercent: 29 };
         const deferred = { aprPercent: 31.99, deferredInterest: 25000, deferredFrom: '2027-01' };
-        await opened(app, { debts: [visa, sofa(deferred)], plan }, 'Sofa');
+        const debts = [visa, sofa({ ...deferred, builtUpEstimated: true })];
+        await opened(app, { debts, plan }, 'Sofa');
+        await app.shows('offer warning', 'in interest, of which about $');
         await app.shows('offer warning', '$300.00 a month would clear it in time. It saves');
     },
 

@@ -5,7 +5,8 @@ import { Card, Lines, Row } from '../frame/layout';
 import { ShortList } from '../controls/ShortList';
 import { Caption, Strong } from '../display/text';
 
-const costOf = ({ deferred, interest }, money) => {
+const costOf = ({ deferred, interest, isEstimate }, exact) => {
+    const money = isEstimate ? (cents) => `about ${exact(cents)}` : exact;
     if (interest === null) {
         const adds = deferred > 0 ? `That adds ${money(deferred)} of deferred interest. ` : '';
         return `${adds}It then never clears.`;

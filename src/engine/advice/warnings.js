@@ -119,6 +119,7 @@ export const offersAtRiskOn = (debt, household, projection) => {
             lastMonth: startMonth + inTime - 1,
             balance: balances[month - 1],
             deferred: deferring ? backInterest({ loan, balances }, deferring, month) : 0,
+            isEstimate: Boolean(change.builtUpEstimated),
             interest: balances.at(-1) === 0 ? sumOf(interest.slice(month), Number) : null,
         };
     });
@@ -127,7 +128,8 @@ export const offersAtRiskOn = (debt, household, projection) => {
 /**
  * The offers that a plan leaves unpaid, soonest first. Each has the offer's last day (`endsOn`), the
  * `lastMonth` whose money can meet it, the `balance` left, the `deferred` interest then charged, and
- * all the `interest` from then on, which is null if the plan never clears it.
+ * all the `interest` from then on, which is null if the plan never clears it. Both rest on
+ * an estimate where `isEstimate`.
  */
 export const offersAtRisk = (household, projection) =>
     [...household.debts, ...household.leftOut]
