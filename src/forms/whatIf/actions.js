@@ -1,15 +1,7 @@
-import { changesToCome, heldIn, holding, standingMoney } from '../../engine';
+import { changesToCome } from '../../engine';
 import { amountSet, debtAmended, debtPutFirst, oneOffDeleted, together } from '../../store/actions';
+import { heldForExtra } from '../plan/amounts';
 import { lumpSumPlanned } from '../plan/oneOff';
-
-/** Gives a plan this extra, through the monthly total where that is what it holds. */
-const extraSet = (household, plan, extra) => {
-    const month = household.startMonth;
-    const asExtra = { holds: 'extra', amount: extra };
-    if (heldIn(plan, month).holds === 'extra') return amountSet({ ...asExtra, month });
-    const { total } = standingMoney(household, holding(plan, asExtra, month));
-    return amountSet({ holds: 'total', amount: total, month });
-};
 
 /**
  * Makes a what-if the plan, with its debt first. With no extra the plan's own stays. The lump sum
@@ -17,7 +9,9 @@ const extraSet = (household, plan, extra) => {
  */
 export const whatIfApplied = (household, plan, { debtId, extra, lumpSum, oneOffId }) =>
     together([
-        ...(extra > 0 ? [extraSet(household, plan, extra)] : []),
+        ...(extra > 0
+            ? [amountSet({ ...heldForExtra(household, plan, extra), month: household.startMonth })]
+            : []),
         lumpSum > 0
             ? lumpSumPlanned(household, { id: oneOffId, amount: lumpSum })
             : oneOffDeleted(oneOffId),

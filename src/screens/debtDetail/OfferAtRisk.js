@@ -1,8 +1,20 @@
-import { Caption } from '../../components/display/text';
-import { OfferWarning } from '../../components/messages/OfferWarnings';
+import { Icon } from '../../components/display/Icon';
+import { Caption, Strong } from '../../components/display/text';
+import { Lines, Row } from '../../components/frame/layout';
 import { offersAtRiskOn, wayToMeetOffer } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';
+import { formatDay } from '../../utils/dates';
+
+const costOf = ({ deferred, interest, isEstimate }, exact) => {
+    const money = isEstimate ? (cents) => `about ${exact(cents)}` : exact;
+    if (interest === null) {
+        const adds = deferred > 0 ? `That adds ${money(deferred)} of deferred interest. ` : '';
+        return `${adds}It then never clears.`;
+    }
+    const costs = `That costs ${money(interest)} in interest`;
+    return deferred > 0 ? `${costs}, of which ${money(deferred)} is deferred.` : `${costs}.`;
+};
 
 const adviceOn = ({ bills, payment, costsLess, saves, beyondPlan }, money) => {
     if (payment === null) return 'Pay it in full by then to avoid that.';
@@ -26,8 +38,15 @@ export const OfferAtRisk = ({ debt, money }) => {
     if (!offer) return null;
     const way = wayToMeetOffer(household, plan, offer);
     return (
-        <OfferWarning offer={offer} money={money}>
+        <Lines accessible testID="offer warning">
+            <Row>
+                <Icon name="hourglass-outline" size={18} tone="cost" />
+                <Strong>{`Its offer ends ${formatDay(offer.endsOn)}`}</Strong>
+            </Row>
+            <Caption $tone="text">
+                {`Your plan leaves ${money(offer.balance)} on it. ${costOf(offer, money)}`}
+            </Caption>
             <Caption $tone={way.costsLess ? 'gain' : 'muted'}>{adviceOn(way, money)}</Caption>
-        </OfferWarning>
+        </Lines>
     );
 };
