@@ -1,3 +1,5 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { balloonOf, byId, hasSpareMoney, monthKey, movedToId, standingMoney } from '../engine';
 import { hidesCents } from '../utils/currency';
 import { debtMarks } from '../utils/debtMarks';
@@ -16,7 +18,7 @@ import {
     selectSettings,
 } from './selectors';
 
-/** Every debt in the Ladder's order, with its mark, its `row` of the month and its outlook. */
+/** Every debt by id, in the Ladder's order, with its mark, its `row` of the `month` and its outlook. */
 export const selectLadder = derive(
     [
         selectRungs,
@@ -31,8 +33,13 @@ export const selectLadder = derive(
         const marks = debtMarks(household, plan);
         const names = byId(household.all, ({ saved }) => saved.name);
         const rows = new Map(list.rows.map((row) => [row.debt.id, row]));
-        const partsOf = ({ id }) => ({ id, mark: marks.get(id), row: rows.get(id) });
-        return [
+        const partsOf = ({ id }) => ({
+            id,
+            month: list.month,
+            mark: marks.get(id),
+            row: rows.get(id),
+        });
+        return byId([
             ...rungs.map((rung) => ({
                 ...rung,
                 ...partsOf(rung.debt),
@@ -44,9 +51,15 @@ export const selectLadder = derive(
                 ...partsOf(debt),
                 movedTo: names.get(movedToId(debt)),
             })),
-        ];
+        ]);
     },
 );
+
+/** The same list of ids for as long as the order stands. */
+export const selectLadderOrder = createSelector([selectLadder], (rungs) => [...rungs.keys()], {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+});
 
 /** The month's list with its `sum`, the plan's `standing` money, and whether its extra is skipped. */
 export const selectMonth = derive(

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Figure } from '../../components/display/Figure';
@@ -66,8 +65,8 @@ const hintOf = (canTick, entryId) => {
     return entryId ? 'Edit or delete this payment' : 'Opens this debt';
 };
 
-/** A bill on its rung, from its BillWords. Only a line whose words change is drawn again. */
-export const BillLine = memo(function BillLine(props) {
+/** A bill on its rung, from its BillWords. */
+export const BillLine = (props) => {
     const { debtId, slot, name, entryCount, canUndo, onOpen, onTick, onUndo } = props;
     const { look, amount, status, detail, advice, canTick, entryId } = props;
     const { room, fontScale, cramped } = useTextRoom();
@@ -104,4 +103,4 @@ export const BillLine = memo(function BillLine(props) {
             />
         </KeepsHeight>
     );
-});
+};

@@ -1,73 +1,52 @@
 import { FlatList } from 'react-native';
 import { Eyebrow } from '../../components/display/text';
 import { space } from '../../constants/theme';
-import { byId } from '../../engine';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { selectLadder, selectMonth } from '../../store/ladderSelectors';
-import { selectMoney, selectUnlocks } from '../../store/selectors';
+import { selectLadderOrder } from '../../store/ladderSelectors';
+import { selectHousehold, selectMoney } from '../../store/selectors';
 import { EarlierBills } from './EarlierBills';
 import { LadderHeader } from './LadderHeader';
 import { NothingToPlan } from './NothingToPlan';
 import { Rung } from './Rung';
 import { useHeld } from './stillness';
-import { useMarking } from './useMarking';
 
-const hasPlan = (rungs) => rungs.some(({ rank }) => rank);
+const HEADING = { marginTop: space.md, marginBottom: space.xs };
 
-/** The header over one list of rungs. `onTick` holds it still, and `onAsk` lets it settle. */
-export const Ladder = ({ onTick, onAsk }) => {
-    const rungs = useVisibleSelector(selectLadder);
-    const month = useVisibleSelector(selectMonth);
+const selectHasPlan = (state) => selectHousehold(state).debts.length > 0;
+const keyOf = (id) => id;
+const renderRung = ({ item }) => <Rung debtId={item} />;
+
+/** The header over one list. Each part reads the store itself, so a tick does not redraw the list. */
+export const Ladder = ({ onAsk }) => {
     const money = useVisibleSelector(selectMoney);
-    const marking = useMarking(month, onTick);
-    // A rung that a tick pays off keeps its place for now, and a new badge waits for room.
-    const placed = useHeld(rungs);
-    const unlocks = useHeld(useVisibleSelector(selectUnlocks));
-    const current = byId(rungs);
+    const hasPlan = useVisibleSelector(selectHasPlan);
+    // A rung that a tick pays off keeps its place for now.
+    const order = useHeld(useVisibleSelector(selectLadderOrder));
+    const hadPlan = useHeld(hasPlan);
+    const nothingToPlan = hasPlan ? null : <NothingToPlan onAsk={onAsk} />;
     return (
         <FlatList
-            data={placed.flatMap(({ id }) => current.get(id) ?? [])}
-            renderItem={({ item }) => (
-                <Rung
-                    rung={item}
-                    month={month.month}
-                    unlocks={unlocks}
-                    money={money}
-                    marking={marking}
-                />
-            )}
+            data={order}
+            keyExtractor={keyOf}
+            renderItem={renderRung}
             initialNumToRender={6}
             windowSize={5}
             contentContainerStyle={useListPadding({ overTabs: true })}
             ListHeaderComponent={
                 <>
-                    <LadderHeader
-                        hasDebts={rungs.length > 0}
-                        month={month}
-                        money={money}
-                        onAsk={onAsk}
-                        onMarkAll={marking.markAll}
-                        onUndoAll={marking.undoAll}
-                    />
+                    <LadderHeader hasDebts={order.length > 0} money={money} onAsk={onAsk} />
                     <EarlierBills money={money} onAsk={onAsk} />
-                    {hasPlan(placed) ? (
-                        <Eyebrow
-                            role="heading"
-                            aria-level={2}
-                            $tone="muted"
-                            style={{ marginTop: space.md, marginBottom: space.xs }}
-                        >
+                    {hadPlan ? (
+                        <Eyebrow role="heading" aria-level={2} $tone="muted" style={HEADING}>
                             Payoff order
                         </Eyebrow>
                     ) : (
-                        !hasPlan(rungs) && <NothingToPlan onAsk={onAsk} />
+                        nothingToPlan
                     )}
                 </>
             }
-            ListFooterComponent={
-                hasPlan(placed) && !hasPlan(rungs) ? <NothingToPlan onAsk={onAsk} /> : null
-            }
+            ListFooterComponent={hadPlan ? nothingToPlan : null}
         />
     );
 };

@@ -76,14 +76,14 @@ const Repaid = ({ repaid, money }) => {
 };
 
 /** Where the borrower stands, and then the month. */
-export const LadderHeader = ({ hasDebts, money, ...month }) => {
+export const LadderHeader = ({ hasDebts, money, onAsk }) => {
     const { balance, repaid } = useVisibleSelector(selectTotals);
     return (
         <Card testID="ladder header" style={{ gap: 0, paddingBottom: space.xs }}>
             <Headline balance={balance} money={money} />
             {hasDebts && <Repaid repaid={repaid} money={money} />}
             <Divider style={{ marginTop: hasDebts ? 4 : 12, marginBottom: 12 }} />
-            <MonthSummary money={money} {...month} />
+            <MonthSummary money={money} onAsk={onAsk} />
         </Card>
     );
 };

@@ -3,6 +3,7 @@ import { Screen } from '../../components/frame/Screen';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectToday } from '../../store/selectors';
 import { Ladder } from './Ladder';
+import { MarkingProvider } from './marking';
 import { Still, useStillness } from './stillness';
 
 const selectDebtCount = ({ data }) => data.debts.length;
@@ -29,7 +30,9 @@ const LadderScreen = ({ navigation }) => {
     return (
         <Screen title="Ladder" actions={actions}>
             <Still value={isStill}>
-                <Ladder onTick={hold} onAsk={release} />
+                <MarkingProvider onChange={hold}>
+                    <Ladder onAsk={release} />
+                </MarkingProvider>
             </Still>
         </Screen>
     );

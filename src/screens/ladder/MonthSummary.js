@@ -9,7 +9,10 @@ import { CARD_INSET, Fill, Row } from '../../components/frame/layout';
 import { IconCaption } from '../../components/messages/IconCaption';
 import { size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
+import { selectMonth } from '../../store/ladderSelectors';
 import { fitsOneLine } from './captionFit';
+import { useMarking } from './marking';
 import { MonthSumDialog } from './MonthSumDialog';
 import { comingLine, reasonsOf, sumLines } from './monthWording';
 import { KeepsHeight } from './stillness';
@@ -23,7 +26,8 @@ const ABREAST = {
     columnGap: space.sm,
 };
 
-const Coming = ({ month, onMarkAll, onUndoAll }) => {
+const Coming = ({ month }) => {
+    const { isMarkedWithAll, onMarkAll, onUndoAll } = useMarking();
     const { rows, leftToPay } = month;
     const { cramped } = useTextRoom();
     const steady = useSteady(leftToPay === 0);
@@ -44,7 +48,7 @@ const Coming = ({ month, onMarkAll, onUndoAll }) => {
             {canMarkAll ? (
                 <Button kind="quiet" label="Mark all paid" disabled={!steady} onPress={onMarkAll} />
             ) : (
-                onUndoAll && (
+                rows.some(isMarkedWithAll) && (
                     <Button kind="quiet" label="Undo all" disabled={!steady} onPress={onUndoAll} />
                 )
             )}
@@ -53,7 +57,8 @@ const Coming = ({ month, onMarkAll, onUndoAll }) => {
 };
 
 /** The month, told once: what is due, what leads from there to what is left, and the next bill. */
-export const MonthSummary = ({ month, money, onAsk, ...marking }) => {
+export const MonthSummary = ({ money, onAsk }) => {
+    const month = useVisibleSelector(selectMonth);
     const [isOpen, setOpen] = useState(false);
     const { room, cramped } = useTextRoom();
     const { due, left } = month.sum;
@@ -100,7 +105,7 @@ export const MonthSummary = ({ month, money, onAsk, ...marking }) => {
                     ))}
                 </KeepsHeight>
             </Touchable>
-            <Coming month={month} {...marking} />
+            <Coming month={month} />
             {isOpen && (
                 <MonthSumDialog month={month} money={money} onClose={() => setOpen(false)} />
             )}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
@@ -44,7 +43,7 @@ const Mark = ({ debt, isOpen, number, bandColor }) => {
 };
 
 /** The upper part of a rung, which opens the debt. A paid-off debt has no `outcome` or `date`. */
-export const RungDebt = memo(function RungDebt(props) {
+export const RungDebt = (props) => {
     const {
         debt,
         number,
@@ -123,4 +122,4 @@ export const RungDebt = memo(function RungDebt(props) {
             </KeepsHeight>
         </Touchable>
     );
-});
+};

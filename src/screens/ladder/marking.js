@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { useSave } from '../../components/messages/useSave';
 import { monthKey, paymentsForRow } from '../../engine';
 import { besidesId } from '../../forms/payment/draft';
 import { paymentsDeleted } from '../../forms/payment/oneOffs';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { billsMarked, entriesSaved } from '../../store/actions';
-import { selectDebt, selectDebts, selectPlan } from '../../store/selectors';
+import { selectDebt, selectDebts, selectMonthList, selectPlan } from '../../store/selectors';
 import { newId } from '../../utils/newId';
 
 /**
@@ -21,8 +22,15 @@ import { newId } from '../../utils/newId';
  * @property {boolean} [withAll] It was part of "Mark all paid".
  */
 
-/** Ticks, opens and undoes the lines of the month's `list`. `onChange` comes before each write. */
-export const useMarking = ({ rows, month }, onChange) => {
+const Marking = createContext(null);
+
+export const useMarking = () => useContext(Marking);
+
+const selectListedMonth = (state) => selectMonthList(state).month;
+
+/** Ticks, opens and undoes the lines of the month's list. `onChange` comes before each write. */
+export const MarkingProvider = ({ onChange, children }) => {
+    const month = useVisibleSelector(selectListedMonth);
     const navigation = useNavigation();
     const store = useStore();
     const save = useSave();
@@ -33,6 +41,8 @@ export const useMarking = ({ rows, month }, onChange) => {
     /** A mark can be undone only while it is the last thing logged on its debt, and in its month. */
     const latestOn = ({ entries }) =>
         marks.findLast((mark) => mark.month === month && mark.ids.includes(entries.at(-1)?.id));
+
+    const rowsNow = () => selectMonthList(store.getState()).rows;
 
     const write = async (items, actionFor) => {
         const free = items.filter(({ debt }) => !writing.current.has(debt.id));
@@ -67,7 +77,7 @@ export const useMarking = ({ rows, month }, onChange) => {
         });
 
     const onTick = useLatestCallback((debtId, slot) => {
-        const row = rows.find(({ debt }) => debt.id === debtId);
+        const row = rowsNow().find(({ debt }) => debt.id === debtId);
         tick([slot === 'next' ? row.next : row], { slot });
     });
     const onUndo = useLatestCallback((debtId, slot) => {
@@ -90,15 +100,15 @@ export const useMarking = ({ rows, month }, onChange) => {
         });
     });
 
-    const markedWithAll = rows.filter(({ debt }) => latestOn(debt)?.withAll);
-    return {
-        latestOn,
-        handlers: { onTick, onUndo, onOpen },
-        markAll: () =>
-            tick(
-                rows.filter(({ left }) => left > 0),
-                { slot: 'month', withAll: true },
-            ),
-        undoAll: markedWithAll.length > 0 ? () => undo(markedWithAll) : null,
-    };
+    const isMarkedWithAll = ({ debt }) => latestOn(debt)?.withAll;
+    const onMarkAll = useLatestCallback(() =>
+        tick(
+            rowsNow().filter(({ left }) => left > 0),
+            { slot: 'month', withAll: true },
+        ),
+    );
+    const onUndoAll = useLatestCallback(() => undo(rowsNow().filter(isMarkedWithAll)));
+
+    const marking = { latestOn, isMarkedWithAll, onTick, onUndo, onOpen, onMarkAll, onUndoAll };
+    return <Marking value={marking}>{children}</Marking>;
 };
