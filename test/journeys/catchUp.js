@@ -58,6 +58,7 @@ export const catchUp = {
         await awayUntilApril(app);
         await app.press('Update balance');
         await app.type('New balance', '7,600');
+        await app.press('Bill is included');
         await app.press('Save');
         await app.shows('month row', 'due Apr 15');
         await app.shows('Total balance', '$7,600.00');
@@ -65,20 +66,20 @@ export const catchUp = {
     },
 
     'one debt’s bills can be closed as missed, and opened again': async (app) => {
-        await awayUntilApril(app, WITH_EXTRA);
-        await app.press('B');
+        await awayUntilApril(app, { debts: [A_AND_B[0], LOAN] });
+        await app.open('debt behind', 'Loan');
         await app.press('Close as missed');
         await app.shows('earlier bills', '3 bills');
         await app.press('Undo catching up');
         await app.open('earlier bill', '6 bills');
-        await app.press('B');
+        await app.open('debt behind', 'Loan');
         await app.press('Close as missed');
-        await app.open('rung', '$500.00');
+        await app.open('rung', 'Loan');
         await app.shows('ledger row', 'Mar 15, 2027 Missed', 'Feb 15', 'Jan 15');
         await app.open('ledger row', 'Mar 15');
         await app.press('Open it');
         await app.press('Back');
-        await app.shows('month row', 'overdue since Jan 15', '$25.00 overdue since Mar 15');
+        await app.shows('month row', 'overdue since Jan 15', '$888.49 overdue since Mar 15');
     },
 
     'after a long absence autopay asks first, and Undo brings the question back': async (app) => {

@@ -211,7 +211,7 @@ export const ledger = {
         await app.shows(
             'ledger row',
             'New charges of about $72.28 added',
-            'Jan 1, 2027 + $300.00 Deferred interest joined the balance',
+            'Jan 1, 2027 + $411.70 Deferred interest joined the balance',
         );
     },
 

@@ -51,5 +51,5 @@ export const filledAmount = (fill, { payoff, usual, escrow, ticked, includedIn }
 /** The plan's amount, paid up to two weeks before next month's bill, is meant for that bill. */
 export const isPlannedAhead = ({ debt, listed }, { date, amount }) =>
     daysBetween(date, dueIn(debt.saved, monthOf(date) + 1)) <= DAYS_AHEAD &&
-    listed !== undefined &&
+    Boolean(listed && amount) &&
     isPlannedAmount(listed, amount);

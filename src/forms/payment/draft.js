@@ -1,12 +1,4 @@
-import {
-    billIn,
-    isOpenBill,
-    monthKey,
-    monthOf,
-    paymentEntry,
-    roundedUpBy,
-    tryPayment,
-} from '../../engine';
+import { billIn, isOpenBill, monthKey, monthOf, roundedUpBy, tryPayment } from '../../engine';
 import { entriesSaved, together } from '../../store/actions';
 import { newlyRefused } from '../../store/refusals';
 import { billChoices, billsWithinReach } from './choices';
@@ -78,7 +70,10 @@ export const readPaymentDraft = (typed, context) => {
     const alsoBills = bill && alsoBillsOf(typed, entry, otherBills);
     const tried = alsoBills ? attempt(debt, { ...payment, bill: billKey, alsoBills }) : alone;
 
-    const besides = alongside && paymentEntry(debt, { ...alongside, id: besidesId(id) });
+    const withExtra =
+        tried && alongside && tryPayment(tried.debt, { ...alongside, id: besidesId(id) });
+    // An edit to the bill's payment can leave no room for the extra.
+    const besides = withExtra?.row ? withExtra.entry : null;
     const saving = tried && entriesSaved(besides ? [tried.entry, besides] : [tried.entry]);
     const row = tried?.row;
     const rounding = row ? roundingIn(tried, others) : 0;
@@ -97,7 +92,7 @@ export const readPaymentDraft = (typed, context) => {
         row,
         rounding,
         extra: row && row.extraPart - rounding,
-        after: tried && besides ? tryPayment(tried.debt, besides).debt : tried?.debt,
+        after: (besides ? withExtra : tried)?.debt,
         action: isOneOff && row ? together([saving, oneOffSent(oneOff, row)]) : saving,
     };
 };

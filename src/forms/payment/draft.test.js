@@ -67,7 +67,7 @@ test('a payment on the day of an opening balance is included, unless the debt wa
 
 test('a payment logged after a later balance still counts toward its own bill', async () => {
     const user = await borrower({ debts: [LOAN] }, '2027-01-20');
-    await user.balance('Loan', { balance: '9200', date: '2027-01-20' }).save();
+    await user.balance('Loan', { balance: '9200', date: '2027-01-20', includesBill: true }).save();
     expect(user.payment('Loan', { date: '2027-01-15' }).texts.bill).toBe('2027-01');
 });
 

@@ -3,8 +3,8 @@ import { Button } from '../../components/controls/Button';
 import { MessageCard } from '../../components/messages/MessageCard';
 import { NoOpenDebts } from '../../components/messages/NoOpenDebts';
 import { useSave } from '../../components/messages/useSave';
+import { broughtIn } from '../../forms/plan/leftOut';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { debtAmended, together } from '../../store/actions';
 import { selectHousehold } from '../../store/selectors';
 import { namesOf } from './monthWording';
 
@@ -14,7 +14,7 @@ export const NothingToPlan = ({ onAsk }) => {
     const save = useSave();
     const bringIn = () => {
         onAsk();
-        save(together(leftOut.map(({ id }) => debtAmended({ debtId: id, leftOut: false }))));
+        save(broughtIn(leftOut));
     };
     return (
         <View style={{ marginTop: 12 }}>

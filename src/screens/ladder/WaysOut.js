@@ -84,6 +84,7 @@ const Ways = ({ behind, isEveryDebt, catchUp, money, onPick, onClose }) => {
                         {({ debt, bills: open }) => (
                             <LinkRow
                                 key={debt.id}
+                                testID="debt behind"
                                 label={debt.saved.name}
                                 hint={datesOf(open)}
                                 onPress={() => onPick(debt.id)}
