@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Chip } from '../../components/controls/Chips';
 import { ShortList } from '../../components/controls/ShortList';
@@ -18,6 +19,19 @@ const HALF_LINE = 9;
 
 const inPairs = (items) => items.flatMap((item, i) => (i % 2 ? [] : [items.slice(i, i + 2)]));
 
+const Pick = memo(function Pick({ debt, picked, onChange }) {
+    return (
+        <Chip
+            role="checkbox"
+            testID="debt to move"
+            label={debt.saved.name}
+            icon={picked ? 'checkbox' : 'square-outline'}
+            chosen={picked}
+            onPress={() => onChange(!picked, pickName(debt))}
+        />
+    );
+});
+
 const MoveField = ({ form, move: { debt, name, payoffText, whole, stays } }) => {
     const money = useSelector(selectExactMoney);
     return (
@@ -34,20 +48,10 @@ const MoveField = ({ form, move: { debt, name, payoffText, whole, stays } }) => 
 /** Which debts the offer would pay off, and how much of each. */
 export const DebtPicker = ({ form }) => {
     const { open, moves } = form.reading;
-    const choice = (debt) => {
-        const picked = moves.some((move) => move.debt === debt);
-        return (
-            <Chip
-                key={debt.id}
-                role="checkbox"
-                testID="debt to move"
-                label={debt.saved.name}
-                icon={picked ? 'checkbox' : 'square-outline'}
-                chosen={picked}
-                onPress={() => form.onChange(!picked, pickName(debt))}
-            />
-        );
-    };
+    const picked = new Set(moves.map(({ debt }) => debt));
+    const choice = (debt) => (
+        <Pick key={debt.id} debt={debt} picked={picked.has(debt)} onChange={form.onChange} />
+    );
     return (
         <>
             <FieldFrame label={LABEL} error={form.field('picks').error}>

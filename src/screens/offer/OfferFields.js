@@ -14,15 +14,14 @@ const KINDS = [
     { value: 'transfer', label: 'Balance transfer' },
 ];
 
-const FEE_WAYS = [
-    { value: 'added', label: 'Added', hint: 'It joins what you owe.' },
-    {
-        value: 'deducted',
-        label: 'Deducted',
-        hint: 'It is taken from the loan, so you borrow more.',
-    },
-    { value: 'cash', label: 'Paid in cash', hint: 'You pay it now, from your own money.' },
-];
+const ADDED = { value: 'added', label: 'Added', hint: 'It joins what you owe.' };
+const DEDUCTED = {
+    value: 'deducted',
+    label: 'Deducted',
+    hint: 'It is taken from the loan, so you borrow more.',
+};
+const CASH = { value: 'cash', label: 'Paid in cash', hint: 'You pay it now, from your own money.' };
+const FEE_WAYS = { loan: [ADDED, DEDUCTED, CASH], transfer: [ADDED, CASH] };
 
 const BASIS_HINTS = {
     effective: 'Effective, as your old rate is',
@@ -62,9 +61,7 @@ const Fee = ({ form: { field, reading } }) => (
         {reading.offer.hasFee && (
             <ChoiceField
                 label="The fee is"
-                options={FEE_WAYS.filter(
-                    ({ value }) => value !== 'deducted' || reading.texts.kind === 'loan',
-                )}
+                options={FEE_WAYS[reading.texts.kind]}
                 {...field('feePaid')}
             />
         )}
