@@ -38,6 +38,7 @@ export const offers = {
         await app.open('debt to move', 'Store');
         await fill(app, { APR: '13.5', Months: '60', 'Percent fee': '3' });
         await app.holds('Payment', '223.88');
+        await app.shows('offer summary', 'sooner Payment $223.88 · $1,085.55 a month in all');
         await app.shows('verdict', 'Saves $756.72 and ends 1 month sooner');
         await app.shows('Stay', 'Jun 2029 A month $1,085.55 Cost $4,242.01');
         await app.shows('Take', 'May 2029 A month $1,085.55 Cost $3,485.29 Cheapest');

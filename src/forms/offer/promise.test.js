@@ -21,7 +21,10 @@ jest.setTimeout(Math.max(120, RUNS) * 1000);
 const JANUARY = monthOf('2027-01');
 
 const sometimes = (terms) =>
-    fc.oneof({ arbitrary: fc.constant({}), weight: 4 }, { arbitrary: fc.constant(terms), weight: 1 });
+    fc.oneof(
+        { arbitrary: fc.constant({}), weight: 4 },
+        { arbitrary: fc.constant(terms), weight: 1 },
+    );
 
 const debts = fc
     .tuple(
@@ -126,7 +129,12 @@ test('taking an offer gives the chosen column’s figures, and undoing it gives 
         fc.asyncProperty(stories, async (story) => {
             const { user, reading } = await partPaid(story);
             expect(reading.errors).toEqual({});
-            const { sides, columns, texts: { way }, offer } = reading;
+            const {
+                sides,
+                columns,
+                texts: { way },
+                offer,
+            } = reading;
             fc.pre(columns[way].date !== null);
             const [data, before] = [user.data(), unmoved(user)];
             const owed = sumOf(sides.stay.household.debts, ({ ledger }) => ledger.balance);
@@ -136,7 +144,9 @@ test('taking an offer gives the chosen column’s figures, and undoing it gives 
             expect(date).toBe(columns[way].date);
             expect(toPay + offer.saved.fromOffer.cashFee).toBe(owed + columns[way].cost);
             expect(unmoved(user)).toEqual(before);
-            expect((await launchStore(user.backend.values, { today: user.debt('New').today })).data()).toEqual(user.data());
+            expect(
+                (await launchStore(user.backend.values, { today: user.debt('New').today })).data(),
+            ).toEqual(user.data());
 
             await putBack(user);
             expect(user.data()).toEqual(data);

@@ -1,45 +1,19 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Caption } from '../../components/display/text';
-import { ErrorLine } from '../../components/messages/ErrorLine';
 import { selectSurroundings } from '../../forms/debt/context';
 import { TextField } from '../../forms/fields/TextField';
 import { Form } from '../../forms/Form';
 import { editOfferDraft, readOfferDraft } from '../../forms/offer/draft';
-import { hitchOf, offerSchema } from '../../forms/offer/schema';
+import { offerSchema } from '../../forms/offer/schema';
 import { useSavingForm } from '../../forms/useSavingForm';
-import { useLive } from '../../hooks/useLive';
 import { selectHousehold, selectMoney } from '../../store/selectors';
 import { newId } from '../../utils/newId';
 import { Comparison } from './Comparison';
 import { DebtPicker } from './DebtPicker';
 import { OfferFields } from './OfferFields';
 import { OfferTips } from './OfferTips';
+import { Summary } from './Summary';
 import { TakeDialog } from './TakeDialog';
-import { verdictOf } from './verdict';
-
-const promptFor = ({ moves, texts }) => {
-    if (moves.length === 0) return 'Pick the debts that the offer would pay off';
-    return texts.kind === 'loan'
-        ? 'Enter the offer’s APR and months'
-        : 'Enter the offer’s months and the APR after them';
-};
-
-/** Over the button, so that the instalment and the verdict stay in view above the keyboard. */
-const Summary = ({ reading, money }) => {
-    const { columns, moves } = reading;
-    const { text, tone } = columns ? verdictOf(columns, money) : { text: promptFor(reading) };
-    const { payment, minimum } = reading.offer.saved;
-    const line = columns && !minimum ? `${money.due(payment)} a month · ${text}` : text;
-    const live = useLive(line);
-    const hitch = moves.length > 0 && hitchOf(reading);
-    if (hitch) return <ErrorLine standing>{hitch}</ErrorLine>;
-    return (
-        <Caption testID="offer summary" $tone={tone} $centred {...live}>
-            {line}
-        </Caption>
-    );
-};
 
 export const OfferForm = ({ debtId, kept, onRecorded }) => {
     const data = useSelector((state) => state.data);

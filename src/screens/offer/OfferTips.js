@@ -12,12 +12,13 @@ const TIP_IDS = {
 export const OfferTips = ({ kind }) => {
     const navigation = useNavigation();
     return (
-        <View><Eyebrow>Before you sign</Eyebrow>
+        <View>
+            <Eyebrow>Before you sign</Eyebrow>
             {TIP_IDS[kind].map((tipId) => (
                 <LinkRow
                     key={tipId}
                     label={tips.find(({ id }) => id === tipId).title}
-                    
+
                     onPress={() => navigation.navigate('TipDetail', { tipId })}
                 />
             ))}

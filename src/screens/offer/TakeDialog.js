@@ -10,6 +10,7 @@ import { together } from '../../store/actions';
 import { previewOf } from '../../store/preview';
 import { selectExactMoney } from '../../store/selectors';
 import { changedFigures, changeLines } from './changes';
+import { lastWarnings } from './notes';
 import { verdictOf } from './verdict';
 
 const WAYS = [
@@ -28,20 +29,32 @@ const Changed = ({ label, was, becomes }) => (
 );
 
 const WhatChanges = ({ reading, preview, now, money }) => (
-        <>
-            <Lines>
-                {changedFigures(reading, preview, now, money).map((figure) => (
-                    <Changed key={figure.label} {...figure} />
-                ))}
-            </Lines>
-            <Lines>{changeLines(reading, preview, money).map((line) => <Caption key={line}>{line}</Caption>)}</Lines>
-        </>
-    );
+    <>
+        <Lines>
+            {changedFigures(reading, preview, now, money).map((figure) => (
+                <Changed key={figure.label} {...figure} />
+            ))}
+        </Lines>
+        <Lines>
+            {changeLines(reading, preview, money).map((line) => (
+                <Caption key={line}>{line}</Caption>
+            ))}
+            {lastWarnings(reading, money).map((line) => (
+                <Caption key={line} $tone="highlight">
+                    {line}
+                </Caption>
+            ))}
+        </Lines>
+    </>
+);
 
 /** Says what will change. Nothing is stored before "Record it". */
 export const TakeDialog = ({ form, onClose }) => {
     const { reading } = form;
-    const { columns, texts: { way } } = reading;
+    const {
+        columns,
+        texts: { way },
+    } = reading;
     const money = useSelector(selectExactMoney);
     const { text, tone } = verdictOf({ stay: columns.stay, take: columns[way] }, money);
     // The reading's own data, which stays as it was while the offer is being stored.
@@ -52,12 +65,21 @@ export const TakeDialog = ({ form, onClose }) => {
     return (
         <Dialog title="Take this offer?" onClose={onClose}>
             {columns.payLess && (
-<Chips label="Each month" options={WAYS} value={way} onChange={(chosen) => form.onChange(chosen, 'way')} />)}
-<Strong testID="chosen verdict" $tone={tone}>{text}</Strong>
+                <Chips
+                    label="Each month"
+                    options={WAYS}
+                    value={way}
+                    onChange={(chosen) => form.onChange(chosen, 'way')}
+                />
+            )}
+            <Strong testID="chosen verdict" $tone={tone}>
+                {text}
+            </Strong>
             {!preview.error && (
                 <WhatChanges
                     reading={reading}
-                    preview={preview} money={money}
+                    preview={preview}
+                    money={money}
                     now={previewOf(state, together([]))}
                 />
             )}

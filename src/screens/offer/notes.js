@@ -18,16 +18,20 @@ const lowerPayment = ({ columns: { stay, take, payLess } }, money) => {
     return `The lower payment costs ${money(interest)} more in the end than keeping your total${also}.`;
 };
 
-const offerEnd = (reading, money) => {
-    const left = leftAtOfferEnd(reading, 'take');
+const offerEnd = (reading, money, way = 'take') => {
+    const left = leftAtOfferEnd(reading, way);
     if (!left) return null;
     const rate = formatApr(reading.offer.saved.changes[0].aprPercent);
     return `${money(left.balance)} is left when the offer ends on ${formatDay(left.endsOn)}, and is then charged ${rate}.`;
 };
 
-const overTotal = ({ columns: { take } }, money) =>
-    take.shortfall &&
-    `From ${monthName(take.startMonth + take.shortfall.month - 1)} the bills would pass your monthly total by ${money.due(take.shortfall.amount)}.`;
+const overTotal = ({ columns }, money, way = 'take') => {
+    const { shortfall, startMonth } = columns[way];
+    return (
+        shortfall &&
+        `From ${monthName(startMonth + shortfall.month - 1)} the bills would pass your monthly total by ${money.due(shortfall.amount)}.`
+    );
+};
 
 const sameMoney = ({ columns: { stay } }, money) =>
     stay.raise > 0 &&
@@ -52,8 +56,12 @@ const higherRate = (reading, money) => {
 
 const keptPayment = ({ moves, offer, columns: { stay } }) => {
     const ending = moves.filter(({ debt, whole }) => whole && !debt.saved.rollsOver);
-    const isKept = ending.length > 0 && !offer.saved.leftOut && stay.outlays.some(({ raise }) => raise > 0);
-    return isKept && `Stay and Take both go on paying what ${namesOf(ending.map(({ debt }) => debt))} asks, although its rollover is off.`;
+    const isKept =
+        ending.length > 0 && !offer.saved.leftOut && stay.outlays.some(({ raise }) => raise > 0);
+    return (
+        isKept &&
+        `Stay and Take both go on paying what ${namesOf(ending.map(({ debt }) => debt))} asks, although its rollover is off.`
+    );
 };
 
 const measuredOn = ({ moves, offer }) => {
@@ -75,3 +83,7 @@ export const notesOf = (reading, money) =>
     [...WARNINGS, ...EXPLANATIONS]
         .map((note) => ({ text: note(reading, money), warns: WARNINGS.includes(note) }))
         .filter(({ text }) => text);
+
+/** The warnings that are said again before the chosen way is recorded. */
+export const lastWarnings = (reading, money) =>
+    [overTotal, offerEnd].map((note) => note(reading, money, reading.texts.way)).filter(Boolean);
