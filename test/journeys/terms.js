@@ -32,7 +32,8 @@ export const terms = {
         }
         await app.returnOn('2027-04-01');
         await app.shows('offer warning');
-        await app.shows('Total balance', '$2,533.94');
+        // 2,100, the 433.94, and 31.27 for the 17 days since the last bill.
+        await app.shows('Total balance', '$2,565.21');
         await app.shows('rung', '31.99% APR');
         await app.open('rung', 'Sofa');
         await app.shows('term', 'Offer ended Mar 31, 2027');

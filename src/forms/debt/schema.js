@@ -148,12 +148,11 @@ const rowRules = (row) => {
                 ? 'Enter a new rate, a new payment or both'
                 : (needsRate ? readApr : optional(readApr))(text).error,
         ),
-        [`${key}Payment`]: rule(
-            (text, reading) =>
-                (kind === 'interestOnly' && reading.complete && !hasMinimum(reading)
-                    ? readPayment
-                    : optional(readPayment))(text).error,
-        ),
+        [`${key}Payment`]: rule((text, reading) => {
+            if (text.trim()) return `${key}Payment` in reading.typed && readPayment(text).error;
+            const isNeeded = kind === 'interestOnly' && reading.complete && !hasMinimum(reading);
+            return isNeeded && readPayment(text).error;
+        }),
         [`${key}Spending`]: readable(readExtra),
         [`${key}BuiltUp`]: rule((text) => texts.defers && readExtra(text).error),
         [`${key}Began`]: rule(
