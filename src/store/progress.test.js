@@ -2,9 +2,19 @@ import { borrower, borrowerWith } from '../../test/support/borrower';
 import { everyTerm, seeds, typedAmount } from '../../test/support/everyTerm';
 import { draws } from '../../test/support/households';
 import { diskFailure } from '../../test/support/memoryBackend';
+import { offerOf, putBack, TWO_CARDS_AND_A_VAN } from '../../test/support/offers';
 import { A_AND_B, LOAN, STUCK } from '../../test/support/storedData';
 import { walkMoves } from '../../test/support/walkMoves';
-import { BALANCE_PARTS, dayIn, isPayment, lastDayOf, monthKey, monthOf, sumOf } from '../engine';
+import {
+    BALANCE_PARTS,
+    dayIn,
+    isPayment,
+    lastDayOf,
+    monthKey,
+    monthOf,
+    payoffOn,
+    sumOf,
+} from '../engine';
 import { verdictOf } from '../screens/progress/verdictWording';
 import * as actions from './actions';
 import { selectProgress, startedAfresh } from './progress';
@@ -115,6 +125,43 @@ describe('the history', () => {
             await user.must(actions.entriesDeleted([entry.id]));
             expect(raises().slice(0, nth + 1)).toEqual([...Array(nth).fill(0), principal]);
             expectToAddUp(user);
+        },
+    );
+
+    test.each(seeds(9, 200))(
+        'a transfer moves the line only by its fee and accrued interest (%i)',
+        async (seed) => {
+            const { whole } = draws(seed);
+            const user = await afterMonths(whole(1, 5), TWO_CARDS_AND_A_VAN);
+            await user.goTo(dayIn(user.list().month, whole(1, 28)));
+            const before = progressOf(user).history;
+            const visa = user.debt('Visa');
+            const accrued = payoffOn(visa, visa.today) - visa.ledger.balance;
+            const feePaid = ['added', 'deducted', 'cash'][seed % 3];
+            const terms = {
+                apr: '9',
+                months: '48',
+                feePercent: String(whole(0, 5)),
+                feeAmount: '25',
+                feePaid,
+            };
+            const part = { amount_Van: typedAmount(whole(1000, 900000)) };
+            await user.must(offerOf(user, ['Visa', 'Van'], { ...terms, ...part }).action);
+
+            const { fee } = user.debt('New').saved.fromOffer;
+            const fees = feePaid === 'cash' ? 0 : fee;
+            const { owed, all } = progressOf(user).history;
+            expect(owed).toEqual([...before.owed.slice(0, -1), before.all.end + fees + accrued]);
+            expect(all).toEqual({
+                ...before.all,
+                joined: accrued,
+                fees,
+                cashFees: fee - fees,
+                end: owed.at(-1),
+            });
+            expectToAddUp(user);
+            await putBack(user);
+            expect(progressOf(user).history).toEqual(before);
         },
     );
 
@@ -234,6 +281,23 @@ describe('ahead or behind', () => {
         await user.must(actions.debtDeleted('A'));
         await user.must(actions.debtAmended({ debtId: 'B', leftOut: true }));
         expect(verdictFor(user)[1]).toContain('you left B out of the plan, and deleted A.');
+    });
+
+    test('an offer is named, and its fee counts against what it saves', async () => {
+        const taking = async (feeAmount) => {
+            const user = await afterMonths(2, TWO_CARDS_AND_A_VAN);
+            const terms = { apr: '6', months: '36', feeAmount, feePaid: 'cash' };
+            await user.must(offerOf(user, ['Visa', 'Store'], terms).action);
+            return user;
+        };
+        const [free, dear] = [await taking('0'), await taking('200')];
+        expect(verdictFor(dear)).toMatchInlineSnapshot(`
+            [
+              "1 month ahead, and $1,294.05 less in interest and fees",
+              "Debt-free by May 2029. Your starting plan of Jan 31, 2027 said Jun 2029. Since then you moved debt to New loan.",
+            ]
+        `);
+        expect(progressOf(free).standing.interest - progressOf(dear).standing.interest).toBe(20000);
     });
 
     test('a starting plan that never finished is not measured against', async () => {
