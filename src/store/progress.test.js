@@ -283,6 +283,13 @@ describe('ahead or behind', () => {
         expect(verdictFor(user)[1]).toContain('you left B out of the plan, and deleted A.');
     });
 
+    test('leaving out the last open debt is not being debt-free', async () => {
+        const user = await afterMonths(12);
+        await user.must(actions.debtAmended({ debtId: 'B', leftOut: true }));
+        expect(user.debt('A').ledger.balance).toBe(0);
+        expect(verdictFor(user)[0]).toBe('No debt is in your plan');
+    });
+
     test('an offer is named, and its fee counts against what it saves', async () => {
         const taking = async (feeAmount) => {
             const user = await afterMonths(2, TWO_CARDS_AND_A_VAN);

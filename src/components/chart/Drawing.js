@@ -18,6 +18,9 @@ import { PLOT } from './plot';
 
 const AXIS_TEXT = { fontFamily: font.regular, fontSize: 11, fill: color.muted };
 
+// In less, the first date starts under the axis, to stay clear of the last.
+const ROOM_FOR_DATES = 160;
+
 const Gridline = memo(function Gridline({ cents, y, width }) {
     return (
         <>
@@ -84,7 +87,7 @@ export const Drawing = ({ picture: { plot, areas, lines, marks, markers, dates }
         {markers.map((marker, i) => (
             <Marker key={i} {...marker} />
         ))}
-        <DateLabel x={PLOT.left} anchor="start">
+        <DateLabel x={plot.width < ROOM_FOR_DATES ? 0 : PLOT.left} anchor="start">
             {dates.start}
         </DateLabel>
         {dates.middle && (

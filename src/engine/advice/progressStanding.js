@@ -111,7 +111,10 @@ export const standingOf = (household, plan, projection, starting) => {
         causes: [],
         catchUp: null,
     };
-    if (done && !lastDay) return { ...standing, state: 'noPlan' };
+    const setAside = ({ id, planned }) =>
+        planned && household.leftOut.some((debt) => debt.id === id);
+    if (done && (!lastDay || starting.debts.some(setAside)))
+        return { ...standing, state: 'noPlan' };
     if (isOver(household, starting)) return { ...standing, state: 'over' };
     standing.causes = causesOf(all, starting);
     if (plannedEnd === null) return { ...standing, state: endsIn === null ? 'noDate' : 'hasDate' };

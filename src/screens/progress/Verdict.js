@@ -13,9 +13,9 @@ export const Verdict = ({ progress, money }) => {
             <Title role="heading" aria-level={2} $tone={tone}>
                 {headline}
             </Title>
-            <Body $tone="muted">{lines.join(' ')}</Body>
+            {lines.length > 0 && <Body $tone="muted">{lines.join(' ')}</Body>}
             {advice && <Body $tone="highlight">{advice}</Body>}
-            {leftOut.length > 0 && (debts.length > 0 || progress.standing?.endsIn > 0) && (
+            {leftOut.length > 0 && (debts.length > 0 || tone === 'gain') && (
                 <Caption>{`This leaves out ${namesOf(leftOutNames)}.`}</Caption>
             )}
             {outOfDate && <OutOfDate />}

@@ -79,13 +79,16 @@ const todaysHeadline = ({ household, projection }) => {
     return household.leftOut.length > 0 ? 'No debt is in your plan' : 'Every debt is paid';
 };
 
-const unmeasuredLine = ({ standing, starting, firstDay }) => {
+const unmeasuredLine = ({ standing, starting, firstDay, household }) => {
+    if (household.debts.length === 0) {
+        return (
+            household.leftOut.length > 0 && 'Bring one in on Strategies to see if you are on track.'
+        );
+    }
     if (!standing) {
         return `Your plan as it stands on ${formatDay(firstDay)} becomes your starting plan. After that, this says whether you are ahead of it or behind.`;
     }
     const plan = `Your starting plan of ${formatDay(starting.on)}`;
-    if (standing.state === 'noPlan')
-        return 'Bring one in on Strategies to see if you are on track.';
     if (standing.state === 'over') return `${plan} has no debt left to pay.`;
     if (standing.plannedEnd !== null) return `${plan} said ${monthName(standing.plannedEnd)}.`;
     return `${plan} had no debt-free date${standing.state === 'noDate' ? ' either' : ''}.`;
