@@ -51,7 +51,8 @@ const expectToAddUp = (user) => {
         [all, ...byYear.slice(0, -1)].map((before) => (before === all ? all.start : before.end)),
     );
     expect(byDebt.map(({ end }) => end)).toEqual(byDebt.map(({ debt }) => debt.ledger.balance));
-    const paid = sumOf(user.data().payments.filter(isPayment), 'amount');
+    const logged = byDebt.flatMap(({ debt }) => debt.ledger.rows.map(({ entry }) => entry));
+    const paid = sumOf(logged.filter(isPayment), 'amount');
     for (const accounts of [[all], byYear, byDebt]) {
         expect(sumOf(accounts, (each) => each.interest + each.escrow - each.principal)).toBe(paid);
     }
@@ -70,7 +71,14 @@ describe('the history', () => {
                 if (shown.length === 5) await user.editor('Sofa', SOFA).save();
                 if (open && shown.length === 8) {
                     const balance = typedAmount(whole(0, open.ledger.balance * 1.2));
-                    await user.balance(open.id, { balance, date: user.select(selectToday) }).save();
+                    await user
+                        .balance(open.id, {
+                            balance,
+                            date: user.select(selectToday),
+                            includesBill: true,
+                            includesExtra: false,
+                        })
+                        .save();
                 }
                 const byDueDay = [...user.select(selectDebts)].sort(
                     (a, b) => a.saved.dueDay - b.saved.dueDay,
