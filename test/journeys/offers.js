@@ -1,5 +1,4 @@
-import { TWO_CARDS_AND_A_VAN } from '../support/offers';
-import { A_AND_B, STUCK } from '../support/storedData';
+import { A_AND_B, STUCK, TWO_CARDS_AND_A_VAN } from '../support/storedData';
 import { editDebt, fill } from './steps';
 
 const openFrom = async (app, name, data = TWO_CARDS_AND_A_VAN) => {

@@ -132,3 +132,28 @@ export const FAMILY = {
     ],
     plan: { extraMonthly: 30000 },
 };
+
+/** The household of the reference offers. */
+export const TWO_CARDS_AND_A_VAN = {
+    debts: [
+        {
+            id: 'Visa',
+            type: 'creditCard',
+            balance: 720000,
+            aprPercent: 24.99,
+            payment: 22194,
+            paymentIsManual: false,
+            minimum: { percent: 1, plusInterest: true, floor: 3500 },
+        },
+        { id: 'Store', type: 'storeCard', balance: 210000, aprPercent: 29.99, payment: 8400 },
+        {
+            id: 'Van',
+            type: 'auto',
+            balance: 1840000,
+            aprPercent: 7.5,
+            termMonths: 44,
+            payment: 47961,
+        },
+    ],
+    plan: { extraMonthly: 30000 },
+};

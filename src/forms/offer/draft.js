@@ -26,7 +26,7 @@ const weigh = (moves, offer, context) => {
     const outOfDate = outOfDateIn(moves, offer, context.household);
     if (outOfDate.length > 0) return { hitch: { cause: 'outOfDate', debts: outOfDate } };
     if (offer.tooLarge) return { hitch: { cause: 'tooLarge' } };
-    if (!offer.complete || !moves.every(({ readable }) => readable)) return {};
+    if (!offer.complete) return {};
     const alone = projectDebt(offer.debt);
     if (alone.outcome === 'never') return { alone, hitch: { cause: 'neverClears' } };
     const sides = sidesOf(moves, offer, context);

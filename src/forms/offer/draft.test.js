@@ -1,6 +1,6 @@
 import { borrower } from '../../../test/support/borrower';
-import { offerOf, putBack, TWO_CARDS_AND_A_VAN } from '../../../test/support/offers';
-import { A_AND_B, LOAN } from '../../../test/support/storedData';
+import { offerOf, putBack } from '../../../test/support/offers';
+import { A_AND_B, LOAN, TWO_CARDS_AND_A_VAN } from '../../../test/support/storedData';
 import { movedToId, standingMoney } from '../../engine';
 import { amountSet } from '../../store/actions';
 import {
@@ -211,6 +211,11 @@ describe('an offer that cannot be compared says why', () => {
         [CARDS, { ...TRANSFER, formula: 'share' }, 'hitch', 'never clears'],
     ])('%j with %j', async (ids, fields, name, words) => {
         expect((await errorsFor(ids, fields))[name]).toContain(words);
+    });
+
+    test('and shows no payment for a part that cannot move', async () => {
+        const fields = { ...FIVE_YEARS, amount_Store: '2,500' };
+        expect(offerOf(await borrower(TWO_CARDS_AND_A_VAN), CARDS, fields).texts.payment).toBe('');
     });
 
     test('with open bills from earlier months', async () => {

@@ -108,7 +108,8 @@ export const readNewDebt = (typed, moves, context) => {
     const draft = readDebtDraft(forEditor, context);
     const { formula, share, floor } = draft.texts;
     const { balance, cashFee } = fee;
-    const computed = fields.readable && fee.readable ? draft.payment.computed : null;
+    const readable = [fields, fee, ...moves].every((part) => part.readable);
+    const computed = readable ? draft.payment.computed : null;
     const computedText = computed ? filledText(computed, context) : '';
     const savedOf = ({ debt }) => ({ ...debt.saved, fromOffer: { moved, fee: fee.fee, cashFee } });
     return {
@@ -118,8 +119,8 @@ export const readNewDebt = (typed, moves, context) => {
             ...fields.texts,
             payment: typed.payment ?? computedText,
         },
-        complete: fields.readable && fee.readable && draft.complete,
-        tooLarge: balance > MAX_BALANCE,
+        complete: readable && draft.complete,
+        tooLarge: readable && balance > MAX_BALANCE,
         hasFee: fee.hasFee,
         computed,
         computedText,

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { borrower } from '../../../test/support/borrower';
-import { offerOf, putBack, TWO_CARDS_AND_A_VAN } from '../../../test/support/offers';
+import { offerOf, putBack } from '../../../test/support/offers';
 import { check } from '../../../test/support/properties';
 import { seedCount } from '../../../test/support/seedCount';
+import { TWO_CARDS_AND_A_VAN } from '../../../test/support/storedData';
 import { launchStore } from '../../../test/support/stores';
 import { dayIn, monthOf, monthTotals, projectDebt, sumOf } from '../../engine';
 import {

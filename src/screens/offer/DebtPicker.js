@@ -15,9 +15,16 @@ import { inSentence } from '../../utils/wording';
 const LABEL = 'Debts to move, whole or in part';
 
 // The characters that half of a small phone’s line holds.
-const HALF_LINE = 9;
+const HALF_LINE = { name: 14, amount: 9 };
 
-const inPairs = (items) => items.flatMap((item, i) => (i % 2 ? [] : [items.slice(i, i + 2)]));
+const isShort = ({ debt, payoffText }) =>
+    debt.saved.name.length <= HALF_LINE.name && payoffText.length <= HALF_LINE.amount;
+
+/** Two to a line, where all of them fit. */
+const inLines = (moves) => {
+    const count = moves.every(isShort) ? 2 : 1;
+    return moves.flatMap((_, i) => (i % count ? [] : [moves.slice(i, i + count)]));
+};
 
 const Pick = memo(function Pick({ debt, picked, onChange }) {
     return (
@@ -61,11 +68,8 @@ export const DebtPicker = ({ form }) => {
                     </ShortList>
                 </Wrap>
             </FieldFrame>
-            {inPairs(moves).map((pair) => (
-                <Pair
-                    key={pair[0].name}
-                    wide={pair.some(({ payoffText }) => payoffText.length > HALF_LINE)}
-                >
+            {inLines(moves).map((pair) => (
+                <Pair key={pair[0].name}>
                     {pair.map((move) => (
                         <MoveField key={move.name} form={form} move={move} />
                     ))}

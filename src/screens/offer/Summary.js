@@ -7,6 +7,8 @@ import { verdictOf } from './verdict';
 
 const promptFor = ({ moves, texts }) => {
     if (moves.length === 0) return 'Pick the debts that the offer would pay off';
+    const needed = texts.kind === 'loan' ? ['apr', 'months'] : ['introMonths', 'aprAfter'];
+    if (needed.every((name) => texts[name].trim())) return 'One of the figures needs another look';
     return texts.kind === 'loan'
         ? 'Enter the offer’s APR and months'
         : 'Enter the offer’s months and the APR after them';

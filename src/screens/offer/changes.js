@@ -46,7 +46,7 @@ const planLines = (debt, { plan, household }, { moves, context }, money) => {
         !hasSpareMoney(context.data.plan) && 'Your plan switches from minimum-only to avalanche.',
         joining.length > 0 && `What you owe on ${namesOf(joining)} joins your plan.`,
         oneOff &&
-            `It has no bill in ${month}, so a one-off of ${money(oneOff.amount)} keeps that month’s money at work.`,
+            `The new debt has no bill in ${month}, so a one-off of ${money(oneOff.amount)} keeps that month’s money at work.`,
         later && `The new ${later.holds} starts after ${month}, so that month asks no more.`,
     ];
 };
