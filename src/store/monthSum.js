@@ -34,6 +34,12 @@ export const monthSum = (list, hideCents) => {
         name,
         amount: sign * sums[name],
     }));
-    const rounding = { name: 'rounding', amount: left - due - sumOf(named, 'amount') };
+    const rounding = { name: 'rounding', amount: 0 };
+    // These two are what is left of bills, so they round as the bills do.
+    const takesRounding = named.find(
+        ({ name, amount }) => ['payoffs', 'rollover'].includes(name) && amount !== 0,
+    );
+    const gap = left - due - sumOf(named, 'amount');
+    (takesRounding ?? rounding).amount += gap;
     return { due, left, terms: [...named, rounding].filter(({ amount }) => amount !== 0) };
 };

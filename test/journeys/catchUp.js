@@ -38,6 +38,22 @@ export const catchUp = {
         await undoneTo(app, '3 bills from earlier months are open');
     },
 
+    '"Log as paid" stops short of what a later payment has paid already': async (app) => {
+        const large = {
+            id: 'large',
+            debtId: 'Loan',
+            date: '2027-04-02',
+            amount: 900000,
+            bill: null,
+        };
+        await app.launch({ debts: [{ ...LOAN, aprPercent: 0 }], payments: [large] });
+        await app.returnOn('2027-04-06');
+        await app.open('earlier bill', 'Out of date');
+        await app.sees('2 payments, $1,000.00 in all');
+        await app.press('Log as paid');
+        await app.sees('You are debt-free');
+    },
+
     'every debt can be logged as paid at once': async (app) => {
         await awayUntilApril(app, WITH_EXTRA);
         await app.sees('6 payments, $225.00 in all');

@@ -215,6 +215,22 @@ export const ledger = {
         );
     },
 
+    'the interest of months with no bill builds in view, and then joins the balance': async (
+        app,
+    ) => {
+        await app.launch({
+            debts: [{ ...LOAN, byMonth: true, pauses: [{ from: '2027-01', until: '2027-04' }] }],
+        });
+        await app.returnOn('2027-02-20');
+        await app.shows('rung', 'Plus $200.00 of unpaid interest No bill until Apr 15, 2027');
+        await app.returnOn('2027-03-20');
+        await app.open('rung', '$10,300.00');
+        await app.shows(
+            'ledger row',
+            'Mar 15, 2027 + $300.00 Interest from the months with no bill',
+        );
+    },
+
     'a long ledger opens in full, newest first': async (app) => {
         await openLoan(app, { payments: storedPayments(7, ['Loan']) });
         await app.shows('ledger row', 'Dec 27', 'Dec 25', 'Dec 23', 'Dec 21', 'Dec 19');

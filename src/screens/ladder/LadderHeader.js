@@ -60,7 +60,7 @@ const Repaid = ({ repaid, money }) => {
             <Touchable
                 testID="progress link"
                 accessibilityHint="Opens your progress"
-                style={{ minHeight: 60, gap: 2 }}
+                style={{ minHeight: 60, gap: 2, paddingVertical: 6 }}
                 onPress={() => navigation.navigate('Progress')}
             >
                 <Row style={{ justifyContent: 'space-between' }}>

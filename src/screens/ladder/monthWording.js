@@ -61,7 +61,7 @@ export const reasonsOf = (
             unbilled.length > 0 &&
             `No bill to pay in ${name} for ${namesOf(unbilled)}`,
         summary.setAside > 0 &&
-            `${money(summary.setAside)} is set aside for a payoff’s interest to its due day`,
+            `${money(summary.setAside)} less, for paying off before the due day`,
         summary.over > 0 &&
             `A payoff’s interest takes the month ${money(summary.over)} over your plan`,
     ].filter(Boolean);
