@@ -114,16 +114,15 @@ export const order = {
         await app.shows('cheapest order');
     },
 
-    'the cheapest order says why, and is the only plan called cheapest': async (app) => {
+    'the cheapest order says why, and one tap applies it': async (app) => {
         await openOrder(app, SOFA_AND_VISA);
         await app.shows('cheapest order', 'than avalanche Sofa first, before its offer ends');
         await app.press('Apply the cheapest order');
         await app.shows('order verdict', 'Saves $493.12');
         await app.press('Back');
         await app.shows('Debt-free date', 'Jun 2028');
-        await app.shows('own order', 'Your own order Cheapest Jun 2028 · $497.65');
+        await app.shows('own order', 'Your own order · Cheapest Jun 2028 · $497.65');
         await app.shows('Avalanche', '$990.77');
-        await app.shows('cheapest', 'Cheapest');
         await app.shows('missed offer');
     },
 

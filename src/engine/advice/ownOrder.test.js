@@ -80,3 +80,13 @@ test('a saving is told from one whole unit up', () => {
     expect(beside(49765 + 99)).toBeNull();
     expect(beside(49765 + 100)).not.toBeNull();
 });
+
+test.each([
+    [['Sofa', 'Visa'], ['own']],
+    [
+        ['Visa', 'Sofa'],
+        ['avalanche', 'snowball', 'own'],
+    ],
+])('under the order %j, the cheapest plans are %j', (order, cheapest) => {
+    expect(outlookFor(withPlan(SOFA_AND_VISA, { order })).cheapest).toEqual(cheapest);
+});

@@ -32,8 +32,10 @@ export const afterLeaving = (typing) =>
 
 /** Whichever of the two a plan holds, at the amount that gives it an `extra`. */
 export const heldForExtra = (household, plan, extra) => {
-    const held = { holds: 'extra', amount: extra };
-    if (heldIn(plan, household.startMonth).holds === 'extra') return held;
-    const { total } = standingMoney(household, holding(plan, held, household.startMonth));
-    return { holds: 'total', amount: total };
+    const month = household.startMonth;
+    if (heldIn(plan, month).holds === 'extra') return { holds: 'extra', amount: extra };
+    // Only an ample total shows all the rollover that comes out of it before any extra.
+    const ample = holding(plan, { holds: 'total', amount: Number.MAX_SAFE_INTEGER }, month);
+    const { total, extra: most } = standingMoney(household, ample);
+    return { holds: 'total', amount: total - most + extra };
 };

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Stat } from '../../components/display/Stat';
@@ -63,11 +62,13 @@ export const Hero = ({ outlook, money }) => {
     return (
         <Lines>
             <Stat hero label="Debt-free date" value={date} {...live} />
-            <View style={{ minHeight: lines * LINE_HEIGHT * fontScale }}>
-                <Verdict testID="plan verdict" $tone={tone}>
-                    {text}
-                </Verdict>
-            </View>
+            <Verdict
+                testID="plan verdict"
+                $tone={tone}
+                style={{ minHeight: lines * LINE_HEIGHT * fontScale }}
+            >
+                {text}
+            </Verdict>
             {scope && <Scope text={scope.text} link={scope.link} />}
             {household.outOfDate && <OutOfDate />}
         </Lines>

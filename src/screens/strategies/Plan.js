@@ -8,7 +8,6 @@ import { TableList } from '../../components/table/TableList';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';
 import { OfferNotice } from './OfferNotice';
-import { useOrdering } from './order/useOrdering';
 import { outlookOf } from './outlook';
 import { Overview } from './Overview';
 import { PlanRows } from './PlanRows';
@@ -19,9 +18,9 @@ import { chartedTrail } from './trail/trailModel';
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
 export const Plan = ({ household }) => {
-    const { plan, reorder, undo } = useOrdering(household, useVisibleSelector(selectPlan));
+    const plan = useVisibleSelector(selectPlan);
     const money = useVisibleSelector(selectMoney);
-    // What is further down follows a typed amount once that is stored, and gives way to any input.
+    // What is below the Overview follows the stored plan, and gives way to any input.
     const settled = useDeferredValue(outlookOf(household, plan));
     const [view, setView] = useState(null);
     const [jumped, setJumped] = useState(false);
@@ -61,13 +60,7 @@ export const Plan = ({ household }) => {
                 onRowPress={showOnChart}
             >
                 <Stack>
-                    <Overview
-                        household={household}
-                        plan={plan}
-                        money={money}
-                        onChoose={reorder}
-                        onUndo={undo}
-                    />
+                    <Overview household={household} money={money} />
                     <OfferNotice outlook={settled} money={money} />
 
                     <View ref={chart} collapsable={false}>

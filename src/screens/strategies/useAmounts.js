@@ -35,8 +35,9 @@ export const useAmounts = (household, stored) => {
     const plan = unsaved ? holding(stored, unsaved, month) : stored;
     const held = heldIn(plan, month);
     // An amount that is set elsewhere ends an error, and replaces the text.
-    const failed = equal(failure?.over, held) ? failure : null;
-    const typing = equal(typed?.held, failed?.held ?? held) ? typed : null;
+    const failed = failure && equal(failure.over, held) ? failure : null;
+    const wanted = failed ? failed.held : held;
+    const typing = typed && equal(typed.held, wanted) ? typed : null;
 
     // A closing page cannot wait for its turn to write.
     useAskBeforeUnload(unsaved !== null);
@@ -51,8 +52,8 @@ export const useAmounts = (household, stored) => {
         }, []),
     );
 
-    const hold = (wanted) => {
-        const mine = { ...wanted };
+    const hold = (amount) => {
+        const mine = { ...amount };
         const write = async () => {
             const { error } = await dispatch(amountSet({ ...mine, month }));
             if (error && !navigation.isFocused()) showErrorToast(error);
@@ -79,6 +80,6 @@ export const useAmounts = (household, stored) => {
             setTyped(null);
             hold(heldForExtra(household, stored, extra));
         },
-        retry: () => hold(failed?.held),
+        retry: () => hold(wanted),
     };
 };

@@ -3,10 +3,9 @@ import { styled } from 'styled-components/native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/display/Icon';
 import { Caption, Strong } from '../../../components/display/text';
-import { Fill, Row, Wrap } from '../../../components/frame/layout';
+import { Fill, Row } from '../../../components/frame/layout';
 import { color, space } from '../../../constants/theme';
 import { payoffLabel } from '../../../utils/wording';
-import { Cheapest } from '../Cheapest';
 
 const Strip = styled(Touchable)`
     min-height: 54px;
@@ -39,10 +38,7 @@ export const OwnOrderStrip = ({ outlook: { active, cheapest, hasOwnOrder }, mone
         >
             <Row>
                 <Fill>
-                    <Wrap style={{ rowGap: 0 }}>
-                        <Strong $tone="ground">Your own order</Strong>
-                        {cheapest.includes('own') && <Cheapest tone="ground" />}
-                    </Wrap>
+                    <Strong $tone="ground">{`Your own order${cheapest.includes('own') ? ' · Cheapest' : ''}`}</Strong>
                     <Caption $tone="ground">{payoffLabel(active) + cost}</Caption>
                 </Fill>
                 <Icon name="chevron-forward" tone="ground" />
