@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
@@ -18,18 +18,20 @@ const NOTCHES = 100;
 const LOCK = { position: 'absolute', top: 1, right: 2 };
 
 /** One of the two fields. The one that the plan holds has a lock. */
-const HeldField = ({ isHeld, ...field }) => (
-    <View style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
-        <SharesLine value={false}>
-            <AmountField {...field} hint={isHeld ? 'Stays fixed' : 'Follows your bills'} />
-        </SharesLine>
-        {isHeld && (
-            <View style={LOCK}>
-                <Icon name="lock-closed" size={14} tone="highlight" />
-            </View>
-        )}
-    </View>
-);
+const HeldField = memo(function HeldField({ isHeld, ...field }) {
+    return (
+        <View style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
+            <SharesLine value={false}>
+                <AmountField {...field} hint={isHeld ? 'Stays fixed' : 'Follows your bills'} />
+            </SharesLine>
+            {isHeld && (
+                <View style={LOCK}>
+                    <Icon name="lock-closed" size={14} tone="highlight" />
+                </View>
+            )}
+        </View>
+    );
+});
 
 /** The extra and the total, of which the plan holds one. `amounts` is a useAmounts. */
 export const Amounts = ({ amounts, outlook, money }) => {

@@ -3,20 +3,16 @@ import { Card, Divider } from '../../components/frame/layout';
 import { STRATEGIES } from '../../engine';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
-import { selectPlan } from '../../store/selectors';
 import { Amounts } from './Amounts';
 import { Hero } from './Hero';
 import { legibleMoney } from './legibleMoney';
-import { useOrdering } from './order/useOrdering';
 import { outlookOf } from './outlook';
 import { StrategyColumns } from './StrategyColumns';
 import { tradeOff } from './tradeOff';
 import { useAmounts } from './useAmounts';
 
-/** All that follows a key, a drag or a choice at once, ahead of its write. */
-export const Overview = ({ household, money }) => {
-    const { plan, reorder, undo } = useOrdering(household, useVisibleSelector(selectPlan));
+/** All that follows the extra or the total as it is typed, ahead of its write. */
+export const Overview = ({ household, plan, money, onChoose, onUndo }) => {
     const amounts = useAmounts(household, plan);
     const outlook = outlookOf(household, amounts.plan);
     const { room, cramped } = useTextRoom();
@@ -35,8 +31,8 @@ export const Overview = ({ household, money }) => {
                 outlook={outlook}
                 room={columnRoom}
                 money={shown}
-                onChoose={reorder}
-                onUndo={undo}
+                onChoose={onChoose}
+                onUndo={onUndo}
             />
             <Caption testID="trade-off" $tone="text">
                 {tradeOff(outlook, shown)}

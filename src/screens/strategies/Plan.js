@@ -8,6 +8,7 @@ import { TableList } from '../../components/table/TableList';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMoney, selectPlan } from '../../store/selectors';
 import { OfferNotice } from './OfferNotice';
+import { useOrdering } from './order/useOrdering';
 import { outlookOf } from './outlook';
 import { Overview } from './Overview';
 import { PlanRows } from './PlanRows';
@@ -17,11 +18,7 @@ import { Trail } from './trail/Trail';
 import { chartedTrail } from './trail/trailModel';
 
 /** Everything on Strategies, in the order that a borrower would ask for it. */
-export const Plan = ({ household }) => {
-    const plan = useVisibleSelector(selectPlan);
-    const money = useVisibleSelector(selectMoney);
-    // What is below the Overview follows the stored plan, and gives way to any input.
-    const settled = useDeferredValue(outlookOf(household, plan));
+const PlanPage = ({ outlook, money, onChoose, onUndo }) => {
     const [view, setView] = useState(null);
     const [jumped, setJumped] = useState(false);
     const list = useRef(null);
@@ -30,8 +27,11 @@ export const Plan = ({ household }) => {
     useScrollToTop(list);
 
     const showChart = () => list.current.showPart(chart.current);
-    const trail = chartedTrail(settled, view);
-    const table = monthTable(trail, money);
+    const trail = chartedTrail(outlook, view);
+    // What is below the chart gives way to any input.
+    const settled = useDeferredValue(outlook);
+    const settledTrail = useDeferredValue(trail);
+    const table = monthTable(settledTrail, money);
     const showInTable = (month) => {
         list.current.showRow(table.rowOf(month));
         setJumped(true);
@@ -60,8 +60,14 @@ export const Plan = ({ household }) => {
                 onRowPress={showOnChart}
             >
                 <Stack>
-                    <Overview household={household} money={money} />
-                    <OfferNotice outlook={settled} money={money} />
+                    <Overview
+                        household={outlook.household}
+                        plan={outlook.plan}
+                        money={money}
+                        onChoose={onChoose}
+                        onUndo={onUndo}
+                    />
+                    <OfferNotice outlook={outlook} money={money} />
 
                     <View ref={chart} collapsable={false}>
                         <Trail
@@ -73,9 +79,22 @@ export const Plan = ({ household }) => {
                         />
                     </View>
                     <PlanRows outlook={settled} money={money} />
-                    <TableTitle trail={trail} />
+                    <TableTitle trail={settledTrail} />
                 </Stack>
             </TableList>
         </Screen>
+    );
+};
+
+export const Plan = ({ household }) => {
+    const { plan, reorder, undo } = useOrdering(household, useVisibleSelector(selectPlan));
+    const money = useVisibleSelector(selectMoney);
+    return (
+        <PlanPage
+            outlook={outlookOf(household, plan)}
+            money={money}
+            onChoose={reorder}
+            onUndo={undo}
+        />
     );
 };

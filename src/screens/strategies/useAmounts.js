@@ -3,6 +3,7 @@ import equal from 'fast-deep-equal';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { useAskBeforeUnload } from '../../browser/history';
 import { showErrorToast } from '../../components/messages/toasts';
 import { heldIn, holding } from '../../engine';
@@ -66,20 +67,16 @@ export const useAmounts = (household, stored) => {
         waiting.current = { write, timer: setTimeout(writeNow, SETTLE_MS, waiting) };
     };
 
-    return {
-        plan,
-        typing,
-        saveError: failed?.error,
-        type: (text, field) => {
-            const next = typedInto(typing, held, field, text);
-            setTyped(next);
-            hold(next.held);
-        },
-        leave: () => setTyped((last) => (last?.error ? last : afterLeaving(last))),
-        slide: (extra) => {
-            setTyped(null);
-            hold(heldForExtra(household, stored, extra));
-        },
-        retry: () => hold(wanted),
-    };
+    const type = useLatestCallback((text, field) => {
+        const next = typedInto(typing, held, field, text);
+        setTyped(next);
+        hold(next.held);
+    });
+    const slide = useLatestCallback((extra) => {
+        setTyped(null);
+        hold(heldForExtra(household, stored, extra));
+    });
+    const retry = useLatestCallback(() => hold(wanted));
+    const leave = () => setTyped((last) => (last?.error ? last : afterLeaving(last)));
+    return { plan, typing, saveError: failed?.error, type, leave, slide, retry };
 };
