@@ -103,11 +103,12 @@ export const oneOffs = {
         await app.open('plan item', 'refund');
         await app.press('Already sent');
         await app.press('Save');
-        await app.shows('plan item', 'The one for 2027 was sent in Jan 2027');
+        await app.shows('plan item', 'sooner. The one for 2027 is sent');
         await app.returnOn('2027-05-02');
         await app.press('Strategies');
         await app.press('Changes and one-offs');
         await app.shows('plan item', 'Saves $');
+        await app.lacks('is sent');
     },
 
     'changes, skipped months and one-offs are one list, each with its cost': async (app) => {

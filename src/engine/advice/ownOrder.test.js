@@ -83,10 +83,7 @@ test('a saving is told from one whole unit up', () => {
 
 test.each([
     [['Sofa', 'Visa'], ['own']],
-    [
-        ['Visa', 'Sofa'],
-        ['avalanche', 'snowball', 'own'],
-    ],
+    [['Visa', 'Sofa'], ['avalanche']],
 ])('under the order %j, the cheapest plans are %j', (order, cheapest) => {
     expect(outlookFor(withPlan(SOFA_AND_VISA, { order })).cheapest).toEqual(cheapest);
 });

@@ -28,20 +28,15 @@ export const itemTitle = (item, money) => TITLES[item.kind](item, money);
 
 const idle = (text) => ({ tone: 'muted', text });
 
-const oneOffState = (oneOff, household) => {
-    const [sending, coming] = [sendingOf(oneOff, household), comingMonthOf(oneOff, household)];
-    if (!coming) return idle('Past, so no longer in the plan');
-    if (!sending) return null;
-    const sent = storedMonthName(sending.on);
-    return idle(
-        oneOff.yearly ? `The one for ${coming.slice(0, 4)} was sent in ${sent}` : `Sent in ${sent}`,
-    );
+/** Why a one-off has nothing more to do; null for any other item. */
+const whyOver = (item, household) => {
+    if (item.kind !== 'oneOff' || item.yearly) return null;
+    if (!comingMonthOf(item, household)) return 'Past, so no longer in the plan';
+    const sending = sendingOf(item, household);
+    return sending ? `Sent in ${storedMonthName(sending.on)}` : null;
 };
 
-/** What one of a plan's items saves or costs, or why it does neither, as a `text` and its `tone`. */
-export const itemVerdict = (item, { household, plan, projection }, money) => {
-    const state = item.kind === 'oneOff' && oneOffState(item, household);
-    if (state) return state;
+const effectOf = (item, { household, plan, projection }, money) => {
     if (!hasSpareMoney(plan)) return idle('Minimum-only ignores it');
     if (household.debts.length === 0) return idle('No debt is left in the plan');
     if (projection.date && monthOf(item.month) > monthOf(projection.date))
@@ -59,11 +54,21 @@ export const itemVerdict = (item, { household, plan, projection }, money) => {
         : idle('The plan does not finish, with it or without');
 };
 
+/** What one of a plan's items saves or costs, or why it does neither, as a `text` and its `tone`. */
+export const itemVerdict = (item, planned, money) => {
+    const over = whyOver(item, planned.household);
+    if (over) return idle(over);
+    const { tone, text } = effectOf(item, planned, money);
+    const sending = item.yearly && sendingOf(item, planned.household);
+    return {
+        tone,
+        text: sending ? `${text}. The one for ${sending.month.slice(0, 4)} is sent` : text,
+    };
+};
+
 /** The next of a plan's items, and how many follow. */
 export const itemsSummary = (household, plan, money) => {
-    const isToCome = (item) =>
-        item.kind !== 'oneOff' || item.yearly || !oneOffState(item, household);
-    const [next, ...later] = planItems(household, plan).filter(isToCome);
+    const [next, ...later] = planItems(household, plan).filter((item) => !whyOver(item, household));
     if (!next) return 'A refund, a new amount or a month off';
     return itemTitle(next, money) + (later.length > 0 ? `, and ${later.length} more` : '');
 };
