@@ -55,6 +55,12 @@ const outline = (run) => run && { months: run.months, cost: run.cost };
  * The offer is `{ moves: [{ id, amount }], fee: { percent, amount, paid } }` and a Loan's terms.
  */
 export const compareOffer = (loans, offer, plan) => {
-    const { stay, take, payLess, ...figures } = runOffer(loans, offer, plan);
-    return { ...figures, stay: outline(stay), take: outline(take), payLess: outline(payLess) };
+    const { stay, take, payLess, breakEvenMonth, ...figures } = runOffer(loans, offer, plan);
+    return {
+        ...figures,
+        stay: outline(stay),
+        take: outline(take),
+        payLess: outline(payLess),
+        breakEvenMonth,
+    };
 };
