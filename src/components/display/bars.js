@@ -25,7 +25,7 @@ const Segment = ({ colors, percent }) => (
 
 export const ProgressBar = ({ percent }) => (
     <Track aria-hidden>
-        <Segment colors={[color.accent, color.highlight]} percent={percent} />
+        <View style={{ width: `${percent}%`, backgroundColor: color.accent }} />
     </Track>
 );
 
