@@ -123,15 +123,18 @@ describe('the history', () => {
             await user.editor('Sofa', SOFA).save();
             await payMonths(user, 4);
             const { firstMonth, owed } = progressOf(user).history;
-            const { entry } = user.debt('Sofa').ledger.rows[0];
+            const { rows } = user.debt('Sofa').ledger;
+            const endsMonth = ({ entry }, i) =>
+                entry.date.slice(0, 7) !== rows[i + 1]?.entry.date.slice(0, 7);
+            const { entry, principalPart } = rows.find(
+                (row, i) => endsMonth(row, i) && row.principalPart > 1000,
+            );
             const nth = monthOf(entry.date) - firstMonth + 1;
             const raises = () => progressOf(user).history.owed.map((cents, i) => cents - owed[i]);
-            const principalOf = () => user.debt('Sofa').ledger.rows[0].principalPart;
-            const principal = principalOf();
             await user.payment('Sofa', { amount: typedAmount(entry.amount - 1000) }, entry).save();
             expect(raises().slice(0, nth + 1)).toEqual([...Array(nth).fill(0), 1000]);
             await user.must(actions.entriesDeleted([entry.id]));
-            expect(raises().slice(0, nth + 1)).toEqual([...Array(nth).fill(0), principal]);
+            expect(raises().slice(0, nth + 1)).toEqual([...Array(nth).fill(0), principalPart]);
             expectToAddUp(user);
         },
     );
