@@ -1,4 +1,4 @@
-import { openStrategies } from '../test/journeys/planSteps';
+import { openStrategies, SOFA_AND_VISA } from '../test/journeys/planSteps';
 import { trail } from '../test/journeys/trail';
 import { FAMILY } from '../test/support/storedData';
 import { expect, test } from './browserApp';
@@ -41,4 +41,17 @@ test('no note of the table is cut short at 320 pt', async ({ app, page }) => {
             .map(({ textContent }) => textContent),
     );
     expect(cut).toEqual([]);
+});
+
+test('"Back to the chart" leaves the last row clear', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openStrategies(app, SOFA_AND_VISA);
+    await app.touchChart(1);
+    await app.press('Show month 20 in the table');
+    const last = app.control(/^Aug 2028, Sofa paid off/);
+    await expect(last).toBeInViewport({ ratio: 1 });
+    const row = await last.boundingBox();
+    const back = await app.control('Back to the chart').boundingBox();
+    expect(back.y + back.height).toBeLessThan(row.y);
+    expect(row.y + row.height).toBeLessThan((await app.control('Ladder').boundingBox()).y);
 });

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useDeferredValue, useImperativeHandle, useState } from 'react';
 import { Chart } from '../../../components/chart/Chart';
 import { ChartKey } from '../../../components/chart/ChartKey';
 import { Button } from '../../../components/controls/Button';
@@ -34,6 +34,9 @@ export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
     useImperativeHandle(ref, () => ({ moveTo: setPicked }), []);
     const { picture, summary } = chartOf(trail, width, money);
     const month = Math.min(picked, trail.months);
+    // The figures under the chart are mostly off the screen when the plan changes, so they follow.
+    const settled = useDeferredValue(trail);
+    const read = Math.min(picked, settled.months);
     return (
         <Card style={{ gap: 6, paddingTop: space.xs, paddingBottom: space.sm }}>
             <Spread>
@@ -61,8 +64,8 @@ export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
                     onChange={onView}
                 />
             )}
-            <MonthReadout trail={trail} month={month} onMonth={setPicked} money={money} />
-            <Legend trail={trail} month={month} onAlone={onView} money={money} />
+            <MonthReadout trail={settled} month={read} onMonth={setPicked} money={money} />
+            <Legend trail={settled} month={read} onAlone={onView} money={money} />
         </Card>
     );
 };
