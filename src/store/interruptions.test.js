@@ -70,7 +70,7 @@ const sequences = fc.array(
     },
 );
 
-const figures = (app) => JSON.stringify([app.select(selectStatus), app.data()]);
+const figures = (app) => JSON.stringify([app.select(selectStatus), app.shown()]);
 
 // Most interruptions leave a disk that has been seen already.
 const launches = new Map();

@@ -111,8 +111,10 @@ describe('a programming error', () => {
         ['an unknown currency', settingsChanged({ currencyCode: 'XXX' })],
     ])('such as %s is logged, and refused before the write', async (_, change) => {
         const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-        const values = storedData({ debts: [LOAN], payments: storedPayments(2, ['Loan']) });
-        const app = await launchStore(values);
+        const app = await launchStore(
+            storedData({ debts: [LOAN], payments: storedPayments(2, ['Loan']) }),
+        );
+        const values = { ...app.backend.values };
         expect(await app.dispatch(change)).toEqual(SAVE_FAILED);
         expect(app.backend.values).toEqual(values);
         expect(logged).toHaveBeenCalledTimes(1);

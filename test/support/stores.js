@@ -1,5 +1,6 @@
 import { createStore } from '../../src/store/createStore';
 import { loadRequested, sessionChanged } from '../../src/store/session';
+import { startingPlanBy } from '../../src/store/upkeep';
 import { memoryBackend } from './memoryBackend';
 import { TODAY } from './storedData';
 
@@ -13,6 +14,12 @@ export const launchOn = async (backend, { today = TODAY, tabs } = {}) => {
         dispatch: store.dispatch,
         select: (selector, ...rest) => selector(store.getState(), ...rest),
         data: () => store.getState().data,
+        /** The same as the screens have it, with any starting plan that could not be stored yet. */
+        shown: () => {
+            const { data, session } = store.getState();
+            const startingPlan = startingPlanBy(data, session.today);
+            return { ...data, plan: { ...data.plan, startingPlan } };
+        },
     };
 };
 

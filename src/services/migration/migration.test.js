@@ -58,7 +58,7 @@ describe.each([
     ])('%s', (_, values) => {
         const expectWhole = async (app) => {
             const expected = (await launchStore(FIXTURE)).data();
-            expect([app.select(selectStatus), app.data()]).toEqual(['ready', expected]);
+            expect([app.select(selectStatus), app.shown()]).toEqual(['ready', expected]);
         };
 
         test.each(['beforeWrite', 'afterWrite'])(
@@ -106,11 +106,11 @@ describe.each([
                 quota: sizeOf(FIXTURE) + room,
             });
             const app = await launchOn(backend);
-            expect(app.data()).toEqual(expected);
+            expect(app.shown()).toEqual(expected);
             formats.add([...formatsIn(backend.values)].join());
             await app.dispatch(debtDeleted(expected.plan.order[0]));
             expect(app.data().debts).toHaveLength(expected.debts.length - 1);
-            expect((await launchStore(backend.values)).data()).toEqual(app.data());
+            expect((await launchStore(backend.values)).shown()).toEqual(app.shown());
         }
         expect([...formats]).toEqual([format, FORMAT].map(String));
     });
