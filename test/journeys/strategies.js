@@ -59,6 +59,8 @@ export const strategies = {
         await openStrategies(app, WITH_EXTRA);
         await app.type('Monthly total', '250');
         await app.holds('Monthly extra', '175');
+        await app.shows('total held', 'Stays fixed');
+        await app.shows('extra held');
         await app.press('Ladder');
         await addDebt(app, { Name: 'C', 'Original balance': '900', APR: '9', Payment: '40' });
         await app.press('Strategies');

@@ -2,10 +2,10 @@ import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
-import { Icon } from '../../components/display/Icon';
 import { Caption } from '../../components/display/text';
-import { Spread } from '../../components/frame/layout';
+import { Lines, Spread } from '../../components/frame/layout';
 import { ErrorLine } from '../../components/messages/ErrorLine';
+import { IconCaption } from '../../components/messages/IconCaption';
 import { standingMoney, UNIT } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
 import { Pair, SharesLine } from '../../forms/fields/Pair';
@@ -15,21 +15,23 @@ import { madeUpOf, shortfallLine } from './planWording';
 
 const NOTCHES = 100;
 
-const LOCK = { position: 'absolute', top: 1, right: 2 };
-
-/** One of the two fields. The one that the plan holds has a lock. */
+/** One of the two fields. The one that the plan holds has a lock under it. */
 const HeldField = memo(function HeldField({ isHeld, ...field }) {
+    const hint = isHeld ? 'Stays fixed' : 'Follows your bills';
     return (
-        <View style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
+        <Lines style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
             <SharesLine value={false}>
-                <AmountField {...field} hint={isHeld ? 'Stays fixed' : 'Follows your bills'} />
+                <AmountField {...field} accessibilityHint={field.error ?? hint} />
             </SharesLine>
-            {isHeld && (
-                <View style={LOCK}>
-                    <Icon name="lock-closed" size={14} tone="highlight" />
-                </View>
-            )}
-        </View>
+            {!field.error &&
+                (isHeld ? (
+                    <IconCaption testID={`${field.name} held`} icon="lock-closed" tone="highlight">
+                        {hint}
+                    </IconCaption>
+                ) : (
+                    <Caption>{hint}</Caption>
+                ))}
+        </Lines>
     );
 });
 
