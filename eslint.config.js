@@ -17,6 +17,7 @@ module.exports = defineConfig([
     expo,
     {
         rules: {
+            'import/named': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'no-restricted-properties': [
                 'error',

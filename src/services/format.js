@@ -1,4 +1,12 @@
-import { CHANGE_KINDS, isDay, MAX_DUE_DAY, MAX_TERM, RATE_BASES, STRATEGIES } from '../engine';
+import {
+    CHANGE_KINDS,
+    isDay,
+    MAX_DUE_DAY,
+    MAX_MONTHS,
+    MAX_TERM,
+    RATE_BASES,
+    STRATEGIES,
+} from '../engine';
 import { BADGES, CURRENCIES, DEBT_TYPES } from '../constants/catalog';
 import {
     absent,
@@ -15,8 +23,6 @@ import {
     text,
     whole,
 } from './shapes';
-import { fromOffer } from './fromOfferShape';
-import { startingPlan } from './startingPlanShape';
 
 // The stored format. docs/storage.md describes each field.
 
@@ -67,10 +73,39 @@ const changeFields = shape({
     spending: optional(centsOrNone),
     deferredInterest: optional(centsOrNone),
     deferredFrom: optional(month),
+    builtUpEstimated: optional(flag),
 });
 
 const change = (value) =>
     changeFields(value) && (absent(value.deferredInterest) || month(value.deferredFrom));
+
+const BUDGET = {
+    strategy: oneOf(...STRATEGIES),
+    extraMonthly: centsOrNone,
+    monthlyTotal: orNull(centsOrNone),
+    budgetChanges: listOf(
+        shape({ id: text, month, holds: oneOf('extra', 'total'), amount: centsOrNone }),
+    ),
+};
+
+const fromOffer = shape({
+    moved: cents,
+    fee: centsOrNone,
+    cashFee: centsOrNone,
+    budget: optional(shape({ before: shape(BUDGET), after: shape(BUDGET) })),
+    broughtIn: optional(listOf(text)),
+});
+
+const startingFigures = shape({
+    endsIn: orNull(month),
+    interest: orNull(centsOrNone),
+    leeway: shape({ months: whole(0, MAX_MONTHS), interest: centsOrNone }),
+    owed: listOf(centsOrNone),
+    debts: listOf(shape({ id: text, name: text, planned: flag, cost: Number.isSafeInteger })),
+});
+
+/** With only its day, the figures are still to be worked out. */
+const startingPlan = (value) => isDay(value?.on) && (absent(value.owed) || startingFigures(value));
 
 export const SHAPES = {
     debts: listOf(
@@ -113,13 +148,8 @@ export const SHAPES = {
     ),
     payments: listOf(entry),
     plan: shape({
-        extraMonthly: centsOrNone,
-        strategy: oneOf(...STRATEGIES),
+        ...BUDGET,
         order: listOf(text),
-        monthlyTotal: orNull(centsOrNone),
-        budgetChanges: listOf(
-            shape({ id: text, month, holds: oneOf('extra', 'total'), amount: centsOrNone }),
-        ),
         skips: listOf(month),
         oneOffs: listOf(
             shape({

@@ -2,8 +2,8 @@ import { borrower, borrowerWith } from '../../test/support/borrower';
 import { everyTerm, seeds, typedAmount } from '../../test/support/everyTerm';
 import { draws } from '../../test/support/households';
 import { diskFailure } from '../../test/support/memoryBackend';
-import { offerOf, putBack, TWO_CARDS_AND_A_VAN } from '../../test/support/offers';
-import { A_AND_B, LOAN, STUCK } from '../../test/support/storedData';
+import { offerOf, putBack } from '../../test/support/offers';
+import { A_AND_B, LOAN, STUCK, TWO_CARDS_AND_A_VAN } from '../../test/support/storedData';
 import { walkMoves } from '../../test/support/walkMoves';
 import {
     BALANCE_PARTS,

@@ -191,3 +191,11 @@ test('a line that is paid off while interest only hands on that payment, as the 
     while (user.list().month < monthOf('2028-03')) await user.payMonth();
     expect(user.row('Home').rollover).toBe(28333);
 });
+
+test('a one-off sent early, and a little short, is not taken for that month’s extra', async () => {
+    const sent = [{ month: '2027-04', on: '2027-01' }];
+    const oneOffs = [{ id: 'refund', month: '2027-04', amount: 200000, yearly: false, sent }];
+    const user = await borrower({ debts: [LOAN], plan: { extraMonthly: 30000, oneOffs } });
+    await user.payment('Loan', { amount: '1900', bill: 'extra' }).save();
+    expect(user.row('Loan').spare).toBe(30000);
+});

@@ -1,5 +1,5 @@
 export { courseOf } from './progressCourse';
 export { creditUseOf } from './progressCredit';
 export { BALANCE_PARTS, historyOf } from './progressHistory';
-export { firstPlanDay, lastDayOf, startingPlanOf } from './progressStart';
+export { firstPlanDay, startingPlanOf } from './progressStart';
 export { standingOf } from './progressStanding';

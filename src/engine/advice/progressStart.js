@@ -1,4 +1,4 @@
-import { addDays, dayIn, laterOf, monthKey, monthOf } from '../basics/calendar';
+import { lastDayOf, laterOf, monthKey, monthOf } from '../basics/calendar';
 import { debtOn } from '../ledger/debt';
 import { isPayment } from '../ledger/entries';
 import { householdOf } from '../plan/household';
@@ -19,8 +19,6 @@ import { leewayOf } from './progressLeeway';
  * @property {{ id, name, planned, cost }[]} debts Whether each was open and in the plan, and the
  *     interest and fees that it had borne.
  */
-
-export const lastDayOf = (month) => addDays(dayIn(month + 1, 1), -1);
 
 /**
  * The last day of the first month with a logged payment, or null. A payment from before its debt

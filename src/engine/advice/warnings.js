@@ -2,7 +2,8 @@ import { instalment } from '../basics/annuity';
 import { addDays } from '../basics/calendar';
 import { monthInterest, toRate } from '../basics/interest';
 import { leastEnough, sumOf } from '../basics/sums';
-import { asPlanned, changesToCome, isActive } from '../ledger/debt';
+import { asPlanned } from '../ledger/asking';
+import { changesToCome, isActive } from '../ledger/debt';
 import { steadyPaymentIn } from '../ledger/formulas';
 import {
     defersInterest,

@@ -29,6 +29,8 @@ export const addDays = (day, days) => {
     return dayIn(date.getUTCFullYear() * 12 + date.getUTCMonth(), date.getUTCDate());
 };
 
+export const lastDayOf = (month) => addDays(dayIn(month + 1, 1), -1);
+
 export const laterOf = (a, b) => (a > b ? a : b);
 
 export const earlierOf = (a, b) => (a < b ? a : b);

@@ -128,5 +128,3 @@ export const laterFirstBill = (debt) => {
         ? bill
         : null;
 };
-
-export { askedByBill, asPlanned } from './asking';

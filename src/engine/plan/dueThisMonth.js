@@ -1,6 +1,6 @@
 import { monthOf } from '../basics/calendar';
 import { billIn } from '../ledger/bills';
-import { asPlanned } from '../ledger/debt';
+import { asPlanned } from '../ledger/asking';
 import { payMonth, startRun } from '../simulation/monthlyStep';
 import { ownLoanOf } from './projection';
 

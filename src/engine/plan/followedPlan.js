@@ -76,7 +76,8 @@ export const followedPlanPayments = ({ all, today }, plan, newId) => {
         const debts = known.map((debt) => debtIn(debt, day, added));
         const { rows } = monthRows(householdOf(debts, day), plan);
         const asked = rows.filter((row) => row.left + row.automatic > 0);
-        added.push(...asked.map((row) => paymentOf(row, month, newId)));
+        const payments = asked.map((row) => paymentOf(row, month, newId));
+        added.push(...payments.filter(({ amount }) => amount > 0));
     }
     // A later balance or payoff already says what became of the rest.
     return added.filter(({ debtId, date }) => {

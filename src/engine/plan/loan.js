@@ -1,7 +1,8 @@
 import { daysBetween, monthOf } from '../basics/calendar';
 import { DAYS_PER_MONTH } from '../basics/interest';
 import { billIn, firstUnclosedMonth, isOpenBill, isOutOfDate } from '../ledger/bills';
-import { asPlanned, closingRow, isPaidOff, rollsOver } from '../ledger/debt';
+import { asPlanned } from '../ledger/asking';
+import { closingRow, isPaidOff, rollsOver } from '../ledger/debt';
 import { builtUpInterest } from '../ledger/deferredInterest';
 import { budgetedIn, openingBalance } from '../ledger/formulas';
 import {

@@ -1,5 +1,6 @@
 import { sumOf } from '../basics/sums';
-import { asPlanned, comingBill, rollsOver } from '../ledger/debt';
+import { asPlanned } from '../ledger/asking';
+import { comingBill, rollsOver } from '../ledger/debt';
 import { budgetedIn } from '../ledger/formulas';
 import { hasSpareMoney, moneyByMonth } from '../simulation/budget';
 import { heldIn, simulatedPlan } from './savedPlan';

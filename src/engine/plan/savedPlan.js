@@ -68,6 +68,9 @@ export const monthsOfOneOff = ({ month: first, yearly }, { startMonth, oneOffsFr
     return months;
 };
 
+/** Whether a month's extra payments can hold a one-off. What is sent may fall a tenth short. */
+export const holdsOneOff = (extraPaid, amount) => extraPaid * 10 >= amount * 9;
+
 /**
  * Saved one-offs as `{ id, month, amount }` in plan months. One from before month 1 joins it, less
  * the extra payments made in the meantime. One that was sent counts in the month that logged it,
@@ -79,7 +82,8 @@ export const oneOffsByMonth = (household, oneOffs) => {
     const paidIn = (month) => sumOf(inPlan, (debt) => extraPaidIn(debt, month));
     const sendings = oneOffs
         .flatMap(({ id, amount, sent }) => sent.map(({ on }) => ({ id, amount, on: monthOf(on) })))
-        .filter(({ amount, on }) => on >= oneOffsFrom && paidIn(on) >= amount);
+        .filter(({ amount, on }) => on >= oneOffsFrom && holdsOneOff(paidIn(on), amount))
+        .map((sending) => ({ ...sending, amount: Math.min(sending.amount, paidIn(sending.on)) }));
     let paidAhead = -sumOf(sendings, ({ amount, on }) => (on < startMonth ? amount : 0));
     for (let month = oneOffsFrom; month < startMonth; month++) paidAhead += paidIn(month);
 

@@ -1,13 +1,7 @@
 import { daysInterest } from '../basics/interest';
 import { billIn, billState } from '../ledger/bills';
-import {
-    asPlanned,
-    closingRow,
-    extraPaidIn,
-    isActive,
-    rollsOver,
-    roundedUpBy,
-} from '../ledger/debt';
+import { asPlanned } from '../ledger/asking';
+import { closingRow, extraPaidIn, isActive, rollsOver, roundedUpBy } from '../ledger/debt';
 import { budgetedIn } from '../ledger/formulas';
 import { dueIn, followsFormula, rateOn } from '../ledger/terms';
 

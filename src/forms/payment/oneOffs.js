@@ -2,6 +2,7 @@ import {
     debtOn,
     extraPaidIn,
     hasSpareMoney,
+    holdsOneOff,
     monthKey,
     monthOf,
     monthsOfOneOff,
@@ -63,7 +64,7 @@ export const paymentsDeleted = (ids, debts, { oneOffs }) => {
     const reopened = oneOffs.flatMap((oneOff) => {
         const holdsIt = (some, { on }) => {
             const extra = sumOf(some, (debt) => extraPaidIn(debt, monthOf(on)));
-            return extra >= oneOff.amount || isAbout(extra, oneOff.amount);
+            return holdsOneOff(extra, oneOff.amount);
         };
         const sent = oneOff.sent.filter(
             (each) => !holdsIt(debts, each) || holdsIt(debts.map(without), each),

@@ -1,1 +1,0 @@
-export const LADDER_ROUTES = [];
