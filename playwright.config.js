@@ -20,7 +20,10 @@ module.exports = defineConfig({
         timezoneId: 'America/New_York',
         viewport: { width: 390, height: 844 },
         actionTimeout: 15000,
-        launchOptions: { executablePath: findProgram('CHROMIUM', 'chromium') },
+        // The whole browser builds a window's toolbar for each test, which the shell does not.
+        launchOptions: {
+            executablePath: findProgram('CHROMIUM', 'chromium-headless-shell', 'chromium'),
+        },
     },
     webServer: {
         command: `serve dist --listen tcp://${HOST} --no-clipboard --no-request-logging`,

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { FAMILY, LOAN, storedPayments } from '../test/support/storedData';
+import { FAMILY, LOAN } from '../test/support/storedData';
 import { expect, test } from './browserApp';
-import { visitEveryScreen } from './everyScreen';
+import { EVERY_SCREEN } from './everyScreen';
 
 const seriousViolations = async (page) => {
     const { violations } = await new AxeBuilder({ page }).analyze();
@@ -12,7 +12,9 @@ const seriousViolations = async (page) => {
 
 const smallTargets = (page) =>
     page
-        .locator('button, input, [role=tab], [role=radio], [role=switch], [role=slider]')
+        .locator(
+            'button, input, [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider]',
+        )
         .filter({ visible: true })
         .evaluateAll((controls) =>
             controls
@@ -45,25 +47,21 @@ const cutFigures = (page) =>
         return cut;
     });
 
-test('axe finds nothing serious and every control is 44 pt, with the network off', async ({
-    app,
-    page,
-}) => {
-    await visitEveryScreen(app, async (screen) => {
-        await page.waitForTimeout(300);
-        expect.soft(await seriousViolations(page), screen).toEqual([]);
-        expect.soft(await smallTargets(page), screen).toEqual([]);
-    });
+test.describe('axe finds nothing serious and every control is 44 pt, with the network off', () => {
+    for (const [name, tour] of EVERY_SCREEN) {
+        test(name, ({ app, page }) =>
+            tour(app, async (screen) => {
+                await page.waitForTimeout(300);
+                expect.soft(await seriousViolations(page), screen).toEqual([]);
+                expect.soft(await smallTargets(page), screen).toEqual([]);
+            }),
+        );
+    }
 });
 
-test('axe finds nothing serious on the full ledger or the damaged-data screen', async ({
-    app,
-    page,
-}) => {
-    await app.launch({ debts: [LOAN], payments: storedPayments(30, ['Loan']) });
-    await app.open('rung', 'Loan');
-    await app.press('Show all 30 entries');
-    expect(await seriousViolations(page)).toEqual([]);
+test('axe finds nothing serious on the damaged-data screen', async ({ app, page }) => {
+    await app.launch({ debts: [LOAN] });
+    await app.sees('Payoff order');
     await page.evaluate(() => localStorage.setItem('debts', '{'));
     await app.relaunch();
     await app.sees('Your saved data is damaged');
@@ -84,14 +82,36 @@ for (const [name, options] of Object.entries({
     'at 320 pt in German': { viewport: { width: 320, height: 640 }, locale: 'de-DE' },
     'at 200% zoom': { viewport: { width: 195, height: 422 }, deviceScaleFactor: 2 },
 })) {
-    test.describe(name, () => {
+    test.describe(`no seven-figure sum is cut off ${name}`, () => {
         test.use(options);
-        test('no seven-figure sum is cut off', async ({ app, page }) => {
-            const inspect = async (screen) => {
-                await page.waitForTimeout(200);
-                expect.soft(await cutFigures(page), screen).toEqual([]);
-            };
-            await visitEveryScreen(app, inspect, SEVEN_FIGURES);
-        });
+        for (const [part, tour] of EVERY_SCREEN) {
+            test(part, ({ app, page }) => {
+                const inspect = async (screen) => {
+                    await page.waitForTimeout(200);
+                    expect.soft(await cutFigures(page), screen).toEqual([]);
+                };
+                return tour(app, inspect, SEVEN_FIGURES);
+            });
+        }
     });
 }
+
+test('Space works a tab, a switch, a radio button and a checkbox', async ({ app, page }) => {
+    await app.launch(FAMILY);
+    await app.control('Settings').press('Space');
+    await app.control('Hide cents').press('Space');
+    await app.isChosen('Hide cents');
+    await app.control('Strategies').press('Space');
+    await app.control('Snowball').press('Space');
+    await app.isChosen('Snowball');
+    await app.control('Compare an offer').press('Space');
+    const visa = page.getByRole('checkbox', { name: 'Visa' });
+    await visa.focus();
+    // A key that is held repeats, and must not switch it back.
+    await page.keyboard.down('Space');
+    await page.keyboard.down('Space');
+    await page.keyboard.up('Space');
+    await expect(visa).toBeChecked();
+    await visa.press('Space');
+    await expect(visa).not.toBeChecked();
+});

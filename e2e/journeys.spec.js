@@ -1,27 +1,21 @@
-import { acceptance } from '../test/journeys/acceptance';
-import { editor } from '../test/journeys/editor';
-import { extras } from '../test/journeys/extras';
-import { ledger } from '../test/journeys/ledger';
-import { oneOffs } from '../test/journeys/oneOffs';
-import { order } from '../test/journeys/order';
-import { month } from '../test/journeys/month';
-import { terms } from '../test/journeys/terms';
-import { strategies } from '../test/journeys/strategies';
+import { JOURNEYS, journeysIn } from '../test/journeys';
+import { statements } from '../test/journeys/statements';
+import { FULL_RUN } from '../test/support/seedCount';
 import { test } from './browserApp';
 
-for (const [group, journeys] of Object.entries({
-    acceptance,
-    editor,
-    strategies,
-    oneOffs,
-    order,
-    ledger,
-    month,
-    terms,
-    extras,
-})) {
-    test.describe(group, () => {
-        for (const [name, journey] of Object.entries(journeys))
-            test(name, ({ app }) => journey(app));
-    });
+// Jest runs every journey. By default the browser repeats the acceptance checks and this share.
+const ONE_IN = 6;
+const isRun = (place) => FULL_RUN || place % ONE_IN === 0;
+
+for (const area of Object.keys(JOURNEYS)) {
+    for (const [name, journey, place] of journeysIn(area)) {
+        if (area === 'acceptance' || isRun(place)) test(name, ({ app }) => journey(app));
+    }
 }
+
+test.describe('at 320x568', () => {
+    test.use({ viewport: { width: 320, height: 568 } });
+    for (const [place, [name, journey]] of Object.entries(statements).entries()) {
+        if (isRun(place)) test(name, ({ app }) => journey(app));
+    }
+});

@@ -4,6 +4,9 @@ import { expect, test } from './browserApp';
 
 const PAID_LOAN = { debts: [LOAN], payments: storedPayments(2, ['Loan']) };
 const BEHIND = { debts: [{ ...LOAN, startDate: '2026-10-01', dueDay: 1 }] };
+const BOTH_BEHIND = {
+    debts: A_AND_B.map((debt) => ({ ...debt, startDate: '2026-10-01', dueDay: 1 })),
+};
 const DETAIL = [['rung', 'Loan']];
 const SHEET = [...DETAIL, 'Log payment'];
 const ENTRY = [...DETAIL, ['ledger row', 'Principal']];
@@ -14,8 +17,15 @@ const BALANCE = [
     ['rung', 'Home'],
     ['ledger row', 'Opening balance'],
 ];
-const NEW_ONE_OFF = ['Strategies', 'Add a one-off extra'];
-const ONE_OFF = ['Strategies', ['one-off', 'Mar 2027'], 'Delete one-off'];
+const CHANGES = ['Strategies', 'Changes and one-offs'];
+const NEW_ONE_OFF = [...CHANGES, 'Add a one-off'];
+const NEW_AMOUNT = [...CHANGES, 'Change the amount'];
+const GOAL = ['Strategies', 'Debt-free by a date'];
+const MONTH_SUM = [['month sum', 'Due this month']];
+const EARLIER = [['earlier bill', 'Out of date']];
+const OFFER = [...DETAIL, 'Compare an offer', { APR: '5' }, { Months: '24' }, 'Take this offer'];
+const AFRESH = [['progress link', 'repaid'], 'Start afresh'];
+const ONE_OFF = [...CHANGES, ['plan item', 'Mar 2027'], 'Delete one-off'];
 const PLANNED = {
     debts: A_AND_B,
     plan: { oneOffs: [{ id: 'refund', month: '2027-03', amount: 30000, yearly: false }] },
@@ -45,16 +55,16 @@ const TRIPLE_TAPS = [
         [...DETAIL, 'Update balance', { 'New balance': '9' }, 'Save'],
         'Schedule',
     ],
-    ['a row of the month’s list', [['month row', 'Loan']], 'Log payment to'],
-    ['Close as missed', [['month row', 'Loan'], 'Close as missed'], 'Close bill', BEHIND],
+    ['a row of the month’s list', [['month row', 'due']], 'Log payment to'],
+    ['Close as missed', [['month row', 'overdue'], 'Close as missed'], 'Close bill', BEHIND],
     [
         'Close bill',
-        [['month row', 'Loan'], 'Close as missed', 'Close bill'],
+        [['month row', 'overdue'], 'Close as missed', 'Close bill'],
         'Missed Jan 1',
         BEHIND,
     ],
-    ['earlier bills', [['earlier bill', 'Loan']], 'What happened with Loan?', BEHIND],
-    ['Log as paid', [['earlier bill', 'Loan'], 'Log as paid'], 'Overdue since Jan 1', BEHIND],
+    ['earlier bills', EARLIER, 'What happened with Loan?', BEHIND],
+    ['Log as paid', [...EARLIER, 'Log as paid'], 'overdue since Jan 1', BEHIND],
     ['a ledger row', ENTRY, 'Edit payment to'],
     ['Delete payment', [...ENTRY, 'Delete payment'], 'Delete this payment?'],
     ['Delete for a payment', [...ENTRY, 'Delete payment', 'Delete'], 'Schedule'],
@@ -70,10 +80,37 @@ const TRIPLE_TAPS = [
         'Payoff order',
         FAMILY,
     ],
-    ['Add a one-off extra', NEW_ONE_OFF, 'New one-off extra'],
+    ['Add a one-off', NEW_ONE_OFF, 'New one-off'],
     ['Save for a one-off', [...NEW_ONE_OFF, { Amount: '50' }, 'Save'], '$50.00 in Feb 2027'],
     ['Delete one-off', ONE_OFF, 'Delete this one-off?', PLANNED],
     ['Delete for a one-off', [...ONE_OFF, 'Delete'], 'A tax refund', PLANNED],
+    ['Change the amount', NEW_AMOUNT, 'A new amount'],
+    ['Save for a new amount', [...NEW_AMOUNT, { 'New amount': '50' }, 'Save'], 'In your plan'],
+    ['Skip a month', [...CHANGES, 'Skip a month'], 'Month to skip'],
+    ['Save for a skip', [...CHANGES, 'Skip a month', 'Save'], 'In your plan'],
+    ['Debt-free by a date', GOAL, 'Pick a month to see what it takes'],
+    ['the month’s sum', MONTH_SUM, 'adds up'],
+    ['Skip this month’s extra', [...MONTH_SUM, 'Skip this month’s extra'], 'Payoff order', FAMILY],
+    ['one of the debts behind', [...EARLIER, ['debt behind', 'A']], 'Close as missed', BOTH_BEHIND],
+    ['Log all as paid', [...EARLIER, 'Log all as paid'], 'Logged 4 payments', BOTH_BEHIND],
+    ['Take this offer', OFFER, 'Take this offer?'],
+    ['Record it', [...OFFER, 'Record it'], 'Offer recorded'],
+    ['Undo for an offer', [...OFFER, 'Record it', 'Undo'], 'Take this offer'],
+    [
+        'Delete and put back',
+        [
+            ...OFFER,
+            'Record it',
+            'Done',
+            ['rung', '5% APR'],
+            'Edit',
+            'Delete debt',
+            'Delete and put back',
+        ],
+        'Payoff order',
+    ],
+    ['Start afresh', AFRESH, 'Start afresh?'],
+    ['Measure from today', [...AFRESH, 'Measure from today'], 'Your starting plan of Jan 6'],
     ['Change the order', ['Strategies', 'Change the order'], 'Back to avalanche', PLANNED],
 ];
 

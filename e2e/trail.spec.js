@@ -1,9 +1,6 @@
 import { openStrategies, SOFA_AND_VISA } from '../test/journeys/planSteps';
-import { trail } from '../test/journeys/trail';
 import { FAMILY } from '../test/support/storedData';
 import { expect, test } from './browserApp';
-
-for (const [name, journey] of Object.entries(trail)) test(name, ({ app }) => journey(app));
 
 test('after a jump, the columns’ names stand over their figures', async ({ app }) => {
     await openStrategies(app, FAMILY);

@@ -1,7 +1,6 @@
 import { A_AND_B, LOAN, storedPayments } from '../support/storedData';
 import { addDebt, editDebt, fill, LOAN_FIELDS, logPayment } from './steps';
 
-// A journey drives the app as a user would. Jest runs each on both phones, Playwright in Chromium.
 export const acceptance = {
     '1. Empty start': async (app) => {
         await app.launch();
@@ -58,7 +57,7 @@ export const acceptance = {
         await app.shows('Avalanche', 'Nov 2027 10 months Interest $103.03 Cheapest');
         await app.shows('Snowball', 'Nov 2027 10 months Interest $145.09');
         await app.shows('Minimum-only', 'Apr 2029 27 months Interest $330.27');
-        await app.shows('month link', '$175.00');
+        await app.holds('Monthly total', '175');
         await app.relaunch();
         await app.press('Strategies');
         await app.holds('Monthly extra', '100');
@@ -73,7 +72,11 @@ export const acceptance = {
         for (let month = 1; month < 5; month++) await app.press('Month after');
         await app.shows('month events', 'B paid off, frees $25.00');
         await app.press('Month after');
-        await app.shows('legend row', 'B Paid off', 'Receives $175.00: $50.00 + $125.00 spare');
+        await app.shows(
+            'legend row',
+            'B Paid off',
+            'Gets $175.00: $50.00 payment + $100.00 extra + $25.00 rollover',
+        );
         await app.press('Show month 6 in the table');
         await app.showsRow('Jun 2027, A gets $175.00, To pay $175.00, Still owed $568.41');
     },
@@ -100,7 +103,7 @@ export const acceptance = {
         await app.shows('ledger row', 'Jan 6, 2027 $888.49 Principal $816.21 Interest $72.28');
         await app.shows('Balance', '$9,183.79');
         await app.press('Back');
-        await app.shows('Last payment', 'Principal $816.21 (92%) Interest $72.28 (8%)');
+        await app.shows('Last payment', '$816.21 principal $72.28 interest');
         await app.shows('rung', 'First payment');
     },
 

@@ -1,4 +1,4 @@
-import { acceptance } from '../journeys/acceptance';
+import { journeysIn } from '../journeys';
 import { app } from '../support/phoneApp';
 
-test.each(Object.entries(acceptance))('%s', (_, journey) => journey(app));
+test.each(journeysIn('acceptance'))('%s', (_, journey) => journey(app));

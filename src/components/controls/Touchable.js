@@ -1,8 +1,15 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { size } from '../../constants/theme';
 import { unlessGuarded } from './tapGuard';
 
 const TARGET = { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' };
+
+// In a browser Pressable answers Space only on a button, though the other roles are worked by it too.
+const pressOnSpace = (onPress) => (event) => {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.(event);
+};
 
 /** Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed. */
 export const Touchable = ({ style, role = 'button', disabled, onPress, ...rest }) => (
@@ -11,6 +18,11 @@ export const Touchable = ({ style, role = 'button', disabled, onPress, ...rest }
         role={role}
         disabled={disabled}
         onPress={unlessGuarded(onPress)}
+        onKeyDown={
+            Platform.OS === 'web' && role !== 'button' && !disabled
+                ? pressOnSpace(onPress)
+                : undefined
+        }
         style={({ pressed }) => [TARGET, style, (pressed || disabled) && { opacity: 0.55 }]}
     />
 );

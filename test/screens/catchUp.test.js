@@ -1,4 +1,0 @@
-import { catchUp } from '../journeys/catchUp';
-import { app } from '../support/phoneApp';
-
-test.each(Object.entries(catchUp))('%s', (_, journey) => journey(app));

@@ -1,4 +1,0 @@
-import { editor } from '../journeys/editor';
-import { app } from '../support/phoneApp';
-
-test.each(Object.entries(editor))('%s', (_, journey) => journey(app));

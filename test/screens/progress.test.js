@@ -1,4 +1,0 @@
-import { progress } from '../journeys/progress';
-import { app } from '../support/phoneApp';
-
-test.each(Object.entries(progress))('%s', (_, journey) => journey(app));
