@@ -74,6 +74,11 @@ const SEVEN_FIGURES = {
         balance: debt.balance * 30,
         payment: debt.payment * 30,
     })),
+    payments: FAMILY.payments.map((entry) =>
+        entry.opening
+            ? { ...entry, setBalance: entry.setBalance * 30 }
+            : { ...entry, amount: entry.amount * 30 },
+    ),
     plan: FAMILY.plan,
 };
 

@@ -6,6 +6,7 @@ import { Caption } from '../../components/display/text';
 import { CARD_INSET, Row, Wrap } from '../../components/frame/layout';
 import { color, radius, size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { wordsFitted } from './captionFit';
 import { KeepsHeight } from './stillness';
 import { useSteady } from './useSteady';
 
@@ -71,6 +72,7 @@ export const BillLine = (props) => {
     const { look, amount, status, detail, advice, canTick, entryId } = props;
     const { room, fontScale, cramped } = useTextRoom();
     const { icon, tone } = LOOKS[look];
+    const textRoom = room - CARD_INSET - size.touch;
     const minHeight = LEAST_HEIGHT * fontScale * (cramped ? 1.6 : 1);
     return (
         <KeepsHeight style={[LINE, { minHeight }]}>
@@ -85,14 +87,16 @@ export const BillLine = (props) => {
                     {amount && (
                         <Row style={AMOUNT}>
                             {!cramped && <Icon name={icon} size={15} tone={tone} />}
-                            <Figure room={room - CARD_INSET - size.touch} tone={tone}>
+                            <Figure room={textRoom} tone={tone}>
                                 {amount}
                             </Figure>
                         </Row>
                     )}
                     <Caption $tone={tone}>{status}</Caption>
                 </Wrap>
-                {detail && <Caption>{detail}</Caption>}
+                {detail && (
+                    <Caption style={cramped && wordsFitted(detail, textRoom)}>{detail}</Caption>
+                )}
                 {advice && <Caption $tone={canTick ? 'muted' : 'highlight'}>{advice}</Caption>}
             </Touchable>
             <Controls
