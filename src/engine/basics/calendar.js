@@ -6,7 +6,7 @@ const MS_PER_DAY = 86_400_000;
 const pad = (number, width) => String(number).padStart(width, '0');
 
 /** The month of a day, or of a stored month. */
-export const monthOf = (day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+export const monthOf = (day) => day.slice(0, 4) * 12 + (day.slice(5, 7) - 1);
 
 // A replay names the same few hundred months again and again.
 const monthKeys = {};
@@ -14,13 +14,18 @@ const monthKeys = {};
 export const monthKey = (month) =>
     (monthKeys[month] ??= `${pad(Math.floor(month / 12), 4)}-${pad((month % 12) + 1, 2)}`);
 
-export const dayOfMonth = (day) => Number(day.slice(8));
+export const dayOfMonth = (day) => +day.slice(8);
 
 export const dayIn = (month, date) => monthKey(month) + (date < 10 ? '-0' : '-') + date;
 
+const monthStarts = {};
+
 /** UTC has no clock changes, so every day is the same length. */
-export const utcTime = (day) =>
-    Date.UTC(Number(day.slice(0, 4)), day.slice(5, 7) - 1, dayOfMonth(day));
+export const utcTime = (day) => {
+    const month = monthOf(day);
+    monthStarts[month] ??= Date.UTC(Math.floor(month / 12), month % 12);
+    return monthStarts[month] + (dayOfMonth(day) - 1) * MS_PER_DAY;
+};
 
 export const daysBetween = (from, to) => (utcTime(to) - utcTime(from)) / MS_PER_DAY;
 

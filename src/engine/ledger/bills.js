@@ -40,10 +40,12 @@ const untouchedBill = (debt, month) => {
     const { saved, ledger } = debt;
     const asked = isBalloonMonth(saved, month) ? balloonAsked(debt, month) : askedIn(debt, month);
     const former = formerBillIn(saved, month);
+    const isCapped = former?.payment < asked.payment;
     return {
         month,
         due: dueIn(saved, month),
-        ...(former?.payment < asked.payment ? { payment: former.payment } : asked),
+        payment: isCapped ? former.payment : asked.payment,
+        minimum: isCapped ? undefined : asked.minimum,
         paid: 0,
         escrow: (former ?? saved).escrow,
         escrowPaid: 0,
