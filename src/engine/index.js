@@ -44,4 +44,4 @@ export * from './advice/ownOrder';
 export * from './advice/planItems';
 export * from './advice/progress';
 export * from './advice/warnings';
-export * from './advice/waysOut';
+export * from './advice/whatIfs';
