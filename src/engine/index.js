@@ -6,7 +6,7 @@ export * from './basics/lists';
 export { roundUpToUnit, sumOf } from './basics/sums';
 
 export { chargesBy, payoffOn } from './ledger/accrual';
-export { askedByBill, asPlanned, isLastBill } from './ledger/asking';
+export { askedByBill, asPlanned, isLastBill, roundsUp } from './ledger/asking';
 export * from './ledger/bills';
 export * from './ledger/debt';
 export { DAYS_AHEAD, defaultBill } from './ledger/defaultBill';

@@ -47,7 +47,6 @@ const ENTRIES = new Map(
             statedEscrow: optional(centsOrNone),
             payoff: optional(oneOf('ours', 'lenders')),
             automatic: optional(flag),
-            roundedUp: optional(flag),
             forMonth: optional(month),
             beforeBalance: optional(flag),
         }),

@@ -2,7 +2,7 @@ import { borrower } from '../../test/support/borrower';
 import { A_AND_B, LOAN } from '../../test/support/storedData';
 import { catchUpPayments, isPaidOff, nextBill, projectDebt } from '../engine';
 import { billsMarked, entriesSaved } from './actions';
-import { selectHousehold } from './selectors';
+import { selectHousehold, selectProjection } from './selectors';
 
 // The calendar as a borrower meets it. Unless a test moves it, today is 6 January 2027.
 
@@ -286,4 +286,25 @@ test('a bill left open is not folded into the term’s last payment', async () =
     await user.editor('Loan', { type: 'medical', originalBalance: '328.85', term: '2' }).save();
     user.goTo('2027-03-30');
     expect(user.row('Loan')).toMatchObject({ own: 16443, overdue: 16442, clears: false });
+});
+
+test('a debt that the month pays off keeps that month as its date', async () => {
+    const user = await borrower({ plan: { extraMonthly: 90000 } }, '2027-01-02');
+    const visa = { originalBalance: '2400', apr: '24.99', payment: '80', dueDay: '25' };
+    await user.editor('Visa', { type: 'creditCard', ...visa }).save();
+    await user
+        .editor('Car', { originalBalance: '12000', apr: '7', term: '48', dueDay: '5' })
+        .save();
+    const months = new Set();
+    const note = () => months.add(user.select(selectProjection).payoffs.get('Visa')?.date);
+    for (let nth = 0; nth < 3; nth++) await user.payMonth(note);
+    expect([...months]).toEqual(['2027-03-25', undefined]);
+});
+
+test('autopay logs a bill as it stands, with rounding up on', async () => {
+    const debts = [{ ...LOAN, autopayFrom: '2027-01' }];
+    const user = await borrower({ debts, settings: { roundUpTen: true } });
+    expect(user.row('Loan')).toMatchObject({ automatic: 88849, left: 0 });
+    await user.goTo('2027-01-15');
+    expect([user.debt('Loan').entries[0].amount, user.list().leftToPay]).toEqual([88849, 0]);
 });

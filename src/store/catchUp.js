@@ -29,9 +29,7 @@ export const debtsBehind = (debts) =>
 /** The entries that pay those bills on their due days, marked as automatic where autopay had them. */
 export const paidOnTime = (debt, newId) =>
     catchUpPayments(caughtUpTo(debt), newId).map((entry) =>
-        isOnAutopay(debt.saved, monthOf(entry.bill))
-            ? { ...entry, automatic: true, ...(debt.roundUpTen && { roundedUp: true }) }
-            : entry,
+        isOnAutopay(debt.saved, monthOf(entry.bill)) ? { ...entry, automatic: true } : entry,
     );
 
 export const closedAsMissed = (debt) =>

@@ -199,3 +199,13 @@ test('a one-off sent early, and a little short, is not taken for that month’s 
     await user.payment('Loan', { amount: '1900', bill: 'extra' }).save();
     expect(user.row('Loan').spare).toBe(30000);
 });
+
+test('a payday loan that its own payment clears is not the target', async () => {
+    const user = await borrower({ debts: [LOAN], plan: { extraMonthly: 10000 } });
+    await user.editor('Payday', { type: 'payday', originalBalance: '500', dueDay: '28' }).save();
+    const targets = user.select(selectRungs).map(({ debt, isTarget }) => [debt.id, isTarget]);
+    expect(targets).toEqual([
+        ['Payday', false],
+        ['Loan', true],
+    ]);
+});

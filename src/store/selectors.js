@@ -53,17 +53,34 @@ export const selectTotals = derive([selectDebts], (debts) => ({
 
 /** The open debts in the plan's order, each with its payoff. Those left out come last, unranked. */
 export const selectRungs = derive(
-    [selectHousehold, selectPlan, selectProjection],
-    ({ debts, loans, leftOut }, plan, { payoffs }) => {
+    [selectHousehold, selectPlan, selectProjection, selectMonthList],
+    ({ debts, loans, leftOut }, plan, projection, { rows }) => {
         const debtsById = byId(debts);
+        // The list counts real days, so on this month's payoffs it has the last word.
+        const payoffs = new Map(projection.payoffs);
+        for (const { debt, clears, dueBy } of rows) {
+            if (clears) payoffs.set(debt.id, { outcome: 'cleared', date: dueBy });
+        }
+        const order = targetOrder(loans, plan);
+        // A debt that its own payment clears gets no extra.
+        const endsAlone = byId(
+            rows
+                .filter((row) => row.clears && row.spare + row.extraPaid === 0)
+                .map(({ debt }) => debt),
+        );
+        const target = hasSpareMoney(plan) && order.find((id) => !endsAlone.has(id));
         return [
-            ...targetOrder(loans, plan).map((id, place) => ({
+            ...order.map((id, place) => ({
                 debt: debtsById.get(id),
                 rank: place + 1,
-                isTarget: place === 0 && hasSpareMoney(plan),
+                isTarget: id === target,
                 payoff: payoffs.get(id),
             })),
-            ...leftOut.map((debt) => ({ debt, isTarget: false, payoff: projectDebt(debt) })),
+            ...leftOut.map((debt) => ({
+                debt,
+                isTarget: false,
+                payoff: payoffs.get(debt.id) ?? projectDebt(debt),
+            })),
         ];
     },
 );

@@ -6,9 +6,12 @@ import { followsFormula } from './terms';
 
 // What a bill asks of the user.
 
+/** The bank takes a bill on autopay as it stands, whatever the setting says. */
+export const roundsUp = ({ roundUpTen, saved }) =>
+    Boolean(roundUpTen) && saved.autopayFrom === null;
+
 /** A payment as it is shown, planned and logged by default. */
-export const asPlanned = ({ roundUpTen }, payment) =>
-    roundUpTen ? roundUpToTen(payment) : payment;
+export const asPlanned = (debt, payment) => (roundsUp(debt) ? roundUpToTen(payment) : payment);
 
 /** What a bill still asks for, with the payment rounded up where that is on. */
 export const askedByBill = (debt, bill) =>
@@ -38,7 +41,7 @@ export const automaticNow = (debt, entry) => {
     if (payoff === 'lenders' || entry.statedInterest !== undefined) return entry;
     if (debt.ledger.balance === 0) return null;
     const month = monthOf(entry.bill);
-    const now = meetingBill({ ...debt, roundUpTen: entry.roundedUp }, month, entry.date);
+    const now = meetingBill(debt, month, entry.date);
     const follows = now && (now.payoff || payoff || followsFormula(debt.saved, month));
     return follows && now.amount !== entry.amount ? { ...plain, ...now } : entry;
 };

@@ -11,8 +11,7 @@
  * @property {number} [statedInterest] The lender's, in place of the computed and unpaid interest.
  * @property {number} [statedEscrow] The part that was escrow, where the bills no longer say.
  * @property {'ours' | 'lenders'} [payoff] Whose payoff it was. A lender's always closes the debt.
- * @property {boolean} [automatic] Autopay logged it, `roundedUp` if that setting was on.
- * @property {boolean} [roundedUp]
+ * @property {boolean} [automatic] Autopay logged it.
  * @property {string} [forMonth] The month whose extra it is, where it was sent ahead of that.
  * @property {boolean} [beforeBalance] Whether a balance given for the same day includes it.
  *

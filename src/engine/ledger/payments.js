@@ -115,7 +115,6 @@ export const autopayDue = (debt) => {
     const fieldsOf = ({ month }) => ({
         id: `${id}.${monthKey(month)}.${entries.length}`,
         automatic: true,
-        ...(debt.roundUpTen && { roundedUp: true }),
     });
     return {
         asksFirst,

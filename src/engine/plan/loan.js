@@ -1,7 +1,8 @@
 import { daysBetween, monthOf } from '../basics/calendar';
 import { DAYS_PER_MONTH } from '../basics/interest';
 import { billIn, firstUnclosedMonth, isOpenBill, isOutOfDate } from '../ledger/bills';
-import { asPlanned } from '../ledger/asking';
+import { payoffDayIn, payoffOn } from '../ledger/accrual';
+import { asPlanned, roundsUp } from '../ledger/asking';
 import { closingRow, isPaidOff, rollsOver } from '../ledger/debt';
 import { builtUpInterest } from '../ledger/deferredInterest';
 import { budgetedIn, openingBalance } from '../ledger/formulas';
@@ -72,6 +73,9 @@ const loggedOf = (debt, start, first) => {
         firstDays: firstInterestDays(debt, first),
         chargeDays: firstDaysFrom(debt, first, ledger.lastPaymentOn),
         opening: openingBalance(ledger, start),
+        payoff: ledger.lastPaymentOn
+            ? payoffOn(debt, payoffDayIn(saved, start, debt.today))
+            : Infinity,
         settled,
         ownLeft,
         lastMonth: last - start + 1,
@@ -140,7 +144,7 @@ const changesFrom = (debt, start, first) => {
 };
 
 const openLoan = (debt, start) => {
-    const { saved, roundUpTen } = debt;
+    const { saved } = debt;
     const first = firstProjectedMonth(debt, start);
     return {
         ...loanTermsIn(debt, start),
@@ -149,7 +153,7 @@ const openLoan = (debt, start) => {
         minimum: saved.minimum ?? undefined,
         changesEndWithIt: true,
         balloon: saved.balloon,
-        roundUp: roundUpTen,
+        roundUp: roundsUp(debt),
         logged: loggedOf(debt, start, first),
     };
 };

@@ -100,6 +100,8 @@ export const eventInterest = (run, month) => {
     const interestAt = (rate) => Math.max(0, unpaid + daysInterest(earning, rate * firstDays));
     const interest = interestAt(run.rate) + deferred;
     if (offerApr !== undefined) run.waiver = Math.max(0, interest - interestAt(toRate(offerApr)));
+    const overLedger = month === 1 ? balance + charges + interest - loan.logged?.payoff : 0;
+    if (overLedger > run.waiver) run.waiver = Math.min(interest, overLedger);
     if (run.levels) level(run, month, run.opening + deferred);
 
     run.unpaid = 0;

@@ -32,6 +32,7 @@ import { changesOf, eventInterest, eventPayment, nextEventAfter, NONE, setPaymen
  * @property {number} unpaidInterest
  * @property {number} firstDays The days that its first interest covers.
  * @property {number} [chargeDays] The days that its first new charges cover.
+ * @property {number} [payoff] What clears it on month 1's due day, by the ledger's own count.
  * @property {number[]} settled Months with no further interest or payment of its own.
  * @property {Object<number, number>} ownLeft What a month's bill still asks for.
  * @property {number} lastMonth The last month that any of this concerns.
@@ -63,7 +64,7 @@ export const startRun = (loan) => {
         firstDays: logged ? logged.firstDays : DAYS_PER_MONTH,
         chargeDays: logged?.chargeDays ?? DAYS_PER_MONTH,
         deferred: NONE,
-        // The part of this month's interest that a payoff avoids, by meeting an offer.
+        // The part of this month's interest that a payoff avoids, by meeting an offer or in a short month.
         waiver: 0,
         lastEvent: 0,
         nextEvent: 0,

@@ -29,8 +29,8 @@ const readSameDay = (typed, debt, entry, date) => {
 /** What a saved payment says of itself, for as long as the edit leaves that true. */
 const stillTrueOf = (entry, { amount, bill, date }) => {
     if (!entry || entry.amount !== amount || entry.bill !== bill) return {};
-    const { statedEscrow, automatic, roundedUp } = entry;
-    return { statedEscrow, ...(entry.date === date && { automatic, roundedUp }) };
+    const { statedEscrow, automatic } = entry;
+    return { statedEscrow, ...(entry.date === date && { automatic }) };
 };
 
 /** The `texts` of the fields that stand alone, and the `payment` that they describe. */

@@ -4,7 +4,7 @@ import { NeverClears } from '../../components/messages/NeverClears';
 import { OutOfDate } from '../../components/messages/OutOfDate';
 import { Stat, Stats } from '../../components/display/Stat';
 import { Caption, Strong } from '../../components/display/text';
-import { isOutOfDate, paidIn } from '../../engine';
+import { isOutOfDate, paidIn, roundsUp } from '../../engine';
 import { payoffLabel } from '../../utils/wording';
 import { PlanPayoff } from './PlanPayoff';
 
@@ -35,7 +35,7 @@ export const PayoffPreview = ({ reading: { debt, action }, preview, money }) => 
             {debt.ledger.hasFlatFee && (
                 <Caption>This one payment clears it. The difference is its interest.</Caption>
             )}
-            {debt.roundUpTen && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
+            {roundsUp(debt) && <Caption>Planned to the next 10, as rounding up is on.</Caption>}
             {isOutOfDate(debt) && <OutOfDate />}
             <PlanPayoff action={settled} debtId={debt.id} own={own} />
         </Card>

@@ -14,7 +14,7 @@ const SWITCHES = [
     {
         key: 'roundUpTen',
         label: 'Round payments up',
-        hint: 'To the next 10. Plans use the rounded payment.',
+        hint: 'To the next 10. Plans use the rounded payment, but not for bills on autopay.',
     },
     {
         key: 'motionEnabled',
