@@ -81,10 +81,12 @@ export const browserApp = (page) => {
             await page.addInitScript(startCalendarAt, Date.parse(`${day}T17:00Z`) - Date.now());
             await page.reload();
         },
-        stores: async (key, data) =>
-            expect(
-                await page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}').data, key),
-            ).toEqual(data),
+        stores: (key, data) =>
+            expect
+                .poll(() =>
+                    page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}').data, key),
+                )
+                .toEqual(data),
         press: (name) => click(control(name)),
         open: (id, words) => click(byId(id).filter({ hasText: words }).first()),
         type: (label, value) => field(label).fill(value),

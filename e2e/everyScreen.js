@@ -115,7 +115,7 @@ const TOURS = {
         await show('progress by debt');
         await show('starting afresh', 'Start afresh');
         for (const name of ['Cancel', 'Back']) await app.press(name);
-        await app.open('rung', '7.5% APR');
+        await app.open('rung', /7[.,]5\s?% APR/);
         await show('full ledger', /^Show all \d+ entries$/);
     },
 };

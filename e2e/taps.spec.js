@@ -60,7 +60,7 @@ const TRIPLE_TAPS = [
     [
         'Close bill',
         [['month row', 'overdue'], 'Close as missed', 'Close bill'],
-        'Missed Jan 1',
+        '1 bill from an earlier month is open',
         BEHIND,
     ],
     ['earlier bills', EARLIER, 'What happened with Loan?', BEHIND],

@@ -1,4 +1,4 @@
-import { A_AND_B, LOAN, storedPayments } from '../support/storedData';
+import { A_AND_B, LOAN, storedPayments, storedPlan } from '../support/storedData';
 import { addDebt, editDebt, fill, LOAN_FIELDS, logPayment } from './steps';
 
 export const acceptance = {
@@ -58,6 +58,7 @@ export const acceptance = {
         await app.shows('Snowball', 'Nov 2027 10 months Interest $145.09');
         await app.shows('Minimum-only', 'Apr 2029 27 months Interest $330.27');
         await app.holds('Monthly total', '175');
+        await app.stores('plan', storedPlan({ extraMonthly: 10000 }));
         await app.relaunch();
         await app.press('Strategies');
         await app.holds('Monthly extra', '100');

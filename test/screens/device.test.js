@@ -17,7 +17,8 @@ test('today moves on at midnight and on a return to the foreground', async () =>
     const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
     await act(async () => listeners.at(-1)[1]('active'));
     await settle();
-    await app.shows('month row', 'due Mar 6');
+    // The bills of January, February and March.
+    await app.shows('month row', 'overdue since Jan 6 $2,665.47 in all');
 });
 
 test('an editor left open over the due day’s midnight saves no change', async () => {

@@ -18,3 +18,14 @@ afterEach(() => {
     complaints.forEach((spy) => spy.mockRestore());
     expect(said).toEqual([]);
 });
+
+// The preset ends every animation after one frame, so a slow loop would start again on each.
+const FRAME_MS = 16;
+const { NativeAnimatedModule } = require('react-native').NativeModules;
+NativeAnimatedModule.startAnimatingNode.mockImplementation((id, node, { frames = [] }, onEnd) => {
+    const isAmbient = frames.length * FRAME_MS > 1000;
+    setTimeout(() => onEnd({ finished: true }), FRAME_MS * (isAmbient ? frames.length : 1));
+});
+
+// A mock keeps the arguments of every call, and through them each test's whole app.
+afterEach(() => jest.clearAllMocks());
