@@ -1,9 +1,9 @@
 import { object } from 'yup';
 import { readDebtDraft } from '../debt/draft';
-import { BALANCE_RULES } from '../debt/schema';
 import { readNewBalance } from '../readers';
 import { readable } from '../rules';
 import { usualBalanceDate } from './entry';
+import { BALANCE_RULES } from './rules';
 
 /**
  * "Update balance" is the editor with only its balance typed, so both give one result. Here a

@@ -5,16 +5,13 @@ import {
     dayOfMonth,
     dueIn,
     isActive,
-    laterOf,
     lastMonthOfTerm,
     MAX_APR,
     MAX_DUE_DAY,
     monthOf,
-    openingEntry,
 } from '../../engine';
 import { formatDay } from '../../utils/dates';
-import { balanceDateError } from '../balance/entry';
-import { QUESTION_RULES } from '../balance/questions';
+import { BALANCE_RULES, latestDay } from '../balance/rules';
 import {
     optional,
     readApr,
@@ -30,10 +27,8 @@ import {
 import { dayError, pastDayError, readable, rule } from '../rules';
 import { readCurrentBalance, statesBalance } from './balanceFields';
 import { MAX_PAUSE_MONTHS } from './calendarFields';
+import { rowRules } from './changeRules';
 import { restsOnGuessedTerm } from './crossChecks';
-
-/** After a journey west, a saved date can be ahead of today. It must stay saveable. */
-const latestDay = ({ context: { debt, today } }) => laterOf(today, debt?.ledger.since ?? today);
 
 const hasMinimum = ({ debt }) => Boolean(debt.saved.minimum);
 
@@ -122,53 +117,6 @@ const nextPaymentError = (day, { typed, debt, context, schedule: { earliest } })
         monthOf(day) < earliest &&
         `The first open bill is due ${formatDay(dueIn(debt.saved, earliest))}. Choose that day or later.`
     );
-};
-
-const rowDateError = (day, { change, was }, { debt }) => {
-    if (!change) return dayError(day);
-    const { saved, entries } = debt;
-    if (saved.changes.filter(({ date }) => date === change.date).length > 1) {
-        return `Another change takes effect on ${formatDay(change.date)}`;
-    }
-    const opening = openingEntry(entries);
-    const first = opening?.date ?? saved.startDate;
-    const tooEarly = change.date <= first && change.date !== was?.date;
-    const limit = opening ? 'opening balance' : 'start date';
-    return tooEarly && `This must be after the ${limit}, ${formatDay(first)}`;
-};
-
-const rowRules = (row) => {
-    const { key, kind, texts } = row;
-    const needsRate = kind === 'offer' || kind === 'fixedRate';
-    const isEmpty = ![texts.apr, texts.payment, texts.spending].some((text) => text.trim());
-    return {
-        [`${key}Date`]: rule((day, reading) => rowDateError(day, row, reading)),
-        [`${key}Apr`]: rule((text) =>
-            kind === 'change' && isEmpty
-                ? 'Enter a new rate, a new payment or both'
-                : (needsRate ? readApr : optional(readApr))(text).error,
-        ),
-        [`${key}Payment`]: rule((text, reading) => {
-            if (text.trim()) return `${key}Payment` in reading.typed && readPayment(text).error;
-            const isNeeded = kind === 'interestOnly' && reading.complete && !hasMinimum(reading);
-            return isNeeded && readPayment(text).error;
-        }),
-        [`${key}Spending`]: readable(readExtra),
-        [`${key}BuiltUp`]: rule((text) => texts.defers && readExtra(text).error),
-        [`${key}Began`]: rule(
-            (day, reading) => row.estimate !== undefined && pastDayError(day, latestDay(reading)),
-        ),
-    };
-};
-
-/** The rules of a new balance, which "Update balance" shares. */
-export const BALANCE_RULES = {
-    balanceAsOf: rule(
-        (day, reading) =>
-            day !== undefined &&
-            balanceDateError(day, reading.balance.entry, reading.debt, latestDay(reading)),
-    ),
-    ...QUESTION_RULES,
 };
 
 const FIELDS = object({

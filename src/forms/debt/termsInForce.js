@@ -28,3 +28,11 @@ export const changedOn = ({ base, past }, date, values) => {
     const change = { kind: 'change', date, paymentIsManual: false, ...sameDay, ...values };
     return { base, past: inDateOrder([...others, change]) };
 };
+
+/** The debt with its past changes and those of the editor's `rows`. */
+export const savedFrom = ({ base, past }, rows) => ({
+    ...base,
+    changes: inDateOrder([...past, ...rows.map(({ change }) => change)]),
+});
+
+export const withBase = (history, terms) => ({ ...history, base: { ...history.base, ...terms } });
