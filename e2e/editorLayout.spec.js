@@ -29,6 +29,25 @@ for (const [locale, basisShown] of [
     });
 }
 
+test.describe('a small phone in the UK', () => {
+    test.use({ locale: 'en-GB', viewport: { width: 320, height: 568 } });
+    for (const type of ['Personal loan', 'Credit card']) {
+        test(`shows the choice of rate with the APR: ${type}`, async ({ app }) => {
+            await app.launch({});
+            await app.press('Add a debt');
+            await app.press(type);
+            await app.type('Current balance', '7500');
+            await app.type('APR', '19.9');
+            await expect(app.field('APR')).toBeInViewport({ ratio: 1 });
+            await expect(app.control('Effective')).toBeInViewport({ ratio: 1 });
+            await app.sees('at a nominal APR');
+            await app.lacks('not an APR with fees');
+            await app.press('Effective');
+            await app.sees('at an effective APR');
+        });
+    }
+});
+
 const inputsOf = (page) =>
     page.locator('input:visible').evaluateAll((inputs) => inputs.map((each) => each.ariaLabel));
 

@@ -251,6 +251,21 @@ export const editor = {
         await app.stores('payments', [{ kind: 'balance', ...opening, setBalance: 900000 }]);
     },
 
+    'a debt that moved is not called paid off': async (app) => {
+        const moved = {
+            kind: 'transfer',
+            id: 'moved',
+            debtId: 'Loan',
+            toDebtId: 'Bank',
+            date: '2026-12-15',
+            amount: 1000000,
+            whole: true,
+        };
+        await app.launch({ debts: [LOAN, { ...LOAN, id: 'Bank' }], payments: [moved] });
+        await editDebt(app, 'Moved to');
+        await app.sees('This debt moved to Bank');
+    },
+
     'names and notes come back as typed': async (app) => {
         const name = '🏠 "Mum’s" <b>&amp;</b> ${x} قرض';
         await app.launch({});

@@ -1,4 +1,4 @@
-import { fill } from './steps';
+import { fill, LOAN_FIELDS } from './steps';
 
 const begin = async (app, type, fields) => {
     await app.press('Add a debt');
@@ -14,6 +14,8 @@ export const terms = {
         await app.press('0% until…');
         await app.holds('APR', '0');
         await app.holds('APR after', '31.99');
+        await app.sees('Enter the day the offer ends to see the payoff');
+        await app.lacks('Total interest');
         await app.press('Save');
         await app.sees('Choose a date');
         await app.pickDate('Offer ends', '2027-03-31');
@@ -74,6 +76,7 @@ export const terms = {
         await app.type('Months left', '360');
         await app.sees('$1,896.20 repays the debt');
         await app.holds('Escrow and fees', '453.80');
+        await app.sees('For most US mortgages, choose “By the month”.');
         await app.press('By the month');
         await app.press('Save');
         await app.shows('Due this month', '$2,350.00');
@@ -83,6 +86,45 @@ export const terms = {
         await app.shows('Debt-free', 'Dec 2056');
         await app.open('rung', 'Home');
         await app.shows('ledger row', 'Principal $271.20 Interest $1,625.00 Escrow $453.80');
+    },
+
+    'a balloon shows no figure until the term is known': async (app) => {
+        await app.launch({});
+        await begin(app, 'Auto loan', { 'Original balance': '16,400', APR: '8.9', Payment: '299' });
+        await app.press('Balloon…');
+        await app.type('Balloon', '11,000');
+        await app.sees('Enter the months left to see the payoff');
+        await app.lacks('Final payment');
+        await app.lacks('Computed:');
+        await app.type('Months left', '28');
+        await app.shows('Payoff date', 'May 2029');
+    },
+
+    'a computed payment waits for a date that is in question': async (app) => {
+        await app.launch({});
+        await begin(app, 'Personal loan', LOAN_FIELDS);
+        await app.pickDate('Next payment', '2027-08-31');
+        await app.holds('Payment', '');
+        await app.sees('Check the next payment’s date');
+        await app.pickDate('Next payment', '2027-02-15');
+        await app.holds('Payment', '888.49');
+    },
+
+    'a new card says which day its balance is from, and it can be today': async (app) => {
+        await app.launch({});
+        await begin(app, 'Credit card', { Name: 'Visa', 'Current balance': '6,000' });
+        await app.pickDate('Next payment', '2027-01-25');
+        await app.sees('The balance above is as of Dec 25, 2026');
+        await app.press('It’s today’s');
+        await app.sees('As of today');
+        await app.press('It’s from earlier');
+        await app.sees('As of Dec 25, 2026');
+        await app.press('It’s today’s');
+        await app.press('Save');
+        await app.open('rung', 'Visa');
+        await app.press('Log payment');
+        await app.press('Pay in full');
+        await app.holds('Amount', '6000.00');
     },
 
     'a payday loan is cleared by its real repayment, and rescues no card': async (app) => {

@@ -12,6 +12,12 @@ const LIKELY_BILLS_BEHIND = 3;
 /** Whether the current balance is the user's own figure. Left empty, it is the ledger's. */
 export const statesBalance = (typed) => Boolean(typed.currentBalance?.trim());
 
+/** The day that a new debt's balance is taken to be from, where that is before today. */
+export const earlierBalanceDay = ({ context, balance, debt }) => {
+    const day = balance.entry?.date ?? debt.saved.startDate;
+    return !context.debt && day < context.openedOn ? day : undefined;
+};
+
 export const readCurrentBalance = (text, debt) => (debt ? readNewBalance : readBalance)(text);
 
 /** A statement may show only one balance. A new debt's original then `follows` the current one. */
@@ -47,13 +53,18 @@ export const readBalanceFields = (typed, context, { saved, originalText, usualDa
     const { startDate, originalBalance } = saved;
     const isUnlogged = logged.length === 0;
     const whenBalanceWas =
-        isUnlogged && balance === originalBalance && asksWhenBalanceWas(saved, context);
+        isUnlogged &&
+        balance === originalBalance &&
+        !typed.balanceIsToday &&
+        asksWhenBalanceWas(saved, context);
     const isEnteredAnew =
         originalBalance !== debt?.saved.originalBalance || startDate !== debt.saved.startDate;
     const isPartWay = isStated && balance > 0 && balance < originalBalance;
+    const isSinceStart =
+        typed.balanceIsToday && startDate < usualDate && balance === originalBalance;
     const opens = whenBalanceWas
         ? typed.balanceWas === 'today'
-        : isUnlogged && isEnteredAnew && isPartWay;
+        : isUnlogged && isEnteredAnew && (isPartWay || isSinceStart);
 
     const dated = (usual) => {
         const balanceAsOf = typed.balanceAsOf ?? usual;

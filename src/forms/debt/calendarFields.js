@@ -47,9 +47,10 @@ export const readDates = (typed, { debt, openedOn }) => {
     const dueDayText = typed.dueDay ?? String(usualDueDay);
     const typedDueDay = readDueDay(dueDayText).value;
     const dueDay = typedDueDay ?? usualDueDay;
-    const usualDate = likelyDay(typed.nextPayment)
+    const lastDue = likelyDay(typed.nextPayment)
         ? earlierOf(openedOn, dayIn(monthOf(typed.nextPayment) - 1, dueDay))
         : lastDueDate(openedOn, dueDay);
+    const usualDate = typed.balanceIsToday ? openedOn : lastDue;
     const asOf = (statesBalance(typed) && likelyDay(typed.balanceAsOf)) || usualDate;
     const usualStart = debt?.saved.startDate ?? earlierOf(usualDate, asOf);
     return {
@@ -105,8 +106,9 @@ export const readSchedule = (typed, context, { saved, entries }) => {
         debt && monthsLeft(restarts ? debt : draftOn({ ...saved, pauses }, entries, context));
     const usualTerm = debt ? Math.max(1, left) : DEBT_TYPES.get(saved.type).termMonths;
     const isTypical = !debt && typed.term === undefined;
-    // A rate worked out from a typical term would look right and be wrong.
-    const text = typed.term ?? (isTypical && worksOutRate(typed) ? '' : String(usualTerm));
+    // A rate worked out from a typical term would look right and be wrong. One repayment is no guess.
+    const isGuess = isTypical && usualTerm > 1;
+    const text = typed.term ?? (isGuess && worksOutRate(typed) ? '' : String(usualTerm));
     const termMonths = readTerm(text).value;
     const retyped =
         termMonths !== undefined && (termMonths !== usualTerm || (left === 0 && 'term' in typed));

@@ -1,5 +1,6 @@
 import { DEBT_TYPES } from '../../constants/catalog';
 import { isActive, rateForPayment, termForPayment, UNIT } from '../../engine';
+import { draftOn } from './draftOn';
 
 // Any three of balance, rate, term and payment give the fourth. These say where a typed payment
 // does not fit the rest.
@@ -19,9 +20,15 @@ const isInDoubt = ({ complete, texts, debt, payment, escrow }) =>
     !DEBT_TYPES.get(texts.type).isCard &&
     !debt.ledger.hasFlatFee;
 
+/** A flat fee is the very interest that a rate must explain, so it is not owed beforehand. */
+const withoutFlatFee = (debt) =>
+    debt.ledger.hasFlatFee
+        ? draftOn({ ...debt.saved, paymentIsManual: false }, debt.entries, debt)
+        : debt;
+
 /** The rate, as quoted, that the reading's balance, payment and term imply; else null. */
 export const impliedRateOf = ({ debt, escrow, schedule }) =>
-    rateForPayment(debt, schedule.nextMonth, escrow.repays);
+    rateForPayment(withoutFlatFee(debt), schedule.nextMonth, escrow.repays);
 
 /** The implied rate, where it is clearly not the one on the screen; else null. */
 export const otherRateOf = (reading) => {

@@ -20,7 +20,15 @@ const EDITS = {
             : { dueDay };
     },
 
-    type: (typed, type) => ({ type, ...(DEBT_TYPES.get(type).isCard && noRateWorkedOut(typed)) }),
+    // Only a card has the control that takes `balanceIsToday` back.
+    type: (typed, type) => ({
+        type,
+        ...(DEBT_TYPES.get(type).isCard
+            ? noRateWorkedOut(typed)
+            : typed.balanceIsToday && { balanceIsToday: false }),
+    }),
+
+    balanceIsToday: (_, balanceIsToday) => ({ balanceIsToday, balanceAsOf: undefined }),
 
     formula: (typed, formula) => ({ formula, ...noRateWorkedOut(typed) }),
 

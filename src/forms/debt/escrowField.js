@@ -1,6 +1,7 @@
 import { instalment, nominalApr } from '../../engine';
 import { readExtra } from '../readers';
 import { filledText } from './fieldAmounts';
+import { worksOutRate } from './rateField';
 
 const ESCROW_LIKELY_ABOVE = 1.1;
 // A payment this close to the computed one has no room for escrow.
@@ -17,7 +18,9 @@ const firstInstalment = ({ originalBalance, aprPercent, rateBasis, termMonths })
     });
 
 /** Whether a payment that the user typed, now or before, may be the whole bill. */
-const mayBeWholeBill = ({ amount, computed, isTyped }, { was, given, knowsTerms }) => {
+const mayBeWholeBill = ({ amount, computed, isTyped }, { was, given, knowsTerms, fitsRate }) => {
+    // A rate that is worked out fits any payment, so the two agreeing shows nothing.
+    if (fitsRate && isTyped) return given ? amount > given : was.type === 'mortgage';
     if (isSame(amount, firstInstalment(was))) return false;
     if (!given) {
         const isFarAbove = amount > (computed ?? Infinity) * ESCROW_LIKELY_ABOVE;
@@ -41,7 +44,8 @@ export const readEscrow = (typed, context, { was, payment, knowsTerms }) => {
     const asks =
         payment.isManual &&
         payment.amount !== undefined &&
-        (typed.includesEscrow !== undefined || mayBeWholeBill(payment, { was, given, knowsTerms }));
+        (typed.includesEscrow !== undefined ||
+            mayBeWholeBill(payment, { was, given, knowsTerms, fitsRate: worksOutRate(typed) }));
     const included = asks && typed.includesEscrow === true;
 
     const ownPart = (was.escrow > 0 && payment.inForce) || (knowsTerms && payment.computed);

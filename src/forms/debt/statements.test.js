@@ -1,6 +1,7 @@
 import { borrower } from '../../../test/support/borrower';
 import { STATEMENTS, typedFrom } from '../../../test/support/statements';
-import { comingBill, nextBill, projectDebt, whyNever } from '../../engine';
+import { comingBill, nextBill, payoffOn, projectDebt, whyNever } from '../../engine';
+import { earlierBalanceDay } from './balanceFields';
 import { otherRateOf, otherTermOf } from './crossChecks';
 import { editDebtDraft } from './edits';
 
@@ -98,6 +99,13 @@ describe('working out the rate', () => {
             ...['', '', ''],
             { term: 'Enter the months left', payment: 'Enter the payment' },
         ]);
+    });
+
+    test('keeps a payday loan’s one month', async () => {
+        const loan = { type: 'payday', originalBalance: '500', apr: null, payment: '575' };
+        const { texts, errors, debt } = await draft(loan);
+        expect([texts.term, texts.apr, errors]).toEqual(['1', '180', {}]);
+        expect(projectDebt(debt).totalInterest).toBe(7500);
     });
 
     test.each(['200', '9000'])('says when no rate fits a payment of %s', async (payment) => {
@@ -240,6 +248,39 @@ describe('the two balances', () => {
         expect(errors).toEqual([
             { originalBalance: 'Enter the balance' },
             { currentBalance: 'Enter the balance' },
+        ]);
+    });
+});
+
+describe('the day of a new card’s balance', () => {
+    const VISA = { type: 'creditCard', currentBalance: '6000', nextPayment: '2027-01-25' };
+    const standing = (form) => [
+        form.errors,
+        earlierBalanceDay(form),
+        form.debt.ledger.balanceDate,
+        nextBill(form.debt).due,
+    ];
+
+    test('is the last due day, unless the user says otherwise and means it', async () => {
+        const usual = [{}, '2026-12-25', '2026-12-25', '2027-01-25'];
+        expect(standing(await draft(VISA))).toEqual(usual);
+        const { typed } = await draft({ ...VISA, balanceIsToday: true });
+        expect(standing(await draft(editDebtDraft(typed, 'balanceIsToday', false)))).toEqual(usual);
+    });
+
+    test.each([
+        {},
+        { originalBalance: '8000' },
+        { originalBalance: '8000', balanceAsOf: '2026-12-28' },
+        { originalBalance: '8000', startDate: '2020-01-01' },
+        { startDate: '2026-12-01' },
+        { startDate: '2020-01-01' },
+    ])('can be today, with no interest yet, beside %j', async (fields) => {
+        const form = await draft({ ...VISA, ...fields, balanceIsToday: true });
+        expect(standing(form)).toEqual([{}, undefined, TODAY, '2027-01-25']);
+        expect([payoffOn(form.debt, TODAY), form.debt.saved.startDate]).toEqual([
+            600000,
+            fields.startDate ?? TODAY,
         ]);
     });
 });

@@ -24,8 +24,8 @@ export const inputLook = (error, focused) => ({
 
 const SHARE = { flex: 1, minWidth: 0 };
 
-/** A field's label and its error or hint. It tells the form where to scroll. */
-export const FieldFrame = ({ label, error, hint, focused, children }) => {
+/** A field's label, its error or hint, and any control `below` that. It tells the form where to scroll. */
+export const FieldFrame = ({ label, error, hint, below, focused, children }) => {
     const frame = useRef(null);
     const form = useContext(FieldScroller);
     const sharesLine = useContext(SharesLine);
@@ -36,6 +36,7 @@ export const FieldFrame = ({ label, error, hint, focused, children }) => {
             <Caption aria-hidden>{label}</Caption>
             {children}
             {error ? <ErrorLine>{error}</ErrorLine> : hint ? <Caption>{hint}</Caption> : null}
+            {below}
         </Lines>
     );
 };

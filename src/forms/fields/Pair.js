@@ -12,10 +12,15 @@ const Abreast = styled(Row)`
 
 export const SharesLine = createContext(false);
 
+/** Whether a Pair has no room to stand side by side. */
+export const useStacked = (wide) => {
+    const { room, cramped } = useTextRoom();
+    return cramped || (wide && room < ROOM_FOR_WIDE);
+};
+
 /** Two fields side by side, where they fit. A missing one leaves the line to the other. */
 export const Pair = ({ wide, children }) => {
-    const { room, cramped } = useTextRoom();
-    const stacked = cramped || (wide && room < ROOM_FOR_WIDE);
+    const stacked = useStacked(wide);
     const Line = stacked ? Stack : Abreast;
     return (
         <SharesLine value={!stacked}>

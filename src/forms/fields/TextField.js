@@ -23,8 +23,19 @@ const SELECTION = Platform.OS === 'android' ? color.selection : color.accent;
  * `unit` is drawn inside the field, on the right unless `unitOnLeft`.
  */
 export const TextField = memo(function TextField(props) {
-    const { name, label, error, hint, onChange, onBlur, unit, unitOnLeft, replaces, ...rest } =
-        props;
+    const {
+        name,
+        label,
+        error,
+        hint,
+        below,
+        onChange,
+        onBlur,
+        unit,
+        unitOnLeft,
+        replaces,
+        ...rest
+    } = props;
     const [focused, setFocused] = useState(false);
     const [unitWidth, setUnitWidth] = useState(0);
     const selecting = useSelectOnFocus({
@@ -34,7 +45,7 @@ export const TextField = memo(function TextField(props) {
     });
     const unitRoom = INPUT_PADDING + unitWidth + space.xs;
     return (
-        <FieldFrame label={label} error={error} hint={hint} focused={focused}>
+        <FieldFrame label={label} error={error} hint={hint} below={below} focused={focused}>
             <View>
                 <TextInput
                     aria-label={label}

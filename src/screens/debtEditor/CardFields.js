@@ -1,16 +1,18 @@
 import { Caption, Heading } from '../../components/display/text';
 import { Lines } from '../../components/frame/layout';
+import { earlierBalanceDay } from '../../forms/debt/balanceFields';
 import { Pair } from '../../forms/fields/Pair';
+import { formatDay } from '../../utils/dates';
 import { counted } from '../../utils/wording';
 import {
     BalanceDetails,
-    CurrentBalanceField,
+    CardBalanceField,
     GrownBalance,
     OriginalBalanceField,
 } from './BalanceFields';
 import { NextPaymentField, OtherDates } from './DateFields';
 import { PaymentField, PaymentNotes } from './PaymentField';
-import { AprField, RateDetails, TermField } from './RateFields';
+import { RateDetails, RateLine, TermField } from './RateFields';
 import { MinimumFields, SpendingField } from './TermFields';
 
 const paymentHint = ({ payment, debt, context }) => {
@@ -19,24 +21,29 @@ const paymentHint = ({ payment, debt, context }) => {
     return debt.saved.spending > 0 ? `${spread}, plus new charges` : spread;
 };
 
+// On a small phone the balance is out of sight by the time that this date moves its day.
+const balanceDayHint = (reading) => {
+    const day = earlierBalanceDay(reading);
+    return day && `The balance above is as of ${formatDay(day)}`;
+};
+
 /** What a card's statement shows. */
 export const CardFields = ({ form, money }) => {
     const { field, reading } = form;
     return (
         <>
-            <Pair wide>
-                <CurrentBalanceField form={form} />
-                <AprField
-                    form={form}
-                    hint={reading.rate.isTypical ? 'Typical. Use your own.' : 'On purchases'}
-                />
-            </Pair>
+            <RateLine
+                wide
+                form={form}
+                hint={reading.rate.isTypical ? 'Typical. Use your own.' : 'On purchases'}
+                before={<CardBalanceField form={form} />}
+            />
             <GrownBalance form={form} />
             {reading.context.debt && <BalanceDetails form={form} money={money} />}
             <RateDetails form={form} />
             <Pair wide>
                 <PaymentField form={form} money={money} hint={paymentHint(reading)} />
-                <NextPaymentField form={form} />
+                <NextPaymentField form={form} hint={balanceDayHint(reading)} />
             </Pair>
             <PaymentNotes form={form} money={money} />
             <MinimumFields form={form} />

@@ -15,9 +15,13 @@ const nextPaymentHint = ({ texts, context, schedule, debt }) => {
         : undefined;
 };
 
-export const NextPaymentField = ({ form: { field, reading } }) =>
+export const NextPaymentField = ({ form: { field, reading }, hint }) =>
     isActive(reading.debt) && (
-        <DateField label="Next payment" hint={nextPaymentHint(reading)} {...field('nextPayment')} />
+        <DateField
+            label="Next payment"
+            hint={nextPaymentHint(reading) ?? hint}
+            {...field('nextPayment')}
+        />
     );
 
 /** The two dates that follow the next payment until they are typed. */

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 import { Screen } from '../../components/frame/Screen';
 import { Caption } from '../../components/display/text';
 import { showBadgeToast } from '../../components/messages/toasts';
 import { DEBT_TYPES } from '../../constants/catalog';
-import { isActive, projectDebt } from '../../engine';
+import { isActive, movedToId, projectDebt } from '../../engine';
 import { readDebtDraft } from '../../forms/debt/draft';
 import { editDebtDraft } from '../../forms/debt/edits';
+import { needsOf } from '../../forms/debt/needs';
 import { debtSchema } from '../../forms/debt/schema';
 import { useEditorContext } from '../../forms/debt/useEditorContext';
 import { Form } from '../../forms/Form';
 import { useSavingForm } from '../../forms/useSavingForm';
+import { selectDebt } from '../../store/selectors';
 import { CardFields, OptionalCardFields } from './CardFields';
 import { DeleteDebt } from './DeleteDebt';
 import { LoanFields } from './LoanFields';
@@ -19,12 +22,22 @@ import { Terms } from './Terms';
 import { TextField } from '../../forms/fields/TextField';
 import { TypePicker } from './TypePicker';
 
+/** The form with what it `needs`, and with no text in the fields that wait on that. */
+const withNeeds = (form) => {
+    const needs = needsOf(form.reading, debtSchema);
+    const field = (name) => ({
+        ...form.field(name),
+        ...(needs.withheld.includes(name) && { value: '' }),
+    });
+    return { ...form, needs, field };
+};
+
 const DebtForm = ({ debtId }) => {
     const navigation = useNavigation();
     const { context, money } = useEditorContext(debtId);
     const { debt } = context;
 
-    const form = useSavingForm({
+    const saving = useSavingForm({
         read: (typed) => readDebtDraft(typed, context),
         schema: debtSchema,
         edit: editDebtDraft,
@@ -33,15 +46,17 @@ const DebtForm = ({ debtId }) => {
             showBadgeToast(unlocked);
         },
     });
-    const { reading } = form;
+    const form = withNeeds(saving);
+    const { reading, needs } = form;
+    const movedTo = useSelector((state) => selectDebt(state, movedToId(reading.debt))?.saved.name);
     const { isCard } = DEBT_TYPES.get(reading.texts.type);
-    const hasPayoff = reading.complete && !reading.escrow.isInDoubt && isActive(reading.debt);
+    const hasPayoff = reading.complete && !needs.request && isActive(reading.debt);
     const preview = hasPayoff ? projectDebt(reading.debt) : null;
 
     // Over Save, so that the instalment stays in view above the keyboard.
     const summary = (
         <Caption $tone={preview ? 'text' : 'muted'} $centred>
-            {summaryOf(reading, preview, money)}
+            {summaryOf(form, { preview, movedTo, money })}
         </Caption>
     );
     return (

@@ -3,12 +3,13 @@ import { Pair } from '../../forms/fields/Pair';
 import {
     BalanceDetails,
     CurrentBalanceField,
+    earlierBalanceHint,
     GrownBalance,
     OriginalBalanceField,
 } from './BalanceFields';
 import { NextPaymentField, OtherDates } from './DateFields';
 import { PaymentField, PaymentNotes } from './PaymentField';
-import { AprField, RateDetails, RateHelp, TermField } from './RateFields';
+import { RateDetails, RateHelp, RateLine, TermField } from './RateFields';
 import { ChargingField, EscrowField, EscrowQuestion, SpendingField } from './TermFields';
 import { leadsWith } from './usualTerms';
 
@@ -20,15 +21,12 @@ export const LoanFields = ({ form, money }) => {
         <>
             <Pair wide>
                 <OriginalBalanceField form={form} />
-                <CurrentBalanceField form={form} />
+                <CurrentBalanceField form={form} hint={earlierBalanceHint(reading)} />
             </Pair>
             <GrownBalance form={form} />
             <BalanceDetails form={form} money={money} />
             <Lines>
-                <Pair>
-                    <AprField form={form} />
-                    <TermField form={form} />
-                </Pair>
+                <RateLine form={form} after={<TermField form={form} />} />
                 <RateHelp form={form} />
             </Lines>
             <RateDetails form={form} />

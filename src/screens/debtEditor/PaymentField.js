@@ -7,8 +7,8 @@ import { formatApr } from '../../utils/money';
 import { counted } from '../../utils/wording';
 import { Suggestion } from './Suggestion';
 
-const NextMinimum = ({ reading: { debt, complete }, money }) => {
-    const bill = complete && isActive(debt) && nextBill(debt);
+const NextMinimum = ({ reading: { debt, complete }, needs, money }) => {
+    const bill = complete && !needs.lacksInstalment && isActive(debt) && nextBill(debt);
     const hint = bill?.minimum
         ? `${money(bill.minimum)}, plus a little in case of a long month`
         : 'Check it against your statement.';
@@ -21,14 +21,14 @@ const NextMinimum = ({ reading: { debt, complete }, money }) => {
     );
 };
 
-export const PaymentField = ({ form: { field, reading }, hint, money }) => {
+export const PaymentField = ({ form: { field, reading, needs }, hint, money }) => {
     const { debt, payment } = reading;
-    if (debt.saved.minimum) return <NextMinimum reading={reading} money={money} />;
+    if (debt.saved.minimum) return <NextMinimum reading={reading} needs={needs} money={money} />;
     return (
         <AmountField
             label="Payment"
             hint={hint}
-            placeholder={payment.usualText}
+            placeholder={needs.withheld.includes('payment') ? '' : payment.usualText}
             replaces={!payment.isManual}
             {...field('payment')}
         />
@@ -36,20 +36,21 @@ export const PaymentField = ({ form: { field, reading }, hint, money }) => {
 };
 
 /** Where the payment is not what the terms give: the computed one, and the rate or term that fits. */
-export const PaymentNotes = ({ form: { reading, onChange }, money }) => {
+export const PaymentNotes = ({ form: { reading, needs, onChange }, money }) => {
     const { payment, escrow, rate, debt } = reading;
     const { computed } = payment;
     if (!computed || debt.saved.minimum || rate.isWorkedOut || payment.offersComputed) return null;
     if (!payment.isManual && computed === payment.amount) return null;
+    const isSound = !needs.lacksInstalment;
     const [otherRate, otherTerm] = [otherRateOf(reading), otherTermOf(reading)];
     return (
         <>
-            {!escrow.isWorkedOut && (
+            {isSound && !escrow.isWorkedOut && (
                 <Suggestion label="Use computed" name="payment" value={null} onChange={onChange}>
                     {`Computed: ${money(computed)}`}
                 </Suggestion>
             )}
-            {otherRate !== null && (
+            {isSound && otherRate !== null && (
                 <Suggestion label="Use that rate" name="apr" value={null} onChange={onChange}>
                     {`This payment and term imply ${formatApr(otherRate)}.`}
                 </Suggestion>

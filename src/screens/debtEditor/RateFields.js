@@ -2,6 +2,8 @@ import { Caption } from '../../components/display/text';
 import { isPaidOff } from '../../engine';
 import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { DateField } from '../../forms/fields/DateField';
+import { FieldGroup } from '../../forms/fields/FieldGroup';
+import { Pair, useStacked } from '../../forms/fields/Pair';
 import { TextField } from '../../forms/fields/TextField';
 import { Suggestion } from './Suggestion';
 import { RateBasisField } from './TermFields';
@@ -16,7 +18,7 @@ const RATE_WAS = [
     },
 ];
 
-export const AprField = ({ form: { field, reading }, hint }) => (
+const AprField = ({ form: { field, reading }, hint }) => (
     <TextField
         label="APR"
         inputMode="decimal"
@@ -26,6 +28,30 @@ export const AprField = ({ form: { field, reading }, hint }) => (
         {...field('apr')}
     />
 );
+
+/**
+ * The APR, paired with the field `before` or `after` it. How it is quoted stands right under it,
+ * and comes into view with it.
+ */
+export const RateLine = ({ form, hint, wide, before, after }) => {
+    const stacked = useStacked(wide);
+    return (
+        <>
+            {stacked && before}
+            <FieldGroup>
+                <Pair wide={wide}>
+                    {!stacked && before}
+                    <AprField form={form} hint={hint} />
+                    {!stacked && after}
+                </Pair>
+                {leadsWith(form.reading, 'rateBasis') && (
+                    <RateBasisField {...form.field('rateBasis')} />
+                )}
+            </FieldGroup>
+            {stacked && after}
+        </>
+    );
+};
 
 export const TermField = ({ form: { field, reading }, hint }) =>
     !reading.debt.saved.minimum && (
@@ -43,13 +69,18 @@ const typicalLead = ({ rate, schedule }) => {
     return schedule.isTypical ? 'A typical term. ' : '';
 };
 
+const wantedRate = (reading) =>
+    leadsWith(reading, 'rateBasis')
+        ? 'Type the rate as your lender quotes it.'
+        : 'Use your interest rate, not an APR with fees.';
+
 /** Under a loan's rate and term: what the APR field wants, or the offer to work it out. */
-export const RateHelp = ({ form: { reading, onChange } }) => {
+export const RateHelp = ({ form: { field, reading, onChange } }) => {
     if (reading.debt.saved.minimum || isPaidOff(reading.debt)) return null;
     if (reading.rate.isWorkedOut) {
         return (
             <Caption $tone="highlight">
-                {reading.texts.apr
+                {field('apr').value
                     ? 'The rate is worked out from the balance, months left and payment. Type over it to use another.'
                     : 'Type the balance, months left and payment, and the rate shows here.'}
             </Caption>
@@ -63,15 +94,14 @@ export const RateHelp = ({ form: { reading, onChange } }) => {
             value={null}
             onChange={onChange}
         >
-            {`${typicalLead(reading)}Use your interest rate, not an APR with fees.`}
+            {`${typicalLead(reading)}${wantedRate(reading)}`}
         </Suggestion>
     );
 };
 
-/** How the rate is quoted, and since when a new one holds. */
+/** Since when a new rate holds. */
 export const RateDetails = ({ form: { field, reading } }) => (
     <>
-        {leadsWith(reading, 'rateBasis') && <RateBasisField {...field('rateBasis')} />}
         {reading.rate.asksWhen && (
             <ChoiceField label="The rate" options={RATE_WAS} {...field('rateWas')} />
         )}

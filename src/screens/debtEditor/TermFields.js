@@ -27,9 +27,13 @@ const CHARGING = [
     {
         value: false,
         label: 'By the day',
-        hint: 'Paying later costs more. Most US mortgages go by the month.',
+        hint: 'By the day, paying later costs more. For most US mortgages, choose “By the month”.',
     },
-    { value: true, label: 'By the month', hint: 'The same interest, whichever day you pay.' },
+    {
+        value: true,
+        label: 'By the month',
+        hint: 'By the month, the interest is the same whichever day you pay.',
+    },
 ];
 
 const FORMULAS = [
@@ -99,20 +103,20 @@ export const EscrowField = ({ form: { field, reading } }) => {
     );
 };
 
-const escrowHint = ({ texts, escrow, schedule }, money) => {
-    if (!texts.includesEscrow) return undefined;
+const escrowHint = ({ reading: { texts, escrow, schedule }, needs }, money) => {
+    if (!texts.includesEscrow || needs.withheld.includes('escrow')) return undefined;
     if (escrow.deducted > 0) {
         return `${money(escrow.repays)} repays the debt, and ${money(escrow.deducted)} is escrow.`;
     }
     return `Type the escrow on your statement${schedule.isTypical ? ', or the months left' : ''}.`;
 };
 
-export const EscrowQuestion = ({ form: { field, reading }, money }) =>
+export const EscrowQuestion = ({ form: { field, reading, needs }, money }) =>
     reading.escrow.asks && (
         <ChoiceField
             label={`Does the ${money(reading.payment.amount)} include escrow or fees?`}
             options={ESCROW}
-            hint={escrowHint(reading, money)}
+            hint={escrowHint({ reading, needs }, money)}
             {...field('includesEscrow')}
         />
     );

@@ -2,9 +2,10 @@ import { Sheet } from '../../components/frame/Sheet';
 import { Caption } from '../../components/display/text';
 import { NeverClears } from '../../components/messages/NeverClears';
 import { showBadgeToast } from '../../components/messages/toasts';
-import { isActive, projectDebt } from '../../engine';
+import { isActive, movedToId, projectDebt } from '../../engine';
 import { balanceSchema, readBalanceDraft } from '../../forms/balance/draft';
 import { effectsOf } from '../../forms/debt/effects';
+import { needsOf } from '../../forms/debt/needs';
 import { useEditorContext } from '../../forms/debt/useEditorContext';
 import { AmountField } from '../../forms/fields/AmountField';
 import { BalanceDateField } from '../../forms/fields/BalanceDateField';
@@ -13,11 +14,12 @@ import { Form } from '../../forms/Form';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { inSentence } from '../../utils/wording';
 
-const outcomeOf = (reading, money) => {
+const outcomeOf = (reading, request, money) => {
     const { context, debt, complete } = reading;
     const was = money(context.debt.ledger.balance);
     if (!complete) return `The app has ${was}. Type the balance on your statement.`;
-    if (!isActive(debt)) return 'The debt is then paid off.';
+    if (request) return `${request}.`;
+    if (!isActive(debt) && !movedToId(debt)) return 'The debt is then paid off.';
     return effectsOf(reading, money).join(' ') || `The balance stays at ${was}.`;
 };
 
@@ -32,9 +34,10 @@ const UpdateBalanceScreen = ({ navigation, route }) => {
         },
     });
     const { debt, complete } = form.reading;
+    const { request } = needsOf(form.reading, balanceSchema);
     const summary = (
         <Caption testID="balance outcome" $tone="text" $centred>
-            {outcomeOf(form.reading, money)}
+            {outcomeOf(form.reading, request, money)}
         </Caption>
     );
     return (
@@ -46,7 +49,7 @@ const UpdateBalanceScreen = ({ navigation, route }) => {
                 <AmountField label="New balance" {...form.field('balance')} />
                 <BalanceDateField latest={context.today} {...form.field('date')} />
                 <BalanceQuestions form={form} money={money} />
-                {complete && isActive(debt) && (
+                {complete && !request && isActive(debt) && (
                     <NeverClears debt={debt} own={projectDebt(debt)} money={money} standing />
                 )}
             </Form>
