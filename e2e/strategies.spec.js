@@ -222,3 +222,22 @@ for (const width of [320, 390, 640]) {
         expect(await cellsOf(/^Month 1,/, /^\$/)).toEqual(await cellsOf(/^Year 1$/, /^[PIB]/));
     });
 }
+
+test('a jump to the first month shows the table’s title whole at 320x568', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openStrategies(app, FIVE);
+    await app.press('Show month 1 in the table');
+    await expect(app.byId('table title')).toBeInViewport({ ratio: 0.99 });
+    await expect(app.control(/^Jan 2027/)).toBeInViewport({ ratio: 1 });
+});
+
+test('half every two weeks shows its whole answer without scrolling', async ({ app }) => {
+    await app.launch(FIVE);
+    await app.open('rung', 'Student');
+    await app.press('Half the bill every two weeks');
+    for (const part of ['biweekly', 'plan effect', 'Interest saved'])
+        await expect(app.byId(part)).toBeInViewport({ ratio: 1 });
+});

@@ -1,13 +1,24 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { courseOf, creditUseOf, firstPlanDay, historyOf, standingOf } from '../engine';
+import {
+    courseOf,
+    creditUseOf,
+    firstPlanDay,
+    historyOf,
+    repaidPartsOf,
+    standingOf,
+} from '../engine';
 import { planChanged } from './actions';
-import { selectHousehold, selectProjection } from './selectors';
+import { derive, selectHousehold, selectProjection } from './selectors';
 import { startingPlanBy } from './upkeep';
 
 /** Upkeep adds the figures, from what is really stored. */
 export const startedAfresh = (today) => planChanged({ startingPlan: { on: today } });
 
-const progressOf = (data, household, projection) => {
+const selectHistory = derive([selectHousehold], historyOf);
+
+/** The Ladder's "repaid in all", and what makes it up. */
+export const selectRepaid = derive([selectHistory], repaidPartsOf);
+
+const progressOf = (data, household, projection, history) => {
     const firstDay = firstPlanDay(household.all);
     if (firstDay === null) return null;
     // Where a full disk has kept it from being stored, it is worked out here.
@@ -18,15 +29,14 @@ const progressOf = (data, household, projection) => {
         firstDay,
         starting,
         standing: starting && standingOf(household, data.plan, projection, starting),
-        history: historyOf(household),
+        history,
         course: courseOf(household, projection),
         credit: creditUseOf(household, projection),
     };
 };
 
 /** All that Progress shows; null until a payment is logged. */
-export const selectProgress = createSelector(
-    [({ data }) => data, selectHousehold, selectProjection],
+export const selectProgress = derive(
+    [({ data }) => data, selectHousehold, selectProjection, selectHistory],
     progressOf,
-    { memoize: lruMemoize },
 );

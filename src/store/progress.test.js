@@ -1,3 +1,4 @@
+import { FOUR } from '../../test/journeys/planSteps';
 import { borrower, borrowerWith } from '../../test/support/borrower';
 import { everyTerm, seeds, typedAmount } from '../../test/support/everyTerm';
 import { draws } from '../../test/support/households';
@@ -17,7 +18,7 @@ import {
 } from '../engine';
 import { verdictOf } from '../screens/progress/verdictWording';
 import * as actions from './actions';
-import { selectProgress, startedAfresh } from './progress';
+import { selectProgress, selectRepaid, startedAfresh } from './progress';
 import { selectDebts, selectExactMoney, selectPlan, selectToday, selectTotals } from './selectors';
 
 const progressOf = (user) => user.select(selectProgress);
@@ -51,6 +52,10 @@ const expectToAddUp = (user) => {
         [all, ...byYear.slice(0, -1)].map((before) => (before === all ? all.start : before.end)),
     );
     expect(byDebt.map(({ end }) => end)).toEqual(byDebt.map(({ debt }) => debt.ledger.balance));
+    const { amount, parts } = user.select(selectRepaid);
+    expect(amount).toBe(user.select(selectTotals).repaid.amount);
+    if (amount > 0 && byDebt.every(({ moved }) => moved === 0))
+        expect(parts.growth + all.charges + all.joined).toBe(0);
     const logged = byDebt.flatMap(({ debt }) => debt.ledger.rows.map(({ entry }) => entry));
     const paid = sumOf(logged.filter(isPayment), 'amount');
     for (const accounts of [[all], byYear, byDebt]) {
@@ -266,7 +271,7 @@ describe('ahead or behind', () => {
             [
               "8 months later than planned",
               "Debt-free by Oct 2028, with $205.34 more interest. Your starting plan of Jan 31, 2027 said Feb 2028. Since then you added Sofa.",
-              "A monthly extra of $156.00 would bring it back to Feb 2028.",
+              "A monthly extra of $156.00, which is $106.00 more than now, would bring it back to Feb 2028.",
             ]
         `);
         const { catchUp } = progressOf(user).standing;
@@ -280,18 +285,46 @@ describe('ahead or behind', () => {
         await user.goTo('2027-04-02');
         expect(verdictFor(user)).toMatchInlineSnapshot(`
             [
-              "Debt-free by Aug 2027",
-              "Your starting plan of Jan 31, 2027 said Feb 2028.",
-              "Say on the Ladder what became of your earlier bills, to see if you are on track.",
+              "Out of date",
+              "Bills from earlier months are still open.",
+              "Say on the Ladder what became of them, to see if you are on track.",
             ]
         `);
+        await user.must(actions.planChanged({ extraMonthly: 0 }));
+        expect(progressOf(user).standing).toMatchObject({ state: 'unsure', catchUp: null });
+    });
+
+    test('skipped months and missed bills are named as causes', async () => {
+        const user = await afterMonths(2, FOUR);
+        await SKIPS['the extra is skipped'](user, user.list().month);
+        expect(verdictFor(user)[1]).toContain('You skipped the extra in Apr 2027.');
+        await user.must(actions.skipSet({ month: '2027-12', skipped: true }));
+        expect(verdictFor(user)[1]).toContain(
+            'Your plan skips the extra in Apr 2027 and Dec 2027.',
+        );
+        await SKIPS['the bills are missed'](user, user.list().month);
+        expect(verdictFor(user)[1]).toContain('Since then you missed a bill for 4 debts.');
+    });
+
+    test.each([
+        ['You left Car out of the plan', actions.debtAmended({ debtId: 'Car', leftOut: true })],
+        ['You deleted Car', actions.debtDeleted('Car')],
+    ])('"%s" leads, and is no gain', async (headline, action) => {
+        const user = await afterMonths(2, FOUR);
+        await user.must(action);
+        const { standing, course } = progressOf(user);
+        expect(standing).toMatchObject({ state: 'fewer', months: 0, interest: 0 });
+        expect(verdictFor(user)[0]).toBe(headline);
+        expect(course.at(-1)).toBe(0);
+        await user.must(startedAfresh(user.select(selectToday)));
+        expect(verdictFor(user)[0]).toMatch(/^On track/);
     });
 
     test('a debt that is deleted or left out is named', async () => {
         const user = await afterMonths(2, { debts: [...A_AND_B, LOAN] });
         await user.must(actions.debtDeleted('A'));
         await user.must(actions.debtAmended({ debtId: 'B', leftOut: true }));
-        expect(verdictFor(user)[1]).toContain('you left B out of the plan, and deleted A.');
+        expect(verdictFor(user)[0]).toBe('You left B out of the plan, and deleted A');
     });
 
     test('leaving out the last open debt is not being debt-free', async () => {

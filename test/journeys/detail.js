@@ -1,4 +1,5 @@
 import { A_AND_B, FAMILY, LOAN, storedPlan, STUCK } from '../support/storedData';
+import { FIVE } from './planSteps';
 import { fill } from './steps';
 
 const opened = async (app, data, name) => {
@@ -24,12 +25,14 @@ export const detail = {
         await app.sees('never clears the balance; only your plan does');
     },
 
-    'a what-if that costs the plan more says that first, and can be undone': async (app) => {
+    'a what-if that costs the plan more in place of its extra says so, and can be undone': async (
+        app,
+    ) => {
         await opened(app, WITH_EXTRA, B);
         await app.type('Extra each month', '100');
         await app.shows(
-            'plan effect',
-            'Costs $42.06 more than your plan today Debt-free in Oct 2027',
+            'in its place',
+            'in place of your $100.00, with this debt first: costs $42.06 more than your plan today',
         );
         await app.shows('Payoff date', 'May 2027');
         await app.press('Apply as my extra');
@@ -39,10 +42,39 @@ export const detail = {
         await app.shows('Clears with your plan', 'Oct 2027');
     },
 
+    'paying more is on top of the plan’s extra, and one tap adds it once': async (app) => {
+        await opened(app, FIVE, 'Student');
+        await app.press('Half the bill every two weeks');
+        await app.shows('plan effect', 'Saves $');
+        await app.shows(
+            'plan effect',
+            'On top of your $300.00 extra, which goes to Visa first. Debt-free in Jun 2030.',
+        );
+        await app.shows('in its place', 'costs $6,833.26 more');
+        await app.press('Add to my extra');
+        await app.shows(
+            'plan effect',
+            'sends its extra of $320.83 to Visa first Debt-free in Jun 2030.',
+        );
+        await app.stores('plan', storedPlan({ extraMonthly: 32083 }));
+        await app.press('Undo');
+        await app.stores('plan', storedPlan(FIVE.plan));
+    },
+
+    'with no extra in use, a what-if has one answer': async (app) => {
+        await opened(app, { ...FIVE, plan: { ...FIVE.plan, strategy: 'minimum' } }, 'Visa');
+        await app.type('Extra each month', '50');
+        await app.shows('plan effect', 'with this debt first');
+        await app.shows('in its place');
+        await app.press('Apply as my extra');
+        await app.shows('plan effect', 'sends its extra of $50.00 to this debt first');
+    },
+
     'applying an extra moves a typed total, which goes on holding': async (app) => {
         await opened(app, { debts: A_AND_B, plan: { monthlyTotal: 17500 } }, B);
         await app.type('Extra each month', '150');
-        await app.shows('plan effect', 'Your monthly total goes from $175.00 to $225.00');
+        await app.shows('plan effect', 'Your monthly total goes from $175.00 to $325.00');
+        await app.shows('in its place', 'Your monthly total goes from $175.00 to $225.00');
         await app.press('Apply as my extra');
         await app.shows('plan effect', 'sends its extra of $150.00');
         await app.stores('plan', storedPlan({ monthlyTotal: 22500, order: ['B'] }));
@@ -55,7 +87,8 @@ export const detail = {
         await app.press('Apply as a one-off');
         await app.shows('Clears with your plan', 'May 2027');
         await fill(app, { 'Extra each month': '200', 'Lump sum': '300' });
-        await app.shows('plan effect', 'Debt-free in Mar 2027');
+        await app.shows('in its place', 'ends 2 months sooner');
+        await app.sees('a lump sum of $300.00 in month 1');
         await app.press('Apply as my extra');
         await app.shows('plan effect', 'extra of $200.00 and a one-off of $300.00 in Jan 2027');
         await app.shows('Clears with your plan', 'Mar 2027');
@@ -64,9 +97,9 @@ export const detail = {
     'half every two weeks is a twelfth of the payment, without its escrow': async (app) => {
         const home = { id: 'Home', balance: 30000000, aprPercent: 6.5, termMonths: 360 };
         await opened(app, { debts: [{ ...home, payment: 189620, escrow: 45000 }] }, 'Home');
-        await app.press('Half every two weeks');
+        await app.press('Half the bill every two weeks');
         await app.holds('Extra each month', '158.02');
-        await app.shows('biweekly', 'makes a thirteenth payment of $1,896.20 a year');
+        await app.shows('biweekly', 'A thirteenth payment of $1,896.20 a year');
         await app.shows('Interest saved', '$87,259.03');
     },
 
@@ -83,7 +116,7 @@ export const detail = {
         await app.shows('plan effect');
         await app.lacks('Apply as my extra');
         await app.press('Leave out of the plan');
-        await app.shows('plan effect', 'This replaces your extra of $300.00');
+        await app.shows('plan effect', 'On top of your $300.00 extra');
     },
 
     'an offer’s warning proposes a payment only where the plan then costs less': async (app) => {
@@ -94,6 +127,8 @@ export const detail = {
         await opened(app, { debts, plan }, 'Sofa');
         await app.shows('offer warning', 'in interest, of which about $');
         await app.shows('offer warning', '$300.00 a month would clear it in time. It saves');
+        await app.press('Change its payment');
+        await app.holds('Name', 'Sofa');
     },
 
     'an offer that is cheaper to miss says so': async (app) => {

@@ -1,5 +1,5 @@
 import { A_AND_B, storedPlan } from '../support/storedData';
-import { FIVE, openStrategies, WITH_EXTRA, withPlan } from './planSteps';
+import { FIVE, FOUR, openStrategies, WITH_EXTRA, withPlan } from './planSteps';
 
 const REFUND = { id: 'refund', month: '2027-03', amount: 30000, yearly: false };
 
@@ -70,6 +70,19 @@ export const oneOffs = {
         );
         await app.press('Back');
         await app.shows('Avalanche', '18 months Interest $209.42');
+    },
+
+    'one from before the first bills says that it waits for them': async (app) => {
+        await openStrategies(app, FOUR);
+        await app.open('changes', 'every Jan from 2027 (first asked for in Feb 2027)');
+        await app.shows('plan item', 'The first waits for your first bills, in Feb 2027', 'Jun');
+        await app.open('plan item', '$500.00');
+        await app.press('Every year');
+        await app.shows('item saving', 'It waits for your first bills, in Feb 2027');
+        await app.press('Feb');
+        await app.press('Save');
+        await app.shows('plan item', '$500.00 in Feb 2027', 'Jun');
+        await app.lacks('first bills');
     },
 
     'one that saves nothing says why': async (app) => {
@@ -155,7 +168,7 @@ export const oneOffs = {
         await app.type('New amount', '70');
         await app.press('Jun');
         await app.sees('This replaces “From Jun 2027, $200.00 extra”');
-        await app.shows('item saving', 'From Jun 2027, your bills pass the total by $5.00');
+        await app.shows('item saving', 'From Jun 2027, your bills come to $5.00 more than');
         await app.press('Save');
         await app.shows('plan item', 'Skip Apr 2027', 'From Jun 2027, $70.00 total');
         await app.open('plan item', 'Skip Apr');

@@ -126,6 +126,16 @@ export const order = {
         await app.shows('missed offer');
     },
 
+    'an order is not called the cheapest while another beats it': async (app) => {
+        await openOrder(app, FIVE_AND_SOFA);
+        await app.press('Apply the cheapest order');
+        await app.press('Back');
+        await app.shows('own order', 'Cheapest');
+        await app.type('Monthly extra', '730');
+        await app.shows('order', 'Another order saves $525.26');
+        await app.lacks('· Cheapest');
+    },
+
     'a goal keeps the order, and is solved for it': async (app) => {
         await openOrder(app, FIVE_AND_SOFA);
         await app.press('Apply the cheapest order');

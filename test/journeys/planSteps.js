@@ -61,3 +61,23 @@ export const FIVE_AND_SOFA = {
 };
 
 export const withPlan = (data, plan) => ({ ...data, plan: { ...data.plan, ...plan } });
+
+const fromFebruary = (id, balance, aprPercent, payment, termMonths) => ({
+    ...{ id, balance, aprPercent, payment, termMonths },
+    ...{ startDate: '2027-01-06', enteredOn: '2027-01-06', dueDay: 6 },
+});
+
+/** Four debts whose first bills are next month, under a total that rises, with a yearly one-off. */
+export const FOUR = {
+    debts: [
+        fromFebruary('Car', 1200000, 6.5, 28458, 48),
+        fromFebruary('Visa', 600000, 24, 23540, 36),
+        fromFebruary('Loan', 400000, 12, 13286, 36),
+        fromFebruary('Dentist', 150000, 0, 10000, 15),
+    ],
+    plan: {
+        monthlyTotal: 100000,
+        budgetChanges: [{ id: 'rise', month: '2027-06', holds: 'total', amount: 120000 }],
+        oneOffs: [{ id: 'bonus', month: '2027-01', amount: 50000, yearly: true }],
+    },
+};

@@ -93,6 +93,34 @@ export const progress = {
         );
     },
 
+    'the Ladder’s "repaid in all" is here, with how it follows': async (app) => {
+        const update = {
+            id: 'up',
+            debtId: 'B',
+            date: '2027-01-06',
+            setBalance: 60000,
+            opening: false,
+        };
+        await app.launch({ debts: A_AND_B, payments: [JANUARY[0], update] });
+        await app.open('progress link', '$35.63 repaid in all');
+        await app.shows(
+            'repaid in all',
+            '$35.63 repaid in all That is $135.63 of principal paid, less $100.00 from balance updates.',
+        );
+    },
+
+    'what was repaid before the first payment is shown too': async (app) => {
+        const opening = {
+            id: 'o',
+            debtId: 'B',
+            date: '2027-01-05',
+            setBalance: 20000,
+            opening: true,
+        };
+        await openOn(app, { debts: A_AND_B, payments: [opening] });
+        await app.shows('repaid in all', 'That is $300.00 repaid before you began here.');
+    },
+
     'with cents hidden the lines still add up': async (app) => {
         const debts = [{ ...A, balance: 100020, aprPercent: 0 }];
         const payments = [paid('A', '2027-01-05', 5060)];

@@ -1,6 +1,14 @@
 import { household } from '../support/households';
 import { A_AND_B, FAMILY, LOAN, storedPlan, STUCK } from '../support/storedData';
-import { B_PAID_OFF, FIVE, openStrategies, SOFA_AND_VISA, WITH_EXTRA, withPlan } from './planSteps';
+import {
+    B_PAID_OFF,
+    FIVE,
+    FOUR,
+    openStrategies,
+    SOFA_AND_VISA,
+    WITH_EXTRA,
+    withPlan,
+} from './planSteps';
 import { addDebt } from './steps';
 
 const [A, B] = A_AND_B;
@@ -61,6 +69,7 @@ export const strategies = {
         await app.holds('Monthly extra', '175');
         await app.shows('total held', 'Stays fixed');
         await app.shows('extra held');
+        await app.sees('Left after the bills');
         await app.press('Ladder');
         await addDebt(app, { Name: 'C', 'Original balance': '900', APR: '9', Payment: '40' });
         await app.press('Strategies');
@@ -84,9 +93,9 @@ export const strategies = {
         const changes = [{ kind: 'change', date: '2027-06-01', payment: 9000 }];
         await openStrategies(app, { debts: [{ ...A, changes }, B] });
         await app.type('Monthly total', '100');
-        await app.shows('shortfall', 'From Jun 2027, your bills pass the total by $15.00');
+        await app.shows('shortfall', 'From Jun 2027, your bills come to $15.00 more than');
         await app.type('Monthly total', '60');
-        await app.shows('shortfall', 'From Jan 2027, your bills pass the total by $15.00');
+        await app.shows('shortfall', 'From Jan 2027, your bills come to $15.00 more than');
         await app.holds('Monthly extra', '');
         await app.type('Monthly total', '115');
         await app.shows('shortfall');
@@ -232,7 +241,7 @@ export const strategies = {
 
     'a debt that is over half of the total can be left out, and the date says so': async (app) => {
         await openStrategies(app, FAMILY);
-        await app.open('scope', 'All but Home: May 2029');
+        await app.open('scope', 'Date without Home: May 2029');
         await app.sees('Over half of what you owe');
         await app.press('Include Home');
         await app.shows('plan result', 'Debt-free May 2029');
@@ -241,6 +250,15 @@ export const strategies = {
         await app.shows('scope', 'Leaves out Home');
         await app.holds('Monthly extra', '300');
         await app.holds('Monthly total', '1182.56');
+    },
+
+    'the date beside "Leave it out" is the date once it is left out': async (app) => {
+        await openStrategies(app, FOUR);
+        await app.shows('scope', 'Date without Car: Mar 2028');
+        await app.type('Monthly total', '3000');
+        await app.open('scope', 'Date without Car: Jun 2027');
+        await app.press('Include Car');
+        await app.shows('plan result', 'Debt-free Jun 2027');
     },
 
     'leaving a debt out moves a typed total by its payment': async (app) => {
@@ -267,6 +285,10 @@ export const strategies = {
         await app.shows('missed offer', 'Offer ends Dec 31, 2027 with $1,200.00 unpaid');
         await app.press('Your plan misses Sofa’s offer');
         await app.sees('Log payment');
+        await app.shows('offer warning', 'Another order saves $493.12, and clears this in time');
+        await app.press('See the cheapest order');
+        await app.sees('Cheapest order found');
+        await app.press('Back');
         await app.press('Back');
         await app.type('Monthly extra', '1000');
         await app.shows('missed offer');

@@ -54,7 +54,3 @@ export const dwarfingDebt = (debts) => {
     const total = totalBalance(debts);
     return debts.length > 1 ? debts.find(({ ledger }) => ledger.balance * 2 > total) : undefined;
 };
-
-/** The last payoff of every debt but one. */
-export const payoffWithout = (debt, { payoffs }) =>
-    lastPayoff([...payoffs].filter(([id]) => id !== debt.id).map(([, payoff]) => payoff));

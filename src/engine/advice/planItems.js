@@ -1,6 +1,6 @@
-import { monthKey } from '../basics/calendar';
+import { monthKey, monthOf } from '../basics/calendar';
 import { projectPlan, savings } from '../plan/projection';
-import { isPastOneOff, monthsOfOneOff } from '../plan/savedPlan';
+import { isPastOneOff, monthsOfOneOff, oneOffsByMonth } from '../plan/savedPlan';
 
 /**
  * Something that a plan does on a date: a saved one-off or budget change, or a skipped month.
@@ -19,6 +19,16 @@ export const comingMonthOf = (oneOff, household) =>
 export const sendingOf = (oneOff, household) => {
     const coming = comingMonthOf(oneOff, household);
     return oneOff.sent.find(({ month }) => month === coming);
+};
+
+/** Whether a one-off from before the first bills is asked for in their month. */
+export const waitsForFirstBills = (oneOff, household) => {
+    const coming = comingMonthOf(oneOff, household);
+    return (
+        coming !== null &&
+        monthOf(coming) < household.startMonth &&
+        oneOffsByMonth(household, [oneOff]).some(({ month }) => month === 1)
+    );
 };
 
 /**

@@ -1,5 +1,5 @@
 export { courseOf } from './progressCourse';
 export { creditUseOf } from './progressCredit';
-export { BALANCE_PARTS, historyOf } from './progressHistory';
+export { BALANCE_PARTS, historyOf, repaidPartsOf } from './progressHistory';
 export { firstPlanDay, startingPlanOf } from './progressStart';
-export { standingOf } from './progressStanding';
+export { isRemoval, standingOf } from './progressStanding';

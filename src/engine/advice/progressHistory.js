@@ -1,5 +1,6 @@
 import { daysBetween, laterOf, monthOf } from '../basics/calendar';
 import { sumOf } from '../basics/sums';
+import { repaidOf } from '../ledger/debt';
 import { isBalanceEntry, isTransfer } from '../ledger/entries';
 
 /**
@@ -154,4 +155,18 @@ export const historyOf = ({ all: debts, today }) => {
             return { year, ...accountOf(parts, ...opens) };
         });
     return { firstMonth, owed, all: accountOf(all, 0, atFirst), byYear, byDebt };
+};
+
+/**
+ * The `amount` that `repaidOf` gives, and the parts that add up to it, each with its sign: the
+ * `principal` paid, what was repaid `earlier` than the history, balance `updates`, and the `growth`
+ * by new charges and interest. Where the amount stops at 0 they do not add up, and are left out.
+ */
+export const repaidPartsOf = ({ all, byDebt }) => {
+    const debts = byDebt.map(({ debt }) => debt);
+    const { amount } = repaidOf(debts);
+    if (amount === 0) return { amount, parts: {} };
+    const earlier = sumOf(debts, (debt) => debt.saved.originalBalance - firstKnown(debt).balance);
+    const known = { principal: -all.principal, earlier, updates: -all.corrections };
+    return { amount, parts: { ...known, growth: amount - sumOf(Object.values(known), Number) } };
 };

@@ -1,8 +1,10 @@
-import { laterOf, monthOf } from '../basics/calendar';
+import { lastDayOf, laterOf, monthOf } from '../basics/calendar';
 import { byId } from '../basics/lists';
 import { sumOf } from '../basics/sums';
 import { isActive, isPaidOff, movedToId, paidOffOn } from '../ledger/debt';
 import { isBalanceEntry } from '../ledger/entries';
+import { dueIn } from '../ledger/terms';
+import { heldIn } from '../plan/savedPlan';
 import { hasSpareMoney } from '../simulation/budget';
 import { orderingStrategy } from '../simulation/targetOrder';
 import { amountToFinishBy } from './goal';
@@ -13,7 +15,7 @@ import { costOf } from './progressHistory';
  *
  * @typedef {object} Standing
  * @property {string} state 'ahead', 'onTrack', 'behind', or 'unsure' while earlier bills are open.
- *     Where there are no two dates to compare:
+ *     Where there are no two dates to compare: 'fewer' (a debt has been left out or deleted),
  *     'hasDate' (only today's plan has one), 'noDate', 'noPlan' (every open debt is left out) or
  *     'over' (the starting plan's debts were all paid before any of today's came).
  * @property {?number} endsIn The calendar month in which the plan ends, or ended where it is `done`.
@@ -21,8 +23,9 @@ import { costOf } from './progressHistory';
  * @property {number} months How many sooner it ends; 0 within the starting plan's leeway.
  * @property {number} interest How much less it costs; likewise.
  * @property {{ kind, names }[]} causes
- * @property {?object} catchUp What `amountToFinishBy` the planned end gives. From minimum-only
- *     it `switches` to avalanche.
+ * @property {number[]} skips The months that are skipped since, where the plan has lost ground.
+ * @property {?object} catchUp What `amountToFinishBy` the planned end gives, and how much `more`
+ *     that is than today's. From minimum-only it `switches` to avalanche.
  */
 
 const isInPlan = ({ saved }) => !saved.leftOut;
@@ -36,10 +39,14 @@ const causeOf = (debt, was, on) => {
     return entries.some(isUpdate) && 'updated';
 };
 
+const hasMissedSince = ({ saved }, on) =>
+    !saved.leftOut && saved.missedBills.some((month) => dueIn(saved, monthOf(month)) > on);
+
 const causesOf = (debts, starting) => {
     const [then, now] = [byId(starting.debts), byId(debts)];
     const causes = [
         ...debts.map((debt) => [causeOf(debt, then.get(debt.id), starting.on), debt.saved.name]),
+        ...debts.map((debt) => [hasMissedSince(debt, starting.on) && 'missed', debt.saved.name]),
         ...starting.debts.map(({ id, name, planned }) => [
             planned && !now.has(id) && 'deleted',
             name,
@@ -80,11 +87,19 @@ const compared = (household, projection, starting, sooner) => {
     // One month less at a higher cost is only a last payment of a few cents that has gone.
     const months = sooner === 1 && saved < 0 ? 0 : beyond(starting.leeway.months, sooner);
     const state = months === 0 ? 'onTrack' : months > 0 ? 'ahead' : 'behind';
-    const interest = beyond(starting.leeway.interest, saved);
-    if (!household.outOfDate) return { state, months, interest };
-    // Open bills from earlier months have borne no interest yet, so only bad news is sure.
-    return months < 0 ? { state, months, interest: Math.min(0, interest) } : { state: 'unsure' };
+    return { state, months, interest: beyond(starting.leeway.interest, saved) };
 };
+
+const skipsSince = (plan, { on }) =>
+    hasSpareMoney(plan)
+        ? plan.skips
+              .map(monthOf)
+              .filter((month) => lastDayOf(month) > on)
+              .sort((a, b) => a - b)
+        : [];
+
+/** Whether a cause took a debt of the starting plan out of today's. */
+export const isRemoval = ({ kind }) => kind === 'leftOut' || kind === 'deleted';
 
 const catchUpBy = (household, plan, month) => {
     const needed = amountToFinishBy(
@@ -92,7 +107,8 @@ const catchUpBy = (household, plan, month) => {
         { ...plan, strategy: orderingStrategy(plan) },
         month,
     );
-    return needed && { ...needed, switches: !hasSpareMoney(plan) };
+    const today = heldIn(plan, household.startMonth).amount;
+    return needed && { ...needed, more: needed.amount - today, switches: !hasSpareMoney(plan) };
 };
 
 /** The Standing of a household, whose `projection` is that of its `plan`. */
@@ -109,14 +125,18 @@ export const standingOf = (household, plan, projection, starting) => {
         months: 0,
         interest: 0,
         causes: [],
+        skips: [],
         catchUp: null,
     };
+    // Open bills from earlier months may have been paid or missed.
+    if (household.outOfDate) return { ...standing, state: 'unsure' };
     const setAside = ({ id, planned }) =>
         planned && household.leftOut.some((debt) => debt.id === id);
     if (done && (!lastDay || starting.debts.some(setAside)))
         return { ...standing, state: 'noPlan' };
     if (isOver(household, starting)) return { ...standing, state: 'over' };
     standing.causes = causesOf(all, starting);
+    if (standing.causes.some(isRemoval)) return { ...standing, state: 'fewer' };
     if (plannedEnd === null) return { ...standing, state: endsIn === null ? 'noDate' : 'hasDate' };
 
     const verdict =
@@ -127,6 +147,7 @@ export const standingOf = (household, plan, projection, starting) => {
     return {
         ...standing,
         ...verdict,
+        skips: lags || verdict.interest < 0 ? skipsSince(plan, starting) : [],
         catchUp: lags ? catchUpBy(household, plan, plannedEnd) : null,
     };
 };

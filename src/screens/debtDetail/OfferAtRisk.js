@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/display/Icon';
 import { Caption, Strong } from '../../components/display/text';
 import { Lines, Row } from '../../components/frame/layout';
@@ -5,6 +7,9 @@ import { offersAtRiskOn, wayToMeetOffer } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
+import { cheaperSummary } from '../strategies/order/orderWording';
+import { useCheaperOrder } from '../strategies/order/useCheaperOrder';
+import { outlookOf } from '../strategies/outlook';
 
 const costOf = ({ deferred, interest, isEstimate }, exact) => {
     const money = isEstimate ? (cents) => `about ${exact(cents)}` : exact;
@@ -30,15 +35,49 @@ const adviceOn = ({ bills, payment, costsLess, saves, beyondPlan }, money) => {
         .join(' ');
 };
 
+/** The way to meet an offer: a cheaper order, which takes no more money, or else a higher payment. */
+const WayOut = ({ offer, household, plan, money }) => {
+    const navigation = useNavigation();
+    const { debt, endsOn } = offer;
+    const cheaper = useCheaperOrder(outlookOf(household, plan));
+    const meetsIt =
+        cheaper &&
+        !offersAtRiskOn(debt, household, cheaper.projection).some((each) => each.endsOn === endsOn);
+    const way = wayToMeetOffer(household, plan, offer);
+    if (meetsIt) {
+        return (
+            <>
+                <Caption $tone="gain">
+                    {`${cheaperSummary(cheaper, money)}, and clears this in time on the same money.`}
+                </Caption>
+                <Button
+                    label="See the cheapest order"
+                    onPress={() => navigation.navigate('Order')}
+                />
+            </>
+        );
+    }
+    return (
+        <>
+            <Caption $tone={way.costsLess ? 'gain' : 'muted'}>{adviceOn(way, money)}</Caption>
+            {way.costsLess && (
+                <Button
+                    label="Change its payment"
+                    onPress={() => navigation.navigate('DebtEditor', { debtId: debt.id })}
+                />
+            )}
+        </>
+    );
+};
+
 /** The first offer that the plan leaves unpaid on a debt, and whether it is worth meeting. */
 export const OfferAtRisk = ({ debt, money }) => {
     const household = useVisibleSelector(selectHousehold);
     const plan = useVisibleSelector(selectPlan);
     const [offer] = offersAtRiskOn(debt, household, useVisibleSelector(selectProjection));
     if (!offer) return null;
-    const way = wayToMeetOffer(household, plan, offer);
     return (
-        <Lines accessible testID="offer warning">
+        <Lines testID="offer warning">
             <Row>
                 <Icon name="hourglass-outline" size={18} tone="cost" />
                 <Strong>{`Its offer ends ${formatDay(offer.endsOn)}`}</Strong>
@@ -46,7 +85,7 @@ export const OfferAtRisk = ({ debt, money }) => {
             <Caption $tone="text">
                 {`Your plan leaves ${money(offer.balance)} on it. ${costOf(offer, money)}`}
             </Caption>
-            <Caption $tone={way.costsLess ? 'gain' : 'muted'}>{adviceOn(way, money)}</Caption>
+            <WayOut offer={offer} household={household} plan={plan} money={money} />
         </Lines>
     );
 };

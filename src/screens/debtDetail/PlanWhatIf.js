@@ -1,42 +1,57 @@
 import equal from 'fast-deep-equal';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { guardWindow } from '../../components/controls/tapGuard';
 import { Caption, Strong } from '../../components/display/text';
 import { useSave } from '../../components/messages/useSave';
-import { whatIfApplied } from '../../forms/whatIf/actions';
+import { extraInUse, whatIfAdded, whatIfApplied } from '../../forms/whatIf/actions';
 import { useLive } from '../../hooks/useLive';
 import { usePlanPreview } from '../../hooks/usePreview';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { planChanged } from '../../store/actions';
 import { selectHousehold, selectPlan, selectProjection } from '../../store/selectors';
 import { newId } from '../../utils/newId';
-import { appliedVerdict, whatIfVerdict } from './planVerdict';
+import { appliedVerdict, insteadLine, whatIfVerdict } from './planVerdict';
 
-/** A what-if as the whole plan would take it: the `action` that applies it, and the `verdict`. */
+/**
+ * A what-if as the whole plan would take it, which is `onTop` of any extra that it has: the
+ * `verdict`, and the `action` to `apply`. There is an `undo` while the plan is as that left it.
+ */
 export const usePlanWhatIf = (debt, extra, lumpSum, money) => {
+    const save = useSave();
     const [oneOffId] = useState(newId);
+    const [last, setLast] = useState(null);
     const household = useVisibleSelector(selectHousehold);
     const plan = useVisibleSelector(selectPlan);
     const projection = useVisibleSelector(selectProjection);
+    const now = { household, plan, projection };
     const amounts = { debtId: debt.id, extra, lumpSum, oneOffId };
     const isAsked = (extra > 0 || lumpSum > 0) && !debt.saved.leftOut;
-    const action = isAsked ? whatIfApplied(household, plan, amounts) : null;
+    const isApplied = isAsked && equal(last?.amounts, amounts) && equal(last.after, plan);
+    const onTop = extra > 0 && extraInUse(household, plan) > 0;
+    const action =
+        isAsked && !isApplied
+            ? (onTop ? whatIfAdded : whatIfApplied)(household, plan, amounts)
+            : null;
     const after = usePlanPreview(action);
-    if (!after) return { plan };
 
-    const isApplied = equal(after.plan, plan);
-    return {
-        plan,
-        action: after.error ? null : action,
-        planAfter: after.plan,
-        isApplied,
-        isOnlyLumpSum: extra === 0,
-        verdict: isApplied
-            ? appliedVerdict(after, amounts, money)
-            : whatIfVerdict({ household, plan, projection }, after, lumpSum, money),
+    // The button turns into its opposite, which a double tap must not reach.
+    const saveGuarded = (chosen) => {
+        guardWindow();
+        return save(chosen);
     };
+    const apply = async (chosen, preview) => {
+        setLast({ amounts, before: plan, after: preview.plan });
+        await saveGuarded(chosen);
+    };
+    if (isApplied) {
+        const undo = () => saveGuarded(planChanged(last.before));
+        return { verdict: appliedVerdict(now, amounts, money), undo };
+    }
+    if (!after) return {};
+    const verdict = whatIfVerdict(now, after, { ...amounts, onTop }, money);
+    return { verdict, now, amounts, onTop, action, after, apply };
 };
 
 export const PlanVerdict = ({ text, tone, detail }) => (
@@ -46,24 +61,52 @@ export const PlanVerdict = ({ text, tone, detail }) => (
     </View>
 );
 
-/** Applies a `usePlanWhatIf`. Undo stays for as long as the plan is as that left it. */
-export const ApplyWhatIf = ({ whatIf, unreadable }) => {
-    const { plan, action, planAfter, isApplied, isOnlyLumpSum } = whatIf;
-    const save = useSave();
-    const [applied, setApplied] = useState(null);
-    const canUndo = isApplied && equal(applied?.after, plan);
-    const press = async () => {
-        // The button turns into its opposite, which a double tap must not reach.
-        guardWindow();
-        if (canUndo) await save(planChanged(applied.before));
-        else if (await save(action)) setApplied({ before: plan, after: planAfter });
-    };
-    const applyLabel = isOnlyLumpSum ? 'Apply as a one-off' : 'Apply as my extra';
+const changesPlan = (after, now) => Boolean(after) && !after.error && !equal(after.plan, now.plan);
+
+/** The what-if in place of the plan's extra. It is the second answer, so it gives way to a drag. */
+const Instead = ({ now, amounts, apply, unreadable, money }) => {
+    const action = whatIfApplied(now.household, now.plan, amounts);
+    const after = usePlanPreview(action);
     return (
-        <Button
-            label={canUndo ? 'Undo' : applyLabel}
-            disabled={!canUndo && (!action || isApplied || unreadable)}
-            onPress={press}
-        />
+        <View style={{ alignItems: 'flex-start' }}>
+            <Caption testID="in its place">{insteadLine(now, after, money)}</Caption>
+            <Button
+                kind="quiet"
+                icon="swap-horizontal"
+                label="Apply as my extra"
+                disabled={!changesPlan(after, now) || unreadable}
+                onPress={() => apply(action, after)}
+            />
+        </View>
+    );
+};
+
+const labelOf = ({ undo, onTop, amounts }) => {
+    if (undo) return 'Undo';
+    if (onTop) return 'Add to my extra';
+    return amounts?.extra === 0 ? 'Apply as a one-off' : 'Apply as my extra';
+};
+
+/** Applies a `usePlanWhatIf`, or takes it back. */
+export const ApplyWhatIf = ({ whatIf, unreadable, money }) => {
+    const { now, action, after, apply, undo, onTop } = whatIf;
+    const settled = useDeferredValue(whatIf);
+    return (
+        <>
+            <Button
+                label={labelOf(whatIf)}
+                disabled={!undo && (!changesPlan(after, now) || unreadable)}
+                onPress={undo ?? (() => apply(action, after))}
+            />
+            {onTop && settled.onTop && (
+                <Instead
+                    now={settled.now}
+                    amounts={settled.amounts}
+                    apply={settled.apply}
+                    unreadable={unreadable}
+                    money={money}
+                />
+            )}
+        </>
     );
 };

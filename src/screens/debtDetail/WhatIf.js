@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
+import { LinkRow } from '../../components/controls/LinkRow';
 import { Stat, Stats } from '../../components/display/Stat';
 import { Caption, Heading } from '../../components/display/text';
 import { Card, Lines } from '../../components/frame/layout';
+import { color, radius, space } from '../../constants/theme';
 import { biweeklyExtra, MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
@@ -50,10 +50,23 @@ const OwnFigures = ({ debt, extra, lumpSum, tone, money }) => {
     );
 };
 
-const Biweekly = ({ debt, money }) => (
-    <Caption testID="biweekly">
-        {`Half every two weeks makes a thirteenth payment of ${money.due(usualPayment(debt, null))} a year, which is this extra each month. Your bills stay monthly.`}
-    </Caption>
+const SHORTCUT = {
+    paddingVertical: space.xs,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: color.outline,
+    borderRadius: radius.control,
+};
+
+const Biweekly = ({ debt, chosen, money, onPress }) => (
+    <LinkRow
+        testID="biweekly"
+        label="Half the bill every two weeks"
+        hint={`A thirteenth payment of ${money.due(usualPayment(debt, null))} a year`}
+        icon={chosen ? 'checkmark' : 'add'}
+        style={SHORTCUT}
+        onPress={onPress}
+    />
 );
 
 /** `onRest` is given the amounts once they stop moving, so the schedule never holds up a drag. */
@@ -71,15 +84,13 @@ export const WhatIf = ({ debt, money, onRest }) => {
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
     return (
         <Card>
-            <View style={{ alignItems: 'flex-start' }}>
-                <Heading>What if you pay more?</Heading>
-                <Button
-                    kind="quiet"
-                    icon="calendar-outline"
-                    label="Half every two weeks"
-                    onPress={() => typeExtra(extraText(biweekly))}
-                />
-            </View>
+            <Heading>What if you pay more?</Heading>
+            <Biweekly
+                debt={debt}
+                chosen={extra.value > 0 && extra.value === biweekly}
+                money={money}
+                onPress={() => typeExtra(extraText(biweekly))}
+            />
             <FieldGroup>
                 <Pair>
                     <Amount label="Extra each month" typed={extra} onChange={typeExtra} />
@@ -100,14 +111,17 @@ export const WhatIf = ({ debt, money, onRest }) => {
                     money={money}
                 />
             </FieldGroup>
-            {extra.value > 0 && extra.value === biweekly && <Biweekly debt={debt} money={money} />}
             {debt.saved.leftOut ? (
                 <Caption>
                     This debt is left out of your plan, so this money would come on top of it. To
                     make it your extra, bring the debt back in below.
                 </Caption>
             ) : (
-                <ApplyWhatIf whatIf={whatIf} unreadable={Boolean(extra.error ?? lumpSum.error)} />
+                <ApplyWhatIf
+                    whatIf={whatIf}
+                    money={money}
+                    unreadable={Boolean(extra.error ?? lumpSum.error)}
+                />
             )}
         </Card>
     );

@@ -62,7 +62,7 @@ export const scheduleTable = (debt, { extra, lumpSum }, money) => {
 export const scheduleCaption = (debt, { extra, lumpSum }, money) => {
     const more = [
         extra > 0 && `${money(extra)} extra each month`,
-        lumpSum > 0 && `${money(lumpSum)} with the first payment`,
+        lumpSum > 0 && `a lump sum of ${money(lumpSum)} in month 1`,
     ].filter(Boolean);
     return [
         more.length > 0 ? `With ${more.join(' and ')}.` : 'If you pay only its bills.',

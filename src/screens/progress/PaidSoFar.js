@@ -7,6 +7,7 @@ import { Card, Divider } from '../../components/frame/layout';
 import { paidLines } from './accountLines';
 import { AccountRow } from './AccountRow';
 import { BalanceLines } from './BalanceLines';
+import { Repaid } from './Repaid';
 
 const GROUPINGS = [
     { value: 'years', label: 'By year' },
@@ -34,7 +35,7 @@ const rowsOf = ({ byYear, byDebt }, grouping) =>
                   endLabel: i === 0 ? 'Owed today' : 'Owed at the end',
               }));
 
-export const PaidSoFar = ({ history, money }) => {
+export const PaidSoFar = ({ history, repaid, money }) => {
     const [grouping, setGrouping] = useState('years');
     return (
         <Card>
@@ -44,6 +45,7 @@ export const PaidSoFar = ({ history, money }) => {
                     <Stat key={label} label={label} value={value} tone={TONES[label]} />
                 ))}
             </Stats>
+            <Repaid repaid={repaid} money={money} />
             <Divider />
             <BalanceLines account={history.all} money={money} />
             <Caption>This counts only what you have logged here.</Caption>

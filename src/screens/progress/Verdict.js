@@ -1,14 +1,11 @@
 import { Body, Caption, Subtitle, Title } from '../../components/display/text';
 import { Card } from '../../components/frame/layout';
-import { OutOfDate } from '../../components/messages/OutOfDate';
 import { space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { namesOf, verdictOf } from './verdictWording';
+import { verdictOf } from './verdictWording';
 
 export const Verdict = ({ progress, money }) => {
-    const { headline, tone, lines, advice } = verdictOf(progress, money);
-    const { leftOut, debts, outOfDate } = progress.household;
-    const leftOutNames = leftOut.map(({ saved }) => saved.name);
+    const { headline, tone, lines, advice, scope } = verdictOf(progress, money);
     // Under large text, a sum in the title's size would be wider than the card.
     const Headline = useTextRoom().cramped ? Subtitle : Title;
     return (
@@ -18,10 +15,7 @@ export const Verdict = ({ progress, money }) => {
             </Headline>
             {lines.length > 0 && <Body $tone="muted">{lines.join(' ')}</Body>}
             {advice && <Body $tone="highlight">{advice}</Body>}
-            {leftOut.length > 0 && (debts.length > 0 || tone === 'gain') && (
-                <Caption>{`This leaves out ${namesOf(leftOutNames)}.`}</Caption>
-            )}
-            {outOfDate && <OutOfDate />}
+            {scope && <Caption>{scope}</Caption>}
         </Card>
     );
 };

@@ -40,3 +40,28 @@ export const balanceLines = (account, endLabel, money) => [
         ]),
     [endLabel, money(account.end)],
 ];
+
+const REPAID_PARTS = {
+    principal: 'of principal paid',
+    earlier: 'repaid before you began here',
+    updates: 'from balance updates',
+    growth: 'of new charges and added interest',
+};
+
+/** How the Ladder's "repaid in all" comes about, from `repaidPartsOf`. */
+export const repaidLine = ({ parts }, money) => {
+    let sum = 0;
+    const steps = Object.entries(parts)
+        .map(([part, amount]) => {
+            sum += amount;
+            return { part, step: money.difference(sum, sum - amount) };
+        })
+        .filter(({ step }) => step !== 0)
+        .sort((a, b) => (b.step > 0) - (a.step > 0));
+    if (steps.length === 0) return 'Your balances are no lower than what you first borrowed.';
+    const terms = steps.map(({ part, step }, i) => {
+        const sign = step < 0 ? 'less ' : i > 0 ? 'plus ' : '';
+        return `${sign}${money(Math.abs(step))} ${REPAID_PARTS[part]}`;
+    });
+    return `That is ${terms.join(', ')}.`;
+};

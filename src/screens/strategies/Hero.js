@@ -6,9 +6,12 @@ import { Caption } from '../../components/display/text';
 import { Lines, Spread } from '../../components/frame/layout';
 import { OutOfDate } from '../../components/messages/OutOfDate';
 import { font, space } from '../../constants/theme';
-import { dwarfingDebt, payoffWithout } from '../../engine';
+import { dwarfingDebt } from '../../engine';
+import { leftOutSet } from '../../forms/plan/leftOut';
 import { useLive } from '../../hooks/useLive';
+import { usePreview } from '../../hooks/usePreview';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { planPreviewOf } from '../../store/preview';
 import { payoffLabel } from '../../utils/wording';
 import { planVerdict } from './planWording';
 import { shortName, shortNames } from './shortName';
@@ -22,14 +25,6 @@ const Verdict = styled(Caption)`
     font-size: 14px;
     line-height: ${LINE_HEIGHT}px;
 `;
-
-/** What the date leaves out, or else the offer to leave out a debt that dwarfs the others. */
-const scopeOf = ({ household: { debts, leftOut }, active }) => {
-    if (leftOut.length > 0) return { text: `Leaves out ${shortNames(leftOut)}`, link: 'Change' };
-    const largest = dwarfingDebt(debts);
-    const rest = largest && payoffLabel(payoffWithout(largest, active));
-    return largest && { text: `All but ${shortName(largest)}: ${rest}`, link: 'Leave it out' };
-};
 
 const Scope = ({ text, link }) => {
     const navigation = useNavigation();
@@ -48,14 +43,24 @@ const Scope = ({ text, link }) => {
     );
 };
 
+/** The offer to leave out a debt that dwarfs the others. `plan` may be ahead of the stored one. */
+const LeaveOut = ({ debt, plan }) => {
+    const { projection } = usePreview(leftOutSet(debt, true), (state, action) =>
+        planPreviewOf({ ...state, data: { ...state.data, plan } }, action),
+    );
+    const text = projection && `Date without ${shortName(debt)}: ${payoffLabel(projection)}`;
+    return text && <Scope text={text} link="Leave it out" />;
+};
+
 /** The debt-free date, and what it gains or why there is none. */
 export const Hero = ({ outlook, money }) => {
-    const { household, active, columns } = outlook;
+    const { household, plan, active, columns } = outlook;
+    const { debts, leftOut } = household;
     const { room, fontScale, cramped } = useTextRoom();
     const date = payoffLabel(active);
     const live = useLive(`Debt-free date: ${date}`);
     const { tone, text } = planVerdict(outlook, money);
-    const scope = scopeOf(outlook);
+    const largest = leftOut.length === 0 && dwarfingDebt(debts);
     // The height never follows the extra, or the slider below would move under the finger.
     const lines =
         (cramped ? 6 : room < ROOM_FOR_TWO_LINES ? 3 : 2) + (columns.minimum.date ? 0 : 1);
@@ -69,7 +74,10 @@ export const Hero = ({ outlook, money }) => {
             >
                 {text}
             </Verdict>
-            {scope && <Scope text={scope.text} link={scope.link} />}
+            {leftOut.length > 0 && (
+                <Scope text={`Leaves out ${shortNames(leftOut)}`} link="Change" />
+            )}
+            {largest && <LeaveOut debt={largest} plan={plan} />}
             {household.outOfDate && <OutOfDate />}
         </Lines>
     );

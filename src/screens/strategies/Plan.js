@@ -23,6 +23,7 @@ const PlanPage = ({ outlook, money, onChoose, onUndo }) => {
     const [jumped, setJumped] = useState(false);
     const list = useRef(null);
     const chart = useRef(null);
+    const title = useRef(null);
     const cursor = useRef(null);
     useScrollToTop(list);
 
@@ -33,7 +34,9 @@ const PlanPage = ({ outlook, money, onChoose, onUndo }) => {
     const settledTrail = useDeferredValue(trail);
     const table = monthTable(settledTrail, money);
     const showInTable = (month) => {
-        list.current.showRow(table.rowOf(month));
+        const row = table.rowOf(month);
+        if (row === 0) list.current.showPart(title.current);
+        else list.current.showRow(row);
         setJumped(true);
     };
     const showOnChart = ({ month }) => {
@@ -79,7 +82,9 @@ const PlanPage = ({ outlook, money, onChoose, onUndo }) => {
                         />
                     </View>
                     <PlanRows outlook={settled} money={money} />
-                    <TableTitle trail={settledTrail} />
+                    <View ref={title} collapsable={false}>
+                        <TableTitle trail={settledTrail} />
+                    </View>
                 </Stack>
             </TableList>
         </Screen>

@@ -55,7 +55,7 @@ export const planVerdict = ({ household, plan, active, columns: { minimum } }, m
 /** From when and by how much the bills pass a typed total; null if they never do. */
 export const shortfallLine = ({ shortfall, startMonth }, money) =>
     shortfall &&
-    `From ${monthName(startMonth + shortfall.month - 1)}, your bills pass the total by ${money.due(shortfall.amount)}. The plan still pays them.`;
+    `From ${monthName(startMonth + shortfall.month - 1)}, your bills come to ${money.due(shortfall.amount)} more than your monthly total. The plan still pays them.`;
 
 /** What is in the monthly total, what is not, and how long it lasts. `standing` is standingMoney. */
 export const madeUpOf = ({ household, plan }, { payments, rollover, short, escrow }, money) => {

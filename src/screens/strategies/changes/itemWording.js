@@ -5,8 +5,9 @@ import {
     monthOf,
     planItems,
     sendingOf,
+    waitsForFirstBills,
 } from '../../../engine';
-import { formatMonthName } from '../../../utils/dates';
+import { formatMonthName, monthName } from '../../../utils/dates';
 import { savingVerdict } from '../../../utils/savingWording';
 import { inSentence } from '../../../utils/wording';
 import { storedMonthName } from '../planWording';
@@ -36,6 +37,8 @@ const whyOver = (item, household) => {
     return sending ? `Sent in ${storedMonthName(sending.on)}` : null;
 };
 
+const waits = (item, household) => item.kind === 'oneOff' && waitsForFirstBills(item, household);
+
 const effectOf = (item, { household, plan, projection }, money) => {
     if (!hasSpareMoney(plan)) return idle('Minimum-only ignores it');
     if (household.debts.length === 0) return idle('No debt is left in the plan');
@@ -56,19 +59,26 @@ const effectOf = (item, { household, plan, projection }, money) => {
 
 /** What one of a plan's items saves or costs, or why it does neither, as a `text` and its `tone`. */
 export const itemVerdict = (item, planned, money) => {
-    const over = whyOver(item, planned.household);
+    const { household, plan } = planned;
+    const over = whyOver(item, household);
     if (over) return idle(over);
     const { tone, text } = effectOf(item, planned, money);
-    const sending = item.yearly && sendingOf(item, planned.household);
-    return {
-        tone,
-        text: sending ? `${text}. The one for ${sending.month.slice(0, 4)} is sent` : text,
-    };
+    const sending = item.yearly && sendingOf(item, household);
+    const notes = [
+        sending && `The one for ${sending.month.slice(0, 4)} is sent`,
+        hasSpareMoney(plan) &&
+            waits(item, household) &&
+            `${item.yearly ? 'The first' : 'It'} waits for your first bills, in ${monthName(household.startMonth)}`,
+    ];
+    return { tone, text: [text, ...notes].filter(Boolean).join('. ') };
 };
 
 /** The next of a plan's items, and how many follow. */
 export const itemsSummary = (household, plan, money) => {
     const [next, ...later] = planItems(household, plan).filter((item) => !whyOver(item, household));
     if (!next) return 'A refund, a new amount or a month off';
-    return itemTitle(next, money) + (later.length > 0 ? `, and ${later.length} more` : '');
+    const wait = waits(next, household)
+        ? ` (first asked for in ${monthName(household.startMonth)})`
+        : '';
+    return itemTitle(next, money) + wait + (later.length > 0 ? `, and ${later.length} more` : '');
 };

@@ -6,6 +6,7 @@ import { Caption, Strong } from '../../../components/display/text';
 import { Fill, Row } from '../../../components/frame/layout';
 import { color, space } from '../../../constants/theme';
 import { payoffLabel } from '../../../utils/wording';
+import { useCheaperOrder } from './useCheaperOrder';
 
 const Strip = styled(Touchable)`
     min-height: 54px;
@@ -14,8 +15,12 @@ const Strip = styled(Touchable)`
     border-top-color: ${color.outline};
 `;
 
+/** An order that beats every column is the cheapest only once the search has found no better. */
+const CheapestMark = ({ outlook }) => useCheaperOrder(outlook) === null && ' · Cheapest';
+
 /** Under the columns: the user's own order, lit in their place, or the way back to one just ended. */
-export const OwnOrderStrip = ({ outlook: { active, cheapest, hasOwnOrder }, money, onUndo }) => {
+export const OwnOrderStrip = ({ outlook, money, onUndo }) => {
+    const { active, cheapest, hasOwnOrder } = outlook;
     const navigation = useNavigation();
     if (!hasOwnOrder) {
         return (
@@ -38,7 +43,10 @@ export const OwnOrderStrip = ({ outlook: { active, cheapest, hasOwnOrder }, mone
         >
             <Row>
                 <Fill>
-                    <Strong $tone="ground">{`Your own order${cheapest.includes('own') ? ' · Cheapest' : ''}`}</Strong>
+                    <Strong $tone="ground">
+                        Your own order
+                        {cheapest.includes('own') && <CheapestMark outlook={outlook} />}
+                    </Strong>
                     <Caption $tone="ground">{payoffLabel(active) + cost}</Caption>
                 </Fill>
                 <Icon name="chevron-forward" tone="ground" />

@@ -10,7 +10,10 @@ const SLICE_MS = 3;
 
 const budgetOf = ({ strategy, order, ...budget }) => budget;
 
-/** The `cheaperOrder` for an outlook, or null until one is found. New money starts the search afresh. */
+/**
+ * The `cheaperOrder` for an outlook: undefined while the search runs, and null where there is none.
+ * New money starts the search afresh.
+ */
 export const useCheaperOrder = (outlook) => {
     const { household, plan } = outlook;
     const focused = useIsFocused();
@@ -32,5 +35,6 @@ export const useCheaperOrder = (outlook) => {
         return () => clearTimeout(timer);
     }, [wanted, household, plan]);
 
-    return isCurrent ? cheaperOrder(outlook, last.found) : null;
+    if (household.debts.length < 2) return null;
+    return isCurrent ? cheaperOrder(outlook, last.found) : undefined;
 };

@@ -62,7 +62,7 @@ export const trailPicture = (trail, width) => {
         Math.min(Math.max(...minimumTotals), ceiling),
     );
     const plot = plotOf({ width, months, top });
-    const minimumLine = { label: 'Minimum-only', color: color.cost };
+    const minimumLine = { label: 'Minimum-only', color: color.text };
     const nameOf = (month) => monthName(startMonth + month - 1);
     return {
         plot,

@@ -4,6 +4,7 @@ import { outlookFor } from '../../../../test/support/outlooks';
 import { check, extras, portfolios } from '../../../../test/support/properties';
 import { STUCK } from '../../../../test/support/storedData';
 import { PLOT } from '../../../components/chart/plot';
+import { bandColor } from '../../../constants/theme';
 import { sumOf } from '../../../engine';
 import { chartedTrail } from './trailModel';
 import { trailPicture } from './trailPicture';
@@ -52,4 +53,13 @@ test('any debts give a drawable chart', () => {
             expect([...areas, ...lines].map(({ path }) => path).join('')).toMatch(/^[MZ\d., ]+$/);
         }),
     );
+});
+
+test('the minimum-only line is far in colour from every debt’s area', () => {
+    const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+    const [line] = chartOf(household(10, 3), 20000, 324).lines;
+    for (let band = 0; band < 10; band++) {
+        const apart = channels(bandColor(band)).map((part, i) => part - channels(line.color)[i]);
+        expect(Math.hypot(...apart)).toBeGreaterThan(90);
+    }
 });
