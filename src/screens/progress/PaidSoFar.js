@@ -40,12 +40,12 @@ export const PaidSoFar = ({ history, repaid, money }) => {
     return (
         <Card>
             <Heading>Paid so far</Heading>
+            <Repaid repaid={repaid} money={money} />
             <Stats testID="paid in all">
                 {paidLines(history.all, money).map(([label, value]) => (
                     <Stat key={label} label={label} value={value} tone={TONES[label]} />
                 ))}
             </Stats>
-            <Repaid repaid={repaid} money={money} />
             <Divider />
             <BalanceLines account={history.all} money={money} />
             <Caption>This counts only what you have logged here.</Caption>

@@ -130,7 +130,7 @@ const withFewerDebts = ({ standing: { causes, done, endsIn }, starting }) => ({
         endsIn === null
             ? 'The rest has no debt-free date yet.'
             : `The rest ${done ? 'was paid in' : 'is paid by'} ${monthName(endsIn)}.`,
-        `Your starting plan of ${formatDay(starting.on)} had more debts, so the two can’t be compared.`,
+        `Your starting plan of ${formatDay(starting.on)} covered different debts, so the two can’t be compared.`,
     ],
     advice: !done && START_AFRESH,
 });
