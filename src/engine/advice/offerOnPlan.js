@@ -1,10 +1,11 @@
 import { monthKey } from '../basics/calendar';
 import { householdOf } from '../plan/household';
-import { standingMoney } from '../plan/planMoney';
+import { firstMonthMoney, standingMoney } from '../plan/planMoney';
 import { projectPlan } from '../plan/projection';
 import { FIRST_PLAN, heldIn, holding, simulatedPlan } from '../plan/savedPlan';
 import { hasSpareMoney } from '../simulation/budget';
 import { simulatePlan } from '../simulation/simulatePlan';
+import { balloonsOfStaying, billsSkipped, differsByDaysAlone } from './offerCaveats';
 import { heldAfter, orderAfter, paymentsEnding, weighOffer } from './offerRules';
 
 /**
@@ -116,28 +117,50 @@ export const onCalendarWith = (household, debt) => {
     return { ...joined, all, debts: others(joined.debts), loans: others(joined.loans) };
 };
 
-/** A Side's `standingMoney`, whose total is never less than the bills. */
+/**
+ * A Side's `standingMoney`, whose total is never less than the bills. `withCharges` also has the
+ * new charges on closed cards that the total leaves out.
+ */
 export const moneyOfSide = ({ household, plan, steady = plan }) => {
     const money = standingMoney(household, steady);
-    return { ...money, total: money.total + money.short };
+    const { charges, chargesApart } = firstMonthMoney(household, steady);
+    const total = money.total + money.short;
+    const withCharges = Math.max(total, money.payments + charges) + chargesApart;
+    return { ...money, total, withCharges };
 };
 
 /**
- * The columns of an offer's Sides: each a projection with its `cost` and monthly `total`. Stay has
- * the `raise` that brings its total up to Take's.
+ * The columns of an offer's Sides: each a projection with its `cost`, and as its `total` all that
+ * leaves the account in a month. That holds today's `escrow`, which is owed whoever collects it.
+ *
+ * Stay has the `raise` that brings its total up to Take's. The others have the `balloons` that only
+ * Stay needs. Take has what is `skipped` of the month's bills, and whether it differs `byDaysAlone`.
  */
-export const compareSides = (sides, costs) => {
+export const compareSides = (sides, move) => {
     const runOf = (side) =>
-        side && ((leastOutlays) => projectPlan(side.household, side.plan, leastOutlays));
-    const { stay, take, payLess, breakEvenMonth } = weighOffer(
+        side && ((leastOutlays = []) => projectPlan(side.household, side.plan, leastOutlays));
+    const runs = weighOffer(
         { stay: runOf(sides.stay), take: runOf(sides.take), payLess: runOf(sides.payLess) },
-        costs,
+        { upfront: move.fee + move.interestMoved, cashFee: move.cashFee },
     );
-    const [own, total] = [sides.stay, sides.take].map((side) => moneyOfSide(side).total);
+    const { escrow, withCharges: own } = moneyOfSide(sides.stay);
+    const total = Math.max(own, moneyOfSide(sides.take).withCharges);
+    const taking = (way) => ({
+        ...runs[way],
+        total: moneyOfSide(sides[way]).withCharges + escrow,
+        balloons: balloonsOfStaying(sides.stay.household, { ...runs.stay, total }, runs[way]),
+    });
+    const take = { ...taking('take'), skipped: billsSkipped(runs.stay, runs.take) };
+    const isSameMoney = take.balloons.length === 0 && take.skipped === 0;
     return {
-        stay: { ...stay, total: Math.max(own, total), raise: Math.max(0, total - own) },
-        take: { ...take, total },
-        payLess: payLess && { ...payLess, total: moneyOfSide(sides.payLess).total },
-        breakEvenMonth,
+        stay: { ...runs.stay, total: total + escrow, raise: total - own },
+        take: {
+            ...take,
+            isSameMoney,
+            byDaysAlone: isSameMoney && differsByDaysAlone(sides, runs, move),
+        },
+        payLess: runs.payLess && taking('payLess'),
+        breakEvenMonth: runs.breakEvenMonth,
+        escrow,
     };
 };

@@ -1,3 +1,4 @@
+export * from './offerApr';
 export * from './offerOnLoans';
 export * from './offerOnPlan';
 export * from './offerRules';

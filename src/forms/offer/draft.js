@@ -32,8 +32,14 @@ const weigh = (moves, offer, context) => {
     const sides = sidesOf(moves, offer, context);
     if (sides.error) return { hitch: { cause: 'refused', error: sides.error } };
     const { fee, cashFee } = offer.saved.fromOffer;
-    const upfront = fee + sumOf(moves, interestMoved);
-    return { alone, sides, columns: compareSides(sides, { upfront, cashFee }) };
+    const columns = compareSides(sides, {
+        fee,
+        cashFee,
+        interestMoved: sumOf(moves, interestMoved),
+        movedIds: moves.map(({ debt }) => debt.id),
+        newId: offer.saved.id,
+    });
+    return { alone, sides, columns };
 };
 
 /**

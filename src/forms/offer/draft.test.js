@@ -202,7 +202,12 @@ describe('an offer that cannot be compared says why', () => {
         [CARDS, { ...FIVE_YEARS, feeAmount: 'x' }, 'feeAmount', 'not a number'],
         [CARDS, { ...FIVE_YEARS, payment: '0' }, 'payment', 'above 0'],
         [CARDS, { ...FIVE_YEARS, payment: '100' }, 'hitch', 'never clears'],
-        [CARDS, { ...FIVE_YEARS, amount_Store: '2,500' }, 'amount_Store', 'balance of $2,100.00'],
+        [
+            CARDS,
+            { ...FIVE_YEARS, amount_Store: '2,500' },
+            'amount_Store',
+            'below the balance of $2,100.00',
+        ],
         [CARDS, { ...FIVE_YEARS, amount_Store: '0' }, 'amount_Store', 'above 0'],
         [CARDS, { ...FIVE_YEARS, feeAmount: '100,000,000' }, 'hitch', 'above 100,000,000'],
         [CARDS, { ...TRANSFER, aprAfter: '' }, 'aprAfter', 'Enter the rate'],

@@ -1,6 +1,6 @@
 import {
+    aprOnReceived,
     changesToCome,
-    impliedRate,
     nominalAprOn,
     offersAtRiskOn,
     paymentsFreed,
@@ -12,11 +12,10 @@ import {
 const rateOf = ({ saved, today }) => nominalAprOn(saved, today);
 
 /** The implied rate on what moves, less any cash fee. Only a loan's level payments have one. */
-export const aprWithFees = ({ texts, offer: { saved } }) => {
+export const aprWithFees = ({ texts, offer: { saved, debt } }) => {
     const { moved, cashFee } = saved.fromOffer;
     if (texts.kind !== 'loan' || cashFee >= moved) return null;
-    const { payment, termMonths } = saved;
-    return impliedRate({ balance: moved - cashFee, payment, termMonths });
+    return aprOnReceived(debt, moved - cashFee);
 };
 
 /** What a column leaves on the new card when its offer ends, as the engine's `offersAtRisk` gives it. */

@@ -11,12 +11,12 @@ const readMove = (typed, debt, context) => {
     const text = typed[name] ?? payoffText;
     const { value = payoff, error } = optional(readBalance)(text);
     const { balance } = debt.ledger;
-    const whole = text === payoffText || value === payoff || value === balance;
-    const tooMuch = !whole && value > balance;
+    const whole = text === payoffText || value === payoff;
+    const tooMuch = !whole && value >= balance;
     const readable = !tooMuch && !(error && name in typed);
     const amount = whole ? payoff : value;
     const stays = whole || tooMuch ? 0 : balance - amount;
-    return { debt, name, text, payoffText, whole, tooMuch, readable, amount, stays };
+    return { debt, name, text, payoff, payoffText, whole, tooMuch, readable, amount, stays };
 };
 
 /** What leaves each debt that is picked: today's `payoff` where it moves `whole`, or a part. */

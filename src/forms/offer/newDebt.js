@@ -8,6 +8,7 @@ import {
     offerBalance,
     sumOf,
 } from '../../engine';
+import { otherRateOf } from '../debt/crossChecks';
 import { readDebtDraft } from '../debt/draft';
 import { editDebtDraft } from '../debt/edits';
 import { filledText } from '../debt/fieldAmounts';
@@ -124,6 +125,7 @@ export const readNewDebt = (typed, moves, context) => {
         hasFee: fee.hasFee,
         computed,
         computedText,
+        otherRate: readable && kind === 'loan' ? otherRateOf(draft) : null,
         debt: draft.debt,
         saved: savedOf(draft),
         savedPaying: (payment) =>

@@ -35,8 +35,9 @@ const moveRule = (move) =>
     rule((text, reading) => {
         if (move.readable) return undefined;
         if (!move.tooMuch) return readBalance(text).error;
-        const balance = moneyIn(reading)(move.debt.ledger.balance);
-        return `A part can’t be above the balance of ${balance}. Leave this empty to move it all.`;
+        const money = moneyIn(reading);
+        const { balance } = move.debt.ledger;
+        return `A part must be below the balance of ${money(balance)}`;
     });
 
 const hasMinimum = ({ offer }) => Boolean(offer.saved.minimum);

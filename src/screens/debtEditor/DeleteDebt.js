@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/controls/Button';
 import { Body } from '../../components/display/text';
 import { ConfirmDialog, Dialog } from '../../components/frame/Dialog';
-import { isActive, rollsOver } from '../../engine';
+import { isActive, isTransfer, rollsOver } from '../../engine';
 import { offerPutBack, sourcesOf } from '../../forms/offer/putBack';
 import { debtDeleted } from '../../store/actions';
 import { usePreview } from '../../hooks/usePreview';
@@ -20,6 +20,17 @@ const lossOf = (debt) => {
     return rollsOver(debt) ? `${REMOVED}, and its rollover ends.` : `${REMOVED}.`;
 };
 
+/** Its transfers go with it, and they are what a balance is put back by. */
+const movedAway = (debt, debts) => {
+    const isTarget = ({ id }) =>
+        debt.entries.some((entry) => isTransfer(entry) && entry.toDebtId === id);
+    const targets = debts.filter(isTarget);
+    return (
+        targets.length > 0 &&
+        `What moved to ${namesOf(targets)} stays there, and can then not be put back.`
+    );
+};
+
 /** What an action does to the month, or why it would be refused. */
 const useOutcome = (action) => {
     const preview = usePreview(action);
@@ -32,12 +43,13 @@ const useOutcome = (action) => {
         : outcome;
 };
 
-const PlainQuestion = ({ debt, onChoose, ...dialog }) => {
+const PlainQuestion = ({ debt, debts, onChoose, ...dialog }) => {
     const deleted = debtDeleted(debt.id);
+    const lines = [lossOf(debt), movedAway(debt, debts), useOutcome(deleted)].filter(Boolean);
     return (
         <ConfirmDialog
             {...dialog}
-            message={`${lossOf(debt)} ${useOutcome(deleted)} This can’t be undone.`}
+            message={`${lines.join(' ')} This can’t be undone.`}
             action="Delete"
             onConfirm={() => onChoose(deleted)}
         />

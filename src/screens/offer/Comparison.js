@@ -1,32 +1,43 @@
+import { useSelector } from 'react-redux';
 import { Stat, Stats } from '../../components/display/Stat';
-import { Caption, Eyebrow, Title } from '../../components/display/text';
+import { Caption, Eyebrow, Strong, Title } from '../../components/display/text';
 import { Divider, Lines } from '../../components/frame/layout';
 import { IconCaption } from '../../components/messages/IconCaption';
 import { aprWithFees } from '../../forms/offer/findings';
+import { selectProjection } from '../../store/selectors';
 import { monthName } from '../../utils/dates';
 import { formatCount } from '../../utils/money';
 import { notesOf } from './notes';
 import { OfferColumns } from './OfferColumns';
 import { verdictOf } from './verdict';
 
-const breakEvenLabel = ({ breakEvenMonth, take }) =>
-    breakEvenMonth === null ? 'Never' : monthName(take.startMonth + breakEvenMonth - 1);
+const breakEvenLabel = ({ breakEvenMonth, take }) => {
+    if (take.byDaysAlone) return 'No real gain';
+    return breakEvenMonth === null ? 'Never' : monthName(take.startMonth + breakEvenMonth - 1);
+};
+
+const escrowLine = ({ escrow }, money) =>
+    escrow > 0 ? ` Each month includes ${money.due(escrow)} of escrow.` : '';
 
 /** The verdict, then the figures behind it. */
 export const Comparison = ({ reading, money }) => {
     const { columns } = reading;
-    const { text, tone } = verdictOf(columns, money);
+    const { first, text, tone } = verdictOf(columns, money);
+    const present = useSelector(selectProjection);
     const apr = aprWithFees(reading);
     return (
         <>
             <Divider />
             <Lines accessible testID="verdict">
+                {first && <Strong $tone="highlight">{first}</Strong>}
                 <Eyebrow>Against staying</Eyebrow>
                 <Title $tone={tone}>{text}</Title>
             </Lines>
             <Lines>
                 <OfferColumns columns={columns} money={money} />
-                <Caption $centred>Cost is all the interest and fees still to pay.</Caption>
+                <Caption $centred>
+                    {`Cost is all the interest and fees still to pay.${escrowLine(columns, money)}`}
+                </Caption>
             </Lines>
             <Stats>
                 <Stat label="Break-even" value={breakEvenLabel(columns)} />
@@ -38,7 +49,7 @@ export const Comparison = ({ reading, money }) => {
                     />
                 )}
             </Stats>
-            {notesOf(reading, money).map(({ text: note, warns }, place) => (
+            {notesOf({ ...reading, present }, money).map(({ text: note, warns }, place) => (
                 <IconCaption
                     key={place}
                     testID="offer note"

@@ -10,7 +10,9 @@ import { Pair } from '../../forms/fields/Pair';
 import { pickName } from '../../forms/offer/moves';
 
 import { selectExactMoney } from '../../store/selectors';
+import { namesOf } from '../../utils/debtNames';
 import { inSentence } from '../../utils/wording';
+import { Suggestion } from '../debtEditor/Suggestion';
 
 const LABEL = 'Debts to move, whole or in part';
 
@@ -52,6 +54,16 @@ const MoveField = ({ form, move: { debt, name, payoffText, whole, stays } }) => 
     );
 };
 
+/** The balance is neither a part nor the payoff, so the user says which they meant. */
+const MoveAll = ({ form, move: { debt, name, payoff } }) => {
+    const money = useSelector(selectExactMoney);
+    return (
+        <Suggestion label="Move it all" name={name} value={null} onChange={form.onChange}>
+            {`Paying off ${namesOf([debt])} takes ${money(payoff)} today.`}
+        </Suggestion>
+    );
+};
+
 /** Which debts the offer would pay off, and how much of each. */
 export const DebtPicker = ({ form }) => {
     const { open, moves } = form.reading;
@@ -75,6 +87,11 @@ export const DebtPicker = ({ form }) => {
                     ))}
                 </Pair>
             ))}
+            {moves
+                .filter(({ tooMuch }) => tooMuch)
+                .map((move) => (
+                    <MoveAll key={move.name} form={form} move={move} />
+                ))}
         </>
     );
 };

@@ -19,6 +19,12 @@ const HEADS = {
     payLess: { name: 'Pay less', does: 'Lower total' },
 };
 
+const headsOf = ({ take }) => ({
+    ...HEADS,
+    ...(take.balloons.length > 0 && { stay: { ...HEADS.stay, does: 'With balloon' } }),
+    ...(!take.isSameMoney && { take: { ...HEADS.take, does: 'Same total' } }),
+});
+
 const APART = { marginTop: space.sm };
 
 const Column = ({ head: { name, does }, column, cheapest, room, money }) => (
@@ -57,9 +63,11 @@ export const OfferColumns = ({ columns, money }) => {
             {ways.map((way) => (
                 <View key={way} style={!cramped && { flex: 1 }}>
                     <Column
-                        head={HEADS[way]}
+                        head={headsOf(columns)[way]}
                         column={columns[way]}
-                        cheapest={columns[way].cost === Math.min(...costs)}
+                        cheapest={
+                            !columns.take.byDaysAlone && columns[way].cost === Math.min(...costs)
+                        }
                         room={room}
                         money={format}
                     />

@@ -1,10 +1,13 @@
 import { useSelector } from 'react-redux';
 import { Caption } from '../../components/display/text';
+import { asPlanned } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
 import { ChoiceField } from '../../forms/fields/ChoiceField';
 import { Pair } from '../../forms/fields/Pair';
 import { TextField } from '../../forms/fields/TextField';
+import { rateText } from '../../forms/readers';
 import { selectExactMoney } from '../../store/selectors';
+import { formatApr } from '../../utils/money';
 import { counted } from '../../utils/wording';
 import { Suggestion } from '../debtEditor/Suggestion';
 import { MinimumFields } from '../debtEditor/TermFields';
@@ -68,14 +71,17 @@ const Fee = ({ form: { field, reading } }) => (
     </>
 );
 
-const paymentHint = ({ offer: { saved }, alone }, money) => {
+const paymentHint = ({ offer: { saved, debt }, alone }, money) => {
     if (!alone?.months) return 'Worked out for you, or type the lender’s own';
-    return `Repays ${money(saved.originalBalance)} in ${counted(alone.months, 'month')}`;
+    const planned = asPlanned(debt, saved.payment);
+    const repays =
+        planned > saved.payment ? `Rounded up to ${money(planned)}, it repays` : 'Repays';
+    return `${repays} ${money(saved.originalBalance)} in ${counted(alone.months, 'month')}`;
 };
 
 const Payment = ({ form: { field, onChange, reading } }) => {
     const money = useSelector(selectExactMoney);
-    const { computed, computedText, saved } = reading.offer;
+    const { computed, computedText, otherRate, saved } = reading.offer;
     if (saved.minimum) {
         return computed && <Caption $tone="text">{`First minimum: ${money(computed)}`}</Caption>;
     }
@@ -95,6 +101,14 @@ const Payment = ({ form: { field, onChange, reading } }) => {
                     value={null}
                     onChange={onChange}
                 >{`Computed: ${money(computed)}`}</Suggestion>
+            )}
+            {otherRate !== null && (
+                <Suggestion
+                    label="Use that rate"
+                    name="apr"
+                    value={rateText(otherRate)}
+                    onChange={onChange}
+                >{`This payment and term imply ${formatApr(otherRate)}.`}</Suggestion>
             )}
         </>
     );

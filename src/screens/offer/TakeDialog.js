@@ -1,10 +1,11 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/controls/Button';
 import { Chips } from '../../components/controls/Chips';
 import { Figure } from '../../components/display/Figure';
 import { Caption, Strong } from '../../components/display/text';
 import { Dialog } from '../../components/frame/Dialog';
-import { Lines, Row, Spread } from '../../components/frame/layout';
+import { Lines, Spread } from '../../components/frame/layout';
 import { ErrorLine } from '../../components/messages/ErrorLine';
 import { together } from '../../store/actions';
 import { previewOf } from '../../store/preview';
@@ -18,13 +19,15 @@ const WAYS = [
     { value: 'payLess', label: 'Pay less' },
 ];
 
-const Changed = ({ label, was, becomes }) => (
+const AT_END = { alignItems: 'flex-end' };
+
+const Changed = ({ label, baseline = 'now', was, becomes }) => (
     <Spread accessible testID="offer change">
         <Caption>{label}</Caption>
-        <Row>
-            {was && was !== becomes && <Caption>{`${was} to`}</Caption>}
+        <View style={AT_END}>
             <Figure>{becomes}</Figure>
-        </Row>
+            {was && was !== becomes && <Caption>{`${baseline} ${was}`}</Caption>}
+        </View>
     </Spread>
 );
 
@@ -56,7 +59,9 @@ export const TakeDialog = ({ form, onClose }) => {
         texts: { way },
     } = reading;
     const money = useSelector(selectExactMoney);
-    const { text, tone } = verdictOf({ stay: columns.stay, take: columns[way] }, money);
+    const { stay } = columns;
+    const against = stay.raise > 0 ? `staying at ${money(stay.total)} a month` : 'staying';
+    const { first, text, tone } = verdictOf({ stay, take: columns[way] }, money, against);
     // The reading's own data, which stays as it was while the offer is being stored.
     const { data, household } = reading.context;
     const state = { data, session: { today: household.today } };
@@ -72,6 +77,7 @@ export const TakeDialog = ({ form, onClose }) => {
                     onChange={(chosen) => form.onChange(chosen, 'way')}
                 />
             )}
+            {first && <Strong $tone="highlight">{first}</Strong>}
             <Strong testID="chosen verdict" $tone={tone}>
                 {text}
             </Strong>

@@ -1,4 +1,11 @@
-import { comparedPlan, hasSpareMoney, moneyOfSide, nextBill, usualPayment } from '../../engine';
+import {
+    asPlanned,
+    comparedPlan,
+    hasSpareMoney,
+    moneyOfSide,
+    nextBill,
+    usualPayment,
+} from '../../engine';
 import { firstMonthId } from '../../forms/offer/putBack';
 import { formatDay, monthName } from '../../utils/dates';
 import { namesOf } from '../../utils/debtNames';
@@ -26,12 +33,17 @@ const newDebtLines = (debt, { offer }, money) => {
     const { saved } = debt;
     const bill = nextBill(debt);
     const { cashFee } = saved.fromOffer;
+    const planned = asPlanned(debt, saved.payment);
     const asks = `${saved.minimum ? 'about ' : ''}${money(usualPayment(debt, bill))}`;
     return [
         `${namesOf([debt])} opens with ${money(saved.originalBalance)} at ${ratePhrase(debt)}. Its first bill is ${asks}, on ${formatDay(bill.due)}.`,
         saved.escrow > 0 && `That includes your ${money(saved.escrow)} of escrow.`,
         saved.payment !== offer.saved.payment &&
             `Its payment is set to what you pay now. The lender asks ${money(offer.saved.payment)}.`,
+        planned > saved.payment &&
+            saved.payment === offer.saved.payment &&
+            !saved.minimum &&
+            `The lender asks ${money(saved.payment)}, and you round payments up.`,
         cashFee > 0 && `You pay ${money(cashFee)} in cash.`,
     ];
 };
@@ -60,8 +72,11 @@ export const changeLines = (reading, preview, money) => {
     ].filter(Boolean);
 };
 
-/** The figures that the screens show, each with its `label` and what it `was` and `becomes`. */
-export const changedFigures = ({ sides, texts, offer }, preview, now, money) => {
+/**
+ * The figures that the screens show, each with its `label` and what it `was` and `becomes`.
+ * The date is set beside Stay's, as the verdict is.
+ */
+export const changedFigures = ({ sides, columns, texts, offer }, preview, now, money) => {
     const leftToPay = {
         label: `Left to pay in ${monthName(preview.list.month)}`,
         was: now.list.month === preview.list.month && money(now.list.leftToPay),
@@ -70,13 +85,24 @@ export const changedFigures = ({ sides, texts, offer }, preview, now, money) => 
     if (offer.saved.leftOut) return [leftToPay];
     const was = moneyOfSide({ household: now.household, plan: comparedPlan(now.plan) });
     const becomes = moneyOfSide(sides[texts.way]);
+    const inAll = columns[texts.way].total;
     return [
         { label: 'Monthly total', was: money(was.total), becomes: money(becomes.total) },
         { label: 'Monthly extra', was: money(was.extra), becomes: money(becomes.extra) },
+        ...(inAll > becomes.total
+            ? [
+                  {
+                      label: 'A month in all',
+                      was: money(was.withCharges + was.escrow),
+                      becomes: money(inAll),
+                  },
+              ]
+            : []),
         leftToPay,
         {
             label: 'Debt-free',
-            was: payoffLabel(now.projection),
+            baseline: 'staying',
+            was: payoffLabel(columns.stay),
             becomes: payoffLabel(preview.projection),
         },
     ];

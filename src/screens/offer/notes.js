@@ -1,9 +1,10 @@
-import { hasSpareMoney } from '../../engine';
+import { hasSpareMoney, sumOf, termsToday } from '../../engine';
 import { leftAtOfferEnd, whyHigherRateWins } from '../../forms/offer/findings';
 import { formatDay, monthName } from '../../utils/dates';
 import { namesOf } from '../../utils/debtNames';
 import { formatApr } from '../../utils/money';
 import { ratePhrase } from '../../utils/termsWording';
+import { payoffLabel } from '../../utils/wording';
 import { savedBy } from './verdict';
 
 // What a lender would not say. Each gives a sentence, or nothing where it does not apply.
@@ -33,9 +34,49 @@ const overTotal = ({ columns }, money, way = 'take') => {
     );
 };
 
-const sameMoney = ({ columns: { stay } }, money) =>
-    stay.raise > 0 &&
-    `The offer asks ${money.due(stay.raise)} a month more than you pay now. Stay is given the same, which needs no new debt.`;
+const balloon = ({ columns: { take } }) =>
+    take.balloons.length > 0 &&
+    `Stay pays the balloon on ${namesOf(take.balloons.map(({ debt }) => debt))} from outside its monthly total, so the columns don’t spend the same money. Its cost holds only if you have that sum then.`;
+
+const otherRate = ({ offer, texts }) =>
+    offer.otherRate !== null &&
+    `This goes by ${formatApr(offer.saved.aprPercent)}, but the payment over ${texts.months} months implies ${formatApr(offer.otherRate)}. Ask the lender which is right.`;
+
+const skippedBill = ({ columns: { take } }, money) =>
+    take.skipped > 0 &&
+    `The new debt has no bill in ${monthName(take.startMonth)}, so Take pays ${money.due(take.skipped)} less then, and its cost has the interest on that. Send it to the new debt to avoid this.`;
+
+const daysAlone = ({ columns: { stay, take } }, money) =>
+    take.byDaysAlone &&
+    `The ${money(Math.abs(savedBy(take, stay, money).interest))} between Stay and Take is no more than moving the due day is worth.`;
+
+const newCharges = ({ moves }, money) => {
+    const spendingOf = (debt) => termsToday(debt).spending;
+    const cards = moves
+        .filter(({ debt, whole }) => whole && spendingOf(debt) > 0)
+        .map(({ debt }) => debt);
+    return (
+        cards.length > 0 &&
+        `Each column’s month includes ${money.due(sumOf(cards, spendingOf))} of new charges on ${namesOf(cards)}. After the move you pay them in full, besides the new payment.`
+    );
+};
+
+const sameMoney = ({ columns: { stay }, offer, present }, money) => {
+    if (stay.raise === 0) return null;
+    const [ends, ended] = [stay, present].map(payoffLabel);
+    const isSooner =
+        !offer.saved.leftOut && stay.date && present.date > stay.date && ends !== ended;
+    const sooner = isSooner ? `, and so ends in ${ends} and not ${ended}` : '';
+    return `Taking it needs ${money.due(stay.raise)} a month more than you pay now. Stay is given the same, which needs no new debt${sooner}.`;
+};
+
+const ownEscrow = ({ columns, sides }, money) => {
+    const dropped = columns.escrow - sumOf(sides.take.household.debts, ({ saved }) => saved.escrow);
+    return (
+        dropped > 0 &&
+        `The new debt collects no escrow, so you would pay that ${money.due(dropped)} a month yourself.`
+    );
+};
 
 const cashFee = ({ offer: { saved } }, money) =>
     saved.fromOffer.cashFee > 0 &&
@@ -43,7 +84,7 @@ const cashFee = ({ offer: { saved } }, money) =>
 
 const higherRate = (reading, money) => {
     const { cause, debt, freed } = whyHigherRateWins(reading) ?? {};
-    if (!cause) return null;
+    if (!cause || reading.columns.take.byDaysAlone) return null;
     const name = debt && namesOf([debt]);
     const reason = {
         newTerms: () => `the rate on ${name} is due to change`,
@@ -75,10 +116,20 @@ const asAvalanche = ({ offer, context }) =>
     !hasSpareMoney(context.data.plan) &&
     'Minimum-only is compared as avalanche with no extra.';
 
-const WARNINGS = [overTotal, lowerPayment, offerEnd];
-const EXPLANATIONS = [higherRate, sameMoney, cashFee, keptPayment, measuredOn, asAvalanche];
+const WARNINGS = [balloon, otherRate, skippedBill, overTotal, lowerPayment, offerEnd];
+const EXPLANATIONS = [
+    daysAlone,
+    higherRate,
+    newCharges,
+    sameMoney,
+    ownEscrow,
+    cashFee,
+    keptPayment,
+    measuredOn,
+    asAvalanche,
+];
 
-/** Each note's `text`, and whether it `warns`. */
+/** Each note's `text`, and whether it `warns`. The reading has the `present` plan’s projection. */
 export const notesOf = (reading, money) =>
     [...WARNINGS, ...EXPLANATIONS]
         .map((note) => ({ text: note(reading, money), warns: WARNINGS.includes(note) }))
@@ -86,4 +137,6 @@ export const notesOf = (reading, money) =>
 
 /** The warnings that are said again before the chosen way is recorded. */
 export const lastWarnings = (reading, money) =>
-    [overTotal, offerEnd].map((note) => note(reading, money, reading.texts.way)).filter(Boolean);
+    [otherRate, overTotal, offerEnd]
+        .map((note) => note(reading, money, reading.texts.way))
+        .filter(Boolean);

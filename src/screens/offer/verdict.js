@@ -1,3 +1,4 @@
+import { formatDay } from '../../utils/dates';
 import { savingVerdict } from '../../utils/savingWording';
 import { payoffLabel, shownSavings } from '../../utils/wording';
 
@@ -9,10 +10,11 @@ export const savedBy = (column, baseline, money) =>
 
 const staying = ({ outcome }) => (outcome === 'slow' ? 'takes over 50 years' : 'never does');
 
-/** Taking an offer against staying, as a `text` and its `tone`. */
-export const verdictOf = ({ stay, take }, money) => {
+const outcomeOf = ({ stay, take }, money, against) => {
+    if (take.byDaysAlone)
+        return { text: `About the same as ${against ?? 'staying'}`, tone: 'muted' };
     const saved = savedBy(take, stay, money);
-    if (saved) return savingVerdict(saved, money);
+    if (saved) return savingVerdict(saved, money, against);
     if (take.date) {
         return { text: `Ends in ${payoffLabel(take)}, and staying ${staying(stay)}`, tone: 'gain' };
     }
@@ -21,3 +23,19 @@ export const verdictOf = ({ stay, take }, money) => {
         : 'Neither taking it nor staying clears your debts within 50 years';
     return { text, tone: 'cost' };
 };
+
+const balloonsFirst = ({ balloons }, money) => {
+    const each = balloons.map(
+        ({ amount, date }) => `${money.due(amount)} for a balloon on ${formatDay(date)}`,
+    );
+    return each.length > 0 && `Staying needs ${each.join(', and ')}.`;
+};
+
+/**
+ * Taking an offer against staying, as a `text` and its `tone`, with anything to be said `first`.
+ * `against` names staying where the screen has not.
+ */
+export const verdictOf = (columns, money, against) => ({
+    first: balloonsFirst(columns.take, money),
+    ...outcomeOf(columns, money, against),
+});
