@@ -1,3 +1,4 @@
+import { AUTO_AND_HOME, VISA_AMEX_AND_CAR } from '../support/offers';
 import { A_AND_B, STUCK, TWO_CARDS_AND_A_VAN } from '../support/storedData';
 import { editDebt, fill } from './steps';
 
@@ -56,10 +57,10 @@ export const offers = {
         await app.press('Pay less');
         await app.shows(
             'offer change',
-            'Monthly total $1,085.55 to $996.97',
+            'Monthly total $996.97 now $1,085.55',
             'Monthly extra $300.00',
-            'Left to pay in Jan 2027 $1,085.55 to $779.61',
-            'Debt-free Jun 2029 to Aug 2029',
+            'Left to pay in Jan 2027 $779.61 now $1,085.55',
+            'Debt-free Aug 2029 staying Jun 2029',
         );
         await app.press('Cancel');
         await app.stores('payments', []);
@@ -112,6 +113,56 @@ export const offers = {
         await app.shows('Stay', 'A month $2,700.00');
         await app.press('Use computed');
         await app.lacks('Use computed');
+    },
+
+    'a loan on its own terms is about the same, and a payment that implies another rate is asked about':
+        async (app) => {
+            await openFrom(app, 'Car', VISA_AMEX_AND_CAR);
+            await fill(app, { APR: '9', Months: '48' });
+            await app.shows('verdict', 'About the same as staying');
+            await app.lacks('Cheapest');
+            await fill(app, { APR: '7', Payment: '400' });
+            await app.shows('APR with fees', '7%');
+            await app.press('Use that rate');
+            await app.sees('in 48 months');
+            await app.lacks('Use that rate');
+        },
+
+    'a balloon that staying needs is said first, and escrow is in the month': async (app) => {
+        await openFrom(app, 'Auto', AUTO_AND_HOME);
+        await fill(app, { APR: '6.9', Months: '60' });
+        await app.shows('verdict', 'for a balloon on Jan 15, 2030. Against staying Costs');
+        await app.lacks('Same money');
+        await app.shows('Take', 'A month $2,564.60');
+        await app.sees('Each month includes $500.00 of escrow');
+    },
+
+    'a card’s balance is not taken for its payoff, and its new charges count': async (app) => {
+        const [visa, ...others] = VISA_AMEX_AND_CAR.debts;
+        await openFrom(app, 'Visa', { debts: [{ ...visa, spending: 6000 }, ...others] });
+        await fill(app, { 'From Visa': '6000', APR: '24', Months: '47', Payment: '210' });
+        await app.sees('A part must be below the balance of $6,000.00');
+        await app.press('Move it all');
+        await app.sees('Each column’s month includes $60.00 of new charges on Visa');
+        await app.press('Take this offer');
+        await app.shows('chosen verdict', 'staying at $743.28 a month');
+        await app.sees('A month in all');
+        await app.press('Record it');
+        await app.press('Done');
+        await app.open('rung', 'Moved to');
+        await app.press('Edit');
+        await app.press('Delete debt');
+        await app.sees('What moved to New loan stays there, and can then not be put back');
+    },
+
+    'a payment that is rounded up says so': async (app) => {
+        const settings = { hideCents: true, roundUpTen: true };
+        await openFrom(app, 'Visa', { ...VISA_AMEX_AND_CAR, settings });
+        await fill(app, { APR: '10', Months: '36' });
+        await app.shows('offer summary', 'Payment $195.77, rounded up to $200');
+        await app.sees('Rounded up to $200.00, it repays');
+        await app.press('Take this offer');
+        await app.sees('The lender asks $195.77, and you round payments up');
     },
 
     'bills that would pass a typed total are named': async (app) => {

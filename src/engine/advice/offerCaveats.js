@@ -44,17 +44,24 @@ const oddDaysOf = (debt, stay, take, nth) => {
     return { id: debt.id, spared, month };
 };
 
-/** What a cent more on the debts that move comes to by the end of staying. */
+/** What a cent comes to by the end of staying: `owed` on the debts that move, or as `spare` money. */
 const growthOf = ({ household, plan }, stay, odd) => {
-    const added = (id) => odd.find((each) => each.id === id)?.month ?? 0;
-    const loans = household.loans.map((loan) => ({
-        ...loan,
-        balance: Math.max(1, loan.balance - added(loan.id)),
-    }));
-    const least = stay.outlays.map((_, nth) => outlayIn(stay, nth));
-    const { totalInterest } = projectPlan({ ...household, loans }, plan, least);
-    return 1 + (stay.totalInterest - (totalInterest ?? stay.totalInterest)) / sumOf(odd, 'month');
+    const probe = sumOf(odd, 'month');
+    const growthWith = (loans, sent) => {
+        const least = stay.outlays.map((_, nth) => outlayIn(stay, nth) + (nth === 1 ? sent : 0));
+        const { totalInterest } = projectPlan({ ...household, loans }, plan, least);
+        return 1 + (stay.totalInterest - (totalInterest ?? stay.totalInterest)) / probe;
+    };
+    const eased = household.loans.map((loan) => {
+        const less = odd.find(({ id }) => id === loan.id)?.month ?? 0;
+        return { ...loan, balance: Math.max(1, loan.balance - less) };
+    });
+    return { owed: growthWith(eased, 0), spare: growthWith(household.loans, probe) };
 };
+
+/** More than any growth in a plan, so that most offers need no further run. */
+const mostGrowth = ({ loans }, months) =>
+    (1 + Math.max(...loans.map(({ aprPercent }) => aprPercent)) / 1200) ** months;
 
 /**
  * Whether the days between the old due day and the new one explain all that parts the costs of
@@ -68,7 +75,13 @@ export const differsByDaysAlone = (sides, { stay, take }, { movedIds, newId, int
         .map((debt) => oddDaysOf(debt, stay, take, firstMonth));
     const slack = (sumOf(odd, 'month') * SLACK_DAYS) / DAYS_PER_MONTH;
     const saved = stay.cost - take.cost;
-    const explained = Math.max(0, Math.sign(saved) * (sumOf(odd, 'spared') - interestMoved));
     if (saved === 0 || slack <= 0) return false;
-    return Math.abs(saved) <= (explained + slack) * growthOf(sides.stay, stay, odd);
+    const days = sumOf(odd, 'spared') - interestMoved;
+    const direct = Math.max(0, Math.sign(saved) * days) + slack;
+    // Those days are in the new payment too, which shifts a little between it and the spare money.
+    const shifted = Math.max(interestMoved, Math.abs(days));
+    const most = mostGrowth(sides.stay.household, stay.months);
+    if (Math.abs(saved) > (direct + shifted) * most) return false;
+    const { owed, spare } = growthOf(sides.stay, stay, odd);
+    return Math.abs(saved) <= direct * owed + shifted * Math.abs(spare - owed);
 };

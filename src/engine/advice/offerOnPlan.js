@@ -3,6 +3,7 @@ import { householdOf } from '../plan/household';
 import { firstMonthMoney, standingMoney } from '../plan/planMoney';
 import { projectPlan } from '../plan/projection';
 import { FIRST_PLAN, heldIn, holding, simulatedPlan } from '../plan/savedPlan';
+import { standInId } from '../simulation/aimedOneOffs';
 import { hasSpareMoney } from '../simulation/budget';
 import { simulatePlan } from '../simulation/simulatePlan';
 import { balloonsOfStaying, billsSkipped, differsByDaysAlone } from './offerCaveats';
@@ -53,30 +54,43 @@ const firstOutlay = (household, plan) =>
         leastOutlays: [],
     }).outlays[1];
 
+const NO_GAP = { gap: 0, skipped: 0 };
+
 /**
  * What the month of the move lacks of the money that it had, or below 0 what it would be asked for
- * twice: the new debt has no bill in it yet, and the old ones may have had theirs.
+ * twice: the new debt has no bill in it yet, and the old ones may have had theirs. `skipped` is
+ * the part of that `gap` that is their unpaid bills.
  */
 const firstMonthGap = (stay, { household, plan }, { newId, paysLess }) => {
     const month = household.startMonth;
     const holdsTotal = heldIn(plan, month).holds === 'total';
     const { payment, firstMonth } = loanIn(household, newId);
-    if (firstMonth === 1 || plan.skips.includes(monthKey(month))) return 0;
+    if (firstMonth === 1 || plan.skips.includes(monthKey(month))) return NO_GAP;
     const [was, now] = [firstOutlay(stay.household, stay.plan), firstOutlay(household, plan)];
     if (paysLess) {
         const { ending } = paymentsFreed(stay.household, household, newId);
-        return holdsTotal ? Math.max(0, Math.min(ending, was.spare - now.spare)) : 0;
+        const gap = Math.max(0, Math.min(ending, was.spare - now.spare));
+        return holdsTotal ? { gap, skipped: 0 } : NO_GAP;
     }
     const gap = Math.min(payment, was.bills + was.spare - now.bills - now.spare);
     const isAsked = Math.max(now.spare, now.spare + gap) > 0;
-    return isAsked || holdsTotal ? gap : 0;
+    const skipped = Math.max(0, Math.min(gap, was.bills - now.bills));
+    return isAsked || holdsTotal ? { gap, skipped } : NO_GAP;
 };
 
-/** A gap is filled by a one-off. Where there is too much, the new amount starts a month later. */
-const evenedOut = (plan, gap, month, { id, name }) => {
+/**
+ * A gap is filled by one-offs. Skipped bills go to the new debt, as sending them to a dearer one
+ * would flatter the offer. Where there is too much, the new amount starts a month later.
+ */
+const evenedOut = (plan, { gap, skipped }, month, { newId, evener: { id, name, standInName } }) => {
     if (gap > 0) {
-        const oneOff = { id, month: monthKey(month), amount: gap, yearly: false, name, sent: [] };
-        return { ...plan, oneOffs: [...plan.oneOffs, oneOff] };
+        const added = [
+            { id: standInId(newId), name: standInName, amount: skipped },
+            { id, name, amount: gap - skipped },
+        ]
+            .filter(({ amount }) => amount > 0)
+            .map((oneOff) => ({ ...oneOff, month: monthKey(month), yearly: false, sent: [] }));
+        return { ...plan, oneOffs: [...plan.oneOffs, ...added] };
     }
     const held = heldIn(plan, month);
     if (gap === 0 || held.amount === 0) return plan;
@@ -88,10 +102,10 @@ const evenedOut = (plan, gap, month, { id, name }) => {
 
 /**
  * The Side of taking an offer, given the Side that stays and the `household` after the move.
- * `evener` is the `id` and `name` of what evens out the first month.
+ * `evener` is the `id`, `name` and `standInName` of what evens out the first month.
  */
 export const sideTaking = (stay, household, move) => {
-    const { movedIds, newId, paysLess, evener } = move;
+    const { movedIds, newId, paysLess } = move;
     const { startMonth } = household;
     const { freed } = paymentsFreed(stay.household, household, newId);
     const moved = (held) => ({
@@ -105,7 +119,7 @@ export const sideTaking = (stay, household, move) => {
         order: orderAfter(held.order, movedIds, newId),
     };
     const gap = firstMonthGap(stay, { household, plan: steady }, move);
-    return { household, steady, plan: evenedOut(steady, gap, startMonth, evener) };
+    return { household, steady, plan: evenedOut(steady, gap, startMonth, move) };
 };
 
 /** A household on the calendar that it would have with one more debt, whose bills may start sooner. */

@@ -1,3 +1,4 @@
+export { standInId } from '../simulation/aimedOneOffs';
 export * from './offerApr';
 export * from './offerOnLoans';
 export * from './offerOnPlan';

@@ -8,6 +8,7 @@ import { DAYS_AHEAD } from '../ledger/defaultBill';
 import { askedByBill, isLastBill } from '../ledger/asking';
 import { paymentEntry } from '../ledger/payments';
 import { isOnAutopay } from '../ledger/terms';
+import { aimedOneOffs } from '../simulation/aimedOneOffs';
 import { spareOf } from '../simulation/budget';
 import { targetOrder } from '../simulation/targetOrder';
 import { paidIn, trailMonths } from '../simulation/trail';
@@ -15,6 +16,7 @@ import { loanOf } from './loan';
 import { askPayoff, finishedRow, ownRow } from './monthRow';
 import { monthSummary, nameSpareMoney } from './monthSummary';
 import { firstMonthMoney } from './planMoney';
+import { simulatedPlan } from './savedPlan';
 import { payoffDrift } from './spent';
 
 /**
@@ -22,22 +24,27 @@ import { payoffDrift } from './spent';
  * projection's equal months do not count. `paidSlack` is that of the payoffs already made.
  * Gives what such days take the month over its money.
  */
-const shareOut = (targets, money, paidSlack) => {
+const shareOut = (targets, money, paidSlack, aimed) => {
     const inBudget = ({ debt }) => money.holdsTotal || rollsOver(debt);
     const ownTaken = sumOf(targets.filter(inBudget), 'own');
     const planned = spareOf(money, ownTaken);
     let spare = planned - sumOf(targets, 'spare');
+    for (const { id, amount } of aimed) {
+        const row = targets.find(({ debt, clears }) => debt.id === id && !clears);
+        if (row) spare -= row.spare = Math.max(0, Math.min(amount, spare, row.least));
+    }
     // Days of interest on one payoff must not turn another into a remainder.
     let slack = paidSlack + sumOf(targets, (row) => (row.clears ? row.slack : 0));
     for (const row of targets) {
         if (row.clears || spare <= 0) continue;
-        if (row.own + spare + slack >= row.least) {
+        if (row.own + row.spare + spare + slack >= row.least) {
             const { own } = row;
+            spare += row.spare;
             askPayoff(row);
             spare -= row.spare + (inBudget(row) && !money.skipped ? row.own - own : 0);
             slack += row.slack;
         } else {
-            [row.spare, spare] = [spare, 0];
+            [row.spare, spare] = [row.spare + spare, 0];
         }
     }
     return Math.max(0, -spare - Math.max(0, -planned));
@@ -101,14 +108,20 @@ export const monthRows = (household, plan) => {
     const order = targetOrder(loans, plan);
     const targets = order.map((id) => own.get(id)).filter((row) => !row.endsEarlier);
     const paidSlack = sumOf(all, (debt) => payoffDrift(debt, month).slack);
-    const over = shareOut(targets, money, paidSlack);
+    const aimed = money.oneOff > 0 ? aimedOneOffs(loans, simulatedPlan(household, plan)) : [];
+    const over = shareOut(targets, money, paidSlack, aimed);
     dropSmallTopUps([...own.values()], money);
 
     const rows = [...own.values()]
         .filter((row) => isActive(row.debt) || row.paid > 0)
         .map(finishedRow)
         .sort((a, b) => a.debt.saved.dueDay - b.debt.saved.dueDay);
-    return { rows: nameSpareMoney(rows, order, money), money, over };
+    // The extra is named first, so a row with a one-off of its own is named last.
+    const naming = [
+        ...order.filter((id) => !aimed.some((each) => each.id === id)),
+        ...aimed.map(({ id }) => id),
+    ];
+    return { rows: nameSpareMoney(rows, naming, money), money, over };
 };
 
 /**

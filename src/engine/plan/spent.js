@@ -50,6 +50,6 @@ export const spentFrom = (debt, start) => {
     const { months, bills } = debt.ledger;
     const ahead = [...months.keys(), ...bills.keys()].filter((month) => month > start);
     return [...new Set([start, ...ahead])]
-        .map((month) => ({ month: month - start + 1, ...spentIn(debt, month) }))
+        .map((month) => ({ id: debt.id, month: month - start + 1, ...spentIn(debt, month) }))
         .filter(({ ofTotal }) => ofTotal !== 0);
 };

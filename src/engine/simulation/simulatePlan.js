@@ -1,6 +1,7 @@
 import { MAX_MONTHS, RUNAWAY_BALANCE } from '../basics/limits';
 import { byId } from '../basics/lists';
 import { sumOf } from '../basics/sums';
+import { aimedOneOffs } from './aimedOneOffs';
 import { hasSpareMoney, moneyByMonth, shortfallOf, spareOf } from './budget';
 import { outcomeOf, payMonth, payMore, startRun } from './monthlyStep';
 import { repeatMonth } from './steadyMonths';
@@ -55,6 +56,19 @@ const budgetedLoan = (run) => {
     return { ...run.loan, changes: run.changes.filter((change) => change.month <= month) };
 };
 
+/** Sends month 1's aimed one-offs out of its `spare` money. Gives each `run` with what it has `taken`. */
+const payAimed = (runs, plan, spare) => {
+    let left = Math.max(0, spare);
+    return aimedOneOffs(runs, plan).map(({ id, amount }) => {
+        const run = runs.find((each) => each.id === id);
+        const taken = payMore(run, 1, Math.min(left, amount));
+        left -= taken;
+        // The order may send it more, which would overwrite this.
+        run.spare[1] = 0;
+        return { run, taken };
+    });
+};
+
 const runTogether = (runs, plan, lastMonth) => {
     let monies = moneyByMonth(runs.map(budgetedLoan), plan);
     const findTarget = targetFinder(plan.strategy);
@@ -97,12 +111,18 @@ const runTogether = (runs, plan, lastMonth) => {
             outlays[month] = { bills, spare, planned, raise };
             spare = planned + raise - bills;
         }
+        const aimed = month === 1 ? payAimed(open, plan, spare) : null;
+        if (aimed !== null) spare -= sumOf(aimed, 'taken');
         let target = null;
         for (let left = spare; left > 0; left -= payMore(target, month, left)) {
             if (target !== null) needsReview = true;
             while (firstOpen < first.length && first[firstOpen].balance === 0) firstOpen++;
             target = firstOpen < first.length ? first[firstOpen] : findTarget(open);
             if (target === null) break;
+        }
+        if (aimed?.length > 0) {
+            for (const { run, taken: sent } of aimed) run.spare[1] += sent;
+            needsReview = true;
         }
         if (needsReview || target?.balance === 0) {
             if (open.some((run) => dropsChanges(run, month))) {

@@ -1,5 +1,13 @@
 import equal from 'fast-deep-equal';
-import { byId, isTransfer, laterOf, monthDueFrom, monthKey, movedToId } from '../../engine';
+import {
+    byId,
+    isTransfer,
+    laterOf,
+    monthDueFrom,
+    monthKey,
+    movedToId,
+    standInId,
+} from '../../engine';
 import {
     debtAmended,
     debtDeleted,
@@ -59,6 +67,7 @@ export const offerPutBack = (debt, debts, plan) => {
         entriesDeleted(sources.flatMap((old) => transfersTo(debt, old)).map(({ id }) => id)),
         debtDeleted(debt.id),
         oneOffDeleted(firstMonthId(debt.id)),
+        oneOffDeleted(standInId(debt.id)),
         ...sources.flatMap(autopayResumed),
         ...broughtIn.map((debtId) => debtAmended({ debtId, leftOut: true })),
         ...(budget ? [planChanged(restoredBudget(plan, budget))] : []),

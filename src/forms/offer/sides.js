@@ -75,7 +75,11 @@ const sidesInPlan = (moves, { saved, debt: newDebt }, context) => {
             movedIds: moves.map(({ debt }) => debt.id),
             newId: saved.id,
             paysLess,
-            evener: { id: firstMonthId(saved.id), name: 'Before the new debt’s first bill' },
+            evener: {
+                id: firstMonthId(saved.id),
+                name: 'Before the new debt’s first bill',
+                standInName: 'To the new debt, for the old bill',
+            },
         });
         const budget = { before: budgetOf(context.data.plan), after: budgetOf(side.plan) };
         const noted = { ...saved, fromOffer: { ...saved.fromOffer, budget, broughtIn } };

@@ -4,6 +4,7 @@ import {
     hasSpareMoney,
     moneyOfSide,
     nextBill,
+    standInId,
     usualPayment,
 } from '../../engine';
 import { firstMonthId } from '../../forms/offer/putBack';
@@ -52,13 +53,15 @@ const planLines = (debt, { plan, household }, { moves, context }, money) => {
     if (debt.saved.leftOut) return ['It stays out of your plan.'];
     const isEvener = ({ id }) => id === firstMonthId(debt.id);
     const [oneOff, later] = [plan.oneOffs.find(isEvener), plan.budgetChanges.find(isEvener)];
+    const standIn = plan.oneOffs.find(({ id }) => id === standInId(debt.id));
     const month = monthName(household.startMonth);
     const joining = moves.map((move) => move.debt).filter(({ saved }) => saved.leftOut);
     return [
         !hasSpareMoney(context.data.plan) && 'Your plan switches from minimum-only to avalanche.',
         joining.length > 0 && `What you owe on ${namesOf(joining)} joins your plan.`,
-        oneOff &&
-            `The new debt has no bill in ${month}, so a one-off of ${money(oneOff.amount)} keeps that month’s money at work.`,
+        standIn &&
+            `It has no bill in ${month}, so your plan sends it a one-off of ${money(standIn.amount)} in place of what you skip.`,
+        oneOff && `A one-off of ${money(oneOff.amount)} keeps your total for ${month} as it is.`,
         later && `The new ${later.holds} starts after ${month}, so that month asks no more.`,
     ];
 };
