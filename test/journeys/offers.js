@@ -1,5 +1,5 @@
-import { AUTO_AND_HOME, VISA_AMEX_AND_CAR } from '../support/offers';
-import { A_AND_B, STUCK, TWO_CARDS_AND_A_VAN } from '../support/storedData';
+import { AUTO_AND_HOME, VISA_AMEX_AND_CAR } from '../support/offerData';
+import { A_AND_B, LOAN, STUCK, TWO_CARDS_AND_A_VAN } from '../support/storedData';
 import { editDebt, fill } from './steps';
 
 const openFrom = async (app, name, data = TWO_CARDS_AND_A_VAN) => {
@@ -57,10 +57,10 @@ export const offers = {
         await app.press('Pay less');
         await app.shows(
             'offer change',
-            'Monthly total $996.97 now $1,085.55',
+            'Monthly total $996.97 Today: $1,085.55',
             'Monthly extra $300.00',
-            'Left to pay in Jan 2027 $779.61 now $1,085.55',
-            'Debt-free Aug 2029 staying Jun 2029',
+            'Left to pay in Jan 2027 $779.61 Today: $1,085.55',
+            'Debt-free Aug 2029 If you stay: Jun 2029',
         );
         await app.press('Cancel');
         await app.stores('payments', []);
@@ -163,6 +163,15 @@ export const offers = {
         await app.sees('Rounded up to $200.00, it repays');
         await app.press('Take this offer');
         await app.sees('The lender asks $195.77, and you round payments up');
+    },
+
+    'an offer is refused at the limit of debts': async (app) => {
+        const debts = Array.from({ length: 100 }, (_, i) => ({ ...LOAN, id: `d${i}` }));
+        await openFrom(app, 'd0', { debts });
+        await fill(app, { APR: '5', Months: '12' });
+        await app.press('Take this offer');
+        await app.sees('The limit is 100 debts');
+        await app.lacks('Record it');
     },
 
     'bills that would pass a typed total are named': async (app) => {

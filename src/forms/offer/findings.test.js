@@ -1,5 +1,6 @@
 import { borrower } from '../../../test/support/borrower';
-import { AUTO_AND_HOME, offerOf, VISA_AMEX_AND_CAR } from '../../../test/support/offers';
+import { AUTO_AND_HOME, VISA_AMEX_AND_CAR } from '../../../test/support/offerData';
+import { offerOf } from '../../../test/support/offers';
 import { aprWithFees } from './findings';
 
 const onJan10 = (terms = {}, settings = undefined) => {

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { borrower } from '../../../test/support/borrower';
-import { offerOf, VISA_AMEX_AND_CAR } from '../../../test/support/offers';
+import { VISA_AMEX_AND_CAR } from '../../../test/support/offerData';
+import { offerOf } from '../../../test/support/offers';
 import { check } from '../../../test/support/properties';
 import { seedCount } from '../../../test/support/seedCount';
 import { dayIn, instalment, monthOf, monthsLeft, paidIn } from '../../engine';

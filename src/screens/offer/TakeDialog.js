@@ -21,12 +21,12 @@ const WAYS = [
 
 const AT_END = { alignItems: 'flex-end' };
 
-const Changed = ({ label, baseline = 'now', was, becomes }) => (
+const Changed = ({ label, baseline = 'Today', was, becomes }) => (
     <Spread accessible testID="offer change">
         <Caption>{label}</Caption>
         <View style={AT_END}>
             <Figure>{becomes}</Figure>
-            {was && was !== becomes && <Caption>{`${baseline} ${was}`}</Caption>}
+            {was && was !== becomes && <Caption>{`${baseline}: ${was}`}</Caption>}
         </View>
     </Spread>
 );

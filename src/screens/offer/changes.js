@@ -104,7 +104,7 @@ export const changedFigures = ({ sides, columns, texts, offer }, preview, now, m
         leftToPay,
         {
             label: 'Debt-free',
-            baseline: 'staying',
+            baseline: 'If you stay',
             was: payoffLabel(columns.stay),
             becomes: payoffLabel(preview.projection),
         },

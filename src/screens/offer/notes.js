@@ -36,7 +36,7 @@ const overTotal = ({ columns }, money, way = 'take') => {
 
 const balloon = ({ columns: { take } }) =>
     take.balloons.length > 0 &&
-    `Stay pays the balloon on ${namesOf(take.balloons.map(({ debt }) => debt))} from outside its monthly total, so the columns don’t spend the same money. Its cost holds only if you have that sum then.`;
+    `Stay pays the balloon on ${namesOf(take.balloons.map(({ debt }) => debt))} from outside its monthly total, so it spends more than Take that month. Its cost holds only if you have that sum then.`;
 
 const otherRate = ({ offer, texts }) =>
     offer.otherRate !== null &&
