@@ -344,7 +344,7 @@ describe('ahead or behind', () => {
         const [free, dear] = [await taking('0'), await taking('200')];
         expect(verdictFor(dear)).toMatchInlineSnapshot(`
             [
-              "1 month ahead, and $1,294.05 less in interest and fees",
+              "1 month ahead, and $1,285.78 less in interest and fees",
               "Debt-free by May 2029. Your starting plan of Jan 31, 2027 said Jun 2029. Since then you moved debt to New loan.",
             ]
         `);

@@ -141,6 +141,7 @@ export const offers = {
         const [visa, ...others] = VISA_AMEX_AND_CAR.debts;
         await openFrom(app, 'Visa', { debts: [{ ...visa, spending: 6000 }, ...others] });
         await fill(app, { 'From Visa': '6000', APR: '24', Months: '47', Payment: '210' });
+        await app.press('Take this offer');
         await app.sees('A part must be below the balance of $6,000.00');
         await app.press('Move it all');
         await app.sees('Each column’s month includes $60.00 of new charges on Visa');
