@@ -238,4 +238,71 @@ export const ledger = {
         await app.sees('Ledger of Loan');
         await app.shows('ledger row', ...[27, 25, 23, 21, 19, 17, 15].map((day) => `Dec ${day}`));
     },
+
+    'a statement’s date for an automatic payment corrects it, and a second one is asked about':
+        async (app) => {
+            await app.launch({ debts: [{ ...LOAN, autopayFrom: '2027-01' }] });
+            await app.returnOn('2027-01-30');
+            await app.open('rung', 'Loan');
+            const logOn = async (day) => {
+                await app.press('Log payment');
+                await app.pickDate('Date', day);
+                await app.type('Amount', '888.49');
+                await app.press('Save');
+                await app.sees('Choose one');
+            };
+            await logOn('2027-01-13');
+            await app.press('Yes, the same one');
+            await app.press('Save');
+            await app.shows('ledger row', 'Jan 13, 2027 $888.49');
+            await app.shows('ledger row', 'Jan 15 bill · automatic');
+            await logOn('2027-01-14');
+            await app.press('No, another payment');
+            await app.press('Save');
+            await app.shows('ledger row', 'Extra', 'automatic');
+        },
+
+    'an amount near the payoff is not saved with escrow taken until the user says': async (app) => {
+        await openLoan(app, { debts: [{ ...LOAN, escrow: 45000 }] });
+        await app.press('Log payment');
+        await app.press('Pay in full');
+        await app.type('Amount', '10072.20');
+        await app.shows('Split');
+        await app.press('Save');
+        await app.sees('Choose one');
+        await app.press('No, part of it is escrow');
+        await app.shows('Split', 'You then owe $450.08');
+        await app.press('This is my lender’s payoff');
+        await app.press('Save');
+        await app.shows('ledger row', 'Balance after $0.00');
+    },
+
+    'editing a payment from before a move says what becomes of the move': async (app) => {
+        const payments = [
+            { id: 'paid', debtId: 'Loan', date: '2026-12-20', amount: 100000, bill: null },
+            {
+                kind: 'transfer',
+                id: 'move',
+                debtId: 'Loan',
+                date: '2027-01-02',
+                amount: 900000,
+                toDebtId: 'New',
+                whole: true,
+            },
+        ];
+        await openLoan(app, { debts: [{ ...LOAN, aprPercent: 0 }], payments });
+        await app.open('ledger row', 'Dec 20');
+        await app.type('Amount', '1300');
+        await app.shows(
+            'Split',
+            'The $9,000.00 that moved to another debt on Jan 2, 2027 stays as it is.',
+        );
+        await app.lacks('then paid off');
+        await app.press('Save');
+        await app.shows(
+            'ledger row',
+            'It closed a balance of $8,700.00. The $300.00 above that counts as interest.',
+            '$1,300.00',
+        );
+    },
 };

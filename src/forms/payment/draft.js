@@ -1,6 +1,7 @@
 import { billIn, isOpenBill, monthKey, monthOf, roundedUpBy, tryPayment } from '../../engine';
 import { entriesSaved, together } from '../../store/actions';
 import { newlyRefused } from '../../store/refusals';
+import { automaticLike } from './automatic';
 import { billChoices, billsWithinReach } from './choices';
 import { EXTRA, readPaymentFields } from './fields';
 import { oneOffLike, oneOffSent } from './oneOffs';
@@ -13,6 +14,7 @@ import { oneOffLike, oneOffSent } from './oneOffs';
  * @property {string} id The payment's. The debt has it already if this is an edit.
  * @property {MonthRow} [listed] The debt's row in the month's list.
  * @property {boolean | 'next'} [fromList] Whether it was opened for that row, or for its next bill.
+ * @property {string} [paidOffOn] The day to start from, where it was opened to log a payoff.
  * @property {{ oneOff, month }[]} [coming] The one-offs that it could be, from `comingOneOffs`.
  * @property {(cents: number) => string} money
  */
@@ -42,8 +44,7 @@ const roundingIn = ({ debt, row }, others) => {
     return Math.min(row.extraPart, Math.max(0, roundedOn(debt) - roundedOn(others)));
 };
 
-/** Log Payment's reading: the `row` it would add, the debt `after` it, and the `action`. */
-export const readPaymentDraft = (typed, context) => {
+const readDraft = (typed, context) => {
     const { debt, id } = context;
     const {
         texts,
@@ -82,6 +83,7 @@ export const readPaymentDraft = (typed, context) => {
         ...fields,
         texts: { ...texts, bill: billKey ?? EXTRA, coversOthers: Boolean(alsoBills), isOneOff },
         context,
+        given,
         /** A coming one-off that this payment looks like. */
         oneOff,
         besides,
@@ -97,9 +99,37 @@ export const readPaymentDraft = (typed, context) => {
     };
 };
 
+/**
+ * Log Payment's reading: the `row` it would add, the debt `after` it, and the `action`. A payment
+ * that is said to be an `automatic` one corrects that entry, and adds none.
+ */
+export const readPaymentDraft = (typed, context) => {
+    const asNew = readDraft(typed, context);
+    const { entry, fill, planned, texts, given } = asNew;
+    const isOwnFigure = !entry && fill !== 'plan' && fill !== 'full';
+    const automatic = isOwnFigure ? automaticLike(context.debt, given, typed.bill) : undefined;
+    if (!automatic) return asNew;
+    const { isAutomatic } = typed;
+    const reading = isAutomatic
+        ? readDraft(
+              { ...typed, fill: null, amount: texts.amount, date: texts.date },
+              { ...context, id: automatic.id },
+          )
+        : asNew;
+    return {
+        ...reading,
+        entry,
+        fill,
+        planned,
+        automatic,
+        texts: { ...reading.texts, isAutomatic },
+    };
+};
+
 export const editPaymentDraft = (typed, name, value) => ({
     ...typed,
     ...(name === 'amount' && { fill: null }),
-    ...((name === 'interest' || name === 'fill') && { isPayoff: false }),
+    ...((name === 'interest' || name === 'fill') && { isPayoff: false, isPayoffAnswered: false }),
+    ...(name === 'isPayoff' && { isPayoffAnswered: true }),
     [name]: value,
 });

@@ -27,24 +27,25 @@ const readSameDay = (typed, debt, entry, date) => {
 };
 
 /** What a saved payment says of itself, for as long as the edit leaves that true. */
-const stillTrueOf = (entry, { amount, bill, date }) => {
+const stillTrueOf = (entry, { amount, bill, date, isAutomatic }) => {
     if (!entry || entry.amount !== amount || entry.bill !== bill) return {};
     const { statedEscrow, automatic } = entry;
-    return { statedEscrow, ...(entry.date === date && { automatic }) };
+    return { statedEscrow, ...((entry.date === date || isAutomatic) && { automatic }) };
 };
 
 /** The `texts` of the fields that stand alone, and the `payment` that they describe. */
 export const readPaymentFields = (typed, context) => {
-    const { debt, id, fromList } = context;
+    const { debt, id, fromList, paidOffOn } = context;
     const entry = editedEntry(debt, id);
     const rest = debt.entries.filter((each) => each.id !== id);
     const others = entry ? debtOn(debt.saved, rest, debt) : debt;
 
-    const usualFill = entry ? null : fromList ? 'plan' : 'usual';
+    const usualFill = entry ? null : fromList ? 'plan' : paidOffOn ? 'full' : 'usual';
     const fill = typed.fill === undefined ? usualFill : typed.fill;
     const planned = entry ? [] : tickOf(context);
     const [ticked, alongside] = fromList || fill === 'plan' ? planned : [];
-    const usualDate = entry?.date ?? (fill === 'full' ? null : ticked?.date) ?? debt.today;
+    const usualDate =
+        entry?.date ?? paidOffOn ?? (fill === 'full' ? null : ticked?.date) ?? debt.today;
     const dateText = typed.date ?? usualDate;
     const date = likelyDay(dateText, debt.today);
     const typedBill = typed.bill === EXTRA ? null : typed.bill;
@@ -67,6 +68,8 @@ export const readPaymentFields = (typed, context) => {
     const amount = readAmount(amountField).value;
     const { mayBe, whose } = readPayoff(typed, { debt, entry, date, amount, payoff, includedIn });
     const isLenders = whose === 'lenders';
+    // Taken for an ordinary payment, a lender's payoff would leave the bill's escrow owing.
+    const asksPayoff = mayBe && !fill && owed.escrow > 0 && amount !== entry?.amount;
     const noteText = typed.note ?? entry?.note ?? '';
     const isPlanned =
         entry?.amount === amount ? entry?.planned : isPlannedAhead(context, { date, amount });
@@ -77,7 +80,7 @@ export const readPaymentFields = (typed, context) => {
             date: dateText,
             note: noteText,
             interest: isLenders ? '' : interestText,
-            isPayoff: isLenders,
+            isPayoff: asksPayoff && !isLenders && !typed.isPayoffAnswered ? undefined : isLenders,
             inBalance: sameDay.answer,
         },
         payment: {
@@ -89,7 +92,7 @@ export const readPaymentFields = (typed, context) => {
             statedInterest: isLenders ? undefined : statedInterest,
             payoff: whose,
             planned: (bill === undefined && isPlanned) || undefined,
-            ...stillTrueOf(entry, { amount, bill, date }),
+            ...stillTrueOf(entry, { amount, bill, date, isAutomatic: typed.isAutomatic }),
         },
         entry,
         others,
@@ -103,5 +106,6 @@ export const readPaymentFields = (typed, context) => {
         isOnTimeByDefault: !entry && typed.date === undefined && date < debt.today,
         sameDayBalance: sameDay.balance,
         mayBePayoff: mayBe,
+        asksPayoff,
     };
 };

@@ -14,6 +14,7 @@ const passesPayoff = ({ row, entry, planned, payoff }) =>
 
 const amountError = (text, reading) => {
     const { refused, payoff, context } = reading;
+    if (reading.texts.isPayoff === undefined) return undefined;
     const isOver = refused?.cause === 'overPayoff';
     if (isOver && refused.entry.id !== context.id) return ledgerRefusal(refused, context.money);
     if (isOver || passesPayoff(reading)) return `Exceeds payoff amount of ${context.money(payoff)}`;
@@ -32,12 +33,16 @@ const dateError = (date, { refused, includedIn, entry, context: { debt } }) => {
     );
 };
 
+/** A question that has no safe default, asked whenever the reading has its `cause`. */
+const answered = (cause) =>
+    rule((answer, reading) => reading[cause] && answer === undefined && 'Choose one');
+
 export const paymentSchema = object({
     amount: rule(amountError),
     date: rule(dateError),
-    inBalance: rule(
-        (answer, { sameDayBalance }) => sameDayBalance && answer === undefined && 'Choose one',
-    ),
+    inBalance: answered('sameDayBalance'),
+    isAutomatic: answered('automatic'),
+    isPayoff: answered('asksPayoff'),
     interest: readable(optional(readExtra)),
     note: readable(readNote),
 });

@@ -146,6 +146,18 @@ const TransferEntry = ({ entry, money, children }) => {
     );
 };
 
+/** What moved is a fact, so where it closed the debt, any gap to the balance is interest. */
+const MovedSplit = ({ row: { principalPart, interestPart, balanceAfter }, money }) => (
+    <>
+        {interestPart !== 0 && (
+            <Caption>
+                {`It closed a balance of ${money(principalPart)}. The ${money(Math.abs(interestPart))} ${interestPart > 0 ? 'above that counts as interest' : 'short of that comes off the interest paid'}.`}
+            </Caption>
+        )}
+        <Caption>{`Balance after ${money(balanceAfter)}`}</Caption>
+    </>
+);
+
 const JoinedInterest = ({ joined: { date, amount, month }, money }) => (
     <Entry date={date} figure={`+ ${money(amount)}`}>
         <Caption $tone="cost">
@@ -186,9 +198,7 @@ export const LedgerRow = ({ debtId, line: { row, refused, missed, joined }, mone
         <Kind entry={entry} money={money}>
             {refused && <ErrorLine standing>{whyLeftOut(refused, money)}</ErrorLine>}
             {row && isPayment(entry) && <Split row={row} money={money} />}
-            {row && isTransfer(entry) && (
-                <Caption>{`Balance after ${money(row.balanceAfter)}`}</Caption>
-            )}
+            {row && isTransfer(entry) && <MovedSplit row={row} money={money} />}
         </Kind>
     );
 };

@@ -31,7 +31,7 @@ import { SplitPreview } from './SplitPreview';
 
 /**
  * Its params are the `debtId`, and the `entryId` of a payment to edit. The Ladder adds `fromList`,
- * and the `draftId` under which it will look for the new payment.
+ * and the `draftId` under which it will look for the new payment, or the day it was `paidOffOn`.
  */
 const LogPaymentScreen = ({ navigation, route: { params } }) => {
     const money = useSelector(selectExactMoney);
@@ -46,6 +46,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
         id,
         listed: rows.find((row) => row.debt === debt),
         fromList: params.fromList,
+        paidOffOn: params.paidOffOn,
         coming: comingOneOffs(household, plan),
         money,
     };
@@ -60,7 +61,9 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
         },
     });
     const { field, onChange, reading } = form;
-    const { entry, overdue, planned } = reading;
+    const { entry, overdue, planned, automatic, texts } = reading;
+    const isUndecided =
+        texts.isPayoff === undefined || (automatic && texts.isAutomatic === undefined);
 
     return (
         <Sheet
@@ -95,7 +98,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                     />
                 </Wrap>
                 <PaymentQuestions form={form} money={money} />
-                {reading.row && !reading.includedIn?.opening && (
+                {reading.row && !reading.includedIn?.opening && !isUndecided && (
                     <SplitPreview reading={reading} money={money} />
                 )}
                 <Pair>

@@ -11,6 +11,25 @@ const IN_BALANCE = [
     { value: false, label: 'No, take it off' },
 ];
 
+const IS_AUTOMATIC = [
+    {
+        value: true,
+        label: 'Yes, the same one',
+        hint: 'That entry is corrected, and none is added.',
+    },
+    { value: false, label: 'No, another payment' },
+];
+
+const LENDERS_PAYOFF = {
+    label: 'This is my lender’s payoff',
+    hint: 'It clears the debt. The difference counts as interest.',
+};
+
+const IS_PAYOFF = [
+    { value: true, ...LENDERS_PAYOFF },
+    { value: false, label: 'No, part of it is escrow' },
+];
+
 const billOptions = (bills, today) => {
     const format = bills.some(({ due }) => needsYear(due, today)) ? formatDay : formatDayOfYear;
     return [
@@ -30,7 +49,7 @@ const oneOffLabel = ({ oneOff: { name }, month }) =>
 
 /** What a payment counts toward, and each question that its amount or date raises. */
 export const PaymentQuestions = ({ form: { field, onChange, reading }, money }) => {
-    const { sameDayBalance, otherBills, oneOff, texts } = reading;
+    const { sameDayBalance, automatic, asksPayoff, otherBills, oneOff, texts } = reading;
     const { today } = reading.context.debt;
     const toggle = (name) => ({ value: texts[name], onChange: (value) => onChange(value, name) });
     return (
@@ -42,12 +61,22 @@ export const PaymentQuestions = ({ form: { field, onChange, reading }, money }) 
                     {...field('inBalance')}
                 />
             )}
-            {reading.mayBePayoff && (
-                <SwitchRow
-                    label="This is my lender’s payoff"
-                    hint="It clears the debt. The difference counts as interest."
-                    {...toggle('isPayoff')}
+            {automatic && (
+                <ChoiceField
+                    label={`Is this the ${money(automatic.amount)} that autopay logged on ${formatNearDay(automatic.date, today)}?`}
+                    options={IS_AUTOMATIC}
+                    {...field('isAutomatic')}
                 />
+            )}
+            {asksPayoff && (
+                <ChoiceField
+                    label="Does this pay it off?"
+                    options={IS_PAYOFF}
+                    {...field('isPayoff')}
+                />
+            )}
+            {reading.mayBePayoff && !asksPayoff && (
+                <SwitchRow {...LENDERS_PAYOFF} {...toggle('isPayoff')} />
             )}
             {oneOff && (
                 <SwitchRow

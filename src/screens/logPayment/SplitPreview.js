@@ -1,7 +1,7 @@
 import { SplitBar } from '../../components/display/bars';
 import { Lines } from '../../components/frame/layout';
 import { Caption } from '../../components/display/text';
-import { isPaidOff, leftOnBill } from '../../engine';
+import { closingRow, isPaidOff, leftOnBill, movedToId } from '../../engine';
 import { formatDay } from '../../utils/dates';
 import { formatNearDay } from '../../utils/nearDay';
 import { counted } from '../../utils/wording';
@@ -13,9 +13,18 @@ const billOutcome = (bill, today, money) => {
         : `${money(leftOnBill(bill))} of the ${name} is then left.`;
 };
 
-const outcomeOf = ({ row, after, besides, rounding, extra }, money) => {
-    const { balance, unpaidInterest } = after.ledger;
+const debtOutcome = (debt, money) => {
+    if (movedToId(debt)) {
+        const { entry, principalPart } = closingRow(debt);
+        return `The ${money(entry.amount)} that moved to another debt on ${formatDay(entry.date)} stays as it is. The balance that it closed is then ${money(principalPart)}, and the difference counts as interest.`;
+    }
+    if (isPaidOff(debt)) return 'The debt is then paid off.';
+    const { balance, unpaidInterest } = debt.ledger;
     const unpaid = unpaidInterest > 0 ? `, and ${money(unpaidInterest)} of unpaid interest` : '';
+    return `You then owe ${money(balance)}${unpaid}.`;
+};
+
+const outcomeOf = ({ row, after, besides, rounding, extra }, money) => {
     const bills = row.balanceAfter > 0 ? row.bills : [];
     return [
         row.charges > 0 && `An estimated ${money(row.charges)} of new charges joins the balance.`,
@@ -24,9 +33,7 @@ const outcomeOf = ({ row, after, besides, rounding, extra }, money) => {
         bills.length > 0 && rounding > 0 && `${money(rounding)} rounds it up.`,
         bills.length > 0 && extra > 0 && `${money(extra)} is extra.`,
         besides && `This month’s extra of ${money(besides.amount)} is logged too, dated today.`,
-        isPaidOff(after)
-            ? 'The debt is then paid off.'
-            : `You then owe ${money(balance)}${unpaid}.`,
+        debtOutcome(after, money),
     ]
         .filter(Boolean)
         .join(' ');
