@@ -70,6 +70,56 @@ for (const gapMs of [0, 80, 300]) {
     });
 }
 
+for (const width of [320, 390]) {
+    test(`at ${width} pt, ticking bills from earlier months moves no rung`, async ({
+        app,
+        page,
+    }) => {
+        await page.setViewportSize({ width, height: 2400 });
+        await app.launch({ ...EIGHT, debts: EIGHT.debts.slice(0, 3) }, '2027-03-03T12:00:00-05:00');
+        const rungs = app.byId('whole rung');
+        await expect(rungs).toHaveCount(3);
+        const places = await placesOf(rungs);
+        for (const month of [1, 2, 3]) {
+            for (const { id } of EIGHT.debts.slice(0, 3)) await app.press(`Mark ${id} paid`);
+            await expect.poll(() => entries(page)).toBe(3 * month + 1);
+            expect(await placesOf(rungs)).toEqual(places);
+        }
+    });
+}
+
+test('on a small phone the first tick is in view, and its toast covers no figure', async ({
+    app,
+    page,
+}) => {
+    const bottomOf = async (target) => {
+        const { y, height } = await target.boundingBox();
+        return y + height;
+    };
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launch(EIGHT);
+    const tabs = await page.getByRole('tablist').boundingBox();
+    expect(await bottomOf(ticksOf(page).first())).toBeLessThan(tabs.y);
+    await ticksOf(page).first().click();
+    const header = await app.byId('ladder header').boundingBox();
+    expect(await bottomOf(app.byId('toast'))).toBeLessThanOrEqual(header.y);
+    await app.relaunch();
+    await app.shows('Last payment', 'principal');
+    expect(await bottomOf(app.byId('month row').first())).toBeLessThan(tabs.y);
+});
+
+test('on a small phone the catch-up question shows that there is more below', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launch(EIGHT, '2027-03-03T12:00:00-05:00');
+    await app.open('earlier bill', 'Out of date');
+    await expect(app.byId('more below')).toBeInViewport();
+    await page.mouse.wheel(0, 2000);
+    await app.shows('more below');
+});
+
 const heightOf = async (target) => (await target.boundingBox()).height;
 
 test('with five debts, the header and two whole rungs are above the tab bar', async ({
@@ -87,7 +137,8 @@ test('with five debts, the header and two whole rungs are above the tab bar', as
 test('no gap is left when text gets more room, or the last debt goes', async ({ app, page }) => {
     await app.launch({});
     const empty = await heightOf(app.byId('ladder header'));
-    await app.launch({ debts: [LOAN] });
+    const payments = [{ id: 'p', debtId: 'Loan', date: '2027-01-02', amount: 10000, bill: null }];
+    await app.launch({ debts: [LOAN], payments });
     const roomy = await heightOf(app.byId('ladder header'));
     await page.setViewportSize({ width: 195, height: 844 });
     await app.press('Mark Loan paid');

@@ -1,17 +1,25 @@
 import equal from 'fast-deep-equal';
 import {
     autopayDue,
+    billIn,
     byId,
     catchUpPayments,
     dayIn,
+    debtOn,
     earlierBills,
+    followedPlanPayments,
     isActive,
     isOnAutopay,
+    isPaidOff,
+    isPayment,
+    leftOnBill,
     monthKey,
     monthOf,
     sumOf,
 } from '../engine';
-import { billsMarked, debtAmended, entriesDeleted, together } from './actions';
+import { billsMarked, debtAmended, entriesDeleted, entriesSaved, together } from './actions';
+import { planPreviewOf } from './preview';
+import { selectHousehold, selectPlan } from './selectors';
 
 export const autopayAsks = (debt) => Boolean(autopayDue(debt)?.asksFirst);
 
@@ -62,9 +70,38 @@ export const catchUpUndone = (before, after, isOwn) => {
 };
 
 /** Whether some entries come to more than the debts' bills from earlier months. */
-export const addsToBills = (entries, debts) =>
+const addsToBills = (entries, debts) =>
     sumOf(entries, 'amount') >
     sumOf(
         debts.flatMap((debt) => catchUpPayments(debt, () => '')),
         'amount',
     );
+
+/** The later `payment` that stops some entries short of a debt's bills, and whether it `clears`. */
+const limitOn = (debt, entries) => {
+    const own = entries.filter(({ debtId }) => debtId === debt.id);
+    if (own.some(({ payoff }) => payoff)) return [];
+    const after = debtOn(debt.saved, [...debt.entries, ...own], debt);
+    const isShort = earlierBills(debt).some(({ month }) => leftOnBill(billIn(after, month)) > 0);
+    const payment = after.ledger.rows.findLast(
+        ({ entry }) => isPayment(entry) && !own.includes(entry),
+    )?.entry;
+    return isShort && payment ? { debt, payment, clears: isPaidOff(after) } : [];
+};
+
+/**
+ * The entries that would log some debts' earlier `bills`, with their `limits`, and those that say
+ * the plan was `followed`. A way that adds nothing, or that saving would refuse, is null.
+ */
+export const waysToLog = (state, debts, { isEveryDebt, newId }) => {
+    const ifAccepted = (entries) =>
+        entries.length > 0 && !planPreviewOf(state, entriesSaved(entries)).error ? entries : null;
+    const bills = debts.flatMap((debt) => paidOnTime(debt, newId));
+    const followed =
+        isEveryDebt && followedPlanPayments(selectHousehold(state), selectPlan(state), newId);
+    return {
+        bills: ifAccepted(bills),
+        limits: debts.flatMap((debt) => limitOn(debt, bills)),
+        followed: followed && addsToBills(followed, debts) ? ifAccepted(followed) : null,
+    };
+};

@@ -1,7 +1,16 @@
-import { dueThisMonth, isActive, roundUpToUnit, sumOf, UNIT } from '../engine';
+import {
+    billState,
+    dueIn,
+    dueThisMonth,
+    isActive,
+    isBalanceEntry,
+    isOpenBill,
+    roundUpToUnit,
+    sumOf,
+    UNIT,
+} from '../engine';
 
 const SIGNS = {
-    notAsked: -1,
     payoffs: 1,
     overdue: 1,
     extra: 1,
@@ -26,14 +35,44 @@ const inWholeUnits = ({ rows, summary }) => {
     };
 };
 
-/** A month's list as it is shown: `due`, plus each signed `{ name, amount }` of `terms`, is `left`. */
+/** Why an open debt has no bill to pay in a month; nothing where it has one, or has paid it. */
+const causeOf = ({ debt, bill }, month) => {
+    const { saved, entries, ledger, today } = debt;
+    if (!isActive(debt) || isOpenBill(debt, bill)) return null;
+    const state = bill && billState(debt, bill, today);
+    if (state === 'paid') return null;
+    if (state === 'missed') return 'missed';
+    if (bill && entries.some((entry) => isBalanceEntry(entry) && !entry.opening)) return 'closed';
+    const due = dueIn(saved, month);
+    if (saved.startDate <= due && due <= saved.enteredOn) return 'beforeEntry';
+    return ledger.firstMonth > month + 1 ? 'startsLater' : 'startsNext';
+};
+
+/** Divides the `total` that is due but has no bill to pay into a term for each cause. */
+const unbilledTerms = ({ rows, month }, total, shown) => {
+    const terms = new Map();
+    for (const row of rows) {
+        const name = causeOf(row, month);
+        const part = name ? dueThisMonth(row.debt) - (row.paid - row.extraPaid) : 0;
+        if (part <= 0) continue;
+        const { amount = 0, debts = [] } = terms.get(name) ?? {};
+        terms.set(name, { name, amount: amount - shown(part), debts: [...debts, row.debt] });
+    }
+    const [first, ...others] = terms.values();
+    return first ? [{ ...first, amount: -total - sumOf(others, 'amount') }, ...others] : [];
+};
+
+/**
+ * A month's list as it is shown: `due`, plus each signed `{ name, amount }` of `terms`, is `left`.
+ * A term for bills that are not to be paid in the month names their `debts`.
+ */
 export const monthSum = (list, hideCents) => {
     const sums = hideCents ? inWholeUnits(list) : list.summary;
     const { due, left } = sums;
-    const named = Object.entries(SIGNS).map(([name, sign]) => ({
-        name,
-        amount: sign * sums[name],
-    }));
+    const named = [
+        ...unbilledTerms(list, sums.notAsked, hideCents ? roundUpToUnit : Number),
+        ...Object.entries(SIGNS).map(([name, sign]) => ({ name, amount: sign * sums[name] })),
+    ];
     const rounding = { name: 'rounding', amount: 0 };
     // These two are what is left of bills, so they round as the bills do.
     const takesRounding = named.find(

@@ -21,8 +21,8 @@ export const catchUp = {
     ) => {
         await app.launch({ debts: [{ ...LOAN, dueDay: 28, startDate: '2026-12-28' }] });
         await app.returnOn('2027-02-02');
-        await app.shows('month row', '$888.49 overdue since Jan 28 $1,776.98 in all');
-        await app.shows('month sum', 'Left to pay $1,776.98 + $888.49 overdue');
+        await app.shows('month row', '$888.49 overdue since Jan 28 Then $888.49 for Feb 28');
+        await app.shows('month sum', 'Left to pay $1,776.98 Plus $888.49 overdue');
         await app.press('Mark Loan paid');
         await app.shows('month row', '$888.49 due Feb 28');
     },
@@ -107,5 +107,55 @@ export const catchUp = {
         await app.press('Log as paid');
         await app.shows('month row', '$888.49 paid Mar 15 Automatic');
         await undoneTo(app, 'whether autopay paid Loan');
+    },
+
+    'only the old bill is called overdue, and the rung says what else its tick logs': async (
+        app,
+    ) => {
+        await app.launch({ debts: [LOAN], plan: { extraMonthly: 90000 } });
+        await app.returnOn('2027-02-03');
+        await app.shows(
+            'month row',
+            '$888.49 overdue since Jan 15 The tick also logs Feb’s $900.00 extra, dated today · Then $888.49 for Feb 15',
+        );
+        await app.press('Mark Loan paid');
+        await app.open('rung', 'Loan');
+        await app.shows('ledger row', 'Feb 3, 2027 $900.00', 'Jan 15, 2027 $888.49');
+    },
+
+    'a later payment that limits catching up is named, and no refused way is offered': async (
+        app,
+    ) => {
+        const debt = {
+            ...LOAN,
+            balance: 100000,
+            payment: 10000,
+            dueDay: 20,
+            startDate: '2026-12-20',
+        };
+        const large = {
+            id: 'large',
+            debtId: 'Loan',
+            date: '2027-04-05',
+            amount: 90000,
+            bill: null,
+        };
+        await app.launch({ debts: [debt], payments: [large], plan: { extraMonthly: 5000 } });
+        await app.returnOn('2027-04-05');
+        await app.open('earlier bill', 'Out of date');
+        await app.sees('2 payments, $132.27 in all');
+        await app.sees(
+            'Your $900.00 payment of Apr 5, 2027 leaves room for no more on Loan, and then pays it off.',
+        );
+        await app.lacks('I followed the plan');
+        await app.press('Log as paid');
+        await app.sees('You are debt-free');
+        await app.lacks('for paying off before the due day');
+    },
+
+    'the notice asks about autopay only where every open bill was on it': async (app) => {
+        await awayUntilApril(app, { debts: [A_AND_B[0], { ...LOAN, autopayFrom: '2027-01' }] });
+        await app.press('Cancel');
+        await app.shows('earlier bill', 'what happened with A and Loan');
     },
 };

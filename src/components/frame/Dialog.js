@@ -1,10 +1,11 @@
-import { Modal, ScrollView } from 'react-native';
+import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { useClosedByBack } from '../../browser/history';
 import { color, space } from '../../constants/theme';
 import { Button } from '../controls/Button';
 import { Card } from './layout';
+import { ScrollWithCue } from './ScrollWithCue';
 import { TapShield, useGuardedLayer } from '../controls/tapGuard';
 import { Body, Heading } from '../display/text';
 
@@ -23,7 +24,8 @@ export const Dialog = ({ title, onClose, children }) => {
     const clearOfBars = { paddingTop: top + space.md, paddingBottom: bottom + space.md };
     return (
         <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-            <ScrollView
+            <ScrollWithCue
+                scrollEventThrottle={16}
                 keyboardShouldPersistTaps="handled"
                 style={{ backgroundColor: color.scrim }}
                 contentContainerStyle={[CENTRED, clearOfBars]}
@@ -33,7 +35,7 @@ export const Dialog = ({ title, onClose, children }) => {
                     <Heading>{title}</Heading>
                     {children}
                 </Box>
-            </ScrollView>
+            </ScrollWithCue>
             <TapShield />
         </Modal>
     );

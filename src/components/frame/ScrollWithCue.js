@@ -32,11 +32,11 @@ export const ScrollWithCue = ({ onScroll, onLayout, ...rest }) => {
                 onContentSizeChange={(_, content) => note({ content })}
                 onScroll={(event) => {
                     note({ offset: event.nativeEvent.contentOffset.y });
-                    onScroll(event);
+                    onScroll?.(event);
                 }}
                 onLayout={(event) => {
                     note({ height: event.nativeEvent.layout.height });
-                    onLayout(event);
+                    onLayout?.(event);
                 }}
             />
             {hasMore && (

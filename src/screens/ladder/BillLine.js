@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Figure } from '../../components/display/Figure';
@@ -7,7 +8,7 @@ import { CARD_INSET, Row, Wrap } from '../../components/frame/layout';
 import { color, radius, size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { wordsFitted } from './captionFit';
-import { KeepsHeight } from './stillness';
+import { KeepsHeight, useHeld } from './stillness';
 import { useSteady } from './useSteady';
 
 const LOOKS = {
@@ -35,16 +36,27 @@ const AMOUNT = { gap: 6, minHeight: 20 };
 // Room for three lines of text, so that what a tick has to say fits where the bill was.
 const LEAST_HEIGHT = 60;
 
+// Where one tick follows another, Undo comes under it. Beside it, the words would wrap anew.
+const STACKED = {
+    alignSelf: 'flex-start',
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    minHeight: 2 * size.touch,
+    marginTop: 6,
+};
+const ABREAST = { flexDirection: 'row', gap: space.xs };
+
 const Tick = styled(Touchable)`
     align-items: center;
     border: 1px solid ${color.accent};
     border-radius: ${radius.pill}px;
 `;
 
-const Controls = ({ name, entryCount, onTick, onUndo }) => {
+const Controls = ({ name, entryCount, ticksAgain, onTick, onUndo }) => {
+    const isStacked = useHeld(ticksAgain);
     const steady = useSteady(`${entryCount} ${Boolean(onTick)}`);
     return (
-        <>
+        <View style={isStacked ? STACKED : ABREAST}>
             {onUndo && (
                 <Touchable aria-label={`Undo ${name}`} disabled={!steady} onPress={onUndo}>
                     <Caption $tone="highlight" $centred maxFontSizeMultiplier={1.3}>
@@ -57,11 +69,12 @@ const Controls = ({ name, entryCount, onTick, onUndo }) => {
                     <Icon name="checkmark" size={22} />
                 </Tick>
             )}
-        </>
+        </View>
     );
 };
 
-const hintOf = (canTick, entryId) => {
+const hintOf = ({ canTick, entryId, paidOffOn }) => {
+    if (paidOffOn) return 'Logs a payoff within the offer';
     if (canTick) return 'Logs another amount or date';
     return entryId ? 'Edit or delete this payment' : 'Opens this debt';
 };
@@ -69,7 +82,7 @@ const hintOf = (canTick, entryId) => {
 /** A bill on its rung, from its BillWords. */
 export const BillLine = (props) => {
     const { debtId, slot, name, entryCount, canUndo, onOpen, onTick, onUndo } = props;
-    const { look, amount, status, detail, advice, canTick, entryId } = props;
+    const { look, amount, status, detail, advice, canTick, ticksAgain, entryId, paidOffOn } = props;
     const { room, fontScale, cramped } = useTextRoom();
     const { icon, tone } = LOOKS[look];
     const textRoom = room - CARD_INSET - size.touch;
@@ -78,10 +91,14 @@ export const BillLine = (props) => {
         <KeepsHeight style={[LINE, { minHeight }]}>
             <Touchable
                 testID={`${slot} row`}
-                style={{ flex: 1, alignSelf: 'stretch', paddingVertical: canTick ? 6 : 0 }}
+                style={{
+                    flex: 1,
+                    alignSelf: 'stretch',
+                    paddingVertical: canTick || paidOffOn ? 6 : 0,
+                }}
                 aria-label={[name, amount, status, detail, advice].filter(Boolean).join(', ')}
-                accessibilityHint={hintOf(canTick, entryId)}
-                onPress={() => onOpen(debtId, slot, { canTick, entryId })}
+                accessibilityHint={hintOf(props)}
+                onPress={() => onOpen(debtId, slot, { canTick, entryId, paidOffOn })}
             >
                 <Wrap style={{ columnGap: 6, rowGap: 0 }}>
                     {amount && (
@@ -102,6 +119,7 @@ export const BillLine = (props) => {
             <Controls
                 name={name}
                 entryCount={entryCount}
+                ticksAgain={ticksAgain}
                 onTick={canTick && (() => onTick(debtId, slot))}
                 onUndo={canUndo && (() => onUndo(debtId, slot))}
             />

@@ -16,7 +16,6 @@ import { WaysOut } from './WaysOut';
 const Notice = ({ behind, onPress }) => {
     const count = sumOf(behind, ({ bills }) => bills.length);
     const debts = behind.map(({ debt }) => debt);
-    const onAutopay = debts.filter(autopayAsks);
     return (
         <LinkRow
             testID="earlier bill"
@@ -26,8 +25,8 @@ const Notice = ({ behind, onPress }) => {
                     : `${count} bills from earlier months are open`
             }
             hint={
-                onAutopay.length > 0
-                    ? `Out of date until you say whether autopay paid ${namesOf(onAutopay)}`
+                debts.every(autopayAsks)
+                    ? `Out of date until you say whether autopay paid ${namesOf(debts)}`
                     : `Out of date until you say what happened with ${namesOf(debts)}`
             }
             onPress={onPress}

@@ -10,12 +10,17 @@ import { LadderHeader } from './LadderHeader';
 import { NothingToPlan } from './NothingToPlan';
 import { Rung } from './Rung';
 import { useHeld } from './stillness';
+import { useShortScreen } from './useShortScreen';
 
 const HEADING = { marginTop: space.md, marginBottom: space.xs };
+const TIGHT_HEADING = { marginTop: 6 };
+
+// The rungs that can be in view along with the header.
+const BESIDE_HEADER = 3;
 
 const selectHasPlan = (state) => selectHousehold(state).debts.length > 0;
 const keyOf = (id) => id;
-const renderRung = ({ item }) => <Rung debtId={item} />;
+const renderRung = ({ item, index }) => <Rung debtId={item} isFarDown={index >= BESIDE_HEADER} />;
 
 /** The header over one list. Each part reads the store itself, so a tick does not redraw the list. */
 export const Ladder = ({ onAsk }) => {
@@ -23,6 +28,7 @@ export const Ladder = ({ onAsk }) => {
     const hasPlan = useVisibleSelector(selectHasPlan);
     // A rung that a tick pays off keeps its place for now.
     const order = useHeld(useVisibleSelector(selectLadderOrder));
+    const isShort = useShortScreen();
     const hadPlan = useHeld(hasPlan);
     const nothingToPlan = hasPlan ? null : <NothingToPlan onAsk={onAsk} />;
     return (
@@ -38,7 +44,12 @@ export const Ladder = ({ onAsk }) => {
                     <LadderHeader hasDebts={order.length > 0} money={money} onAsk={onAsk} />
                     <EarlierBills money={money} onAsk={onAsk} />
                     {hadPlan ? (
-                        <Eyebrow role="heading" aria-level={2} $tone="muted" style={HEADING}>
+                        <Eyebrow
+                            role="heading"
+                            aria-level={2}
+                            $tone="muted"
+                            style={isShort ? TIGHT_HEADING : HEADING}
+                        >
                             Payoff order
                         </Eyebrow>
                     ) : (

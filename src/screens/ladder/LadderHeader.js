@@ -16,10 +16,14 @@ import { LastPayment } from './LastPayment';
 import { MonthSummary } from './MonthSummary';
 import { namesOf } from './monthWording';
 import { KeepsHeight } from './stillness';
+import { useShortScreen } from './useShortScreen';
 
 const DATE_ROOM = 92;
 
-const Headline = ({ balance, money }) => {
+// The line is as tall as a thumb needs, but takes no more room than its words.
+const REPAID = { marginTop: -9, marginBottom: -7 };
+
+const Headline = ({ balance, isShort, money }) => {
     const { debts, leftOut, outOfDate } = useVisibleSelector(selectHousehold);
     const projection = useVisibleSelector(selectProjection);
     const { room, cramped } = useTextRoom();
@@ -31,7 +35,7 @@ const Headline = ({ balance, money }) => {
             <Line style={!cramped && { alignItems: 'flex-start', justifyContent: 'space-between' }}>
                 <View accessible testID="Total balance">
                     <Eyebrow>Total balance</Eyebrow>
-                    <Figure size={34} room={room - CARD_INSET - beside}>
+                    <Figure size={isShort ? 24 : 34} room={room - CARD_INSET - beside}>
                         {money(balance)}
                     </Figure>
                 </View>
@@ -40,7 +44,13 @@ const Headline = ({ balance, money }) => {
                         label="Debt-free"
                         value={payoffLabel(projection)}
                         tone={outOfDate ? 'muted' : projection.date ? 'gain' : 'cost'}
-                        style={!cramped && { alignItems: 'flex-end', gap: 13, flexShrink: 1 }}
+                        style={
+                            !cramped && {
+                                alignItems: 'flex-end',
+                                gap: isShort ? 5 : 13,
+                                flexShrink: 1,
+                            }
+                        }
                     />
                 )}
             </Line>
@@ -56,11 +66,11 @@ const Headline = ({ balance, money }) => {
 const Repaid = ({ repaid, money }) => {
     const navigation = useNavigation();
     return (
-        <KeepsHeight>
+        <KeepsHeight style={REPAID}>
             <Touchable
                 testID="progress link"
                 accessibilityHint="Opens your progress"
-                style={{ minHeight: 60, gap: 2, paddingVertical: 6 }}
+                style={{ gap: 2, paddingVertical: 13 }}
                 onPress={() => navigation.navigate('Progress')}
             >
                 <Row style={{ justifyContent: 'space-between' }}>
@@ -78,11 +88,16 @@ const Repaid = ({ repaid, money }) => {
 /** Where the borrower stands, and then the month. */
 export const LadderHeader = ({ hasDebts, money, onAsk }) => {
     const { balance, repaid } = useVisibleSelector(selectTotals);
+    const isShort = useShortScreen();
+    const inset = isShort ? space.sm : 12;
     return (
-        <Card testID="ladder header" style={{ gap: 0, paddingBottom: space.xs }}>
-            <Headline balance={balance} money={money} />
+        <Card
+            testID="ladder header"
+            style={{ gap: 0, paddingTop: inset + space.xs, paddingBottom: isShort ? 0 : space.xs }}
+        >
+            <Headline isShort={isShort} balance={balance} money={money} />
             {hasDebts && <Repaid repaid={repaid} money={money} />}
-            <Divider style={{ marginTop: hasDebts ? 4 : 12, marginBottom: 12 }} />
+            <Divider style={{ marginTop: hasDebts ? 4 : 12, marginBottom: inset }} />
             <MonthSummary money={money} onAsk={onAsk} />
         </Card>
     );

@@ -1,5 +1,6 @@
 import { IconButton } from '../../components/controls/Button';
 import { Screen } from '../../components/frame/Screen';
+import { useBadgeToastHome } from '../../components/messages/toasts';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectToday } from '../../store/selectors';
 import { Ladder } from './Ladder';
@@ -12,6 +13,7 @@ const LadderScreen = ({ navigation }) => {
     const today = useVisibleSelector(selectToday);
     const debtCount = useVisibleSelector(selectDebtCount);
     const { isStill, hold, release } = useStillness(today, debtCount);
+    useBadgeToastHome(navigation);
     const actions = (
         <>
             <IconButton

@@ -10,16 +10,13 @@ import { sizeToFit } from './captionFit';
 
 const ROOM_FOR_ONE_LINE = 320;
 
-/**
- * The newest payment's split, over its bar. On one line it fits in the height that the row above
- * has anyway. Where it needs more, the first one waits until nothing is under a finger.
- */
+/** The newest payment's split, over its bar. The first one waits until nothing is under a finger. */
 export const LastPayment = ({ money }) => {
     const last = useVisibleSelector(selectLastPayment);
     const wasThere = useHeld(last !== null);
     const { room, cramped } = useTextRoom();
     const isOneLine = room >= ROOM_FOR_ONE_LINE;
-    if (!last || !(isOneLine || wasThere)) return null;
+    if (!last || !wasThere) return null;
 
     const amounts = money.parts([last.principalPart, last.interestPart, last.escrowPart]);
     const [label, principal, interest] = [

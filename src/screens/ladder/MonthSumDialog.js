@@ -10,11 +10,13 @@ import { skipSet } from '../../store/actions';
 import { selectSkipEffect } from '../../store/ladderSelectors';
 import { monthName } from '../../utils/dates';
 import { payoffLabel } from '../../utils/wording';
-import { planLine, reasonsOf, signed, TERMS } from './monthWording';
+import { signed, sumNotes, termLabel } from './monthWording';
 
 const Term = ({ label, tone = 'text', children }) => (
     <Spread accessible testID="month term">
-        <Body $tone="muted">{label}</Body>
+        <Body $tone="muted" style={{ flexGrow: 1, flexBasis: 110 }}>
+            {label}
+        </Body>
         <Figure tone={tone}>{children}</Figure>
     </Spread>
 );
@@ -47,9 +49,9 @@ export const MonthSumDialog = ({ month, money, onClose }) => {
         <Dialog title={`How ${monthName(month.month)} adds up`} onClose={onClose}>
             <Lines>
                 <Term label="Due this month">{money(sum.due)}</Term>
-                {sum.terms.map(({ name, amount }) => (
-                    <Term key={name} label={TERMS[name].label}>
-                        {signed(amount, money)}
+                {sum.terms.map((term) => (
+                    <Term key={term.name} label={termLabel(term, month)}>
+                        {signed(term.amount, money)}
                     </Term>
                 ))}
                 <Divider />
@@ -57,9 +59,7 @@ export const MonthSumDialog = ({ month, money, onClose }) => {
                     {money(sum.left)}
                 </Term>
             </Lines>
-            <Caption>
-                {[planLine(month, money), ...reasonsOf(month, money)].join('. ') + '.'}
-            </Caption>
+            <Caption>{sumNotes(month, money)}</Caption>
             {(canSkip || isSkipped) && <Skip month={month} money={money} onClose={onClose} />}
             <Button kind="quiet" label="Close" onPress={onClose} />
         </Dialog>

@@ -14,8 +14,8 @@ import { selectMonth } from '../../store/ladderSelectors';
 import { fitsOneLine } from './captionFit';
 import { useMarking } from './marking';
 import { MonthSumDialog } from './MonthSumDialog';
-import { comingLine, reasonsOf, sumLines } from './monthWording';
-import { KeepsHeight } from './stillness';
+import { comingLine, headerNotes, sumLine } from './monthWording';
+import { KeepsHeight, useHeld } from './stillness';
 import { useSteady } from './useSteady';
 
 const CHEVRON = 16;
@@ -56,6 +56,19 @@ const Coming = ({ month }) => {
     );
 };
 
+/** A note that a tick brings up would move the rungs, so it waits. */
+const Notes = ({ month, money }) => {
+    const notes = headerNotes(month, money);
+    const known = useHeld(notes.map(([name]) => name).join()).split(',');
+    return notes
+        .filter(([name]) => known.includes(name))
+        .map(([name, words]) => (
+            <IconCaption key={name} icon="information-circle-outline">
+                {words}
+            </IconCaption>
+        ));
+};
+
 /** The month, told once: what is due, what leads from there to what is left, and the next bill. */
 export const MonthSummary = ({ money, onAsk }) => {
     const month = useVisibleSelector(selectMonth);
@@ -70,7 +83,7 @@ export const MonthSummary = ({ money, onAsk }) => {
         );
     }
     const lineRoom = room - CARD_INSET - CHEVRON - space.sm;
-    const sumLine = sumLines(month, money).find((line) => fitsOneLine(line, lineRoom));
+    const line = sumLine(month, money, (words) => fitsOneLine(words, lineRoom));
     const open = () => {
         onAsk();
         setOpen(true);
@@ -94,15 +107,11 @@ export const MonthSummary = ({ money, onAsk }) => {
                     </View>
                     <Row>
                         <Fill>
-                            <Caption numberOfLines={1}>{sumLine ?? 'See the sum'}</Caption>
+                            <Caption numberOfLines={cramped ? undefined : 1}>{line}</Caption>
                         </Fill>
                         <Icon name="chevron-forward" size={CHEVRON} />
                     </Row>
-                    {reasonsOf(month, money).map((reason) => (
-                        <IconCaption key={reason} icon="information-circle-outline">
-                            {reason}
-                        </IconCaption>
-                    ))}
+                    <Notes month={month} money={money} />
                 </KeepsHeight>
             </Touchable>
             <Coming month={month} />

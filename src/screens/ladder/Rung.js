@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { color, radius } from '../../constants/theme';
 import { isMissed, isPaidOff } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
@@ -7,7 +7,7 @@ import { selectLadder } from '../../store/ladderSelectors';
 import { selectMoney, selectUnlocks } from '../../store/selectors';
 import { balloonPhrase, offerRiskPhrase } from '../../utils/termsWording';
 import { BillLine } from './BillLine';
-import { aheadWords, monthWords } from './billWording';
+import { aheadWords, backInterestWords, monthWords } from './billWording';
 import { useMarking } from './marking';
 import { RungDebt } from './RungDebt';
 import { KeepsHeight, useHeld } from './stillness';
@@ -37,6 +37,7 @@ const linesOf = ({ debt, month, row }, latest, money) => {
     const current = isListed
         ? monthWords(row, month, money, isUndoable && latest.byTick)
         : isUndoable && PAID_OFF;
+    const backInterest = backInterestWords(debt, money);
     return [
         current && {
             ...current,
@@ -44,6 +45,7 @@ const linesOf = ({ debt, month, row }, latest, money) => {
             name,
             canUndo: isUndoable || isMissed(debt.saved, month),
         },
+        backInterest && { ...backInterest, slot: 'offer', name },
         ahead && {
             ...ahead,
             slot: 'next',
@@ -75,12 +77,15 @@ const RungCard = memo(function RungCard({ edge, lines, onTick, onUndo, onOpen, .
 }, equal);
 
 /** One debt on the Ladder, over its bills. */
-export const Rung = ({ debtId }) => {
-    const rung = useVisibleSelector((state) => selectLadder(state).get(debtId));
+export const Rung = ({ debtId, isFarDown }) => {
+    const latest = useVisibleSelector((state) => selectLadder(state).get(debtId));
     const money = useVisibleSelector(selectMoney);
     // A new badge takes room, so it waits.
     const unlocks = useHeld(useVisibleSelector(selectUnlocks));
-    const { latestOn, onTick, onUndo, onOpen } = useMarking();
+    const { latestOn, isForAll, onTick, onUndo, onOpen } = useMarking();
+    // The header's buttons change every rung, and those in view are drawn first.
+    const deferred = useDeferredValue(isFarDown ? latest : null);
+    const rung = isForAll && deferred ? deferred : latest;
     if (!rung) return null;
     const { debt, mark, payoff, offer, balloon } = rung;
     return (

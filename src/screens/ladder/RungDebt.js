@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
@@ -36,11 +37,23 @@ const endOf = (debt, movedTo) =>
         ? `Moved to ${movedTo ? inSentence(movedTo) : 'another debt'} on ${formatDay(paidOffOn(debt))}`
         : `Paid off ${formatDay(paidOffOn(debt))}`;
 
-const Mark = ({ debt, isOpen, number, bandColor }) => {
+const Mark = memo(function Mark({ hasMoved, isOpen, number, bandColor }) {
     if (number) return <DebtMark number={number} color={bandColor} />;
-    const closed = movedToId(debt) ? 'arrow-redo-circle' : 'checkmark-circle';
+    const closed = hasMoved ? 'arrow-redo-circle' : 'checkmark-circle';
     return <Icon name={isOpen ? 'remove-circle-outline' : closed} size={MARK} tone="muted" />;
-};
+});
+
+const NameAndRate = memo(function NameAndRate({ name, type, rate, tone, iconTone, fills }) {
+    return (
+        <View style={fills && { flex: 1 }}>
+            <Strong $tone={tone}>{name}</Strong>
+            <Row style={{ gap: 6 }}>
+                <Icon name={DEBT_TYPES.get(type).icon} size={14} tone={iconTone} />
+                <Caption>{rate}</Caption>
+            </Row>
+        </View>
+    );
+});
 
 /** The upper part of a rung, which opens the debt. A paid-off debt has no `outcome` or `date`. */
 export const RungDebt = (props) => {
@@ -77,23 +90,20 @@ export const RungDebt = (props) => {
             <KeepsHeight style={PADDED}>
                 <Row style={{ gap: 10 }}>
                     <Mark
-                        debt={debt}
+                        hasMoved={Boolean(movedToId(debt))}
                         isOpen={Boolean(payoff)}
                         number={number}
                         bandColor={bandColor}
                     />
                     <Naming style={{ flex: 1 }}>
-                        <View style={!cramped && { flex: 1 }}>
-                            <Strong $tone={tone}>{debt.saved.name}</Strong>
-                            <Row style={{ gap: 6 }}>
-                                <Icon
-                                    name={DEBT_TYPES.get(debt.saved.type).icon}
-                                    size={14}
-                                    tone={iconTone}
-                                />
-                                <Caption>{ratePhrase(debt)}</Caption>
-                            </Row>
-                        </View>
+                        <NameAndRate
+                            name={debt.saved.name}
+                            type={debt.saved.type}
+                            rate={ratePhrase(debt)}
+                            tone={tone}
+                            iconTone={iconTone}
+                            fills={!cramped}
+                        />
                         <Figure
                             size={17}
                             room={(room - CARD_INSET - MARK - 10) * (cramped ? 1 : 0.6)}

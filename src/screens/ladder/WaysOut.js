@@ -6,9 +6,8 @@ import { ShortList } from '../../components/controls/ShortList';
 import { Caption } from '../../components/display/text';
 import { Dialog } from '../../components/frame/Dialog';
 import { Divider, Lines } from '../../components/frame/layout';
-import { followedPlanPayments, sumOf } from '../../engine';
-import { addsToBills, autopayAsks, paidOnTime } from '../../store/catchUp';
-import { selectHousehold, selectPlan } from '../../store/selectors';
+import { sumOf } from '../../engine';
+import { autopayAsks, waysToLog } from '../../store/catchUp';
 import { formatDay } from '../../utils/dates';
 import { newId } from '../../utils/newId';
 import { counted, inSentence } from '../../utils/wording';
@@ -25,6 +24,9 @@ const titleOf = (debts) => {
         : 'Were they all paid?';
 };
 
+const limitPhrase = ({ debt, payment, clears }, money) =>
+    `Your ${money(payment.amount)} payment of ${formatDay(payment.date)} leaves room for no more on ${inSentence(debt.saved.name)}${clears ? ', and then pays it off' : ''}.`;
+
 const Way = ({ children, ...button }) => (
     <Lines>
         <Button {...button} />
@@ -33,12 +35,11 @@ const Way = ({ children, ...button }) => (
 );
 
 const Ways = ({ behind, isEveryDebt, catchUp, money, onPick, onClose }) => {
-    const household = useSelector(selectHousehold);
-    const plan = useSelector(selectPlan);
+    const data = useSelector((state) => state.data);
+    const session = useSelector((state) => state.session);
     const debts = behind.map(({ debt }) => debt);
     const alone = behind.length === 1 && behind[0];
-    const bills = debts.flatMap((debt) => paidOnTime(debt, newId));
-    const followed = isEveryDebt && followedPlanPayments(household, plan, newId);
+    const { bills, limits, followed } = waysToLog({ data, session }, debts, { isEveryDebt, newId });
     const logs = (entries) =>
         `Logs ${counted(entries.length, 'payment')}, ${money(sumOf(entries, 'amount'))} in all`;
     const choose = (way, subject) => () => {
@@ -50,16 +51,19 @@ const Ways = ({ behind, isEveryDebt, catchUp, money, onPick, onClose }) => {
             {alone && (
                 <Caption $tone="text">{`${inSentence(alone.debt.saved.name)}: ${datesOf(alone.bills)}`}</Caption>
             )}
-            {bills.length > 0 && (
+            {bills && (
                 <Way
                     kind="primary"
                     label={alone ? 'Log as paid' : 'Log all as paid'}
                     onPress={choose(catchUp.log, bills)}
                 >
-                    {`${logs(bills)}: each bill on its due day, with no extra.`}
+                    {[
+                        `${logs(bills)}${limits.length > 0 ? ', on the due days' : ': each bill on its due day, with no extra'}.`,
+                        ...limits.map((limit) => limitPhrase(limit, money)),
+                    ].join(' ')}
                 </Way>
             )}
-            {followed && addsToBills(followed, debts) && (
+            {followed && (
                 <Way label="I followed the plan" onPress={choose(catchUp.log, followed)}>
                     {`${logs(followed)}: each earlier month’s bills and extra.`}
                 </Way>
