@@ -7,25 +7,31 @@ import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectLastPayment } from '../../store/selectors';
 import { useHeld } from './stillness';
 import { sizeToFit } from './captionFit';
+import { useShortScreen } from './useShortScreen';
 
 const ROOM_FOR_ONE_LINE = 320;
+const LEAST_SIZE = 11;
 
 /** The newest payment's split, over its bar. The first one waits until nothing is under a finger. */
 export const LastPayment = ({ money }) => {
     const last = useVisibleSelector(selectLastPayment);
     const wasThere = useHeld(last !== null);
     const { room, cramped } = useTextRoom();
-    const isOneLine = room >= ROOM_FOR_ONE_LINE;
+    const isRoomy = room >= ROOM_FOR_ONE_LINE;
+    const isSqueezed = useShortScreen() && !isRoomy && !cramped;
     if (!last || !wasThere) return null;
 
     const amounts = money.parts([last.principalPart, last.interestPart, last.escrowPart]);
     const [label, principal, interest] = [
-        'Last payment',
+        isSqueezed ? 'Last' : 'Last payment',
         `${amounts[0]} principal`,
         `${amounts[1]} interest`,
     ];
-    const fit = isOneLine && {
-        fontSize: sizeToFit(`${label} ${principal} ${interest}`, room - CARD_INSET),
+    const fit = (isRoomy || isSqueezed) && {
+        fontSize: Math.max(
+            LEAST_SIZE,
+            sizeToFit(`${label} ${principal} ${interest}`, room - CARD_INSET),
+        ),
     };
     const abreast = !cramped && {
         flexDirection: 'row',
