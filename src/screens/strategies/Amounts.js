@@ -1,4 +1,4 @@
-import { memo, useContext } from 'react';
+import { memo, useContext, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
@@ -36,12 +36,25 @@ const HeldField = memo(function HeldField({ isHeld, ...field }) {
     );
 });
 
+const Notches = memo(function Notches({ extra, notch, money, onSlide }) {
+    return (
+        <ExtraSlider
+            value={Math.min(NOTCHES, Math.round(extra / notch))}
+            most={NOTCHES}
+            valueText={money(extra)}
+            onChange={(notches) => onSlide(notches * notch)}
+        />
+    );
+});
+
 /** The extra and the total, of which the plan holds one. `amounts` is a useAmounts. */
 export const Amounts = ({ amounts, outlook, money }) => {
     const { typing, saveError, type, leave, slide, retry } = amounts;
     const standing = standingMoney(outlook.household, outlook.plan);
     // A drag gives round amounts, up to at least half as much again as the payments.
     const notch = roundStep(Math.max(2 * UNIT, standing.payments / 2 / NOTCHES));
+    // While an amount is typed, the figures are drawn first and the slider follows.
+    const followed = useDeferredValue(standing.extra);
     const shortfall = shortfallLine(outlook.active, money);
     const field = (name) => {
         const typed = typing?.field === name ? typing : null;
@@ -67,11 +80,11 @@ export const Amounts = ({ amounts, outlook, money }) => {
                     <Button kind="quiet" label="Try again" onPress={retry} />
                 </Spread>
             )}
-            <ExtraSlider
-                value={Math.min(NOTCHES, Math.round(standing.extra / notch))}
-                most={NOTCHES}
-                valueText={money(standing.extra)}
-                onChange={(notches) => slide(notches * notch)}
+            <Notches
+                extra={typing ? followed : standing.extra}
+                notch={notch}
+                money={money}
+                onSlide={slide}
             />
             {shortfall && (
                 <Caption testID="shortfall" role="status" $tone="cost">

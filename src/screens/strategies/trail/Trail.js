@@ -28,7 +28,6 @@ const chartOf = (trail, width, money) => ({
 
 /** The chart of a `chartedTrail`, and its debts in the month under the cursor, which `ref` can move. */
 export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
-    const { views, view } = trail;
     const width = useTextRoom().width - CARD_INSET;
     const [picked, setPicked] = useState(1);
     useImperativeHandle(ref, () => ({ moveTo: setPicked }), []);
@@ -36,6 +35,7 @@ export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
     const month = Math.min(picked, trail.months);
     // The figures under the chart are mostly off the screen when the plan changes, so they follow.
     const settled = useDeferredValue(trail);
+    const { views } = settled;
     const read = Math.min(picked, settled.months);
     return (
         <Card style={{ gap: 6, paddingTop: space.xs, paddingBottom: space.sm }}>
@@ -60,7 +60,7 @@ export const Trail = ({ ref, trail, money, onView, onShowMonth }) => {
                 <Chips
                     label="Debts on the chart"
                     options={views}
-                    value={view.value}
+                    value={trail.view.value}
                     onChange={onView}
                 />
             )}
