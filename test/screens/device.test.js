@@ -18,7 +18,8 @@ test('today moves on at midnight and on a return to the foreground', async () =>
     await act(async () => listeners.at(-1)[1]('active'));
     await settle();
     // The bills of January, February and March.
-    await app.shows('month row', 'overdue since Jan 6 $2,665.47 in all');
+    await app.shows('month row', '$888.49 overdue since Jan 6 1 later bill overdue too');
+    await app.shows('Left to pay', '$2,665.47');
 });
 
 test('an editor left open over the due day’s midnight saves no change', async () => {

@@ -16,7 +16,7 @@ const HEADING = { marginTop: space.md, marginBottom: space.xs };
 const TIGHT_HEADING = { marginTop: 6 };
 
 // The rungs that can be in view along with the header.
-const BESIDE_HEADER = 3;
+const BESIDE_HEADER = 4;
 
 const selectHasPlan = (state) => selectHousehold(state).debts.length > 0;
 const keyOf = (id) => id;

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { DangerButton } from '../../components/controls/DangerButton';
 import { Sheet } from '../../components/frame/Sheet';
 import { showBadgeToast } from '../../components/messages/toasts';
-import { monthKey } from '../../engine';
+import { monthKey, movedToId } from '../../engine';
 import { AmountField } from '../../forms/fields/AmountField';
 import { DateField } from '../../forms/fields/DateField';
 import { Form } from '../../forms/Form';
@@ -132,7 +132,7 @@ const LogPaymentScreen = ({ navigation, route: { params } }) => {
                     <DangerButton
                         label="Delete payment"
                         title="Delete this payment?"
-                        message="The balance and every later split are worked out again without it."
+                        message={`The balance and every later split are worked out again without it.${movedToId(debt) ? ' What moved to another debt stays as it is.' : ''}`}
                         action="Delete"
                         onConfirm={() => form.save(paymentsDeleted([id], household.all, plan))}
                     />

@@ -16,7 +16,7 @@ const billOutcome = (bill, today, money) => {
 const debtOutcome = (debt, money) => {
     if (movedToId(debt)) {
         const { entry, principalPart } = closingRow(debt);
-        return `The ${money(entry.amount)} that moved to another debt on ${formatDay(entry.date)} stays as it is. The balance that it closed is then ${money(principalPart)}, and the difference counts as interest.`;
+        return `The ${money(entry.amount)} that moved to another debt on ${formatDay(entry.date)} stays as it is. The balance that it closed is then ${money(principalPart)}, and the difference counts as interest. If the lender refunded it or paid off less, update the new debt’s balance.`;
     }
     if (isPaidOff(debt)) return 'The debt is then paid off.';
     const { balance, unpaidInterest } = debt.ledger;
