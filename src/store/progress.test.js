@@ -327,6 +327,21 @@ describe('ahead or behind', () => {
         expect(verdictFor(user)[0]).toBe('You left B out of the plan, and deleted A');
     });
 
+    test.each([
+        [
+            'You left New loan out of the plan',
+            actions.debtAmended({ debtId: 'New', leftOut: true }),
+        ],
+        ['You deleted the debt that Visa and Store moved to', actions.debtDeleted('New')],
+    ])('after an offer, "%s" is no gain either', async (headline, action) => {
+        const user = await afterMonths(2, TWO_CARDS_AND_A_VAN);
+        await user.must(offerOf(user, ['Visa', 'Store'], { apr: '6', months: '36' }).action);
+        await user.must(action);
+        expect(verdictFor(user)[0]).toBe(headline);
+        await user.must(startedAfresh(user.select(selectToday)));
+        expect(verdictFor(user)[0]).toMatch(/^On track/);
+    });
+
     test('leaving out the last open debt is not being debt-free', async () => {
         const user = await afterMonths(12);
         await user.must(actions.debtAmended({ debtId: 'B', leftOut: true }));

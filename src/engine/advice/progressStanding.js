@@ -2,7 +2,7 @@ import { lastDayOf, laterOf, monthOf } from '../basics/calendar';
 import { byId } from '../basics/lists';
 import { sumOf } from '../basics/sums';
 import { isActive, isPaidOff, movedToId, paidOffOn } from '../ledger/debt';
-import { isBalanceEntry } from '../ledger/entries';
+import { isBalanceEntry, isTransfer } from '../ledger/entries';
 import { dueIn } from '../ledger/terms';
 import { heldIn } from '../plan/savedPlan';
 import { hasSpareMoney } from '../simulation/budget';
@@ -42,11 +42,21 @@ const causeOf = (debt, was, on) => {
 const hasMissedSince = ({ saved }, on) =>
     !saved.leftOut && saved.missedBills.some((month) => dueIn(saved, monthOf(month)) > on);
 
+/** As `[kind, name]`: a balance also leaves the plan with a newer debt that it has moved to. */
+const movedAway = ({ id, saved, entries }, then, now, on) =>
+    entries.filter(isTransfer).map(({ toDebtId, date, whole }) => {
+        const isSince = date > on || (whole && then.get(id)?.planned);
+        if (saved.leftOut || !isSince || then.get(toDebtId)?.planned) return [];
+        const to = now.get(toDebtId)?.saved;
+        return to ? [to.leftOut && 'leftOut', to.name] : ['movedToDeleted', saved.name];
+    });
+
 const causesOf = (debts, starting) => {
     const [then, now] = [byId(starting.debts), byId(debts)];
     const causes = [
         ...debts.map((debt) => [causeOf(debt, then.get(debt.id), starting.on), debt.saved.name]),
         ...debts.map((debt) => [hasMissedSince(debt, starting.on) && 'missed', debt.saved.name]),
+        ...debts.flatMap((debt) => movedAway(debt, then, now, starting.on)),
         ...starting.debts.map(({ id, name, planned }) => [
             planned && !now.has(id) && 'deleted',
             name,
@@ -54,7 +64,7 @@ const causesOf = (debts, starting) => {
     ].filter(([kind]) => kind);
     return [...new Set(causes.map(([kind]) => kind))].map((kind) => ({
         kind,
-        names: causes.filter(([each]) => each === kind).map(([, name]) => name),
+        names: [...new Set(causes.filter(([each]) => each === kind).map(([, name]) => name))],
     }));
 };
 
@@ -99,7 +109,7 @@ const skipsSince = (plan, { on }) =>
         : [];
 
 /** Whether a cause took a debt of the starting plan out of today's. */
-export const isRemoval = ({ kind }) => kind === 'leftOut' || kind === 'deleted';
+export const isRemoval = ({ kind }) => ['leftOut', 'deleted', 'movedToDeleted'].includes(kind);
 
 const catchUpBy = (household, plan, month) => {
     const needed = amountToFinishBy(

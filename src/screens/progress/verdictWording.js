@@ -15,6 +15,7 @@ const CAUSES = {
     added: (names) => `added ${names}`,
     offer: (names) => `moved debt to ${names}`,
     deleted: (names) => `deleted ${names}`,
+    movedToDeleted: (names) => `deleted the debt that ${names} moved to`,
     leftOut: (names) => `left ${names} out of the plan`,
     joined: (names) => `brought ${names} into the plan`,
     updated: (names) => `updated the balance of ${names}`,
