@@ -15,12 +15,9 @@ import { useShortScreen } from './useShortScreen';
 const HEADING = { marginTop: space.md, marginBottom: space.xs };
 const TIGHT_HEADING = { marginTop: 6 };
 
-// The rungs that can be in view along with the header.
-const BESIDE_HEADER = 4;
-
 const selectHasPlan = (state) => selectHousehold(state).debts.length > 0;
 const keyOf = (id) => id;
-const renderRung = ({ item, index }) => <Rung debtId={item} isFarDown={index >= BESIDE_HEADER} />;
+const renderRung = ({ item }) => <Rung debtId={item} />;
 
 /** The header over one list. Each part reads the store itself, so a tick does not redraw the list. */
 export const Ladder = ({ onAsk }) => {

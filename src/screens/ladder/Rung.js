@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { color, radius } from '../../constants/theme';
 import { isMissed, isPaidOff } from '../../engine';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
@@ -77,15 +77,12 @@ const RungCard = memo(function RungCard({ edge, lines, onTick, onUndo, onOpen, .
 }, equal);
 
 /** One debt on the Ladder, over its bills. */
-export const Rung = ({ debtId, isFarDown }) => {
-    const latest = useVisibleSelector((state) => selectLadder(state).get(debtId));
+export const Rung = ({ debtId }) => {
+    const rung = useVisibleSelector((state) => selectLadder(state).get(debtId));
     const money = useVisibleSelector(selectMoney);
     // A new badge takes room, so it waits.
     const unlocks = useHeld(useVisibleSelector(selectUnlocks));
-    const { latestOn, isForAll, onTick, onUndo, onOpen } = useMarking();
-    // The header's buttons change every rung, and those in view are drawn first.
-    const deferred = useDeferredValue(isFarDown ? latest : null);
-    const rung = isForAll && deferred ? deferred : latest;
+    const { latestOn, onTick, onUndo, onOpen } = useMarking();
     if (!rung) return null;
     const { debt, mark, payoff, offer, balloon } = rung;
     return (

@@ -35,8 +35,6 @@ export const MarkingProvider = ({ onChange, children }) => {
     const store = useStore();
     const save = useSave();
     const [marks, setMarks] = useState([]);
-    // Whether the latest write was "Mark all paid" or its Undo.
-    const [isForAll, setForAll] = useState(false);
     // Debts with a write under way: a second tap on one would log it twice.
     const writing = useRef(new Set());
 
@@ -51,7 +49,6 @@ export const MarkingProvider = ({ onChange, children }) => {
         if (free.length === 0) return;
         free.forEach(({ debt }) => writing.current.add(debt.id));
         onChange();
-        setForAll(free.length > 1);
         await save(actionFor(free));
         free.forEach(({ debt }) => writing.current.delete(debt.id));
     };
@@ -113,15 +110,6 @@ export const MarkingProvider = ({ onChange, children }) => {
     );
     const onUndoAll = useLatestCallback(() => undo(rowsNow().filter(isMarkedWithAll)));
 
-    const marking = {
-        latestOn,
-        isForAll,
-        isMarkedWithAll,
-        onTick,
-        onUndo,
-        onOpen,
-        onMarkAll,
-        onUndoAll,
-    };
+    const marking = { latestOn, isMarkedWithAll, onTick, onUndo, onOpen, onMarkAll, onUndoAll };
     return <Marking value={marking}>{children}</Marking>;
 };
