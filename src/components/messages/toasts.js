@@ -49,7 +49,9 @@ export const useBadgeToastHome = (navigation) =>
 
 /** A tap belongs to what was there a moment before the toast came, or before it went. */
 const Banner = ({ text1, text2, props, hide }) => {
-    const { width } = useTextRoom();
+    const { width, cramped } = useTextRoom();
+    // Large text would be cut off beside the Ladder's buttons.
+    const isInTitle = props.isOnLadder && !cramped;
     const top = useToastTop();
     const area = useRef(null);
     const [seen, setSeen] = useState(false);
@@ -79,12 +81,12 @@ const Banner = ({ text1, text2, props, hide }) => {
             role="alert"
             testID="toast"
             style={[
-                props.isOnLadder ? inTitle(width) : UNDER_TITLE,
+                isInTitle ? inTitle(width) : UNDER_TITLE,
                 { pointerEvents: seen ? 'auto' : 'none' },
             ]}
             onLayout={measure}
         >
-            {props.badgeIcon && !props.isOnLadder ? (
+            {props.badgeIcon && !isInTitle ? (
                 <BadgeMedal icon={props.badgeIcon} />
             ) : (
                 <Icon
@@ -95,7 +97,7 @@ const Banner = ({ text1, text2, props, hide }) => {
             )}
             <Fill>
                 {text2 && <Eyebrow $tone="highlight">{text2}</Eyebrow>}
-                <Strong numberOfLines={props.isOnLadder ? 1 : undefined}>{text1}</Strong>
+                <Strong numberOfLines={isInTitle ? 1 : undefined}>{text1}</Strong>
             </Fill>
         </Box>
     );
