@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Stat, Stats } from '../../components/display/Stat';
 import { Caption, Eyebrow, Strong, Title } from '../../components/display/text';
@@ -19,20 +20,12 @@ const breakEvenLabel = ({ breakEvenMonth, take }) => {
 const escrowLine = ({ escrow }, money) =>
     escrow > 0 ? ` Each month includes ${money.due(escrow)} of escrow.` : '';
 
-/** The verdict, then the figures behind it. */
-export const Comparison = ({ reading, money }) => {
+const Figures = ({ reading, money }) => {
     const { columns } = reading;
-    const { first, text, tone } = verdictOf(columns, money);
     const present = useSelector(selectProjection);
     const apr = aprWithFees(reading);
     return (
         <>
-            <Divider />
-            <Lines accessible testID="verdict">
-                {first && <Strong $tone="highlight">{first}</Strong>}
-                <Eyebrow>Against staying</Eyebrow>
-                <Title $tone={tone}>{text}</Title>
-            </Lines>
             <Lines>
                 <OfferColumns columns={columns} money={money} />
                 <Caption $centred>
@@ -59,6 +52,23 @@ export const Comparison = ({ reading, money }) => {
                     {note}
                 </IconCaption>
             ))}
+        </>
+    );
+};
+
+/** The verdict, then the figures behind it, which give way to a key. */
+export const Comparison = ({ reading, money }) => {
+    const { first, text, tone } = verdictOf(reading.columns, money);
+    const settled = useDeferredValue(reading);
+    return (
+        <>
+            <Divider />
+            <Lines accessible testID="verdict">
+                {first && <Strong $tone="highlight">{first}</Strong>}
+                <Eyebrow>Against staying</Eyebrow>
+                <Title $tone={tone}>{text}</Title>
+            </Lines>
+            <Figures reading={settled} money={money} />
         </>
     );
 };
