@@ -25,7 +25,7 @@ const Details = ({ debt, money }) => {
         <TableList table={scheduleTable(debt, more, money)}>
             <Stack>
                 <DebtSummary debt={debt} money={money} />
-                {isActive(debt) && <WhatIf debt={debt} money={money} onRest={setMore} />}
+                {isActive(debt) && <WhatIf debt={debt} money={money} onAmounts={setMore} />}
                 {isActive(debt) && <DebtChoices debt={debt} />}
                 <DebtTerms debt={debt} money={money} />
                 <RecentLedger debt={debt} money={money} />

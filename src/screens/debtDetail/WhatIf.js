@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { LinkRow } from '../../components/controls/LinkRow';
 import { Stat, Stats } from '../../components/display/Stat';
@@ -13,7 +13,6 @@ import { extraText, readExtra } from '../../forms/readers';
 import { payoffLabel } from '../../utils/wording';
 import { ApplyWhatIf, PlanVerdict, usePlanWhatIf } from './PlanWhatIf';
 
-const REST_MS = 200;
 const EMPTY = { text: '', value: 0 };
 
 /** A typed amount. Unreadable text leaves the figures on its last good value. */
@@ -69,15 +68,13 @@ const Biweekly = ({ debt, chosen, money, onPress }) => (
     />
 );
 
-/** `onRest` is given the amounts once they stop moving, so the schedule never holds up a drag. */
-export const WhatIf = ({ debt, money, onRest }) => {
+/** `onAmounts` is called in a transition, so the schedule never holds up a drag. */
+export const WhatIf = ({ debt, money, onAmounts }) => {
     const [extra, typeExtra] = useAmount();
     const [lumpSum, typeLumpSum] = useAmount();
     useEffect(() => {
-        const amounts = { extra: extra.value, lumpSum: lumpSum.value };
-        const timer = setTimeout(() => onRest(amounts), REST_MS);
-        return () => clearTimeout(timer);
-    }, [extra.value, lumpSum.value, onRest]);
+        startTransition(() => onAmounts({ extra: extra.value, lumpSum: lumpSum.value }));
+    }, [extra.value, lumpSum.value, onAmounts]);
 
     const whatIf = usePlanWhatIf(debt, extra.value, lumpSum.value, money);
     const biweekly = biweeklyExtra(debt);
