@@ -1,8 +1,6 @@
 import { planPreviewOf, previewOf } from '../store/preview';
-import { selectToday } from '../store/selectors';
+import { selectData, selectToday } from '../store/selectors';
 import { useVisibleSelector } from './useVisibleSelector';
-
-const selectData = ({ data }) => data;
 
 /** The store's `previewOf` an action, as things stand; null with no action. */
 export const usePreview = (action, preview = previewOf) => {

@@ -8,6 +8,7 @@ import { monthSum } from './monthSum';
 import { previewOf } from './preview';
 import {
     derive,
+    selectData,
     selectHousehold,
     selectMonthList,
     selectOffersAtRisk,
@@ -76,7 +77,7 @@ export const selectMonth = derive(
 
 /** What is `left` to pay, and the `projection`, once this month's skip is switched. */
 export const selectSkipEffect = derive(
-    [({ data }) => data, ({ session }) => session, selectMonth],
+    [selectData, ({ session }) => session, selectMonth],
     (data, session, { month, isSkipped }) => {
         const action = skipSet({ month: monthKey(month), skipped: !isSkipped });
         const { list, projection } = previewOf({ data, session }, action);

@@ -7,7 +7,7 @@ import {
     standingOf,
 } from '../engine';
 import { planChanged } from './actions';
-import { derive, selectHousehold, selectProjection } from './selectors';
+import { derive, selectData, selectHousehold, selectProjection } from './selectors';
 import { startingPlanBy } from './upkeep';
 
 /** Upkeep adds the figures, from what is really stored. */
@@ -37,6 +37,6 @@ const progressOf = (data, household, projection, history) => {
 
 /** All that Progress shows; null until a payment is logged. */
 export const selectProgress = derive(
-    [({ data }) => data, selectHousehold, selectProjection, selectHistory],
+    [selectData, selectHousehold, selectProjection, selectHistory],
     progressOf,
 );

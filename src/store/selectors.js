@@ -23,6 +23,7 @@ export const derive = (inputs, compute) => createSelector(inputs, compute, { mem
 
 export const selectStatus = ({ session }) => session.status;
 export const selectToday = ({ session }) => session.today;
+export const selectData = ({ data }) => data;
 export const selectSettings = ({ data }) => data.settings;
 export const selectUnlocks = ({ data }) => data.badges;
 export const selectPlan = ({ data }) => data.plan;

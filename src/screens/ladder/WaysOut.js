@@ -8,6 +8,7 @@ import { Dialog } from '../../components/frame/Dialog';
 import { Divider, Lines } from '../../components/frame/layout';
 import { sumOf } from '../../engine';
 import { autopayAsks, waysToLog } from '../../store/catchUp';
+import { selectData } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
 import { newId } from '../../utils/newId';
 import { counted, inSentence } from '../../utils/wording';
@@ -35,7 +36,7 @@ const Way = ({ children, ...button }) => (
 );
 
 const Ways = ({ behind, isEveryDebt, catchUp, money, onPick, onClose }) => {
-    const data = useSelector((state) => state.data);
+    const data = useSelector(selectData);
     const session = useSelector((state) => state.session);
     const debts = behind.map(({ debt }) => debt);
     const alone = behind.length === 1 && behind[0];

@@ -6,7 +6,7 @@ import { Form } from '../../forms/Form';
 import { editOfferDraft, readOfferDraft } from '../../forms/offer/draft';
 import { offerSchema } from '../../forms/offer/schema';
 import { useSavingForm } from '../../forms/useSavingForm';
-import { selectHousehold, selectMoney } from '../../store/selectors';
+import { selectData, selectHousehold, selectMoney } from '../../store/selectors';
 import { newId } from '../../utils/newId';
 import { Comparison } from './Comparison';
 import { DebtPicker } from './DebtPicker';
@@ -16,7 +16,7 @@ import { Summary } from './Summary';
 import { TakeDialog } from './TakeDialog';
 
 export const OfferForm = ({ debtId, kept, onRecorded }) => {
-    const data = useSelector((state) => state.data);
+    const data = useSelector(selectData);
     const household = useSelector(selectHousehold);
     const surroundings = useSelector(selectSurroundings);
     const money = useSelector(selectMoney);
