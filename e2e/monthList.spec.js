@@ -100,6 +100,8 @@ test('on a small phone the first tick is in view, and its toast covers no figure
     await app.launch(EIGHT);
     const tabs = await page.getByRole('tablist').boundingBox();
     expect(await bottomOf(ticksOf(page).first())).toBeLessThan(tabs.y);
+    // A click that meets the tap shield is retried with the list scrolled.
+    await app.settle();
     await ticksOf(page).first().click();
     const header = await app.byId('ladder header').boundingBox();
     expect(await bottomOf(app.byId('toast'))).toBeLessThanOrEqual(header.y);
