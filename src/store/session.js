@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, original } from '@reduxjs/toolkit';
 import { localDay } from '../utils/dates';
 
 export const loadRequested = createAction('storage/loadRequested');
@@ -17,9 +17,13 @@ const slice = createSlice({
         damage: [],
         today: localDay(new Date()),
         reduceMotion: true,
+        marks: [],
     }),
     reducers: {
         sessionChanged: (draft, { payload }) => Object.assign(draft, payload),
+        marksMade: (draft, { payload }) => {
+            draft.marks = [...original(draft).marks, ...payload];
+        },
     },
     extraReducers: (on) =>
         on.addCase(dataStored, (draft) => {
@@ -27,7 +31,7 @@ const slice = createSlice({
         }),
 });
 
-export const { sessionChanged } = slice.actions;
+export const { marksMade, sessionChanged } = slice.actions;
 export const sessionReducer = slice.reducer;
 
 export const selectDamage = ({ session }) => session.damage;

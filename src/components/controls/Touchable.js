@@ -1,8 +1,11 @@
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { size } from '../../constants/theme';
 import { unlessGuarded } from './tapGuard';
 
-const TARGET = { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' };
+const styles = StyleSheet.create({
+    target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+    dimmed: { opacity: 0.55 },
+});
 
 // In a browser Pressable answers Space only on a button, though the other roles are worked by it too.
 const pressOnSpace = (onPress) => (event) => {
@@ -23,6 +26,6 @@ export const Touchable = ({ style, role = 'button', disabled, onPress, ...rest }
                 ? pressOnSpace(onPress)
                 : undefined
         }
-        style={({ pressed }) => [TARGET, style, (pressed || disabled) && { opacity: 0.55 }]}
+        style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
     />
 );

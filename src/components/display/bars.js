@@ -23,8 +23,8 @@ const Segment = ({ colors, percent }) => (
     />
 );
 
-export const ProgressBar = ({ percent }) => (
-    <Track aria-hidden>
+export const ProgressBar = ({ percent, style }) => (
+    <Track aria-hidden style={style}>
         <View style={{ width: `${percent}%`, backgroundColor: color.accent }} />
     </Track>
 );

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { color, size, space } from '../../constants/theme';
-import { useListPadding } from '../../hooks/useListPadding';
+import { useListStyle } from '../../hooks/useListStyle';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { AmbientGlow } from './AmbientGlow';
 import { IconButton } from '../controls/Button';
@@ -68,7 +68,7 @@ export const Page = ({ overTabs, children }) => (
     <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useListPadding({ overTabs })}
+        contentContainerStyle={useListStyle({ overTabs })}
     >
         <Stack>{children}</Stack>
     </ScrollView>

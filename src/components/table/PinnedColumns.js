@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 import { color, space } from '../../constants/theme';
-import { ColumnCells } from './TableRow';
+import { ColumnNames } from './TableRow';
 
 export const PINNED_HEIGHT = 26;
 
@@ -25,6 +25,6 @@ export const PinnedColumns = ({ columns, shape }) => (
         testID="pinned columns"
         style={{ height: PINNED_HEIGHT * shape.fontScale, pointerEvents: 'none' }}
     >
-        <ColumnCells columns={columns} shape={shape} />
+        <ColumnNames columns={columns} shape={shape} />
     </Bar>
 );

@@ -1,19 +1,9 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { View, VirtualizedList } from 'react-native';
-import { createFieldScroller, FieldScroller } from '../frame/fieldScroller';
-import { useListPadding } from '../../hooks/useListPadding';
+import { useDeferredValue } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useTextRoom } from '../../hooks/useTextRoom';
-import { PINNED_HEIGHT, PinnedColumns } from './PinnedColumns';
-import { TableRow } from './TableRow';
+import { TableContent, TableRows } from './tableItems';
+import { TableScroller } from './TableScroller';
 import { tableShape } from './tableShape';
-
-// Until it is measured, the content is taken to fill the screen, so that no row is drawn for it.
-const UNMEASURED = 4000;
-// The end of the content, which may show above a short table's last rows.
-const CONTENT_TAIL = 400;
-
-const countOf = (table) => 1 + table.rowCount;
-const indexOf = (_, index) => index;
 
 /**
  * A screen's content followed by a long table, of which only the rows near view exist. `table` is
@@ -21,88 +11,25 @@ const indexOf = (_, index) => index;
  * given those of a row that has figures. A table whose rows have `notes` says how much room they
  * need, with `notesByRow` for some rows and the `longestOtherNote`.
  *
- * The content is item 0, not a list header: while only a header is in view, VirtualizedList finds
- * no visible item and goes on to draw every row.
+ * A change is drawn in the content and the rows in view first. The list's length follows.
  */
 export const TableList = ({ ref, table, overTabs, onContentInView, onRowPress, children }) => {
-    const list = useRef(null);
-    const content = useRef(null);
-    const [contentHeight, setContentHeight] = useState(UNMEASURED);
     const shape = tableShape(table, useTextRoom());
-    const offsetOf = (row) => contentHeight + shape.topOf(row);
-    const heightOf = (row) => shape.topOf(row + 1) - shape.topOf(row);
-    // Stacked figures have their own labels.
-    const pinnedHeight = shape.mode === 'stacked' ? 0 : PINNED_HEIGHT * shape.fontScale;
-    const [pastHeading, setPastHeading] = useState(false);
-
-    // iOS does not lift a focused field above the keyboard by itself.
-    const [scroller] = useState(createFieldScroller);
-    useEffect(() => scroller.attach(list.current.getScrollRef(), content.current), [scroller]);
-
-    useImperativeHandle(ref, () => {
-        const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
-        return {
-            scrollToTop: () => scrollTo(0),
-            showRow: (row) => scrollTo(offsetOf(row) - pinnedHeight),
-            showPart: (view) => view.measureLayout(content.current, (_, top) => scrollTo(top)),
-        };
-    });
-
-    const layoutOf = (_, index) =>
-        index === 0
-            ? { index, offset: 0, length: contentHeight }
-            : { index, offset: offsetOf(index - 1), length: heightOf(index - 1) };
-
-    // A browser reports a hidden screen's height as 0.
-    const measure = ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || UNMEASURED);
-
-    const renderRow = (row, height) => (
-        <TableRow
-            columns={table.columns}
-            shape={shape}
-            height={height}
-            onPress={onRowPress && row.figures && (() => onRowPress(row))}
-            {...row}
-        />
-    );
-    const renderItem = ({ index }) =>
-        index === 0 ? (
-            <View ref={content} onLayout={measure}>
-                <FieldScroller value={scroller}>{children}</FieldScroller>
-            </View>
-        ) : (
-            renderRow(table.rowAt(index - 1), heightOf(index - 1))
-        );
-
+    const pressRow = useLatestCallback((row) => onRowPress(row));
+    const noteContentInView = useLatestCallback(() => onContentInView?.());
+    const rows = { table, shape, onPress: onRowPress && pressRow };
+    const laidOut = useDeferredValue(rows);
     return (
-        <View style={{ flex: 1 }}>
-            <VirtualizedList
-                ref={list}
-                testID="table"
-                data={table}
-                getItemCount={countOf}
-                getItem={indexOf}
-                keyExtractor={String}
-                getItemLayout={layoutOf}
-                renderItem={renderItem}
-                // The first items stay mounted, so the content keeps its state far down the table.
-                initialNumToRender={1}
-                maxToRenderPerBatch={24}
-                windowSize={2}
-                removeClippedSubviews={false}
-                onLayout={scroller.onLayout}
-                onScroll={({ nativeEvent }) => {
-                    scroller.onScroll({ nativeEvent });
-                    const { y } = nativeEvent.contentOffset;
-                    setPastHeading(y > contentHeight);
-                    if (y < contentHeight - CONTENT_TAIL) onContentInView?.();
-                }}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={useListPadding({ overTabs })}
-            />
-            {pastHeading && pinnedHeight > 0 && table.rowCount > 0 && (
-                <PinnedColumns columns={table.columns} shape={shape} />
-            )}
-        </View>
+        <TableContent value={children}>
+            <TableRows value={rows}>
+                <TableScroller
+                    ref={ref}
+                    table={laidOut.table}
+                    shape={laidOut.shape}
+                    overTabs={overTabs}
+                    onContentInView={noteContentInView}
+                />
+            </TableRows>
+        </TableContent>
     );
 };

@@ -1,23 +1,53 @@
-import { View } from 'react-native';
-import { styled } from 'styled-components/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { color, space } from '../../constants/theme';
 import { Figure } from '../display/Figure';
 import { Fill, Row, Spread } from '../frame/layout';
 import { Caption, Strong } from '../display/text';
 import { Touchable } from '../controls/Touchable';
 
-const Cells = styled.View`
-    flex-direction: row;
-    align-items: center;
-`;
+const styles = StyleSheet.create({
+    row: { justifyContent: 'center', borderBottomWidth: 1, borderBottomColor: color.raised },
+    heading: { borderBottomColor: color.outline },
+    cells: { flexDirection: 'row', alignItems: 'center' },
+    lower: { marginTop: 2 },
+    fills: { flex: 1 },
+    whole: { flexShrink: 0 },
+});
 
-/** One cell for each of the `columns`. Without `figure`, each has its column's name. */
-export const ColumnCells = ({ columns, shape: { cells, fontScale }, figure }) =>
+const cellOf = ({ cells, fontScale }, i) => ({
+    width: cells[i] * fontScale,
+    flexShrink: 0,
+    textAlign: 'right',
+});
+
+export const ColumnNames = ({ columns, shape }) =>
     columns.map((column, i) => (
-        <View key={column} style={{ width: cells[i] * fontScale, alignItems: 'flex-end' }}>
-            {figure ? figure(i) : <Caption>{column}</Caption>}
-        </View>
+        <Caption key={column} style={cellOf(shape, i)}>
+            {column}
+        </Caption>
     ));
+
+const RowTitle = memo(function RowTitle({ title, isHeading, fills }) {
+    const Name = isHeading ? Strong : Caption;
+    return (
+        <Name
+            numberOfLines={isHeading ? 2 : 1}
+            $tone={isHeading ? 'highlight' : 'text'}
+            style={fills ? styles.fills : styles.whole}
+        >
+            {title}
+        </Name>
+    );
+});
+
+const Remark = memo(function Remark({ text, tone, lines }) {
+    return (
+        <Caption numberOfLines={lines} $tone={tone}>
+            {text}
+        </Caption>
+    );
+});
 
 /**
  * A row of `figures` under `columns`, laid out by a `tableShape`. Without figures it is a heading,
@@ -27,28 +57,21 @@ export const TableRow = (props) => {
     const { title, note, tone, columns, figures, shape, height, onPress } = props;
     const { mode, cells, noteLines } = shape;
     const notes = props.notes ?? (note ? [{ text: note, tone }] : []);
-    const heading = !figures;
+    const isHeading = !figures;
 
-    const figure = (i) => (
-        <Figure size={13} room={cells[i] - space.xs}>
+    const figure = (i, style) => (
+        <Figure key={columns[i]} size={13} room={cells[i] - space.xs} style={style}>
             {figures[i]}
         </Figure>
     );
-    const inColumns = <ColumnCells columns={columns} shape={shape} figure={!heading && figure} />;
-    const Name = heading ? Strong : Caption;
-    const name = (
-        <Name
-            numberOfLines={heading ? 2 : 1}
-            $tone={heading ? 'highlight' : 'text'}
-            style={{ flexShrink: 0 }}
-        >
-            {title}
-        </Name>
+    const inColumns = isHeading ? (
+        <ColumnNames columns={columns} shape={shape} />
+    ) : (
+        columns.map((_, i) => figure(i, cellOf(shape, i)))
     );
+    const name = <RowTitle title={title} isHeading={isHeading} fills={mode === 'beside'} />;
     const remarks = notes.map(({ text, tone: itsTone }, i) => (
-        <Caption key={i} numberOfLines={note ? 1 : noteLines(text)} $tone={itsTone}>
-            {text}
-        </Caption>
+        <Remark key={i} text={text} tone={itsTone} lines={note ? 1 : noteLines(text)} />
     ));
 
     const spoken = [
@@ -64,19 +87,14 @@ export const TableRow = (props) => {
             role={onPress ? 'button' : 'group'}
             aria-label={spoken.join(', ')}
             onPress={onPress}
-            style={{
-                height,
-                justifyContent: 'center',
-                borderBottomWidth: 1,
-                borderBottomColor: heading ? color.outline : color.raised,
-            }}
+            style={[styles.row, isHeading && styles.heading, { height }]}
         >
             {mode === 'beside' && (
                 <>
-                    <Cells>
-                        <Fill>{name}</Fill>
+                    <View style={styles.cells}>
+                        {name}
                         {inColumns}
-                    </Cells>
+                    </View>
                     {remarks}
                 </>
             )}
@@ -86,7 +104,7 @@ export const TableRow = (props) => {
                         {name}
                         <Fill>{remarks}</Fill>
                     </Row>
-                    <Cells style={{ marginTop: 2 }}>{inColumns}</Cells>
+                    <View style={[styles.cells, styles.lower]}>{inColumns}</View>
                 </>
             )}
             {mode === 'stacked' && (

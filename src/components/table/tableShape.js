@@ -55,5 +55,6 @@ export const tableShape = (table, textRoom) => {
         .filter(({ more }) => more !== 0);
     const topOf = (index) =>
         fontScale * (index * usual + sumOf(uneven, ({ row, more }) => (row < index ? more : 0)));
-    return { mode, cells, fontScale, noteLines, topOf };
+    const heightOf = (index) => topOf(index + 1) - topOf(index);
+    return { mode, cells, fontScale, noteLines, topOf, heightOf };
 };

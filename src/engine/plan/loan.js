@@ -1,5 +1,6 @@
 import { daysBetween, monthOf } from '../basics/calendar';
 import { DAYS_PER_MONTH } from '../basics/interest';
+import { remembered } from '../basics/remembered';
 import { billIn, firstUnclosedMonth, isOpenBill, isOutOfDate } from '../ledger/bills';
 import { payoffDayIn, payoffOn } from '../ledger/accrual';
 import { asPlanned, roundsUp } from '../ledger/asking';
@@ -173,10 +174,10 @@ const paidOffLoan = (debt, start) => {
     };
 };
 
-export const loanOf = (debt, start) => ({
+export const loanOf = remembered((debt, start) => ({
     id: debt.id,
     balance: debt.ledger.balance,
     firstMonth: Math.max(1, debt.ledger.firstMonth - start + 1),
     rollsOver: rollsOver(debt),
     ...(isPaidOff(debt) ? paidOffLoan : openLoan)(debt, start),
-});
+}));

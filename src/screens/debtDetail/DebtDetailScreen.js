@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Footer } from '../../components/frame/Footer';
@@ -14,18 +13,22 @@ import { DebtSummary } from './DebtSummary';
 import { DebtTerms } from './DebtTerms';
 import { RecentLedger } from './RecentLedger';
 import { scheduleCaption, scheduleTable } from './scheduleTable';
+import { useAmount } from './useAmount';
 import { WhatIf } from './WhatIf';
 
-const NOTHING_MORE = { extra: 0, lumpSum: 0 };
 const HALF = { flexGrow: 1, flexBasis: 'auto' };
 
 const Details = ({ debt, money }) => {
-    const [more, setMore] = useState(NOTHING_MORE);
+    const extra = useAmount();
+    const lumpSum = useAmount();
+    const more = { extra: extra.value, lumpSum: lumpSum.value };
     return (
         <TableList table={scheduleTable(debt, more, money)}>
             <Stack>
                 <DebtSummary debt={debt} money={money} />
-                {isActive(debt) && <WhatIf debt={debt} money={money} onAmounts={setMore} />}
+                {isActive(debt) && (
+                    <WhatIf debt={debt} extra={extra} lumpSum={lumpSum} money={money} />
+                )}
                 {isActive(debt) && <DebtChoices debt={debt} />}
                 <DebtTerms debt={debt} money={money} />
                 <RecentLedger debt={debt} money={money} />

@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
 import { Screen } from '../../components/frame/Screen';
-import { useListPadding } from '../../hooks/useListPadding';
+import { useListStyle } from '../../hooks/useListStyle';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectDebt, selectMoney } from '../../store/selectors';
 import { inSentence } from '../../utils/wording';
@@ -10,7 +10,7 @@ import { LedgerRow } from './LedgerRow';
 const LedgerScreen = ({ route: { params } }) => {
     const debt = useVisibleSelector((state) => selectDebt(state, params.debtId));
     const money = useVisibleSelector(selectMoney);
-    const padding = useListPadding();
+    const listStyle = useListStyle();
     if (!debt) return <Screen title="This debt has been deleted" back />;
     return (
         <Screen title={`Ledger of ${inSentence(debt.saved.name)}`} back>
@@ -18,7 +18,7 @@ const LedgerScreen = ({ route: { params } }) => {
                 data={ledgerLinesOf(debt)}
                 renderItem={({ item }) => <LedgerRow debtId={debt.id} line={item} money={money} />}
                 windowSize={5}
-                contentContainerStyle={padding}
+                contentContainerStyle={listStyle}
             />
         </Screen>
     );

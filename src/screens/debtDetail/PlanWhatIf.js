@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/controls/Button';
 import { guardWindow } from '../../components/controls/tapGuard';
 import { Caption, Strong } from '../../components/display/text';
@@ -63,10 +64,11 @@ export const PlanVerdict = ({ text, tone, detail }) => (
 
 const changesPlan = (after, now) => Boolean(after) && !after.error && !equal(after.plan, now.plan);
 
-/** The what-if in place of the plan's extra. It is the second answer, so it gives way to a drag. */
+/** The what-if in place of the plan's extra. */
 const Instead = ({ now, amounts, apply, unreadable, money }) => {
     const action = whatIfApplied(now.household, now.plan, amounts);
     const after = usePlanPreview(action);
+    const onPress = useLatestCallback(() => apply(action, after));
     return (
         <View style={{ alignItems: 'flex-start' }}>
             <Caption testID="in its place">{insteadLine(now, after, money)}</Caption>
@@ -75,7 +77,7 @@ const Instead = ({ now, amounts, apply, unreadable, money }) => {
                 icon="swap-horizontal"
                 label="Apply as my extra"
                 disabled={!changesPlan(after, now) || unreadable}
-                onPress={() => apply(action, after)}
+                onPress={onPress}
             />
         </View>
     );
@@ -89,20 +91,20 @@ const labelOf = ({ undo, onTop, amounts }) => {
 
 /** Applies a `usePlanWhatIf`, or takes it back. */
 export const ApplyWhatIf = ({ whatIf, unreadable, money }) => {
-    const { now, action, after, apply, undo, onTop } = whatIf;
-    const settled = useDeferredValue(whatIf);
+    const { now, amounts, action, after, apply, undo, onTop } = whatIf;
+    const onPress = useLatestCallback(() => (undo ? undo() : apply(action, after)));
     return (
         <>
             <Button
                 label={labelOf(whatIf)}
                 disabled={!undo && (!changesPlan(after, now) || unreadable)}
-                onPress={undo ?? (() => apply(action, after))}
+                onPress={onPress}
             />
-            {onTop && settled.onTop && (
+            {onTop && (
                 <Instead
-                    now={settled.now}
-                    amounts={settled.amounts}
-                    apply={settled.apply}
+                    now={now}
+                    amounts={amounts}
+                    apply={apply}
                     unreadable={unreadable}
                     money={money}
                 />

@@ -1,4 +1,3 @@
-import { startTransition, useEffect, useState } from 'react';
 import { ExtraSlider } from '../../components/controls/ExtraSlider';
 import { LinkRow } from '../../components/controls/LinkRow';
 import { Stat, Stats } from '../../components/display/Stat';
@@ -9,21 +8,12 @@ import { biweeklyExtra, MAX_EXTRA, projectDebt, savings, UNIT, usualPayment } fr
 import { AmountField } from '../../forms/fields/AmountField';
 import { FieldGroup } from '../../forms/fields/FieldGroup';
 import { Pair } from '../../forms/fields/Pair';
-import { extraText, readExtra } from '../../forms/readers';
+import { extraText } from '../../forms/readers';
 import { payoffLabel } from '../../utils/wording';
 import { ApplyWhatIf, PlanVerdict, usePlanWhatIf } from './PlanWhatIf';
 
-const EMPTY = { text: '', value: 0 };
-
-/** A typed amount. Unreadable text leaves the figures on its last good value. */
-const useAmount = () => {
-    const [typed, setTyped] = useState(EMPTY);
-    const type = (text) => setTyped(({ value }) => ({ text, value, ...readExtra(text) }));
-    return [typed, type];
-};
-
-const Amount = ({ typed, ...field }) => (
-    <AmountField {...field} placeholder="0" value={typed.text} error={typed.error} />
+const Amount = ({ label, typed: { text, error, type } }) => (
+    <AmountField label={label} placeholder="0" value={text} error={error} onChange={type} />
 );
 
 const OwnFigures = ({ debt, extra, lumpSum, tone, money }) => {
@@ -68,14 +58,9 @@ const Biweekly = ({ debt, chosen, money, onPress }) => (
     />
 );
 
-/** `onAmounts` is called in a transition, so the schedule never holds up a drag. */
-export const WhatIf = ({ debt, money, onAmounts }) => {
-    const [extra, typeExtra] = useAmount();
-    const [lumpSum, typeLumpSum] = useAmount();
-    useEffect(() => {
-        startTransition(() => onAmounts({ extra: extra.value, lumpSum: lumpSum.value }));
-    }, [extra.value, lumpSum.value, onAmounts]);
-
+/** `extra` and `lumpSum` are each a useAmount. */
+export const WhatIf = ({ debt, extra, lumpSum, money }) => {
+    const typeExtra = extra.type;
     const whatIf = usePlanWhatIf(debt, extra.value, lumpSum.value, money);
     const biweekly = biweeklyExtra(debt);
     const most = Math.ceil(Math.min(MAX_EXTRA, 2 * usualPayment(debt, null)) / UNIT);
@@ -90,8 +75,8 @@ export const WhatIf = ({ debt, money, onAmounts }) => {
             />
             <FieldGroup>
                 <Pair>
-                    <Amount label="Extra each month" typed={extra} onChange={typeExtra} />
-                    <Amount label="Lump sum" typed={lumpSum} onChange={typeLumpSum} />
+                    <Amount label="Extra each month" typed={extra} />
+                    <Amount label="Lump sum" typed={lumpSum} />
                 </Pair>
                 <ExtraSlider
                     value={Math.min(most, Math.round(extra.value / UNIT))}

@@ -1,15 +1,15 @@
-import { View } from 'react-native';
-import { styled } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Figure } from '../../components/display/Figure';
 import { Icon } from '../../components/display/Icon';
 import { Caption } from '../../components/display/text';
-import { CARD_INSET, Row, Wrap } from '../../components/frame/layout';
-import { color, radius, size, space } from '../../constants/theme';
+import { CARD_INSET } from '../../components/frame/layout';
+import { color, size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
+import { BillControls } from './BillControls';
 import { wordsFitted } from './captionFit';
-import { KeepsHeight, useHeld } from './stillness';
-import { useSteady } from './useSteady';
+import { useMarking } from './marking';
+import { KeepsHeight } from './stillness';
 
 const LOOKS = {
     due: { icon: 'calendar-outline', tone: 'text' },
@@ -20,58 +20,37 @@ const LOOKS = {
     idle: { tone: 'muted' },
 };
 
-const LINE = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    marginLeft: space.md,
-    marginRight: 12,
-    borderTopWidth: 1,
-    borderTopColor: color.raised,
-};
+const ICON = 15;
+const GAP = 6;
 
-// A whole number of points, as a browser rounds the height that a line is held at.
-const AMOUNT = { gap: 6, minHeight: 20 };
+const styles = StyleSheet.create({
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.xs,
+        marginLeft: space.md,
+        marginRight: 12,
+        borderTopWidth: 1,
+        borderTopColor: color.raised,
+    },
+    words: {
+        flex: 1,
+        alignSelf: 'stretch',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-start',
+        alignItems: 'center',
+        alignContent: 'center',
+        columnGap: GAP,
+    },
+    asking: { paddingVertical: 6 },
+    // A whole number of points, as a browser rounds the height that a line is held at.
+    amount: { minHeight: 20 },
+    ownLine: { width: '100%' },
+});
 
 // Room for three lines of text, so that what a tick has to say fits where the bill was.
 const LEAST_HEIGHT = 60;
-
-// Where one tick follows another, Undo comes under it. Beside it, the words would wrap anew.
-const STACKED = {
-    alignSelf: 'flex-start',
-    flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
-    minHeight: 2 * size.touch,
-    marginTop: 6,
-};
-const ABREAST = { flexDirection: 'row', gap: space.xs };
-
-const Tick = styled(Touchable)`
-    align-items: center;
-    border: 1px solid ${color.accent};
-    border-radius: ${radius.pill}px;
-`;
-
-const Controls = ({ name, entryCount, ticksAgain, onTick, onUndo }) => {
-    const isStacked = useHeld(ticksAgain);
-    const steady = useSteady(`${entryCount} ${Boolean(onTick)}`);
-    return (
-        <View style={isStacked ? STACKED : ABREAST}>
-            {onUndo && (
-                <Touchable aria-label={`Undo ${name}`} disabled={!steady} onPress={onUndo}>
-                    <Caption $tone="highlight" $centred maxFontSizeMultiplier={1.3}>
-                        Undo
-                    </Caption>
-                </Touchable>
-            )}
-            {onTick && (
-                <Tick aria-label={`Mark ${name} paid`} disabled={!steady} onPress={onTick}>
-                    <Icon name="checkmark" size={22} />
-                </Tick>
-            )}
-        </View>
-    );
-};
 
 const hintOf = ({ canTick, entryId, paidOffOn }) => {
     if (paidOffOn) return 'Logs a payoff within the offer';
@@ -81,42 +60,45 @@ const hintOf = ({ canTick, entryId, paidOffOn }) => {
 
 /** A bill on its rung, from its BillWords. */
 export const BillLine = (props) => {
-    const { debtId, slot, name, entryCount, canUndo, onOpen, onTick, onUndo } = props;
+    const { debtId, slot, name, entryCount, canUndo } = props;
     const { look, amount, status, detail, advice, canTick, ticksAgain, entryId, paidOffOn } = props;
+    const { onOpen, onTick, onUndo } = useMarking();
     const { room, fontScale, cramped } = useTextRoom();
     const { icon, tone } = LOOKS[look];
     const textRoom = room - CARD_INSET - size.touch;
     const minHeight = LEAST_HEIGHT * fontScale * (cramped ? 1.6 : 1);
     return (
-        <KeepsHeight style={[LINE, { minHeight }]}>
+        <KeepsHeight style={[styles.line, { minHeight }]}>
             <Touchable
                 testID={`${slot} row`}
-                style={{
-                    flex: 1,
-                    alignSelf: 'stretch',
-                    paddingVertical: canTick || paidOffOn ? 6 : 0,
-                }}
+                style={[styles.words, (canTick || paidOffOn) && styles.asking]}
                 aria-label={[name, amount, status, detail, advice].filter(Boolean).join(', ')}
                 accessibilityHint={hintOf(props)}
                 onPress={() => onOpen(debtId, slot, { canTick, entryId, paidOffOn })}
             >
-                <Wrap style={{ columnGap: 6, rowGap: 0 }}>
-                    {amount && (
-                        <Row style={AMOUNT}>
-                            {!cramped && <Icon name={icon} size={15} tone={tone} />}
-                            <Figure room={textRoom} tone={tone}>
-                                {amount}
-                            </Figure>
-                        </Row>
-                    )}
-                    <Caption $tone={tone}>{status}</Caption>
-                </Wrap>
-                {detail && (
-                    <Caption style={cramped && wordsFitted(detail, textRoom)}>{detail}</Caption>
+                {amount && !cramped && <Icon name={icon} size={ICON} tone={tone} />}
+                {amount && (
+                    <Figure
+                        room={textRoom - (cramped ? 0 : ICON + GAP)}
+                        tone={tone}
+                        style={styles.amount}
+                    >
+                        {amount}
+                    </Figure>
                 )}
-                {advice && <Caption $tone={canTick ? 'muted' : 'highlight'}>{advice}</Caption>}
+                <Caption $tone={tone}>{status}</Caption>
+                {detail && (
+                    <Caption style={[styles.ownLine, cramped && wordsFitted(detail, textRoom)]}>
+                        {detail}
+                    </Caption>
+                )}
+                {advice && (
+                    <Caption $tone={canTick ? 'muted' : 'highlight'} style={styles.ownLine}>
+                        {advice}
+                    </Caption>
+                )}
             </Touchable>
-            <Controls
+            <BillControls
                 name={name}
                 entryCount={entryCount}
                 ticksAgain={ticksAgain}

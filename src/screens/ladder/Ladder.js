@@ -1,7 +1,8 @@
 import { FlatList } from 'react-native';
 import { Eyebrow } from '../../components/display/text';
 import { space } from '../../constants/theme';
-import { useListPadding } from '../../hooks/useListPadding';
+import { InView, useKeysInView } from '../../hooks/useInView';
+import { useListStyle } from '../../hooks/useListStyle';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectLadderOrder } from '../../store/ladderSelectors';
 import { selectHousehold, selectMoney } from '../../store/selectors';
@@ -28,33 +29,43 @@ export const Ladder = ({ onAsk }) => {
     const isShort = useShortScreen();
     const hadPlan = useHeld(hasPlan);
     const nothingToPlan = hasPlan ? null : <NothingToPlan onAsk={onAsk} />;
+    const [inView, onViewable] = useKeysInView();
     return (
-        <FlatList
-            data={order}
-            keyExtractor={keyOf}
-            renderItem={renderRung}
-            initialNumToRender={6}
-            windowSize={5}
-            contentContainerStyle={useListPadding({ overTabs: true })}
-            ListHeaderComponent={
-                <>
-                    <LadderHeader hasDebts={order.length > 0} money={money} onAsk={onAsk} />
-                    <EarlierBills money={money} onAsk={onAsk} />
-                    {hadPlan ? (
-                        <Eyebrow
-                            role="heading"
-                            aria-level={2}
-                            $tone="muted"
-                            style={isShort ? TIGHT_HEADING : HEADING}
-                        >
-                            Payoff order
-                        </Eyebrow>
-                    ) : (
-                        nothingToPlan
-                    )}
-                </>
-            }
-            ListFooterComponent={hadPlan ? nothingToPlan : null}
-        />
+        <InView value={inView}>
+            {' '}
+            <FlatList
+                data={order}
+                keyExtractor={keyOf}
+                renderItem={renderRung}
+                initialNumToRender={6}
+                windowSize={5}
+                onViewableItemsChanged={onViewable}
+                contentContainerStyle={useListStyle({ overTabs: true })}
+                ListHeaderComponent={
+                    <>
+                        <LadderHeader
+                            hasDebts={order.length > 0}
+                            hasPlan={hasPlan}
+                            money={money}
+                            onAsk={onAsk}
+                        />
+                        <EarlierBills money={money} onAsk={onAsk} />
+                        {hadPlan ? (
+                            <Eyebrow
+                                role="heading"
+                                aria-level={2}
+                                $tone="muted"
+                                style={isShort ? TIGHT_HEADING : HEADING}
+                            >
+                                Payoff order
+                            </Eyebrow>
+                        ) : (
+                            nothingToPlan
+                        )}
+                    </>
+                }
+                ListFooterComponent={hadPlan ? nothingToPlan : null}
+            />
+        </InView>
     );
 };

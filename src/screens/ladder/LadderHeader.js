@@ -23,11 +23,33 @@ const DATE_ROOM = 92;
 // The line is as tall as a thumb needs, but takes no more room than its words.
 const REPAID = { marginTop: -9, marginBottom: -7 };
 
-const Headline = ({ balance, isShort, money }) => {
-    const { debts, leftOut, outOfDate } = useVisibleSelector(selectHousehold);
-    const projection = useVisibleSelector(selectProjection);
+const selectBalance = (state) => selectTotals(state).balance;
+const selectLeftOutNames = (state) => {
+    const { leftOut } = selectHousehold(state);
+    return leftOut.length > 0 && namesOf(leftOut);
+};
+const selectDate = (state) => payoffLabel(selectProjection(state));
+const selectDateTone = (state) => {
+    if (selectHousehold(state).outOfDate) return 'muted';
+    return selectProjection(state).date ? 'gain' : 'cost';
+};
+
+const Balance = ({ money, ...fit }) => (
+    <Figure {...fit}>{money(useVisibleSelector(selectBalance))}</Figure>
+);
+
+const DebtFree = ({ style }) => (
+    <Stat
+        label="Debt-free"
+        value={useVisibleSelector(selectDate)}
+        tone={useVisibleSelector(selectDateTone)}
+        style={style}
+    />
+);
+
+const Headline = ({ hasDate, isShort, money }) => {
+    const leftOut = useVisibleSelector(selectLeftOutNames);
     const { room, cramped } = useTextRoom();
-    const hasDate = debts.length > 0;
     const Line = cramped ? View : Row;
     const beside = hasDate && !cramped ? DATE_ROOM + space.sm : 0;
     return (
@@ -35,15 +57,14 @@ const Headline = ({ balance, isShort, money }) => {
             <Line style={!cramped && { alignItems: 'flex-start', justifyContent: 'space-between' }}>
                 <View accessible testID="Total balance">
                     <Eyebrow>Total balance</Eyebrow>
-                    <Figure size={isShort ? 24 : 34} room={room - CARD_INSET - beside}>
-                        {money(balance)}
-                    </Figure>
+                    <Balance
+                        size={isShort ? 24 : 34}
+                        room={room - CARD_INSET - beside}
+                        money={money}
+                    />
                 </View>
                 {hasDate && (
-                    <Stat
-                        label="Debt-free"
-                        value={payoffLabel(projection)}
-                        tone={outOfDate ? 'muted' : projection.date ? 'gain' : 'cost'}
+                    <DebtFree
                         style={
                             !cramped && {
                                 alignItems: 'flex-end',
@@ -54,16 +75,25 @@ const Headline = ({ balance, isShort, money }) => {
                     />
                 )}
             </Line>
-            {hasDate && leftOut.length > 0 && (
+            {hasDate && leftOut && (
                 <IconCaption testID="left out" icon="exit-outline">
-                    {`The date leaves out ${namesOf(leftOut)}`}
+                    {`The date leaves out ${leftOut}`}
                 </IconCaption>
             )}
         </KeepsHeight>
     );
 };
 
-const Repaid = ({ repaid, money }) => {
+const RepaidInAll = ({ money }) => {
+    const { amount, percent } = useVisibleSelector(selectTotals).repaid;
+    return (
+        <Caption testID="Repaid" $tone={amount > 0 ? 'text' : 'muted'}>
+            {`${money(amount)} repaid in all (${percent}%)`}
+        </Caption>
+    );
+};
+
+const Repaid = ({ money }) => {
     const navigation = useNavigation();
     return (
         <KeepsHeight style={REPAID}>
@@ -74,9 +104,7 @@ const Repaid = ({ repaid, money }) => {
                 onPress={() => navigation.navigate('Progress')}
             >
                 <Row style={{ justifyContent: 'space-between' }}>
-                    <Caption testID="Repaid" $tone={repaid.amount > 0 ? 'text' : 'muted'}>
-                        {`${money(repaid.amount)} repaid in all (${repaid.percent}%)`}
-                    </Caption>
+                    <RepaidInAll money={money} />
                     <Icon name="chevron-forward" size={16} />
                 </Row>
                 <LastPayment money={money} />
@@ -85,9 +113,11 @@ const Repaid = ({ repaid, money }) => {
     );
 };
 
-/** Where the borrower stands, and then the month. */
-export const LadderHeader = ({ hasDebts, money, onAsk }) => {
-    const { balance, repaid } = useVisibleSelector(selectTotals);
+/**
+ * Where the borrower stands, and then the month. Each figure reads the store itself, so a tick
+ * redraws none of the views around it.
+ */
+export const LadderHeader = ({ hasDebts, hasPlan, money, onAsk }) => {
     const isShort = useShortScreen();
     const inset = isShort ? space.sm : 12;
     return (
@@ -95,8 +125,8 @@ export const LadderHeader = ({ hasDebts, money, onAsk }) => {
             testID="ladder header"
             style={{ gap: 0, paddingTop: inset + space.xs, paddingBottom: isShort ? 0 : space.xs }}
         >
-            <Headline isShort={isShort} balance={balance} money={money} />
-            {hasDebts && <Repaid repaid={repaid} money={money} />}
+            <Headline hasDate={hasPlan} isShort={isShort} money={money} />
+            {hasDebts && <Repaid money={money} />}
             <Divider style={{ marginTop: hasDebts ? 4 : 12, marginBottom: inset }} />
             <MonthSummary money={money} onAsk={onAsk} />
         </Card>

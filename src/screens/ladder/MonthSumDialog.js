@@ -7,7 +7,7 @@ import { Divider, Lines, Spread } from '../../components/frame/layout';
 import { useSave } from '../../components/messages/useSave';
 import { monthKey } from '../../engine';
 import { skipSet } from '../../store/actions';
-import { selectSkipEffect } from '../../store/ladderSelectors';
+import { selectMonth, selectSkipEffect } from '../../store/ladderSelectors';
 import { monthName } from '../../utils/dates';
 import { payoffLabel } from '../../utils/wording';
 import { signed, sumNotes, termLabel } from './monthWording';
@@ -42,7 +42,8 @@ const Skip = ({ month: { month, isSkipped }, money, onClose }) => {
 };
 
 /** The month's sum, line by line, and the way to skip its extra. */
-export const MonthSumDialog = ({ month, money, onClose }) => {
+export const MonthSumDialog = ({ money, onClose }) => {
+    const month = useSelector(selectMonth);
     const { sum, rows, isSkipped } = month;
     const canSkip = rows.some(({ extra, rollover }) => extra + rollover > 0);
     return (

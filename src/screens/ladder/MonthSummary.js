@@ -11,6 +11,7 @@ import { size, space } from '../../constants/theme';
 import { useTextRoom } from '../../hooks/useTextRoom';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectMonth } from '../../store/ladderSelectors';
+import { selectMarkedWithAll } from '../../store/marks';
 import { fitsOneLine } from './captionFit';
 import { useMarking } from './marking';
 import { MonthSumDialog } from './MonthSumDialog';
@@ -26,8 +27,15 @@ const ABREAST = {
     columnGap: space.sm,
 };
 
-const Coming = ({ month }) => {
-    const { isMarkedWithAll, onMarkAll, onUndoAll } = useMarking();
+const selectHasRows = (state) => selectMonth(state).rows.length > 0;
+const selectDue = (state) => selectMonth(state).sum.due;
+const selectLeft = (state) => selectMonth(state).sum.left;
+const selectCanUndoAll = (state) => selectMarkedWithAll(state).length > 0;
+
+const Coming = () => {
+    const month = useVisibleSelector(selectMonth);
+    const canUndoAll = useVisibleSelector(selectCanUndoAll);
+    const { onMarkAll, onUndoAll } = useMarking();
     const { rows, leftToPay } = month;
     const { cramped } = useTextRoom();
     const steady = useSteady(leftToPay === 0);
@@ -48,7 +56,7 @@ const Coming = ({ month }) => {
             {canMarkAll ? (
                 <Button kind="quiet" label="Mark all paid" disabled={!steady} onPress={onMarkAll} />
             ) : (
-                rows.some(isMarkedWithAll) && (
+                canUndoAll && (
                     <Button kind="quiet" label="Undo all" disabled={!steady} onPress={onUndoAll} />
                 )
             )}
@@ -57,8 +65,8 @@ const Coming = ({ month }) => {
 };
 
 /** A note that a tick brings up would move the rungs, so it waits. */
-const Notes = ({ month, money }) => {
-    const notes = headerNotes(month, money);
+const Notes = ({ money }) => {
+    const notes = headerNotes(useVisibleSelector(selectMonth), money);
     const known = useHeld(notes.map(([name]) => name).join()).split(',');
     return notes
         .filter(([name]) => known.includes(name))
@@ -69,21 +77,45 @@ const Notes = ({ month, money }) => {
         ));
 };
 
+const Due = ({ money }) => (
+    <Stat label="Due this month" value={money(useVisibleSelector(selectDue))} />
+);
+
+const Left = ({ money, style }) => {
+    const left = useVisibleSelector(selectLeft);
+    return (
+        <Stat
+            label="Left to pay"
+            value={money(left)}
+            tone={left === 0 ? 'gain' : 'highlight'}
+            style={style}
+        />
+    );
+};
+
+const SumLine = ({ money }) => {
+    const month = useVisibleSelector(selectMonth);
+    const { room, cramped } = useTextRoom();
+    const lineRoom = room - CARD_INSET - CHEVRON - space.sm;
+    return (
+        <Caption numberOfLines={cramped ? undefined : 1}>
+            {sumLine(month, money, (words) => fitsOneLine(words, lineRoom))}
+        </Caption>
+    );
+};
+
 /** The month, told once: what is due, what leads from there to what is left, and the next bill. */
 export const MonthSummary = ({ money, onAsk }) => {
-    const month = useVisibleSelector(selectMonth);
+    const hasRows = useVisibleSelector(selectHasRows);
     const [isOpen, setOpen] = useState(false);
-    const { room, cramped } = useTextRoom();
-    const { due, left } = month.sum;
-    if (month.rows.length === 0) {
+    const { cramped } = useTextRoom();
+    if (!hasRows) {
         return (
             <View style={{ paddingBottom: 12 }}>
-                <Stat label="Due this month" value={money(due)} />
+                <Due money={money} />
             </View>
         );
     }
-    const lineRoom = room - CARD_INSET - CHEVRON - space.sm;
-    const line = sumLine(month, money, (words) => fitsOneLine(words, lineRoom));
     const open = () => {
         onAsk();
         setOpen(true);
@@ -97,27 +129,20 @@ export const MonthSummary = ({ money, onAsk }) => {
             >
                 <KeepsHeight style={{ gap: space.xs }}>
                     <View style={!cramped && ABREAST}>
-                        <Stat label="Due this month" value={money(due)} />
-                        <Stat
-                            label="Left to pay"
-                            value={money(left)}
-                            tone={left === 0 ? 'gain' : 'highlight'}
-                            style={!cramped && { alignItems: 'flex-end' }}
-                        />
+                        <Due money={money} />
+                        <Left money={money} style={!cramped && { alignItems: 'flex-end' }} />
                     </View>
                     <Row>
                         <Fill>
-                            <Caption numberOfLines={cramped ? undefined : 1}>{line}</Caption>
+                            <SumLine money={money} />
                         </Fill>
                         <Icon name="chevron-forward" size={CHEVRON} />
                     </Row>
-                    <Notes month={month} money={money} />
+                    <Notes money={money} />
                 </KeepsHeight>
             </Touchable>
-            <Coming month={month} />
-            {isOpen && (
-                <MonthSumDialog month={month} money={money} onClose={() => setOpen(false)} />
-            )}
+            <Coming />
+            {isOpen && <MonthSumDialog money={money} onClose={() => setOpen(false)} />}
         </>
     );
 };

@@ -1,31 +1,39 @@
 import equal from 'fast-deep-equal';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { color, radius } from '../../constants/theme';
 import { isMissed, isPaidOff } from '../../engine';
+import { useInViewFirst } from '../../hooks/useInView';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectLadder } from '../../store/ladderSelectors';
-import { selectMoney, selectUnlocks } from '../../store/selectors';
+import { selectUndoableMark } from '../../store/marks';
+import { selectMoney } from '../../store/selectors';
 import { balloonPhrase, offerRiskPhrase } from '../../utils/termsWording';
 import { BillLine } from './BillLine';
 import { aheadWords, backInterestWords, monthWords } from './billWording';
-import { useMarking } from './marking';
 import { RungDebt } from './RungDebt';
-import { KeepsHeight, useHeld } from './stillness';
+import { KeepsHeight } from './stillness';
 
-const FRAME = {
-    marginTop: 12,
-    borderWidth: 1,
-    borderRadius: radius.card,
-    backgroundColor: color.surface,
-};
+const styles = StyleSheet.create({
+    frame: {
+        marginTop: 12,
+        borderWidth: 1,
+        borderRadius: radius.card,
+        backgroundColor: color.surface,
+    },
+    open: { borderColor: color.hairline },
+    target: { borderColor: color.accent },
+    overdue: { borderColor: color.cost },
+    paidOff: { borderColor: color.raised },
+});
 
 // A payoff toward another month's bill leaves no row in this one, but can still be undone.
 const PAID_OFF = { look: 'paid', status: 'Paid off' };
 
 const edgeOf = ({ debt, row, isTarget }) => {
-    if (row?.state === 'overdue') return color.cost;
-    if (isPaidOff(debt)) return color.raised;
-    return isTarget ? color.accent : color.hairline;
+    if (row?.state === 'overdue') return 'overdue';
+    if (isPaidOff(debt)) return 'paidOff';
+    return isTarget ? 'target' : 'open';
 };
 
 /** The props of the lines under a debt: this month's bill, and the next where it is near or paid. */
@@ -55,55 +63,46 @@ const linesOf = ({ debt, month, row }, latest, money) => {
     ].filter(Boolean);
 };
 
-/** Every row of the month is made afresh after a tick, but few of them read any differently. */
-const RungCard = memo(function RungCard({ edge, lines, onTick, onUndo, onOpen, ...upper }) {
-    const { id, entries } = upper.debt;
+const RungCard = memo(function RungCard({ rung, latest, money }) {
+    const { debt, mark, payoff, offer, balloon } = rung;
     return (
-        <KeepsHeight testID="whole rung" style={[FRAME, { borderColor: edge }]}>
-            <RungDebt {...upper} />
-            {lines.map((line) => (
+        <KeepsHeight testID="whole rung" style={[styles.frame, styles[edgeOf(rung)]]}>
+            <RungDebt
+                debt={debt}
+                number={mark.number}
+                bandColor={mark.color}
+                isTarget={rung.isTarget}
+                outcome={payoff?.outcome}
+                date={payoff?.date}
+                offerEndsOn={offer?.endsOn}
+                offerLine={offer && offerRiskPhrase(offer, money)}
+                balloonLine={balloon && balloonPhrase(balloon, money)}
+                movedTo={rung.movedTo}
+                money={money}
+            />
+            {linesOf(rung, latest, money).map((line) => (
                 <BillLine
                     key={line.slot}
                     {...line}
-                    debtId={id}
-                    entryCount={entries.length}
-                    onTick={onTick}
-                    onUndo={onUndo}
-                    onOpen={onOpen}
+                    debtId={debt.id}
+                    entryCount={debt.entries.length}
                 />
             ))}
         </KeepsHeight>
     );
-}, equal);
+});
+
+const selectCard = (state, debtId) => {
+    const rung = selectLadder(state).get(debtId);
+    return (
+        rung && { rung, latest: selectUndoableMark(state, rung.debt), money: selectMoney(state) }
+    );
+};
 
 /** One debt on the Ladder, over its bills. */
 export const Rung = ({ debtId }) => {
-    const rung = useVisibleSelector((state) => selectLadder(state).get(debtId));
-    const money = useVisibleSelector(selectMoney);
-    // A new badge takes room, so it waits.
-    const unlocks = useHeld(useVisibleSelector(selectUnlocks));
-    const { latestOn, onTick, onUndo, onOpen } = useMarking();
-    if (!rung) return null;
-    const { debt, mark, payoff, offer, balloon } = rung;
-    return (
-        <RungCard
-            debt={debt}
-            edge={edgeOf(rung)}
-            number={mark.number}
-            bandColor={mark.color}
-            isTarget={rung.isTarget}
-            outcome={payoff?.outcome}
-            date={payoff?.date}
-            offerEndsOn={offer?.endsOn}
-            offerLine={offer && offerRiskPhrase(offer, money)}
-            balloonLine={balloon && balloonPhrase(balloon, money)}
-            movedTo={rung.movedTo}
-            lines={linesOf(rung, latestOn(debt), money)}
-            unlocks={unlocks}
-            money={money}
-            onTick={onTick}
-            onUndo={onUndo}
-            onOpen={onOpen}
-        />
-    );
+    // Every row of the month is made afresh after a tick, but few of them differ.
+    const now = useVisibleSelector((state) => selectCard(state, debtId), equal);
+    const card = useInViewFirst(debtId, now);
+    return card && <RungCard {...card} />;
 };

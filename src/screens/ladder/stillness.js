@@ -27,14 +27,17 @@ export const useHeld = (value) => {
     return isStill ? before : value;
 };
 
-/** A view that does not shrink while the Ladder is still. */
-export const KeepsHeight = ({ style, ...rest }) => {
+/** The `onLayout` and `style` of a view that does not shrink while the Ladder is still. */
+export const useKeptHeight = () => {
     const [height, setHeight] = useState(0);
-    return (
-        <View
-            {...rest}
-            style={[style, useContext(Still) && height > 0 && { minHeight: height }]}
-            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        />
-    );
+    const isKept = useContext(Still) && height > 0;
+    return {
+        onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
+        style: isKept && { minHeight: height },
+    };
+};
+
+export const KeepsHeight = ({ style, ...rest }) => {
+    const kept = useKeptHeight();
+    return <View {...rest} style={[style, kept.style]} onLayout={kept.onLayout} />;
 };

@@ -7,7 +7,7 @@ import { Card, Divider, Lines } from '../../../components/frame/layout';
 import { Screen } from '../../../components/frame/Screen';
 import { space } from '../../../constants/theme';
 import { planItems } from '../../../engine';
-import { useListPadding } from '../../../hooks/useListPadding';
+import { useListStyle } from '../../../hooks/useListStyle';
 import {
     selectHousehold,
     selectMoney,
@@ -99,7 +99,7 @@ const ChangesScreen = ({ navigation }) => {
                 ListHeaderComponent={header}
                 ItemSeparatorComponent={Divider}
                 windowSize={3}
-                contentContainerStyle={useListPadding({})}
+                contentContainerStyle={useListStyle({})}
             />
         </Screen>
     );

@@ -10,6 +10,7 @@ import { Screen } from '../../../components/frame/Screen';
 import { space } from '../../../constants/theme';
 import { byId, hasSpareMoney, movedTo, targetOrder, termsToday } from '../../../engine';
 import { moveFor } from '../../../forms/plan/moves';
+import { LIST_FLOW } from '../../../hooks/useListStyle';
 import { useLive } from '../../../hooks/useLive';
 import { useTextRoom } from '../../../hooks/useTextRoom';
 import { selectHousehold, selectMoney, selectPlan } from '../../../store/selectors';
@@ -90,7 +91,7 @@ const Order = ({ household }) => {
                 ListHeaderComponent={<Intro plan={plan} />}
                 ListFooterComponent={cramped ? cheaper : null}
                 windowSize={3}
-                contentContainerStyle={{ paddingHorizontal: space.md }}
+                contentContainerStyle={[LIST_FLOW, { paddingHorizontal: space.md }]}
             />
             <Footer>
                 {!cramped && cheaper}
