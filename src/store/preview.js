@@ -1,6 +1,10 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { householdOf, monthList, projectPlan } from '../engine';
 import { applyAction } from './applyAction';
 import { debtsOf } from './debts';
+
+// Most previews change the plan alone, and so share a household.
+const householdFor = lruMemoize(householdOf);
 
 /**
  * What the screens would show once an action is stored: the `household`, `plan` and `projection`,
@@ -9,7 +13,7 @@ import { debtsOf } from './debts';
 export const planPreviewOf = ({ data: before, session: { today } }, action) => {
     const { data, error } = applyAction(before, action, { today, now: null });
     if (error) return { error };
-    const household = householdOf(debtsOf(data, today), today);
+    const household = householdFor(debtsOf(data, today), today);
     return { data, household, plan: data.plan, projection: projectPlan(household, data.plan) };
 };
 

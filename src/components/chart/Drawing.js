@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Line, Path, Rect, Text } from 'react-native-svg';
 import { color, font } from '../../constants/theme';
 import { formatRough } from '../../utils/money';
 import { PLOT } from './plot';
@@ -39,7 +39,7 @@ const DateLabel = ({ x, anchor, children }) => (
 );
 
 const Marker = ({ label, left, width, color: fill }) => (
-    <G>
+    <>
         <Rect x={left} width={width} height={20} rx={10} fill={fill ?? color.text} />
         <Text
             x={left + width / 2}
@@ -51,7 +51,7 @@ const Marker = ({ label, left, width, color: fill }) => (
         >
             {label}
         </Text>
-    </G>
+    </>
 );
 
 const leader = ({ left, width, at }) => `M${left + width / 2},20L${at},${PLOT.top}V${PLOT.bottom}`;

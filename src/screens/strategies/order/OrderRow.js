@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { styled } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/controls/Button';
 import { DebtMark } from '../../../components/display/DebtMark';
 import { Fill, Row } from '../../../components/frame/layout';
@@ -16,6 +17,8 @@ const Line = styled(Row)`
     border-bottom-color: ${color.hairline};
 `;
 
+const AT_END = { opacity: 0.3 };
+
 // A browser keeps the focus on a button that moves, but not the button in view.
 const follow = Platform.select({
     web: (button) => button.scrollIntoView({ block: 'nearest' }),
@@ -30,11 +33,11 @@ const MoveButton = ({ label, icon, place, atEnd, onMove }) => {
         if (pressed.current) follow(button.current);
         pressed.current = false;
     }, [place]);
-    const move = () => {
+    const move = useLatestCallback(() => {
         pressed.current = onMove();
-    };
+    });
     return (
-        <View style={atEnd && { opacity: 0.3 }}>
+        <View style={atEnd && AT_END}>
             <IconButton ref={button} label={label} icon={icon} onPress={move} />
         </View>
     );
