@@ -9,10 +9,20 @@ import { Still, useStillness } from './stillness';
 
 const selectDebtCount = ({ data }) => data.debts.length;
 
-const LadderScreen = ({ navigation }) => {
+const StillLadder = () => {
     const today = useVisibleSelector(selectToday);
     const debtCount = useVisibleSelector(selectDebtCount);
     const { isStill, hold, release } = useStillness(today, debtCount);
+    return (
+        <Still value={isStill}>
+            <MarkingProvider onChange={hold}>
+                <Ladder onAsk={release} />
+            </MarkingProvider>
+        </Still>
+    );
+};
+
+const LadderScreen = ({ navigation }) => {
     useBadgeToastHome(navigation);
     const actions = (
         <>
@@ -31,11 +41,7 @@ const LadderScreen = ({ navigation }) => {
     );
     return (
         <Screen title="Ladder" actions={actions}>
-            <Still value={isStill}>
-                <MarkingProvider onChange={hold}>
-                    <Ladder onAsk={release} />
-                </MarkingProvider>
-            </Still>
+            <StillLadder />
         </Screen>
     );
 };

@@ -7,12 +7,12 @@ import { useInViewFirst } from '../../hooks/useInView';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectLadder } from '../../store/ladderSelectors';
 import { selectUndoableMark } from '../../store/marks';
-import { selectMoney } from '../../store/selectors';
+import { selectMoney, selectUnlocks } from '../../store/selectors';
 import { balloonPhrase, offerRiskPhrase } from '../../utils/termsWording';
 import { BillLine } from './BillLine';
 import { aheadWords, backInterestWords, monthWords } from './billWording';
 import { RungDebt } from './RungDebt';
-import { KeepsHeight } from './stillness';
+import { KeepsHeight, Still, useHeld } from './stillness';
 
 const styles = StyleSheet.create({
     frame: {
@@ -63,7 +63,7 @@ const linesOf = ({ debt, month, row }, latest, money) => {
     ].filter(Boolean);
 };
 
-const RungCard = memo(function RungCard({ rung, latest, money }) {
+const RungCard = memo(function RungCard({ rung, latest, unlocks, money }) {
     const { debt, mark, payoff, offer, balloon } = rung;
     return (
         <KeepsHeight testID="whole rung" style={[styles.frame, styles[edgeOf(rung)]]}>
@@ -78,6 +78,7 @@ const RungCard = memo(function RungCard({ rung, latest, money }) {
                 offerLine={offer && offerRiskPhrase(offer, money)}
                 balloonLine={balloon && balloonPhrase(balloon, money)}
                 movedTo={rung.movedTo}
+                unlocks={unlocks}
                 money={money}
             />
             {linesOf(rung, latest, money).map((line) => (
@@ -95,7 +96,12 @@ const RungCard = memo(function RungCard({ rung, latest, money }) {
 const selectCard = (state, debtId) => {
     const rung = selectLadder(state).get(debtId);
     return (
-        rung && { rung, latest: selectUndoableMark(state, rung.debt), money: selectMoney(state) }
+        rung && {
+            rung,
+            latest: selectUndoableMark(state, rung.debt),
+            unlocks: selectUnlocks(state).filter((unlock) => unlock.debtId === debtId),
+            money: selectMoney(state),
+        }
     );
 };
 
@@ -104,5 +110,7 @@ export const Rung = ({ debtId }) => {
     // Every row of the month is made afresh after a tick, but few of them differ.
     const now = useVisibleSelector((state) => selectCard(state, debtId), equal);
     const card = useInViewFirst(debtId, now);
-    return card && <RungCard {...card} />;
+    // One that has not changed has nothing to hold, so a first tick does not redraw it.
+    const isStill = useHeld(card) !== card;
+    return <Still value={isStill}>{card && <RungCard {...card} />}</Still>;
 };

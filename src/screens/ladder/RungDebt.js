@@ -87,7 +87,18 @@ const Progress = memo(function Progress({ percent, isOpen, end, tone }) {
 
 /** The upper part of a rung, which opens the debt. A paid-off debt has no `outcome` or `date`. */
 export const RungDebt = (props) => {
-    const { debt, number, bandColor, isTarget, outcome, date, movedTo, money, ...outlook } = props;
+    const {
+        debt,
+        number,
+        bandColor,
+        isTarget,
+        outcome,
+        date,
+        movedTo,
+        unlocks,
+        money,
+        ...outlook
+    } = props;
     const navigation = useNavigation();
     const { room, cramped } = useTextRoom();
     const payoff = outcome && { outcome, date };
@@ -144,7 +155,7 @@ export const RungDebt = (props) => {
             />
             {payoff && <Outlook debt={debt} payoff={payoff} money={money} {...outlook} />}
             <LedgerFault debt={debt} />
-            <Badges debt={debt} tone={iconTone} />
+            <Badges debt={debt} unlocks={unlocks} tone={iconTone} />
         </Touchable>
     );
 };

@@ -6,9 +6,7 @@ import { IconCaption } from '../../components/messages/IconCaption';
 import { NeverClears } from '../../components/messages/NeverClears';
 import { space } from '../../constants/theme';
 import { changesToCome, laterFirstBill, needsStatement, projectDebt } from '../../engine';
-import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { badgesOf } from '../../store/badges';
-import { selectUnlocks } from '../../store/selectors';
 import { formatDay } from '../../utils/dates';
 import { changeHeadline, namedDayOf, unpaidPhrase } from '../../utils/termsWording';
 import { useHeld } from './stillness';
@@ -57,10 +55,9 @@ export const LedgerFault = ({ debt }) =>
         <ErrorLine standing>Part of its ledger is not counted. Tap to mend it.</ErrorLine>
     );
 
-export const Badges = ({ debt, tone }) => {
+export const Badges = ({ debt, unlocks, tone }) => {
     // A new badge takes room, so it waits.
-    const unlocks = useHeld(useVisibleSelector(selectUnlocks));
-    const badges = badgesOf(debt, unlocks);
+    const badges = badgesOf(debt, useHeld(unlocks));
     return (
         badges.length > 0 && (
             <Wrap style={{ rowGap: 0 }}>
