@@ -44,7 +44,8 @@ const causeOf = ({ debt, bill }, month) => {
     if (state === 'missed') return 'missed';
     if (bill && entries.some((entry) => isBalanceEntry(entry) && !entry.opening)) return 'closed';
     const due = dueIn(saved, month);
-    if (saved.startDate <= due && due <= saved.enteredOn) return 'beforeEntry';
+    // An offer's debt begins on the day that it is entered.
+    if (!saved.fromOffer && saved.startDate <= due && due <= saved.enteredOn) return 'beforeEntry';
     return ledger.firstMonth > month + 1 ? 'startsLater' : 'startsNext';
 };
 

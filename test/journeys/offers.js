@@ -77,6 +77,7 @@ export const offers = {
         await record(app);
         await app.press('Done');
         await app.sees('$0.00 repaid in all');
+        await app.sees('for Credit union: first billed next month');
         await app.lacks('unlocked');
         await app.relaunch();
         await editDebt(app, 'Credit union');
