@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/frame/Sheet';
 import { MAX_MONTHS, monthKey, monthOf } from '../../../engine';
 import { Form } from '../../../forms/Form';
 import { useLive } from '../../../hooks/useLive';
-import { usePreview } from '../../../hooks/usePreview';
+import { usePlanPreview } from '../../../hooks/usePreview';
 import { selectMoney } from '../../../store/selectors';
 import { shortfallLine } from '../planWording';
 import { itemTitle, itemVerdict } from './itemWording';
@@ -18,7 +18,7 @@ const TWO_LINES = { minHeight: 44 };
 
 const Preview = ({ item, action }) => {
     const money = useSelector(selectMoney);
-    const preview = usePreview(action);
+    const preview = usePlanPreview(action);
     const { tone, text } = preview.error
         ? { tone: 'cost', text: preview.error }
         : itemVerdict(item, preview, money);
