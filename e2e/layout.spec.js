@@ -125,3 +125,26 @@ test('a table draws its rows in a browser that is never idle', async ({ app, pag
         });
     }).toPass({ timeout: 15000 });
 });
+
+test('every drawn row of the schedule follows the what-if, in view or not', async ({
+    app,
+    page,
+}) => {
+    const rows = app.byId('table row').filter({ hasText: 'Month' });
+    const labels = () => rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
+    const paying = (amount) => expect.stringContaining(`Payment ${amount}`);
+    await app.launch({ debts: [{ ...LOAN, termMonths: 120, payment: 15000 }] });
+    await app.open('rung', 'Loan');
+    await app.settle();
+    await page.getByText('Schedule', { exact: true }).hover();
+    await page.mouse.wheel(0, 200);
+    await expect.poll(() => rows.count()).toBeGreaterThan(6);
+    await expect(rows.first()).toBeInViewport();
+    await expect(rows.last()).not.toBeInViewport();
+
+    await app.type('Extra each month', '25');
+    await expect.poll(async () => (await labels()).at(-1)).toEqual(paying('$175.00'));
+    for (const label of await labels()) expect(label).toEqual(paying('$175.00'));
+    await app.type('Lump sum', '20000');
+    await expect.poll(labels).toEqual([expect.stringContaining('Balance $0.00')]);
+});

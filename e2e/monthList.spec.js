@@ -48,6 +48,17 @@ for (const width of [320, 390]) {
     });
 }
 
+test('Mark all paid reaches the rungs off the screen, and moves none', async ({ app, page }) => {
+    await app.launch(EIGHT);
+    await expect(ticksOf(page)).toHaveCount(8);
+    await expect(ticksOf(page).last()).not.toBeInViewport();
+    await app.settle();
+    const places = await placesOf(ticksOf(page));
+    await app.press('Mark all paid');
+    await expect(page.getByRole('button', { name: /^Undo debt-\d+$/ })).toHaveCount(8);
+    expect(await placesOf(ticksOf(page))).toEqual(places);
+});
+
 for (const gapMs of [0, 80, 300]) {
     test(`a double tap ${gapMs} ms apart logs a row once, and undoes it once`, async ({
         app,

@@ -1,4 +1,4 @@
-import { createContext, useContext, useDeferredValue, useState } from 'react';
+import { createContext, useCallback, useContext, useDeferredValue, useState } from 'react';
 
 /** The keys of a list's items that are on the screen, or null until the list has said. */
 export const InView = createContext(null);
@@ -6,11 +6,10 @@ export const InView = createContext(null);
 /** The value for a list's InView, and the list's `onViewableItemsChanged`. */
 export const useKeysInView = () => {
     const [keys, setKeys] = useState(null);
-    // A list refuses a new handler.
-    const [onViewable] = useState(
-        () =>
-            ({ viewableItems }) =>
-                setKeys(new Set(viewableItems.map(({ key }) => key))),
+    // A list keeps the handler that it is first given.
+    const onViewable = useCallback(
+        ({ viewableItems }) => setKeys(new Set(viewableItems.map(({ key }) => key))),
+        [],
     );
     return [keys, onViewable];
 };
