@@ -288,6 +288,31 @@ test('a bill left open is not folded into the term’s last payment', async () =
     expect(user.row('Loan')).toMatchObject({ own: 16443, overdue: 16442, clears: false });
 });
 
+test.each([
+    ['the extra alone', 90000],
+    ['the extra and that bill', 65000],
+])(
+    'a late bill is overdue, and its tick lowers what is left, where its debt is paid off by %s',
+    async (_, extraMonthly) => {
+        const store = { id: 'Store', balance: 80000, aprPercent: 0, termMonths: 8, payment: 10000 };
+        const user = await borrower({
+            debts: [store, LOAN],
+            plan: { extraMonthly, order: ['Store'] },
+        });
+        user.goTo('2027-02-06');
+        expect(user.row('Store')).toMatchObject({
+            overdue: 10000,
+            own: 10000,
+            spare: 60000,
+            clears: true,
+        });
+        const before = user.list().leftToPay;
+        expect(before).toBe(2 * (10000 + 88849) + extraMonthly);
+        await user.mark(user.row('Store'));
+        expect(user.list().leftToPay).toBe(before - 10000);
+    },
+);
+
 test('a debt that the month pays off keeps that month as its date', async () => {
     const user = await borrower({ plan: { extraMonthly: 90000 } }, '2027-01-02');
     const visa = { originalBalance: '2400', apr: '24.99', payment: '80', dueDay: '25' };

@@ -37,7 +37,7 @@ const shareOut = (targets, money, paidSlack, aimed) => {
     let slack = paidSlack + sumOf(targets, (row) => (row.clears ? row.slack : 0));
     for (const row of targets) {
         if (row.clears || spare <= 0) continue;
-        if (row.own + row.spare + spare + slack >= row.least) {
+        if (row.own + row.spare + row.ofEarlier + spare + slack >= row.least) {
             const { own } = row;
             spare += row.spare;
             askPayoff(row);

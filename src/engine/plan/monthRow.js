@@ -32,13 +32,15 @@ import { payoffSlack } from './spent';
  * @property {object[]} tick The payments that marking it paid logs.
  */
 
+const escrowLeft = (bill) => bill.escrow - bill.escrowPaid;
+
 /** A row before any spare money has reached it, with what a payoff would take. */
 export const ownRow = (debt, loan, month) => {
     const { saved, today } = debt;
     const bill = billIn(debt, month);
     const isOpen = isOpenBill(debt, bill);
     const extraPaid = extraPaidIn(debt, month);
-    const escrow = isOpen ? bill.escrow - bill.escrowPaid : 0;
+    const escrow = isOpen ? escrowLeft(bill) : 0;
     const earlier = earlierBills(debt);
     const dueBy = payoffDayIn(saved, month, today);
     const row = {
@@ -72,6 +74,8 @@ export const ownRow = (debt, loan, month) => {
         payoff,
         reserved: Math.max(payoff, onDueDay),
         least,
+        // Earlier bills are earlier months' money, so this month need not find it.
+        ofEarlier: sumOf(earlier, (late) => askedByBill(debt, late) - escrowLeft(late)),
         slack: payoffSlack(debt, month, debt.ledger.balance, payoff - onDueDay),
         clearsAlone: run.balance === 0 || row.own >= least,
     };
@@ -79,10 +83,11 @@ export const ownRow = (debt, loan, month) => {
 
 /** Makes a row ask for its payoff, as of the later of today and its due day. */
 export const askPayoff = (row) => {
-    const { debt, bill, isOpen, reserved } = row;
+    const { debt, bill, isOpen, reserved, payoff } = row;
     const ofBill = isOpen ? ownPartOf(debt.saved, bill, reserved) : 0;
     row.own = Math.max(ofBill, Math.min(row.own, reserved));
-    Object.assign(row, { clears: true, escrow: 0, spare: reserved - row.own });
+    row.ofEarlier = Math.min(row.ofEarlier, Math.max(0, payoff - row.own));
+    Object.assign(row, { clears: true, escrow: 0, spare: reserved - row.own - row.ofEarlier });
 };
 
 const isAutomatic = ({ debt, bill, isOpen, clears, dueBy }) =>
@@ -126,12 +131,11 @@ const tickOf = (row, left) => {
 };
 
 /** What the earlier bills ask. However many there are, that is never more than is owed. */
-const overdueOf = ({ debt, earlier, clears, endsEarlier, payoff, own, spare }) => {
+const overdueOf = ({ earlier, clears, endsEarlier, payoff, own, spare, ofEarlier }) => {
     if (endsEarlier) return payoff;
-    if (clears || earlier.length === 0) return 0;
-    const escrow = sumOf(earlier, (bill) => bill.escrow - bill.escrowPaid);
-    const asked = sumOf(earlier, (bill) => askedByBill(debt, bill));
-    return Math.min(asked, Math.max(0, payoff - own - spare) + escrow);
+    if (earlier.length === 0) return 0;
+    const owed = clears ? ofEarlier : Math.min(ofEarlier, Math.max(0, payoff - own - spare));
+    return owed + sumOf(earlier, escrowLeft);
 };
 
 /** An amount that falls short on its due day may still be more than is owed today. */
