@@ -89,6 +89,9 @@ export const detail = {
         await fill(app, { 'Extra each month': '200', 'Lump sum': '300' });
         await app.shows('in its place', 'ends 2 months sooner');
         await app.sees('a lump sum of $300.00 in month 1');
+        await app.type('Lump sum', 'abc');
+        await app.sees('The figures use $300.00.');
+        await app.type('Lump sum', '300');
         await app.press('Apply as my extra');
         await app.shows('plan effect', 'extra of $200.00 and a one-off of $300.00 in Jan 2027');
         await app.shows('Clears with your plan', 'Mar 2027');

@@ -67,7 +67,7 @@ export const strategies = {
         await openStrategies(app, WITH_EXTRA);
         await app.type('Monthly total', '250');
         await app.holds('Monthly extra', '175');
-        await app.shows('total held', 'Stays fixed');
+        await app.shows('total held', 'Your plan keeps this');
         await app.shows('extra held');
         await app.sees('Left after the bills');
         await app.press('Ladder');

@@ -12,8 +12,14 @@ import { extraText } from '../../forms/readers';
 import { payoffLabel } from '../../utils/wording';
 import { ApplyWhatIf, PlanVerdict, usePlanWhatIf } from './PlanWhatIf';
 
-const Amount = ({ label, typed: { text, error, type } }) => (
-    <AmountField label={label} placeholder="0" value={text} error={error} onChange={type} />
+const Amount = ({ label, typed: { text, value, error, type }, money }) => (
+    <AmountField
+        label={label}
+        placeholder="0"
+        value={text}
+        error={error && `${error}. The figures use ${money(value)}.`}
+        onChange={type}
+    />
 );
 
 const OwnFigures = ({ debt, extra, lumpSum, tone, money }) => {
@@ -75,8 +81,8 @@ export const WhatIf = ({ debt, extra, lumpSum, money }) => {
             />
             <FieldGroup>
                 <Pair>
-                    <Amount label="Extra each month" typed={extra} />
-                    <Amount label="Lump sum" typed={lumpSum} />
+                    <Amount label="Extra each month" typed={extra} money={money} />
+                    <Amount label="Lump sum" typed={lumpSum} money={money} />
                 </Pair>
                 <ExtraSlider
                     value={Math.min(most, Math.round(extra.value / UNIT))}

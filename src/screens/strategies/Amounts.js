@@ -18,7 +18,7 @@ const WORKED_OUT = { extra: 'Left after the bills', total: 'Bills plus the extra
 
 /** One of the two fields. The one that the plan holds has a lock under it. */
 const HeldField = memo(function HeldField({ isHeld, ...field }) {
-    const hint = isHeld ? 'Stays fixed' : WORKED_OUT[field.name];
+    const hint = isHeld ? 'Your plan keeps this' : WORKED_OUT[field.name];
     return (
         <Lines style={useContext(SharesLine) && { flex: 1, minWidth: 0 }}>
             <SharesLine value={false}>
