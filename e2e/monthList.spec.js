@@ -76,10 +76,46 @@ for (const gapMs of [0, 80, 300]) {
             await page.mouse.click(...place);
             await page.clock.runFor(1000);
             await expect.poll(() => entries(page)).toBe(expected);
-            await expect(ticksOf(page).first()).toBeEnabled();
+            await expect(ticksOf(page).first()).toHaveAttribute('aria-busy', 'false');
         }
     });
 }
+
+for (const [mark, undo] of [
+    ['Mark debt-1 paid', 'Undo debt-1'],
+    ['Mark all paid', 'Undo all'],
+]) {
+    test(`the keyboard’s focus passes from “${mark}” to its Undo and back`, async ({
+        app,
+        page,
+    }) => {
+        await app.launch(EIGHT);
+        await app.control(mark).focus();
+        for (const next of [undo, mark]) {
+            await page.keyboard.press('Enter');
+            await expect(app.control(next)).toHaveAttribute('aria-busy', 'false');
+            await expect(app.control(next)).toBeFocused();
+        }
+        expect(await entries(page)).toBe(0);
+    });
+}
+
+test('a note that an Undo brings up waits, and moves nothing', async ({ app }) => {
+    const part = { id: 'p', debtId: 'Loan', date: '2027-01-05', amount: 100, bill: '2027-01' };
+    await app.launch({ debts: [LOAN], payments: [part] });
+    await app.sees('of unpaid interest');
+    await app.press('Mark Loan paid');
+    await app.press('Tips');
+    await app.press('Ladder');
+    await app.lacks('of unpaid interest');
+    const place = await placesOf(app.control('Undo Loan'));
+    await app.press('Undo Loan');
+    await expect(app.control('Mark Loan paid')).toBeVisible();
+    expect(await placesOf(app.control('Mark Loan paid'))).toEqual(place);
+    await app.press('Tips');
+    await app.press('Ladder');
+    await app.sees('of unpaid interest');
+});
 
 for (const width of [320, 390]) {
     test(`at ${width} pt, ticking bills from earlier months moves no rung`, async ({

@@ -5,6 +5,7 @@ import { unlessGuarded } from './tapGuard';
 const styles = StyleSheet.create({
     target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
     dimmed: { opacity: 0.55 },
+    busy: { pointerEvents: 'none' },
 });
 
 // In a browser Pressable answers Space only on a button, though the other roles are worked by it too.
@@ -14,18 +15,27 @@ const pressOnSpace = (onPress) => (event) => {
     if (!event.repeat) onPress?.(event);
 };
 
-/** Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed. */
-export const Touchable = ({ style, role = 'button', disabled, onPress, ...rest }) => (
+/**
+ * Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed. A `busy` one
+ * takes no press for the moment, but unlike a `disabled` one it keeps the keyboard's focus.
+ */
+export const Touchable = ({ style, role = 'button', disabled, busy, onPress, ...rest }) => (
     <Pressable
         {...rest}
         role={role}
         disabled={disabled}
-        onPress={unlessGuarded(onPress)}
+        aria-busy={busy}
+        onPress={busy ? undefined : unlessGuarded(onPress)}
         onKeyDown={
-            Platform.OS === 'web' && role !== 'button' && !disabled
+            Platform.OS === 'web' && role !== 'button' && !disabled && !busy
                 ? pressOnSpace(onPress)
                 : undefined
         }
-        style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+        style={({ pressed }) => [
+            styles.target,
+            style,
+            (pressed || disabled) && styles.dimmed,
+            busy && styles.busy,
+        ]}
     />
 );

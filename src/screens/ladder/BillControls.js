@@ -27,13 +27,13 @@ const styles = StyleSheet.create({
 export const BillControls = ({ name, entryCount, ticksAgain, onTick, onUndo }) => {
     const isStacked = useHeld(ticksAgain);
     const steady = useSteady(`${entryCount} ${Boolean(onTick)}`);
-    // With one key, a tick turns into Undo, which costs less than replacing it.
+    // With one key, a tick turns into Undo, and keeps the focus.
     const controls = [
         onUndo && (
             <Touchable
                 key={onTick ? 'other' : 'main'}
                 aria-label={`Undo ${name}`}
-                disabled={!steady}
+                busy={!steady}
                 onPress={onUndo}
             >
                 <Caption $tone="highlight" $centred maxFontSizeMultiplier={1.3}>
@@ -46,7 +46,7 @@ export const BillControls = ({ name, entryCount, ticksAgain, onTick, onUndo }) =
                 key="main"
                 aria-label={`Mark ${name} paid`}
                 style={styles.tick}
-                disabled={!steady}
+                busy={!steady}
                 onPress={onTick}
             >
                 <Icon name="checkmark" size={22} />

@@ -16,7 +16,7 @@ import { fitsOneLine } from './captionFit';
 import { useMarking } from './marking';
 import { MonthSumDialog } from './MonthSumDialog';
 import { comingLine, headerNotes, sumLine } from './monthWording';
-import { KeepsHeight, useHeld } from './stillness';
+import { KeepsHeight, useHeldNotes } from './stillness';
 import { useSteady } from './useSteady';
 
 const CHEVRON = 16;
@@ -54,28 +54,22 @@ const Coming = () => {
                 {text}
             </Caption>
             {canMarkAll ? (
-                <Button kind="quiet" label="Mark all paid" disabled={!steady} onPress={onMarkAll} />
+                <Button kind="quiet" label="Mark all paid" busy={!steady} onPress={onMarkAll} />
             ) : (
                 canUndoAll && (
-                    <Button kind="quiet" label="Undo all" disabled={!steady} onPress={onUndoAll} />
+                    <Button kind="quiet" label="Undo all" busy={!steady} onPress={onUndoAll} />
                 )
             )}
         </KeepsHeight>
     );
 };
 
-/** A note that a tick brings up would move the rungs, so it waits. */
-const Notes = ({ money }) => {
-    const notes = headerNotes(useVisibleSelector(selectMonth), money);
-    const known = useHeld(notes.map(([name]) => name).join()).split(',');
-    return notes
-        .filter(([name]) => known.includes(name))
-        .map(([name, words]) => (
-            <IconCaption key={name} icon="information-circle-outline">
-                {words}
-            </IconCaption>
-        ));
-};
+const Notes = ({ money }) =>
+    useHeldNotes(headerNotes(useVisibleSelector(selectMonth), money)).map(([name, words]) => (
+        <IconCaption key={name} icon="information-circle-outline">
+            {words}
+        </IconCaption>
+    ));
 
 const Due = ({ money }) => (
     <Stat label="Due this month" value={money(useVisibleSelector(selectDue))} />

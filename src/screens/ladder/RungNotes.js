@@ -9,36 +9,42 @@ import { changesToCome, laterFirstBill, needsStatement, projectDebt } from '../.
 import { badgesOf } from '../../store/badges';
 import { formatDay } from '../../utils/dates';
 import { changeHeadline, namedDayOf, unpaidPhrase } from '../../utils/termsWording';
-import { useHeld } from './stillness';
+import { useHeld, useHeldNotes } from './stillness';
 
-const Note = ({ children, ...look }) => children && <IconCaption {...look}>{children}</IconCaption>;
+const LOOKS = {
+    leftOut: { icon: 'exit-outline' },
+    unpaid: { icon: 'add-circle-outline', tone: 'cost' },
+    pause: { icon: 'pause-circle-outline' },
+    change: { icon: 'hourglass-outline', tone: 'highlight' },
+    offer: { icon: 'hourglass-outline', tone: 'cost', testID: 'offer warning' },
+    balloon: { icon: 'balloon-outline', tone: 'highlight' },
+    estimate: { icon: 'document-text-outline', tone: 'highlight' },
+};
 
 /** A line for each thing that is about to happen to an open debt, or that stands in its way. */
 export const Outlook = ({ debt, payoff, offerEndsOn, offerLine, balloonLine, money }) => {
     const [change] = changesToCome(debt);
     const firstBill = laterFirstBill(debt);
+    const notes = useHeldNotes(
+        Object.entries({
+            leftOut: debt.saved.leftOut && 'Left out of the plan',
+            unpaid: unpaidPhrase(debt, money),
+            pause: firstBill && `No bill until ${formatDay(firstBill.due)}`,
+            change: change && namedDayOf(change) !== offerEndsOn && changeHeadline(change),
+            offer: offerLine,
+            balloon: balloonLine,
+            estimate:
+                needsStatement(debt) &&
+                'New charges are estimated. Tap to update the balance from a statement.',
+        }).filter(([, words]) => words),
+    );
     return (
         <>
-            <Note icon="exit-outline">{debt.saved.leftOut && 'Left out of the plan'}</Note>
-            <Note icon="add-circle-outline" tone="cost">
-                {unpaidPhrase(debt, money)}
-            </Note>
-            <Note icon="pause-circle-outline">
-                {firstBill && `No bill until ${formatDay(firstBill.due)}`}
-            </Note>
-            <Note icon="hourglass-outline" tone="highlight">
-                {change && namedDayOf(change) !== offerEndsOn && changeHeadline(change)}
-            </Note>
-            <Note testID="offer warning" icon="hourglass-outline" tone="cost">
-                {offerLine}
-            </Note>
-            <Note icon="balloon-outline" tone="highlight">
-                {balloonLine}
-            </Note>
-            <Note icon="document-text-outline" tone="highlight">
-                {needsStatement(debt) &&
-                    'New charges are estimated. Tap to update the balance from a statement.'}
-            </Note>
+            {notes.map(([name, words]) => (
+                <IconCaption key={name} {...LOOKS[name]}>
+                    {words}
+                </IconCaption>
+            ))}
             <NeverClears
                 debt={debt}
                 own={projectDebt(debt)}

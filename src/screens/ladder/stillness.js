@@ -27,6 +27,12 @@ export const useHeld = (value) => {
     return isStill ? before : value;
 };
 
+/** Of some `[name, words]` notes, those to show. A new one would move the rungs, so it waits. */
+export const useHeldNotes = (notes) => {
+    const known = useHeld(notes.map(([name]) => name).join()).split(',');
+    return notes.filter(([name]) => known.includes(name));
+};
+
 /** The `onLayout` and `style` of a view that does not shrink while the Ladder is still. */
 export const useKeptHeight = () => {
     const [height, setHeight] = useState(0);
