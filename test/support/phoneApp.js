@@ -28,15 +28,27 @@ export const control = (name) => {
     return found.at(-1);
 };
 
+/** The text that stands directly in a View. A browser draws it, but a phone refuses it. */
+const looseText = (node) =>
+    (node?.children ?? []).flatMap((child) => {
+        if (typeof child !== 'string') return looseText(child);
+        return node.type === 'View' ? [child] : [];
+    });
+
+const settleWhole = async () => {
+    await settle();
+    expect(looseText({ children: [screen.toJSON() ?? []].flat() })).toEqual([]);
+};
+
 const fire = async (element, ...event) => {
     // The handler's own promise is not awaited: a save may be held up on purpose.
     await act(async () => void fireEvent(element, ...event));
-    await settle();
+    await settleWhole();
 };
 
 const start = async () => {
     render(<App />);
-    await settle();
+    await settleWhole();
 };
 
 const loosely = (words) => (typeof words === 'string' ? [words, { exact: false }] : [words]);

@@ -63,7 +63,6 @@ export const TableScroller = ({ ref, table, shape, overTabs, onContentInView }) 
     return (
         <View style={{ flex: 1 }}>
             <InView value={inView}>
-                {' '}
                 <VirtualizedList
                     ref={list}
                     testID="table"

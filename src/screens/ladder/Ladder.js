@@ -32,7 +32,6 @@ export const Ladder = ({ onAsk }) => {
     const [inView, onViewable] = useKeysInView();
     return (
         <InView value={inView}>
-            {' '}
             <FlatList
                 data={order}
                 keyExtractor={keyOf}
